@@ -1,0 +1,121 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+/** `layers` run from top to bottom; no file may import from a layer above its own. */
+function forbidUpwardImports(root, layers) {
+  return layers.flatMap((layer, index) =>
+    layers
+      .slice(0, index)
+      .flat()
+      .map((upperGlob) => ({
+        target: layer.map((glob) => `${root}/${glob}`),
+        from: `${root}/${upperGlob}`,
+        message: 'Layers import downward only; see docs/architecture.md.',
+      })),
+  );
+}
+
+/** A layer of a server domain is one file or a directory of that name. */
+function matchDomainLayer(name) {
+  return [`domains/*/${name}.ts`, `domains/*/${name}/**`];
+}
+
+const importZones = [
+  { target: 'core', from: ['app', 'server', 'dev', 'test', 'bench'] },
+  { target: 'app', from: ['server', 'dev', 'test', 'bench'] },
+  { target: 'server', from: ['app', 'dev', 'test', 'bench'] },
+  ...forbidUpwardImports('app/src', [
+    ['adapters/**'],
+    ['create-app.tsx', 'navigation/**'],
+    ['screens/**'],
+    ['components/!(ui)/**'],
+    ['hooks/**'],
+    ['services/**'],
+    ['components/ui/**'],
+    ['theme/**'],
+    ['stores/**'],
+    ['utils/**', 'i18n/**'],
+    ['ports.ts'],
+  ]),
+  ...forbidUpwardImports('server/src', [
+    ['adapters/**'],
+    ['build-server.ts', ...matchDomainLayer('handlers'), ...matchDomainLayer('jobs')],
+    ['workflows/**'],
+    matchDomainLayer('operations'),
+    matchDomainLayer('queries'),
+    matchDomainLayer('tables'),
+  ]),
+];
+
+const missingInHermes = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', '**/test-results/']),
+  expoConfig,
+  {
+    rules: Object.assign({}, ...typescriptConfigs.recommended.map((config) => config.rules)),
+    files: ['**/*.{ts,tsx}'],
+  },
+  {
+    settings: { 'import/resolver': { typescript: true }, react: { version: '19.2' } },
+    rules: {
+      // tsc checks these, and much faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // Playwright reads a fixture's dependencies from its parameter pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['app/src/**', 'core/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
+  },
+  {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Alert'],
+          message: 'It does nothing in a browser; use ConfirmSheet or showToast.',
+        },
+        { name: 'date-fns', message: 'Import by subpath, to keep the bundle small.' },
+      ],
+    },
+  },
+  {
+    // Outside the app there is no React, and Playwright's fixtures have a parameter named `use`.
+    ignores: ['app/**', 'dev/client/**'],
+    rules: Object.fromEntries(
+      expoConfig
+        .flatMap((config) => Object.keys(config.rules ?? {}))
+        .filter((rule) => /^(react|expo)/.test(rule))
+        .map((rule) => [rule, 'off']),
+    ),
+  },
+);
