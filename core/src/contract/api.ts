@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+import { accountEndpoints, type AccountEvents } from './accounts';
+import { bookingEndpoints, type BookingEvents } from './bookings';
+import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
+import { healthEndpoints } from './health';
+import { memberEndpoints, type MemberEvents } from './members';
+import { resourceEndpoints, type ResourceEvents } from './resources';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...bookingEndpoints,
+  ...buildingEndpoints,
+  ...healthEndpoints,
+  ...memberEndpoints,
+  ...resourceEndpoints,
+};
+
+/** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
+export const socketCommands = {
+  ...buildingCommands,
+};
+
+/** Payloads of the Socket.IO events from server to client. */
+export type SocketEvents = AccountEvents &
+  BookingEvents &
+  BuildingEvents &
+  MemberEvents &
+  ResourceEvents;
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+export type SocketCommands = typeof socketCommands;
+export type SocketCommandName = keyof SocketCommands;
+export type SocketEventName = keyof SocketEvents;
+
+type Procedures = Endpoints & SocketCommands;
+
+/** What a client sends. */
+export type RequestInput<Name extends keyof Procedures> = z.input<Procedures[Name]['input']>;
+/** What a handler receives. */
+export type ParsedInput<Name extends keyof Procedures> = z.output<Procedures[Name]['input']>;
+/** What a handler returns. */
+export type HandlerResult<Name extends keyof Procedures> = z.output<Procedures[Name]['output']>;
+/** What a client receives. */
+export type ResponseBody<Name extends keyof Procedures> = z.input<Procedures[Name]['output']>;
+
+export type DeclaredErrorCode = Extract<
+  Procedures[keyof Procedures],
+  { errors: unknown }
+>['errors'][number];

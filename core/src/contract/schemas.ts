@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+// In every schema, `z.input` is the JSON on the wire and `z.output` is the server's value.
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const instantSchema = z.codec(
+  z.iso.datetime({ offset: true }),
+  z.date().min(new Date('1970-01-01T00:00:00Z')).max(new Date('3000-01-01T00:00:00Z')),
+  { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
+);
+
+export const emptySchema = z.object({});
+
+export const buildingScopeSchema = z.object({ buildingId: idSchema });
+
+// PostgreSQL cannot store NUL or an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** Trimmed text of at most `maxLength` characters, which may be empty. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains NUL or an unpaired surrogate');
+}
+
+export const MAX_PAGE_SIZE = 1000;
+
+const pageLimitSchema = z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE);
+const cursorSchema = z.string().max(4000).optional();
+
+export const pageFields = { cursor: cursorSchema, limit: pageLimitSchema.default(50) };
+
+/** For lists that clients show whole, such as a building's resources. */
+export const fullPageFields = {
+  cursor: cursorSchema,
+  limit: pageLimitSchema.default(MAX_PAGE_SIZE),
+};
+
+export interface PageInput {
+  cursor?: string;
+  limit: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export interface FileResponse {
+  contentType: string;
+  /** When set, clients save the response under this name instead of displaying it. */
+  filename?: string;
+  body: string | AsyncIterable<string | Uint8Array>;
+}
+
+/** The `output` of an endpoint that responds with a file instead of JSON. */
+export const fileResponseSchema = z.custom<FileResponse>();

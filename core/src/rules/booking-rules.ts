@@ -1,0 +1,59 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { max } from 'date-fns/max';
+import { addLocalDays, getDayRange, getLocalDate, type LocalDate } from './building-time';
+import { getDurationMinutes, type TimeRange } from './time-ranges';
+
+export const STEP_MINUTES = 15;
+export const MAX_BOOKING_MINUTES = 10 * 60;
+export const BOOKING_WINDOW_DAYS = 30;
+
+// The current offset of every IANA zone is a multiple of 15 minutes, so all zones share one grid.
+const STEP_MS = STEP_MINUTES * millisecondsInMinute;
+
+export const BOOKING_TIME_VIOLATIONS = [
+  'invalid_length',
+  'off_grid',
+  'in_the_past',
+  'too_far_ahead',
+] as const;
+export type BookingTimeViolation = (typeof BOOKING_TIME_VIOLATIONS)[number];
+
+function isOnGrid(instant: Date): boolean {
+  return instant.getTime() % STEP_MS === 0;
+}
+
+/** The start of the quarter-hour that is running at `now`. */
+export function getEarliestStart(now: Date): Date {
+  return new Date(Math.floor(now.getTime() / STEP_MS) * STEP_MS);
+}
+
+export function getLastStartDate(now: Date, timeZone: string): LocalDate {
+  return addLocalDays(getLocalDate(now, timeZone), BOOKING_WINDOW_DAYS);
+}
+
+/** Returns the first time rule that a booking of `range` would violate, or null. */
+export function findTimeViolation(
+  range: TimeRange,
+  now: Date,
+  timeZone: string,
+): BookingTimeViolation | null {
+  const durationMinutes = getDurationMinutes(range);
+  if (durationMinutes < STEP_MINUTES || durationMinutes > MAX_BOOKING_MINUTES)
+    return 'invalid_length';
+  if (!isOnGrid(range.start) || !isOnGrid(range.end)) return 'off_grid';
+  if (range.start < getEarliestStart(now)) return 'in_the_past';
+  if (getLocalDate(range.start, timeZone) > getLastStartDate(now, timeZone)) return 'too_far_ahead';
+  return null;
+}
+
+/** From its start, a booking is read-only for everyone. */
+export function hasStarted({ start }: TimeRange, now: Date): boolean {
+  return start <= now;
+}
+
+/** The range that covers `range` and every booking that could start on the same local date. */
+export function getAvailabilityWindow(range: TimeRange, timeZone: string): TimeRange {
+  const day = getDayRange(getLocalDate(range.start, timeZone), timeZone);
+  return { start: day.start, end: max([range.end, addMinutes(day.end, MAX_BOOKING_MINUTES)]) };
+}

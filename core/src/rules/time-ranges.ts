@@ -1,0 +1,42 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
+/** A half-open range: it includes `start` and excludes `end`. */
+export interface TimeRange {
+  start: Date;
+  end: Date;
+}
+
+/** `[start, end]` in Unix seconds: the compact form of a range on the wire. */
+export type UnixRange = [number, number];
+
+export function hasOverlap(a: TimeRange, b: TimeRange): boolean {
+  return a.start.getTime() < b.end.getTime() && b.start.getTime() < a.end.getTime();
+}
+
+export function getDurationMinutes({ start, end }: TimeRange): number {
+  return (end.getTime() - start.getTime()) / millisecondsInMinute;
+}
+
+export function parseIsoRange({ start, end }: { start: string; end: string }): TimeRange {
+  return { start: new Date(start), end: new Date(end) };
+}
+
+export function parseUnixRange([start, end]: UnixRange): TimeRange {
+  return {
+    start: new Date(start * millisecondsInSecond),
+    end: new Date(end * millisecondsInSecond),
+  };
+}
+
+/**
+ * Returns the end of the last busy range that overlaps `range`, extended over adjoining busy
+ * ranges, or null if `range` is free. `busyRanges` must be sorted by start.
+ */
+export function findBusyUntil(busyRanges: TimeRange[], range: TimeRange): Date | null {
+  let busyUntil: Date | null = null;
+  for (const busyRange of busyRanges) {
+    const isAdjoining: boolean = busyUntil !== null && busyRange.start <= busyUntil;
+    if (isAdjoining || hasOverlap(busyRange, range)) busyUntil = busyRange.end;
+  }
+  return busyUntil;
+}
