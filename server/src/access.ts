@@ -1,0 +1,126 @@
+import type { Procedure, ScopeField } from '@lintel/core/contract/endpoint';
+import { ApiError, parseInput } from '@lintel/core/contract/errors';
+import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
+import type { MembershipStatus, Role } from '@lintel/core/contract/members';
+import { idSchema } from '@lintel/core/contract/schemas';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database, ServerContext } from './context';
+import { hashToken } from './crypto';
+import { definePreparedQuery } from './db/prepared-query';
+import { accessTokens, sessions, users } from './domains/accounts/tables';
+import { bookings } from './domains/bookings/tables';
+import { buildings } from './domains/buildings/tables';
+import { memberships } from './domains/members/tables';
+import { resources } from './domains/resources/tables';
+
+// Authorization for HTTP and sockets. Nothing is cached, so a revocation applies to the next call.
+
+interface Authentication extends UserCaller {
+  expiresAt: Date;
+  deletionRequestedAt: Date | null;
+  building: { id: string; timezone: string } | null;
+  membership: { role: Role; status: MembershipStatus } | null;
+}
+
+type AuthenticationQuery = (db: Database) => {
+  execute(values: { tokenHash: string; scopeId: string | null }): Promise<Authentication[]>;
+};
+
+function defineAuthenticationQuery(name: string, buildingId: SQL): AuthenticationQuery {
+  return definePreparedQuery((db) =>
+    db
+      .select({
+        userId: sessions.userId,
+        sessionId: accessTokens.sessionId,
+        expiresAt: accessTokens.expiresAt,
+        deletionRequestedAt: users.deletionRequestedAt,
+        building: { id: buildings.id, timezone: buildings.timezone },
+        membership: { role: memberships.role, status: memberships.status },
+      })
+      .from(accessTokens)
+      .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(buildings, eq(buildings.id, buildingId))
+      .leftJoin(
+        memberships,
+        and(eq(memberships.buildingId, buildings.id), eq(memberships.userId, users.id)),
+      )
+      .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash')))
+      .prepare(name),
+  );
+}
+
+const scopeId = sql`${sql.placeholder('scopeId')}::uuid`;
+
+const queryByScopeField: Record<ScopeField, AuthenticationQuery> = {
+  buildingId: defineAuthenticationQuery('authenticate_by_building', scopeId),
+  resourceId: defineAuthenticationQuery(
+    'authenticate_by_resource',
+    sql`(select ${resources.buildingId} from ${resources} where ${resources.id} = ${scopeId})`,
+  ),
+  bookingId: defineAuthenticationQuery(
+    'authenticate_by_booking',
+    sql`(select ${bookings.buildingId} from ${bookings} where ${bookings.id} = ${scopeId})`,
+  ),
+};
+
+export function parseBearerToken(authorizationHeader: string | undefined): string | undefined {
+  return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+/** Reads the token's session and, in the same query, its membership in the building of `scope`. */
+export async function authenticateToken(
+  { db, clock }: ServerContext,
+  accessToken: string | undefined,
+  scope: { field: ScopeField; id: string | null } = { field: 'buildingId', id: null },
+): Promise<Authentication> {
+  if (!accessToken) throw new ApiError('signed_out', 'The request has no bearer token');
+  const [authentication] = await queryByScopeField[scope.field](db).execute({
+    tokenHash: hashToken(accessToken),
+    scopeId: scope.id,
+  });
+  if (!authentication || authentication.expiresAt <= clock.now()) {
+    throw new ApiError('signed_out', 'The access token is unknown, expired or revoked');
+  }
+  return authentication;
+}
+
+/** Returns the caller if `accessToken` satisfies `procedure.access`; throws otherwise. */
+export async function authorizeCall(
+  context: ServerContext,
+  procedure: Procedure,
+  accessToken: string | undefined,
+  rawInput: Record<string, unknown>,
+): Promise<UserCaller | MemberCaller> {
+  const field = procedure.scopeField ?? 'buildingId';
+  const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
+  const { userId, sessionId, deletionRequestedAt, building, membership } = await authenticateToken(
+    context,
+    accessToken,
+    { field, id },
+  );
+  if (procedure.access === 'session') return { userId, sessionId };
+
+  if (deletionRequestedAt)
+    throw new ApiError('deletion_pending', 'The account has a pending deletion request');
+  if (procedure.access === 'user') return { userId, sessionId };
+
+  // A missing or malformed id is reported as `invalid_input`.
+  if (id === null) parseInput(procedure.input, rawInput);
+  if (!building && field !== 'buildingId')
+    throw new ApiError('not_found', `No record has ${field} ${id}`);
+  if (membership?.status === 'pending')
+    throw new ApiError('membership_pending', 'The membership has not been approved yet');
+  if (!building || membership?.status !== 'active')
+    throw new ApiError('not_member', 'The caller is not a member of the building');
+  if (procedure.access !== 'member' && membership.role !== 'manager') {
+    throw new ApiError('manager_only', 'The call requires the manager role');
+  }
+  return {
+    userId,
+    sessionId,
+    buildingId: building.id,
+    timezone: building.timezone,
+    role: membership.role,
+  };
+}

@@ -1,0 +1,21 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import type { RateLimit } from '../../rate-limit';
+
+/** A whole office shares one IP address: this allows ten calls each for 1,000 people. */
+export const AUTH_CALLS_PER_IP: RateLimit = {
+  name: 'auth_calls',
+  maxAttempts: 10_000,
+  windowSeconds: secondsInHour,
+};
+
+export const WRONG_PASSWORDS_PER_EMAIL: RateLimit = {
+  name: 'wrong_passwords',
+  maxAttempts: 10,
+  windowSeconds: 15 * secondsInMinute,
+};
+
+export const CODE_REQUESTS_PER_EMAIL: RateLimit = {
+  name: 'code_requests',
+  maxAttempts: 6,
+  windowSeconds: 15 * secondsInMinute,
+};

@@ -1,0 +1,21 @@
+import type { buildingCommands, buildingEndpoints } from '@lintel/core/contract/buildings';
+import type { Handlers } from '@lintel/core/contract/handlers';
+import type { ServerContext } from '../../context';
+import { getBuildingRoom } from '../../socket/audience';
+import type { SocketContext } from '../../socket/types';
+import { createBuilding, joinBuilding, regenerateInviteCode } from './operations';
+import { listBuildings } from './queries';
+
+export const buildingHandlers: Handlers<ServerContext, typeof buildingEndpoints> = {
+  listBuildings: ({ db }, { userId }, input) => listBuildings(db, userId, input),
+  createBuilding,
+  joinBuilding,
+  regenerateInviteCode,
+};
+
+export const buildingCommandHandlers: Handlers<SocketContext, typeof buildingCommands> = {
+  'building:subscribe': async ({ socket }, { buildingId }) => {
+    await socket.join(getBuildingRoom(buildingId));
+    return {};
+  },
+};

@@ -1,0 +1,12 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+
+export const buildings = pgTable('buildings', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  addressLabel: text().notNull(),
+  inviteCode: text().notNull().unique('buildings_invite_code_unique'),
+  timezone: text().notNull(),
+  createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+});
+export type BuildingRow = typeof buildings.$inferSelect;

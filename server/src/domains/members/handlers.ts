@@ -1,0 +1,34 @@
+import { ApiError } from '@lintel/core/contract/errors';
+import type { Handlers } from '@lintel/core/contract/handlers';
+import type { memberEndpoints } from '@lintel/core/contract/members';
+import type { ServerContext } from '../../context';
+import { changeMembership } from '../../workflows/change-membership';
+import { runBuildingTransaction } from '../bookings/operations/building-transaction';
+import { reviewJoinRequests } from './operations';
+import { countMembers, listMembers } from './queries';
+
+export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
+  listMembers: ({ db }, { role }, input) => {
+    if (input.status === 'pending' && role !== 'manager') {
+      throw new ApiError('manager_only', 'status=pending requires the manager role');
+    }
+    return listMembers(db, role, input);
+  },
+
+  countMembers: ({ db }, { buildingId }) => countMembers(db, buildingId),
+
+  updateMember: (context, { buildingId }, { userId, status, role }) =>
+    runBuildingTransaction(context, buildingId, (transaction) =>
+      changeMembership(transaction, { buildingId, userId }, { status, role }),
+    ),
+
+  reviewJoinRequests: (context, { buildingId }, input) =>
+    runBuildingTransaction(context, buildingId, (transaction) =>
+      reviewJoinRequests(transaction, input),
+    ),
+
+  leaveBuilding: (context, { userId }, { buildingId }) =>
+    runBuildingTransaction(context, buildingId, (transaction) =>
+      changeMembership(transaction, { buildingId, userId }, { status: 'removed' }),
+    ),
+};

@@ -1,0 +1,184 @@
+import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
+import type {
+  MemberRecord,
+  MembershipRecord,
+  MembershipStatus,
+  Role,
+} from '@lintel/core/contract/members';
+import type { Page } from '@lintel/core/contract/schemas';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Database } from '../../context';
+import { requireFirstRow } from '../../db/errors';
+import {
+  buildAfterCondition,
+  createPage,
+  decodeCursor,
+  textCursorSchema,
+} from '../../db/pagination';
+import { definePreparedQuery } from '../../db/prepared-query';
+import { sessions, users } from '../accounts/tables';
+import { memberships } from './tables';
+
+export interface MembershipKey {
+  buildingId: string;
+  userId: string;
+}
+
+/** Joins `users` to `memberships`, leaving out users who have asked for deletion. */
+export const visibleUserJoin = and(
+  eq(users.id, memberships.userId),
+  isNull(users.deletionRequestedAt),
+);
+
+function matchMembership({ buildingId, userId }: MembershipKey): SQL | undefined {
+  return and(eq(memberships.buildingId, buildingId), eq(memberships.userId, userId));
+}
+
+export async function findMembership(
+  db: Database,
+  key: MembershipKey,
+): Promise<MembershipRecord | undefined> {
+  const [row] = await db.select().from(memberships).where(matchMembership(key));
+  return row;
+}
+
+/** The user's active and pending memberships. */
+export function listUserMemberships(db: Database, userId: string): Promise<MembershipRecord[]> {
+  return db
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), ne(memberships.status, 'removed')));
+}
+
+export async function upsertMembership(
+  db: Database,
+  membership: MembershipRecord,
+): Promise<MembershipRecord> {
+  await db
+    .insert(memberships)
+    .values(membership)
+    .onConflictDoUpdate({ target: [memberships.buildingId, memberships.userId], set: membership });
+  return membership;
+}
+
+export async function updateMembership(
+  db: Database,
+  key: MembershipKey,
+  changes: Partial<MembershipRecord>,
+): Promise<MembershipRecord> {
+  return requireFirstRow(
+    await db.update(memberships).set(changes).where(matchMembership(key)).returning(),
+  );
+}
+
+export async function countActiveManagers(
+  db: Database,
+  buildingId: string,
+  excludedUserId: string,
+): Promise<number> {
+  const rows = await db
+    .select({ managerCount: count() })
+    .from(memberships)
+    .innerJoin(users, visibleUserJoin)
+    .where(
+      and(
+        eq(memberships.buildingId, buildingId),
+        eq(memberships.status, 'active'),
+        eq(memberships.role, 'manager'),
+        ne(memberships.userId, excludedUserId),
+      ),
+    );
+  return requireFirstRow(rows).managerCount;
+}
+
+export async function countMembers(
+  db: Database,
+  buildingId: string,
+): Promise<HandlerResult<'countMembers'>> {
+  const countByStatus = (status: MembershipStatus): SQL<number> =>
+    sql`count(*) filter (where ${eq(memberships.status, status)})`.mapWith(Number);
+  return requireFirstRow(
+    await db
+      .select({ active: countByStatus('active'), pending: countByStatus('pending') })
+      .from(memberships)
+      .innerJoin(users, visibleUserJoin)
+      .where(eq(memberships.buildingId, buildingId)),
+  );
+}
+
+function matchSearchText(search: string, includesEmail: boolean): SQL | undefined {
+  const text = normalizeSearchText(search);
+  return or(
+    sql`strpos(${users.searchName}, ${text}) > 0`,
+    sql`strpos(${users.email}, ${text}) > 0`.if(includesEmail),
+  );
+}
+
+/** Employees get active members only, and can neither read nor search e-mail addresses. */
+export async function listMembers(
+  db: Database,
+  viewerRole: Role,
+  { buildingId, status, search, cursor, limit }: ParsedInput<'listMembers'>,
+): Promise<Page<MemberRecord>> {
+  const isManager = viewerRole === 'manager';
+  const sortColumns = [users.searchName, users.id];
+  const rows = await db
+    .select({
+      ...getTableColumns(memberships),
+      displayName: users.displayName,
+      photoUrl: users.photoUrl,
+      ...(isManager ? { email: users.email, emailConfirmed: users.emailConfirmed } : {}),
+    })
+    .from(memberships)
+    .innerJoin(users, visibleUserJoin)
+    .where(
+      and(
+        eq(memberships.buildingId, buildingId),
+        inArray(memberships.status, isManager ? ['active', 'pending'] : ['active']),
+        status && eq(memberships.status, status),
+        search ? matchSearchText(search, isManager) : undefined,
+        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+      ),
+    )
+    .orderBy(...sortColumns)
+    .limit(limit + 1);
+  return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
+}
+
+const sessionRolesQuery = definePreparedQuery((db) =>
+  db
+    .select({ sessionId: sessions.id, role: memberships.role })
+    .from(sessions)
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.buildingId, sql.placeholder('buildingId')),
+        eq(memberships.userId, sessions.userId),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('find_session_roles'),
+);
+
+/** Maps each session that still exists to its user's role in the building, or null for none. */
+export async function findSessionRoles(
+  db: Database,
+  sessionIds: string[],
+  buildingId: string | null,
+): Promise<Map<string, Role | null>> {
+  const rows = await sessionRolesQuery(db).execute({ sessionIds, buildingId });
+  return new Map(rows.map((row) => [row.sessionId, row.role]));
+}

@@ -1,0 +1,60 @@
+import type { ParsedInput } from '@lintel/core/contract/api';
+import { ApiError } from '@lintel/core/contract/errors';
+import type { Role } from '@lintel/core/contract/members';
+import type { Resource } from '@lintel/core/contract/resources';
+import type { Page } from '@lintel/core/contract/schemas';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../../context';
+import {
+  buildAfterCondition,
+  createPage,
+  decodeCursor,
+  textCursorSchema,
+} from '../../db/pagination';
+import { definePreparedQuery } from '../../db/prepared-query';
+import { resources } from './tables';
+
+const resourceQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(resources)
+    .where(
+      and(
+        eq(resources.buildingId, sql.placeholder('buildingId')),
+        eq(resources.id, sql.placeholder('resourceId')),
+      ),
+    )
+    .prepare('get_resource'),
+);
+
+export async function getResource(
+  db: Database,
+  buildingId: string,
+  resourceId: string,
+): Promise<Resource> {
+  const [row] = await resourceQuery(db).execute({ buildingId, resourceId });
+  if (!row) throw new ApiError('not_found', `Building ${buildingId} has no resource ${resourceId}`);
+  return row;
+}
+
+export async function listResources(
+  db: Database,
+  viewerRole: Role,
+  { buildingId, type, cursor, limit }: ParsedInput<'listResources'>,
+): Promise<Page<Resource>> {
+  const sortColumns = [resources.name, resources.id];
+  const rows = await db
+    .select()
+    .from(resources)
+    .where(
+      and(
+        eq(resources.buildingId, buildingId),
+        type && eq(resources.type, type),
+        eq(resources.active, true).if(viewerRole !== 'manager'),
+        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+      ),
+    )
+    .orderBy(...sortColumns)
+    .limit(limit + 1);
+  return createPage(rows, limit, ({ name, id }) => [name, id]);
+}

@@ -1,0 +1,40 @@
+import type { ResourceType } from '@lintel/core/contract/resources';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { buildings } from '../buildings/tables';
+
+export const RESOURCE_NAME_CONSTRAINT = 'resources_name_unique';
+
+export const resources = pgTable(
+  'resources',
+  {
+    id: uuid().primaryKey(),
+    buildingId: uuid()
+      .notNull()
+      .references(() => buildings.id, { onDelete: 'cascade' }),
+    type: text().$type<ResourceType>().notNull(),
+    name: text().notNull(),
+    floor: text().notNull(),
+    capacity: integer().notNull(),
+    equipment: jsonb().$type<string[]>().notNull(),
+    active: boolean().notNull(),
+  },
+  (table) => [
+    uniqueIndex(RESOURCE_NAME_CONSTRAINT).on(
+      table.buildingId,
+      table.type,
+      sql`lower(${table.floor})`,
+      sql`lower(${table.name})`,
+    ),
+    index('resources_list_index').on(table.buildingId, table.type, table.name, table.id),
+  ],
+);

@@ -1,0 +1,23 @@
+import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
+import type { Handlers } from '@lintel/core/contract/handlers';
+import type { ServerContext } from './context';
+import { accountHandlers } from './domains/accounts/handlers';
+import { bookingHandlers } from './domains/bookings/handlers';
+import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
+import { healthHandlers } from './domains/health/handlers';
+import { memberHandlers } from './domains/members/handlers';
+import { resourceHandlers } from './domains/resources/handlers';
+import type { SocketContext } from './socket/types';
+
+export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
+  ...accountHandlers,
+  ...bookingHandlers,
+  ...buildingHandlers,
+  ...healthHandlers,
+  ...memberHandlers,
+  ...resourceHandlers,
+};
+
+export const commandHandlers: Handlers<SocketContext, SocketCommands> = {
+  ...buildingCommandHandlers,
+};

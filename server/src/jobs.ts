@@ -1,0 +1,8 @@
+import { accountJobs } from './domains/accounts/jobs';
+import { definePeriodicJob, type JobHandler } from './queue/job';
+import { deleteExpiredRateLimits } from './rate-limit';
+
+export const jobHandlers: JobHandler[] = [
+  definePeriodicJob('delete_expired_rate_limits', 30, deleteExpiredRateLimits),
+  ...accountJobs,
+];

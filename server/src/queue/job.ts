@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { ServerContext, Transaction } from '../context';
+
+/** A kind of background job. Payloads are stored in the queue, so they hold ids only. */
+export interface JobType<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export interface JobHandler {
+  name: string;
+  run(context: ServerContext, payload: unknown): Promise<void>;
+  /** When set, the job runs at start and then at this interval, with no payload. */
+  intervalMinutes?: number;
+}
+
+/** The job becomes visible when `transaction` commits. It is retried until it succeeds. */
+export async function enqueueJob<Payload>(
+  { db }: Transaction,
+  type: JobType<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await db.execute(
+    sql`select from graphile_worker.add_job(${type.name}, ${JSON.stringify(payload)}::json)`,
+  );
+}
+
+/** `run` must be idempotent. */
+export function defineJobHandler<Payload>(
+  type: JobType<Payload>,
+  run: (context: ServerContext, payload: Payload) => Promise<void>,
+): JobHandler {
+  return {
+    name: type.name,
+    run: (context, payload) => run(context, type.payloadSchema.parse(payload)),
+  };
+}
+
+/**
+ * For work that falls due at a time: `run` selects what is due by `context.clock`, so it also
+ * covers downtime. It must be idempotent and safe in two processes at once.
+ */
+export function definePeriodicJob(
+  name: string,
+  intervalMinutes: 1 | 5 | 15 | 30,
+  run: (context: ServerContext) => Promise<void>,
+): JobHandler {
+  return { name, intervalMinutes, run };
+}

@@ -1,0 +1,65 @@
+import { ApiError } from '@lintel/core/contract/errors';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { getTableName, lt } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { ServerContext } from './context';
+import { computeKeyedHash } from './crypto';
+import { rateLimits } from './db/tables';
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxAttempts,
+    duration: limit.windowSeconds,
+  });
+}
+
+/** Subjects are e-mail addresses, IP addresses and user ids, so only their hashes are stored. */
+function hashSubject({ config }: ServerContext, subject: string): string {
+  return computeKeyedHash(config.secretKey, 'rate-limit', subject);
+}
+
+/** Counts one attempt by `subject`, and throws `try_later` beyond the limit. */
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  try {
+    await createLimiter(context, limit).consume(hashSubject(context, subject));
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    throw new ApiError(
+      'try_later',
+      `Rate limit ${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowSeconds} s`,
+      {
+        retryAfterSeconds: Math.ceil(error.msBeforeNext / millisecondsInSecond),
+      },
+    );
+  }
+}
+
+/** Takes back one attempt, for limits that count only failures. */
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(context, limit).reward(hashSubject(context, subject));
+}
+
+export async function deleteExpiredRateLimits({ db }: ServerContext): Promise<void> {
+  // The library writes `expire` from the system time, not from the server's clock.
+  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+}

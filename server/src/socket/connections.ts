@@ -1,0 +1,80 @@
+import {
+  socketCommands,
+  type SocketCommandName,
+  type SocketCommands,
+} from '@lintel/core/contract/api';
+import type { Procedure } from '@lintel/core/contract/endpoint';
+import { ApiError, parseInput, type ErrorBody } from '@lintel/core/contract/errors';
+import type { Handlers } from '@lintel/core/contract/handlers';
+import { z } from 'zod';
+import { authenticateToken, authorizeCall, parseBearerToken } from '../access';
+import type { ServerContext } from '../context';
+import { getUserRoom } from './audience';
+import type { ClientSocket, SocketContext, SocketServer } from './types';
+
+type UntypedHandler = (context: SocketContext, caller: unknown, input: unknown) => Promise<object>;
+
+const payloadSchema = z.looseObject({});
+
+function createErrorBody({ logger }: ServerContext, error: unknown): ErrorBody {
+  if (error instanceof ApiError) return error.toJSON();
+  logger.error({ error }, 'Socket call failed');
+  return { code: 'internal_error', message: 'The server failed to handle the event' };
+}
+
+async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
+  const { auth, headers } = socket.handshake;
+  const accessToken =
+    typeof auth.token === 'string' ? auth.token : (parseBearerToken(headers.authorization) ?? '');
+  const { userId, sessionId, expiresAt } = await authenticateToken(context, accessToken);
+  socket.data = { userId, sessionId, expiresAt, accessToken };
+}
+
+async function executeCommand(
+  context: SocketContext,
+  command: Procedure,
+  handler: UntypedHandler,
+  payload: unknown,
+): Promise<object> {
+  try {
+    const rawInput = parseInput(payloadSchema, payload);
+    const caller = await authorizeCall(context, command, context.socket.data.accessToken, rawInput);
+    return await handler(context, caller, parseInput(command.input, rawInput));
+  } catch (error) {
+    return createErrorBody(context, error);
+  }
+}
+
+/** Authenticates each connection and routes its commands to `handlers`. */
+export function acceptConnections(
+  io: SocketServer,
+  context: ServerContext,
+  handlers: Handlers<SocketContext, SocketCommands>,
+): void {
+  io.use((socket, next) => {
+    authenticateSocket(context, socket).then(
+      () => next(),
+      (error: unknown) => {
+        const data = createErrorBody(context, error);
+        next(Object.assign(new Error(data.code), { data }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    void socket.join(getUserRoom(socket.data.userId));
+
+    // A connection lasts as long as its access token; the client reconnects with the next one.
+    const remainingMs = socket.data.expiresAt.getTime() - context.clock.now().getTime();
+    const expiryTimer = setTimeout(() => socket.disconnect(true), remainingMs);
+    socket.on('disconnect', () => clearTimeout(expiryTimer));
+
+    for (const [name, command] of Object.entries<Procedure>(socketCommands)) {
+      const handler = handlers[name as SocketCommandName] as UntypedHandler;
+      socket.on(name, async (payload: unknown, acknowledge?: (result: object) => void) => {
+        const result = await executeCommand({ ...context, socket }, command, handler, payload);
+        if (typeof acknowledge === 'function') acknowledge(result);
+      });
+    }
+  });
+}

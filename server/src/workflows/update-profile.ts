@@ -1,0 +1,38 @@
+import type { UserRecord } from '@lintel/core/contract/accounts';
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { UserCaller } from '@lintel/core/contract/handlers';
+import type { ServerContext, Transaction } from '../context';
+import { runTransaction } from '../db/transaction';
+import { serializeUser, updateUser } from '../domains/accounts/queries';
+import type { UserRow } from '../domains/accounts/tables';
+import { listUserMemberships } from '../domains/members/queries';
+import { targetManagers, targetUsers } from '../socket/audience';
+
+/** Updates a user, and tells their other devices and the managers who list them. */
+export async function saveUserChanges(
+  { db, publishEvent }: Transaction,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
+  const user = await updateUser(db, userId, changes);
+  publishEvent(targetUsers([userId]), 'account:changed', {});
+  for (const { buildingId } of await listUserMemberships(db, userId)) {
+    publishEvent(targetManagers(buildingId), 'members:changed', { buildingId });
+  }
+  return user;
+}
+
+export function updateProfile(
+  context: ServerContext,
+  { userId }: UserCaller,
+  { displayName, plate }: ParsedInput<'updateProfile'>,
+): Promise<UserRecord> {
+  return runTransaction(context, async (transaction) =>
+    serializeUser(
+      await saveUserChanges(transaction, userId, {
+        displayName,
+        plate: plate === '' ? null : plate,
+      }),
+    ),
+  );
+}
