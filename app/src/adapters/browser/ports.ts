@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
+import { createCommonPorts } from '../common-ports';
+
+/** After a reload, the refresh cookie yields a new access token. */
+function createMemoryTokenStore(): TokenStore {
+  let savedTokens: Tokens | null = null;
+  return {
+    usesRefreshCookie: true,
+    load: async () => savedTokens,
+    save: async (tokens) => {
+      savedTokens = tokens;
+    },
+    clear: async () => {
+      savedTokens = null;
+    },
+  };
+}
+
+const storage: KeyValueStorage = {
+  ...AsyncStorage,
+  onExternalChange: (listener) => {
+    const reportKey = (event: StorageEvent): void => listener(event.key);
+    window.addEventListener('storage', reportKey);
+    return () => window.removeEventListener('storage', reportKey);
+  },
+};
+
+export function createBrowserPorts(apiUrl: string): Ports {
+  return {
+    ...createCommonPorts(apiUrl),
+    webOrigin: window.location.origin,
+    tokenStore: createMemoryTokenStore(),
+    storage,
+    createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
+  };
+}

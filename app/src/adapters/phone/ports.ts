@@ -1,0 +1,18 @@
+// The order of these two imports matters: the first must run before the polyfills.
+import { createPlatformDateFormat } from './platform-date-format';
+import './intl-polyfills';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Ports } from '../../ports';
+import { createCommonPorts } from '../common-ports';
+import { createSecureTokenStore } from './secure-token-store';
+
+export function createPhonePorts(apiUrl: string): Ports {
+  return {
+    ...createCommonPorts(apiUrl),
+    webOrigin: apiUrl,
+    tokenStore: createSecureTokenStore(),
+    storage: AsyncStorage,
+    createDateFormat: createPlatformDateFormat,
+  };
+}

@@ -1,0 +1,31 @@
+import { endpoints } from '@lintel/core/contract/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { resetPassword } from '../../services/accounts';
+import { showToast } from '../../stores/toast';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { PasswordField } from './AccountFields';
+import { VerificationCodeField } from './VerificationCodeField';
+
+export function ResetPasswordForm({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: endpoints.resetPassword.input,
+    defaultValues: { email, code: '', password: '' },
+    fieldErrors: { invalid_credentials: { field: 'code', message: t('accounts.code.wrong') } },
+    onSubmit: async (values) => {
+      await resetPassword(values);
+      showToast(t('accounts.reset.done'));
+    },
+  });
+  return (
+    <>
+      <VerificationCodeField form={form} name="code" onComplete={() => form.setFocus('password')} />
+      <PasswordField form={form} name="password" label={t('accounts.newPassword')} isNew />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('accounts.reset.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, spacing } from '../../theme/metrics';
+import { getScalePercent, type DayScale } from '../../utils/day-scale';
+import { Text } from '../ui/Text';
+
+interface DayStripProps {
+  scale: DayScale;
+  busyRanges: TimeRange[];
+  slot: TimeRange;
+}
+
+function getRangeStyle(scale: DayScale, { start, end }: TimeRange): ViewStyle {
+  return {
+    left: `${getScalePercent(scale, start)}%`,
+    right: `${100 - getScalePercent(scale, end)}%`,
+  };
+}
+
+/** A resource's day at a glance. The slot is filled where it is free and outlined where not. */
+export function DayStrip({ scale, busyRanges, slot }: DayStripProps): ReactNode {
+  const styles = useStyles();
+  const isTaken = busyRanges.some((range) => hasOverlap(range, slot));
+  const lastTickIndex = scale.tickLabels.length - 1;
+  return (
+    <View aria-hidden style={styles.strip}>
+      <View style={styles.track}>
+        {busyRanges
+          .filter((range) => hasOverlap(range, scale))
+          .map((range, index) => (
+            <View key={index} style={[styles.range, getRangeStyle(scale, range)]} />
+          ))}
+        <View
+          style={[
+            styles.range,
+            isTaken ? styles.takenSlot : styles.freeSlot,
+            getRangeStyle(scale, slot),
+          ]}
+        />
+      </View>
+      <View style={styles.ticks}>
+        {scale.tickLabels.map((label, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            allowFontScaling={false}
+            style={[
+              styles.tick,
+              index === 0 && styles.firstTick,
+              index === lastTickIndex && styles.lastTick,
+            ]}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  strip: { gap: spacing.xs },
+  track: {
+    height: spacing.sm + spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+  range: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.busy,
+  },
+  freeSlot: { backgroundColor: colors.accent },
+  takenSlot: {
+    top: -spacing.xxs,
+    bottom: -spacing.xxs,
+    borderWidth: 2,
+    borderColor: colors.secondary,
+    borderRadius: radii.small,
+    backgroundColor: 'transparent',
+  },
+  ticks: { flexDirection: 'row' },
+  tick: { flex: 2, minWidth: spacing.lg, textAlign: 'center' },
+  firstTick: { flex: 1, textAlign: 'left' },
+  lastTick: { flex: 1, textAlign: 'right' },
+}));

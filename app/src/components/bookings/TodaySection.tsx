@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
+import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { formatDate } from '../../utils/format-time';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { QueryContent } from '../layout/QueryContent';
+import { IconTile } from '../ui/IconTile';
+import { GroupRow, RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
+import { createBookingSummary } from './booking-summary';
+
+export function TodaySection(): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const { query, today, entries } = useUpcomingBookings();
+  const bookings = entries.filter(({ date }) => date === today).map(({ booking }) => booking);
+  const [nextEntry] = entries;
+
+  return (
+    <Section
+      title={t('time.today')}
+      action={{ label: t('bookings.mine.title'), onPress: () => navigateTo('MyBookings') }}
+    >
+      <QueryContent query={query} skeletonRowCount={2}>
+        {() => (
+          <RowGroup>
+            {bookings.map((booking) => (
+              <GroupRow
+                key={booking.id}
+                {...createBookingSummary(booking, timezone)}
+                onPress={() => navigateTo('MyBookings')}
+              />
+            ))}
+            {bookings.length === 0 && (
+              <GroupRow
+                leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
+                title={t('bookings.today.empty')}
+                detail={
+                  nextEntry
+                    ? t('bookings.today.next', {
+                        name: nextEntry.booking.resource.name,
+                        date: formatDate(nextEntry.date, 'shortDate'),
+                      })
+                    : t('bookings.mine.emptyMessage')
+                }
+                onPress={() => navigateTo(nextEntry ? 'MyBookings' : 'Book')}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryContent>
+      <TimeZoneNote instants={bookings.map(({ start }) => new Date(start))} />
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { t } from 'i18next';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getPorts } from '../../ports';
+import { sizes, spacing } from '../../theme/metrics';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    getPorts().reportError(error);
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <View role="main" style={styles.container}>
+        <EmptyState
+          icon="construct-outline"
+          tone="danger"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        >
+          <Button label={t('common.retry')} onPress={() => this.setState({ hasError: false })} />
+        </EmptyState>
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: sizes.dialog,
+    padding: spacing.xl,
+  },
+});

@@ -1,0 +1,24 @@
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+
+interface ScreenStyles {
+  container: ViewStyle;
+  /** Centers the content by padding, so that the scroll bar stays at the window's edge. */
+  content: ViewStyle;
+}
+
+export function useScreenStyles(isNarrow = false): ScreenStyles {
+  const insets = useSafeAreaInsets();
+  const { isCompact, screenWidth, contentWidth } = useLayout();
+  const width = isNarrow ? Math.min(contentWidth, sizes.narrowContent) : contentWidth;
+  return {
+    container: { flex: 1, paddingTop: insets.top },
+    content: {
+      paddingTop: isCompact ? spacing.xl : spacing.xxl,
+      paddingHorizontal: (screenWidth - width) / 2,
+      paddingBottom: insets.bottom + 2 * spacing.xl,
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Stack';
+
+interface ReviewButtonsProps {
+  /** Whom the buttons apply to, for screen readers. */
+  name: string;
+  onApprove(): void;
+  onReject(): void;
+}
+
+export function ReviewButtons({ name, onApprove, onReject }: ReviewButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Button
+        variant="dangerOutline"
+        isSmall
+        label={t('members.reject.label')}
+        accessibilityLabel={t('members.reject.named', { name })}
+        onPress={onReject}
+      />
+      <Button
+        variant="soft"
+        isSmall
+        label={t('members.approve.label')}
+        accessibilityLabel={t('members.approve.named', { name })}
+        onPress={onApprove}
+      />
+    </Row>
+  );
+}

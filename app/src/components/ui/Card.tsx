@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, spacing } from '../../theme/metrics';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children: ReactNode;
+  /** Makes the whole card a button, so it must not contain another control. */
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  /** Greys the card out and, if it is a button, disables it. */
+  disabled?: boolean;
+  isHighlighted?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({
+  children,
+  onPress,
+  accessibilityLabel,
+  disabled,
+  isHighlighted,
+  style,
+}: CardProps): ReactNode {
+  const styles = useStyles();
+  const cardStyle = [
+    styles.card,
+    disabled && styles.disabled,
+    isHighlighted && styles.highlighted,
+    style,
+  ];
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  return (
+    <Touchable
+      onPress={onPress}
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      style={cardStyle}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles(({ colors, shadows }) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.md + spacing.xxs,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
+  disabled: { backgroundColor: colors.inset },
+  highlighted: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Overlay } from './overlay/Overlay';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  title: string;
+  /** The consequences of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isBusy?: boolean;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isBusy,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <Text color="secondary">{message}</Text>
+      <Column gap="sm">
+        <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+        <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      </Column>
+    </Overlay>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, spacing } from '../../theme/metrics';
+import { Badge } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  /** Without a border or background. */
+  isPlain?: boolean;
+  badgeCount?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isPlain,
+  badgeCount,
+  disabled,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, !isPlain && styles.outlined, disabled && styles.disabled]}
+    >
+      <Icon name={icon} color={isPlain ? 'secondary' : 'text'} />
+      <View style={styles.badge}>
+        <Badge count={badgeCount} isSolid />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  disabled: { opacity: 0.45 },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+}));

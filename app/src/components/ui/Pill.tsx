@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from './Text';
+
+export function Pill({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[`${tone}Wash`] }]}>
+      <Text variant="captionStrong" color={tone} isCentered>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+});

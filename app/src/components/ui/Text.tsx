@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/ThemeProvider';
+import { typography, type TextVariant } from '../../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  headingLevel?: 1 | 2 | 3;
+}
+
+const SECONDARY_VARIANTS: TextVariant[] = ['detail', 'caption', 'overline'];
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color,
+  isCentered,
+  headingLevel,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[
+        styles.base,
+        styles[variant],
+        isCentered && styles.centered,
+        { color: colors[colorName] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  base: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,106 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VISIBLE_DURATION_MS = 4500;
+
+const ICON_BY_TONE: Record<ToastMessage['tone'], IconName> = {
+  success: 'checkmark-circle',
+  danger: 'alert-circle',
+  info: 'information-circle',
+};
+
+function ToastCard({ tone, text, onPress }: ToastMessage): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Icon name={ICON_BY_TONE[tone]} color={tone} size={sizes.iconLarge} />
+      <Text variant="label">{text}</Text>
+    </>
+  );
+  if (!onPress) return <View style={styles.card}>{content}</View>;
+  return (
+    <Touchable
+      style={[styles.card, styles.pressableCard]}
+      onPress={() => {
+        dismissToast();
+        onPress();
+      }}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props }) => <ToastCard {...(props as ToastMessage)} />,
+  none: () => null,
+};
+
+function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    Toast.show({
+      type: 'message',
+      props: toast,
+      visibilityTime: VISIBLE_DURATION_MS,
+      onHide: dismissToast,
+    });
+    AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+  return <Toast config={TOAST_CONFIG} type="none" topOffset={insets.top + spacing.md} />;
+}
+
+/**
+ * Shows the current toast if this is the topmost host. The root and every overlay have one, so a
+ * toast is neither covered by an overlay nor closed with it.
+ */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+
+  useEffect(() => {
+    useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [hostId]);
+
+  return (
+    <View
+      role="status"
+      style={[styles.host, toast?.onPress ? styles.interactive : styles.passThrough]}
+    >
+      {toast && <VisibleToast toast={toast} />}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors, shadows }) => ({
+  host: { position: 'absolute', inset: 0 },
+  interactive: { pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: sizes.cardScreen,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  pressableCard: { pointerEvents: 'auto' },
+}));

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { ToastHost } from './components/ui/ToastHost';
+import { useAppStartup } from './hooks/useAppStartup';
+import { initializeI18n } from './i18n/initialize';
+import { AppNavigation } from './navigation/AppNavigation';
+import { installPorts, type Ports } from './ports';
+import { queryClient } from './services/client/query-client';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+function App(): ReactNode {
+  const isReady = useAppStartup();
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <QueryClientProvider client={queryClient}>
+                <AppNavigation />
+              </QueryClientProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function createApp(ports: Ports): ComponentType {
+  installPorts(ports);
+  initializeI18n();
+  void SplashScreen.preventAutoHideAsync();
+  return App;
+}

@@ -1,0 +1,77 @@
+export const bookings = {
+  book: {
+    title: 'Book',
+    offline: "You're offline. Booking needs a connection.",
+    date: 'Date',
+    earlierDates: 'Earlier dates',
+    laterDates: 'Later dates',
+    from: 'From',
+    to: 'To',
+    people: 'People',
+    minCapacity: '{{capacity}}+',
+    free: 'Free',
+    takenUntil: 'Taken until {{time}}',
+    freeCount: {
+      room_one: '{{freeCount}} of {{count}} room free',
+      room_other: '{{freeCount}} of {{count}} rooms free',
+      office_one: '{{freeCount}} of {{count}} office free',
+      office_other: '{{freeCount}} of {{count}} offices free',
+      parking_one: '{{freeCount}} of {{count}} space free',
+      parking_other: '{{freeCount}} of {{count}} spaces free',
+    },
+    noMatch: {
+      title: 'Nothing is that large',
+      message: 'Nothing here seats {{capacity}} people.',
+      action: 'Show all sizes',
+    },
+  },
+  confirm: {
+    canCancel: 'You can cancel until it starts.',
+    cannotCancel: "This booking starts right away, so it can't be cancelled.",
+    done: '{{name}} is yours: {{slot}}',
+  },
+  conflict: {
+    overlap: 'Someone booked {{name}} a moment ago.',
+    parking_limit: 'The limit is one space per person per day.',
+    showBooking: 'Show that booking',
+    back: {
+      room: 'Back to all rooms',
+      office: 'Back to all offices',
+      parking: 'Back to all spaces',
+    },
+  },
+  status: { now: 'Now', startsIn: 'In {{duration}}' },
+  today: { empty: 'Nothing booked today', next: 'Next: {{name}}, {{date}}' },
+  mine: {
+    title: 'My bookings',
+    upcomingCount: '{{count}} upcoming',
+    emptyTitle: 'No upcoming bookings',
+    emptyMessage: 'Book a room, an office or a parking space.',
+    emptyAction: 'Book something',
+    deactivated: {
+      room: 'This room was taken out of use. Your booking stays.',
+      office: 'This office was taken out of use. Your booking stays.',
+      parking: 'This space was taken out of use. Your booking stays.',
+    },
+  },
+  cancel: {
+    named: 'Cancel {{name}}, {{slot}}',
+    title: 'Cancel this booking?',
+    message: '{{name}}, {{slot}}, becomes free for others.',
+    confirm: 'Cancel booking',
+    keep: 'Keep booking',
+    done: 'Booking cancelled',
+  },
+};
+
+export const bookingErrors = {
+  booking_started: "This booking has started, so it can't be changed or cancelled.",
+  id_conflict: "That didn't go through. Please try again.",
+  in_the_past: 'That time has passed. Pick a later one.',
+  invalid_length: 'A booking lasts between 15 minutes and 10 hours.',
+  off_grid: 'Bookings start and end on a quarter-hour.',
+  overlap: 'Just taken, pick another slot',
+  parking_limit: 'You already have a parking space that day',
+  resource_inactive: 'This was just taken out of use. Pick another one.',
+  too_far_ahead: 'You can book up to 30 days ahead.',
+};

@@ -1,0 +1,91 @@
+export const common = {
+  appName: 'Lintel',
+  tagline: 'Your workplace, in one app.',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  confirm: 'Confirm',
+  continue: 'Continue',
+  copied: 'Copied',
+  copyFailed: "Couldn't copy. Select the text and copy it yourself.",
+  dismiss: 'Dismiss',
+  done: 'Done',
+  edit: 'Edit',
+  editItem: 'Edit {{name}}',
+  hidePassword: 'Hide password',
+  labelWithBadge: '{{label}}, {{badgeCount}} new',
+  loadFailed: "This didn't load",
+  loading: 'Loading',
+  mainMenu: 'Main menu',
+  offline: "You're offline",
+  offlineBanner: "You're offline. This is what was saved on your device.",
+  refreshFailed: "Couldn't refresh. This may be out of date.",
+  retry: 'Retry',
+  save: 'Save',
+  showPassword: 'Show password',
+  tryLaterIn: 'Try again later, in {{duration}}.',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Lintel ran into a problem. Everything you saved is safe.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  noConnection: {
+    title: 'No connection to Lintel',
+    message: "This hasn't been saved on your device yet. It will load once you're connected.",
+  },
+  noResults: {
+    title: 'Nothing matches',
+    message: 'Check the spelling, or search for something shorter.',
+  },
+};
+
+export const time = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  nextDay: '{{time}} next day',
+  minutes: '{{minutes}} min',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+};
+
+export const fieldErrors = {
+  required: 'Fill this in.',
+  invalid: "This doesn't look right.",
+  too_small: 'This is too short.',
+  too_big: 'This is too long.',
+  too_common: 'This password is too easy to guess. Choose another.',
+  email: 'Enter an e-mail address, like you@company.com.',
+  integer: 'Enter a whole number.',
+  length: {
+    exact: 'Enter exactly {{limit}} characters.',
+    too_small: 'Use at least {{limit}} characters.',
+    too_big: 'Use at most {{limit}} characters.',
+  },
+  value: { too_small: 'Enter {{limit}} or more.', too_big: 'Enter {{limit}} or less.' },
+};
+
+export const commonErrors = {
+  deletion_pending: 'Your account is about to be deleted.',
+  forbidden_origin:
+    "Lintel can't sign you in at this web address. Use the one your manager gave you.",
+  internal_error: 'Something went wrong on our side. Please try again.',
+  invalid_credentials: "That e-mail address and password don't match.",
+  invalid_input: "Something you entered doesn't look right.",
+  manager_only: 'Only managers can do this.',
+  membership_pending: 'A manager has yet to approve you.',
+  not_found: "This doesn't exist any more.",
+  not_member: "You're no longer a member of this building.",
+  signed_out: "You've been signed out.",
+  too_large: 'This is too large to send.',
+  try_later: 'Try again later',
+  unsupported_type: "This type of file isn't supported.",
+};

@@ -1,0 +1,33 @@
+import type { ErrorCode } from '@lintel/core/contract/errors';
+import { accountErrors, accounts } from './accounts';
+import { admin } from './admin';
+import { bookingErrors, bookings } from './bookings';
+import { buildings } from './buildings';
+import { common, commonErrors, fieldErrors, time } from './common';
+import { home } from './home';
+import { memberErrors, members } from './members';
+import { more } from './more';
+import { resourceErrors, resources } from './resources';
+
+const errors = {
+  ...commonErrors,
+  ...accountErrors,
+  ...bookingErrors,
+  ...memberErrors,
+  ...resourceErrors,
+} satisfies Record<ErrorCode, string>;
+
+export const en = {
+  accounts,
+  admin,
+  bookings,
+  buildings,
+  common,
+  errors,
+  fieldErrors,
+  home,
+  members,
+  more,
+  resources,
+  time,
+};

@@ -1,0 +1,62 @@
+export const resources = {
+  title: 'Resources',
+  search: 'Search by name, floor or equipment',
+  type: 'Type',
+  name: 'Name',
+  floor: 'Floor',
+  seats: 'Seats',
+  status: 'Status',
+  active: 'In use',
+  inactive: 'Deactivated',
+  equipment: 'Equipment',
+  otherEquipment: 'Other equipment',
+  addEquipment: 'Add to equipment',
+  tooMuchEquipment: 'Choose at most {{limit}} items.',
+  floorNumber: 'Floor {{floor}}',
+  levelNumber: 'Level {{floor}}',
+  seatCount_one: '{{count}} seat',
+  seatCount_other: '{{count}} seats',
+  added: '{{name}} was added',
+  saved: '{{name}} was saved',
+  types: { room: 'Room', office: 'Office', parking: 'Parking' },
+  add: { room: 'Add a room', office: 'Add an office', parking: 'Add a parking space' },
+  edit: { room: 'Edit room', office: 'Edit office', parking: 'Edit parking space' },
+  nameExample: {
+    room: 'For example, Birch',
+    office: 'For example, Desk 21',
+    parking: 'For example, P01',
+  },
+  none: {
+    room: 'No rooms set up yet',
+    office: 'No offices set up yet',
+    parking: 'No parking spaces set up yet',
+  },
+  noneMessage: {
+    manager: 'Add the first one, and everyone in the building can book it.',
+    employee: 'Once a manager adds them, you can book them here.',
+  },
+  equipmentSuggestions: {
+    screen: 'Screen',
+    whiteboard: 'Whiteboard',
+    videoCall: 'Video call',
+    monitor: 'Monitor',
+    standingDesk: 'Standing desk',
+    dock: 'Dock',
+    evCharger: 'EV charger',
+    accessible: 'Accessible',
+    motorbike: 'Motorbike',
+  },
+  deactivate: {
+    label: 'Deactivate',
+    title: 'Deactivate {{name}}?',
+    message:
+      'Nobody can book it until you reactivate it. Upcoming bookings stay, and their owners are told.',
+    done: '{{name}} was deactivated',
+  },
+  reactivate: { label: 'Reactivate', done: '{{name}} can be booked again' },
+};
+
+export const resourceErrors = {
+  duplicate_resource: 'This name is already used on that floor.',
+  resource_has_bookings: "The type can't change once there are bookings.",
+};

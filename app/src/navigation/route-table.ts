@@ -1,0 +1,25 @@
+import type { ScreenName } from '../services/navigation';
+import type { RouteDefinition, RouteTable } from './route';
+import { accountRoutes } from './routes/accounts';
+import { adminRoutes } from './routes/admin';
+import { bookingRoutes } from './routes/bookings';
+import { buildingRoutes } from './routes/buildings';
+import { homeRoutes } from './routes/home';
+
+/** The first route of each access level is the screen on which that level opens. */
+const typedRoutes = {
+  ...homeRoutes,
+  ...buildingRoutes,
+  ...accountRoutes,
+  ...bookingRoutes,
+  ...adminRoutes,
+} satisfies Required<RouteTable>;
+
+export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;
+
+export const routeNames = Object.keys(routes) as ScreenName[];
+
+/** The route itself, then its parents. */
+export function listRouteAncestry(name: ScreenName | undefined): ScreenName[] {
+  return name ? [name, ...listRouteAncestry(routes[name].parent)] : [];
+}

@@ -1,0 +1,38 @@
+import type { Building } from '@lintel/core/contract/buildings';
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/ui/Icon';
+import type { ScreenName, ScreenProps } from '../services/navigation';
+
+/** The state of the account and membership in which a route exists; see `useRouteAccess`. */
+export type RouteAccess =
+  | 'public'
+  | 'signedOut'
+  | 'deletionPending'
+  | 'unnamed'
+  | 'user'
+  | 'pending'
+  | 'member'
+  | 'manager';
+
+export interface MenuItem {
+  labelKey: ParseKeys;
+  icon: IconName;
+  activeIcon: IconName;
+  useBadgeCount?(building: Building): number | undefined;
+}
+
+export interface RouteDefinition<Props = object> {
+  /** The URL below the base path, with `:name` for parameters. */
+  path: string;
+  component: ComponentType<Props>;
+  access: RouteAccess;
+  /** Lists a tab in the tab bar and sidebar, or a manager's route in the sidebar's Admin group. */
+  menuItem?: MenuItem;
+  /** The route under which this one is highlighted. Without one, there is no tab bar or sidebar. */
+  parent?: ScreenName;
+  /** For a screen that has its own control at the bottom edge. */
+  hidesTabBar?: boolean;
+}
+
+export type RouteTable = { [Name in ScreenName]?: RouteDefinition<ScreenProps<Name>> };

@@ -1,0 +1,51 @@
+import type { Building } from '@lintel/core/contract/buildings';
+import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { MembersScreen } from '../../screens/members/MembersScreen';
+import { ResourcesScreen } from '../../screens/resources/ResourcesScreen';
+import { useMemberCounts } from '../../services/members';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    Admin: undefined;
+    Members: { status?: string } | undefined;
+    Resources: { type?: string } | undefined;
+  }
+}
+
+function usePendingMemberCount(building: Building): number | undefined {
+  return useMemberCounts(building).data?.pending;
+}
+
+export const adminRoutes = {
+  Admin: {
+    path: 'admin',
+    component: AdminScreen,
+    access: 'manager',
+    parent: 'More',
+    menuItem: {
+      labelKey: 'admin.overview',
+      icon: 'speedometer-outline',
+      activeIcon: 'speedometer',
+    },
+  },
+  Members: {
+    path: 'admin/members',
+    component: MembersScreen,
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: {
+      labelKey: 'members.title',
+      icon: 'people-outline',
+      activeIcon: 'people',
+      useBadgeCount: usePendingMemberCount,
+    },
+  },
+  Resources: {
+    path: 'admin/resources',
+    component: ResourcesScreen,
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: { labelKey: 'resources.title', icon: 'business-outline', activeIcon: 'business' },
+  },
+} satisfies RouteTable;

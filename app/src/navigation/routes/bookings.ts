@@ -1,0 +1,20 @@
+import { BookScreen } from '../../screens/bookings/BookScreen';
+import { MyBookingsScreen } from '../../screens/bookings/MyBookingsScreen';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    Book: { type?: string } | undefined;
+    MyBookings: undefined;
+  }
+}
+
+export const bookingRoutes = {
+  Book: {
+    path: 'book',
+    component: BookScreen,
+    access: 'member',
+    menuItem: { labelKey: 'bookings.book.title', icon: 'calendar-outline', activeIcon: 'calendar' },
+  },
+  MyBookings: { path: 'bookings', component: MyBookingsScreen, access: 'member', parent: 'Book' },
+} satisfies RouteTable;

@@ -1,0 +1,50 @@
+import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAB_NAMES, type ScreenName } from '../../services/navigation';
+import { defineStyles } from '../../theme/define-styles';
+import { useLayout } from '../../theme/useLayout';
+import { listRouteAncestry, routes } from '../route-table';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+function getFocusedScreenName(state: NavigationState): ScreenName {
+  const name = findFocusedRoute(state)?.name;
+  // The tab navigator has no state of its own until its first change.
+  return name === 'Tabs' ? 'Home' : (name as ScreenName);
+}
+
+/** Puts the tab bar, rail or sidebar around the screens of a building. */
+export function Shell({
+  state,
+  children,
+}: PropsWithChildren<{ state: NavigationState }>): ReactNode {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  const { navigation, isCompact } = useLayout();
+  const screenName = getFocusedScreenName(state);
+  const ancestry = listRouteAncestry(screenName);
+  const hasMenu = ancestry.some((name) => TAB_NAMES.includes(name));
+
+  return (
+    <View
+      style={[
+        styles.shell,
+        !isCompact && styles.wideShell,
+        { paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {hasMenu && !isCompact && <Sidebar ancestry={ancestry} isRail={navigation === 'rail'} />}
+      <View role="main" style={styles.shell}>
+        {children}
+      </View>
+      {hasMenu && isCompact && !routes[screenName].hidesTabBar && <TabBar ancestry={ancestry} />}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  shell: { flex: 1, backgroundColor: colors.page },
+  wideShell: { flexDirection: 'row' },
+}));

@@ -1,0 +1,77 @@
+import type { AxiosAdapter } from 'axios';
+
+// What the app needs from its platform. An entry point passes implementations to `createApp`.
+
+export type Unsubscribe = () => void;
+
+export interface Tokens {
+  accessToken: string;
+  /** Absent in a browser, where it is an HttpOnly cookie. */
+  refreshToken?: string;
+}
+
+export interface TokenStore {
+  usesRefreshCookie: boolean;
+  load(): Promise<Tokens | null>;
+  save(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Persistent and unencrypted: never for tokens. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  /** Reports the keys that other browser tabs change. */
+  onExternalChange?(listener: (key: string | null) => void): Unsubscribe;
+}
+
+export interface SocketListener {
+  onConnect(): void;
+  /** `reason` is "rejected" when the server refused or ended the connection; then no retry follows. */
+  onDisconnect(reason: 'rejected' | 'lost'): void;
+  onEvent(name: string, payload: unknown): void;
+}
+
+export interface SocketConnection {
+  /** Connects now, unless already connected. */
+  connect(): void;
+  /** Resolves with the acknowledgement; rejects on a timeout or a lost connection. */
+  emit(name: string, payload: unknown): Promise<unknown>;
+  close(): void;
+}
+
+export interface SocketTransport {
+  open(
+    getAccessToken: () => Promise<string | undefined>,
+    listener: SocketListener,
+  ): SocketConnection;
+}
+
+export interface Ports {
+  apiUrl: string;
+  /** The origin of the web app, for links that are shared with other people. */
+  webOrigin: string;
+  /** Defaults to axios's XHR adapter. */
+  httpAdapter?: AxiosAdapter;
+  socketTransport: SocketTransport;
+  tokenStore: TokenStore;
+  storage: KeyValueStorage;
+  /** Reports the current state, then every change. */
+  watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Formats in the device's locale. */
+  createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat;
+  reportError(error: unknown): void;
+}
+
+let installedPorts: Ports | undefined;
+
+export function installPorts(ports: Ports): void {
+  installedPorts = ports;
+}
+
+export function getPorts(): Ports {
+  if (!installedPorts) throw new Error('getPorts was called before createApp');
+  return installedPorts;
+}

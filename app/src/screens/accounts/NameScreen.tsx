@@ -1,0 +1,34 @@
+import { displayNameSchema } from '@lintel/core/contract/accounts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { NameField } from '../../components/accounts/AccountFields';
+import { SignOutButton } from '../../components/accounts/SignOutButton';
+import { CardScreen } from '../../components/layout/CardScreen';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { updateProfile } from '../../services/accounts';
+
+const nameSchema = z.object({ displayName: displayNameSchema });
+
+export function NameScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: nameSchema,
+    defaultValues: { displayName: '' },
+    onSubmit: updateProfile,
+  });
+  return (
+    <CardScreen
+      icon="happy-outline"
+      title={t('accounts.askName.title')}
+      subtitle={t('accounts.askName.subtitle')}
+    >
+      <NameField form={form} name="displayName" autoFocus />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('common.continue')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SignOutButton isPlain />
+    </CardScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { displayNameSchema } from '@lintel/core/contract/accounts';
+import { endpoints } from '@lintel/core/contract/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailField, NameField, PasswordField } from '../../components/accounts/AccountFields';
+import { CardScreen } from '../../components/layout/CardScreen';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { TextLink } from '../../components/ui/TextLink';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { signUp } from '../../services/accounts';
+import { goBack } from '../../services/navigation';
+import { useAuthDraftStore } from '../../stores/auth-draft';
+
+const signUpSchema = endpoints.signUp.input.extend({ displayName: displayNameSchema });
+
+export function SignUpScreen(): ReactNode {
+  const { t } = useTranslation();
+  const email = useAuthDraftStore((draft) => draft.email);
+  const form = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { displayName: '', email, password: '' },
+    fieldErrors: { email_taken: { field: 'email' } },
+    onSubmit: signUp,
+  });
+
+  return (
+    <CardScreen
+      icon="person-add-outline"
+      title={t('accounts.signUp.title')}
+      subtitle={t('accounts.signUp.subtitle')}
+    >
+      <NameField form={form} name="displayName" />
+      <EmailField form={form} name="email" />
+      <PasswordField form={form} name="password" isNew />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button
+        label={t('accounts.signUp.submit')}
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+      <Row gap="xs" justify="center" wraps>
+        <Text variant="detail">{t('accounts.signUp.haveAccount')}</Text>
+        <TextLink label={t('accounts.signIn.title')} onPress={() => goBack('SignIn')} />
+      </Row>
+    </CardScreen>
+  );
+}

@@ -1,0 +1,169 @@
+import type { Member } from '@lintel/core/contract/members';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberList } from '../../components/members/MemberList';
+import { MemberSheet } from '../../components/members/MemberSheet';
+import { MemberPills, MemberSummary } from '../../components/members/MemberSummary';
+import { ReviewButtons } from '../../components/members/ReviewButtons';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { SearchField } from '../../components/ui/SearchField';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SplitColumns } from '../../components/ui/SplitColumns';
+import { Column, Row } from '../../components/ui/Stack';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useJoinRequestReview } from '../../hooks/useJoinRequestReview';
+import { useMemberCounts, useMembers } from '../../services/members';
+import type { ScreenProps } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { joinDetails } from '../../utils/text';
+
+const STATUSES = ['active', 'pending'] as const;
+
+export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const status = route.params?.status === 'pending' ? 'pending' : 'active';
+  const isPending = status === 'pending';
+  const [search, setSearch] = useState('');
+  const [openMember, setOpenMember] = useState<Member | null>(null);
+  const counts = useMemberCounts(building).data;
+  const query = useMembers({
+    buildingId: building.id,
+    status,
+    search: useDebouncedValue(search.trim()),
+  });
+  const members = query.data ?? [];
+  const review = useJoinRequestReview(building.id, members);
+  const { selectedIds, idsToReject } = review;
+
+  function renderReviewButtons(name: string, userIds: string[]): ReactNode {
+    return (
+      <ReviewButtons
+        name={name}
+        onApprove={() => review.approveUsers(userIds)}
+        onReject={() => review.setIdsToReject(userIds)}
+      />
+    );
+  }
+
+  function renderCheckbox({ userId, displayName }: Member): ReactNode {
+    return (
+      <Checkbox
+        hidesLabel
+        label={t('members.select', { name: displayName })}
+        isChecked={selectedIds.includes(userId)}
+        onChange={(isChecked) =>
+          review.setSelectedIds(
+            isChecked ? [...selectedIds, userId] : selectedIds.filter((id) => id !== userId),
+          )
+        }
+      />
+    );
+  }
+
+  function renderCard(member: Member): ReactNode {
+    if (!isPending) {
+      return (
+        <Card onPress={() => setOpenMember(member)}>
+          <MemberSummary
+            member={member}
+            trailing={member.role === 'manager' && <MemberPills member={member} />}
+          />
+        </Card>
+      );
+    }
+    return (
+      <Card>
+        <MemberSummary member={member} trailing={renderCheckbox(member)} />
+        <Row justify="space-between" gap="sm" wraps>
+          <MemberPills member={member} />
+          {renderReviewButtons(member.displayName, [member.userId])}
+        </Row>
+      </Card>
+    );
+  }
+
+  const controls = (
+    <>
+      <SplitColumns>
+        <SegmentedControl
+          label={t('members.statusFilter')}
+          options={STATUSES.map((value) => ({
+            value,
+            label: joinDetails(t(`members.statuses.${value}`), counts?.[value].toLocaleString()),
+          }))}
+          value={status}
+          onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+        />
+        <SearchField label={t('members.search')} value={search} onChange={setSearch} />
+      </SplitColumns>
+      {isPending && members.length > 0 && (
+        <Row justify="space-between" wraps>
+          <Checkbox
+            label={
+              selectedIds.length > 0
+                ? t('members.selectedCount', { count: selectedIds.length })
+                : t('members.selectAll')
+            }
+            isChecked={selectedIds.length === members.length}
+            onChange={(isChecked) =>
+              review.setSelectedIds(isChecked ? members.map(({ userId }) => userId) : [])
+            }
+          />
+          {selectedIds.length > 0 &&
+            renderReviewButtons(
+              t('members.selectedCount', { count: selectedIds.length }),
+              selectedIds,
+            )}
+        </Row>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <MemberList
+        status={status}
+        query={query}
+        isSearching={search !== ''}
+        controls={controls}
+        renderCard={renderCard}
+        renderNameCell={(member) => (
+          <Row gap="xs">
+            {isPending && renderCheckbox(member)}
+            <Column fills>
+              <MemberSummary member={member} />
+            </Column>
+          </Row>
+        )}
+        renderActionCell={(member) =>
+          isPending ? (
+            renderReviewButtons(member.displayName, [member.userId])
+          ) : (
+            <Button
+              variant="outline"
+              isSmall
+              label={t('common.edit')}
+              accessibilityLabel={t('common.editItem', { name: member.displayName })}
+              onPress={() => setOpenMember(member)}
+            />
+          )
+        }
+      />
+      {openMember && <MemberSheet member={openMember} onClose={() => setOpenMember(null)} />}
+      {idsToReject.length > 0 && (
+        <ConfirmSheet
+          title={t('members.reject.title', { count: idsToReject.length })}
+          message={t('members.reject.message')}
+          confirmLabel={t('members.reject.label')}
+          isBusy={review.isPending}
+          onConfirm={review.confirmRejection}
+          onClose={() => review.setIdsToReject([])}
+        />
+      )}
+    </>
+  );
+}

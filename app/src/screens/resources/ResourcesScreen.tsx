@@ -1,0 +1,167 @@
+import type { Resource } from '@lintel/core/contract/resources';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
+import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
+import { RESOURCE_ICONS, ResourceIcon } from '../../components/resources/ResourceIcon';
+import {
+  parseTypeParameter,
+  ResourceTypeSwitch,
+} from '../../components/resources/ResourceTypeSwitch';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
+import { Icon } from '../../components/ui/Icon';
+import { ItemSummary } from '../../components/ui/ItemSummary';
+import { Pill } from '../../components/ui/Pill';
+import { SearchField } from '../../components/ui/SearchField';
+import { SplitColumns } from '../../components/ui/SplitColumns';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import type { ScreenProps } from '../../services/navigation';
+import { useResources } from '../../services/resources';
+import { useBuilding } from '../../stores/building';
+import { subjectTones } from '../../theme/colors';
+import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
+
+function matchesSearch(resource: Resource, search: string): boolean {
+  return normalizeSearchText(`${resource.name} ${formatResourceDetails(resource)}`).includes(
+    normalizeSearchText(search),
+  );
+}
+
+function StatusPill({ isActive }: { isActive: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return isActive ? (
+    <Pill tone="success" label={t('resources.active')} />
+  ) : (
+    <Pill label={t('resources.inactive')} />
+  );
+}
+
+export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const query = useResources(building.id);
+  const type = parseTypeParameter(route.params?.type);
+  const [search, setSearch] = useState('');
+  const [form, setForm] = useState<{ resource?: Resource } | null>(null);
+
+  const tableColumns: ListColumn<Resource>[] = [
+    {
+      title: t('resources.name'),
+      weight: 4,
+      renderCell: ({ name, active }) => (
+        <ItemSummary leading={<ResourceIcon type={type} isMuted={!active} />} title={name} />
+      ),
+    },
+    {
+      title: t('resources.floor'),
+      weight: 2,
+      renderCell: (resource) => <Text>{formatFloor(resource)}</Text>,
+    },
+    {
+      title: t('resources.seats'),
+      weight: 1.5,
+      renderCell: ({ capacity }) => <Text>{capacity}</Text>,
+    },
+    {
+      title: t('resources.equipment'),
+      weight: 3.5,
+      renderCell: ({ equipment }) => (
+        <Text color="secondary" numberOfLines={2}>
+          {equipment.join(', ')}
+        </Text>
+      ),
+    },
+    {
+      title: t('resources.status'),
+      weight: 2.5,
+      renderCell: ({ active }) => (
+        <Row>
+          <StatusPill isActive={active} />
+        </Row>
+      ),
+    },
+    {
+      title: '',
+      weight: 2,
+      alignsEnd: true,
+      renderCell: (resource) => (
+        <Button
+          variant="outline"
+          isSmall
+          label={t('common.edit')}
+          accessibilityLabel={t('common.editItem', { name: resource.name })}
+          onPress={() => setForm({ resource })}
+        />
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <ListScreen
+        title={t('resources.title')}
+        subtitle={building.name}
+        parent="Admin"
+        actions={
+          <Button
+            isSmall
+            icon="add"
+            label={t('common.add')}
+            accessibilityLabel={t(`resources.add.${type}`)}
+            onPress={() => setForm({})}
+          />
+        }
+        controls={
+          <SplitColumns>
+            <ResourceTypeSwitch
+              value={type}
+              onChange={(nextType) => navigation.setParams({ type: nextType })}
+            />
+            <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
+          </SplitColumns>
+        }
+        query={query}
+        items={query.data?.filter(
+          (resource) => resource.type === type && matchesSearch(resource, search),
+        )}
+        getKey={(resource) => resource.id}
+        tableColumns={tableColumns}
+        renderCard={(resource) => (
+          <Card onPress={() => setForm({ resource })}>
+            <ItemSummary
+              leading={<ResourceIcon type={type} isMuted={!resource.active} />}
+              title={resource.name}
+              detail={formatResourceDetails(resource)}
+              trailing={
+                resource.active ? (
+                  <Icon name="chevron-forward" color="secondary" />
+                ) : (
+                  <StatusPill isActive={false} />
+                )
+              }
+            />
+          </Card>
+        )}
+        emptyState={
+          search ? (
+            <NoSearchResults />
+          ) : (
+            <EmptyState
+              icon={RESOURCE_ICONS[type]}
+              tone={subjectTones[type]}
+              title={t(`resources.none.${type}`)}
+              message={t('resources.noneMessage.manager')}
+            />
+          )
+        }
+      />
+      {form && (
+        <ResourceFormSheet type={type} resource={form.resource} onClose={() => setForm(null)} />
+      )}
+    </>
+  );
+}

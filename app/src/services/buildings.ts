@@ -1,0 +1,89 @@
+import type { RequestInput } from '@lintel/core/contract/api';
+import type { Building } from '@lintel/core/contract/buildings';
+import { QueryObserver, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+import type { Unsubscribe } from '../ports';
+import { selectBuilding, useBuildingStore } from '../stores/building';
+import { showToast } from '../stores/toast';
+import { callApi } from './client/api';
+import { fetchAllPages } from './client/pagination';
+import { invalidateQueries, queryClient } from './client/query-client';
+import { BUILDING_DATA_KEY, BUILDING_LIST_KEY } from './client/query-keys';
+import type { EventHandlers } from './client/socket';
+
+function fetchBuildings(): Promise<Building[]> {
+  return fetchAllPages((cursor) => callApi('listBuildings', { cursor }));
+}
+
+const buildingListQuery = queryOptions({ queryKey: BUILDING_LIST_KEY, queryFn: fetchBuildings });
+
+export function useBuildings(): UseQueryResult<Building[]> {
+  return useQuery(buildingListQuery);
+}
+
+export function reloadBuildings(): Promise<void> {
+  return invalidateQueries(BUILDING_LIST_KEY);
+}
+
+export async function createBuilding(input: RequestInput<'createBuilding'>): Promise<Building> {
+  const building = await callApi('createBuilding', input);
+  await reloadBuildings();
+  return building;
+}
+
+/** Returns undefined if a manager has already rejected the request. */
+export async function joinBuilding(
+  input: RequestInput<'joinBuilding'>,
+): Promise<Building | undefined> {
+  const { buildingId } = await callApi('joinBuilding', input);
+  const buildings = await fetchBuildings();
+  await queryClient.cancelQueries({ queryKey: BUILDING_LIST_KEY });
+  queryClient.setQueryData(BUILDING_LIST_KEY, buildings);
+  return buildings.find((building) => building.id === buildingId);
+}
+
+export async function leaveBuilding(buildingId: string): Promise<void> {
+  await callApi('leaveBuilding', { buildingId });
+  selectBuilding(null);
+  await reloadBuildings();
+}
+
+export async function regenerateInviteCode(buildingId: string): Promise<void> {
+  await callApi('regenerateInviteCode', { buildingId });
+  await reloadBuildings();
+}
+
+function updateSelectedBuilding(buildings: Building[]): void {
+  const selected = useBuildingStore.getState().building;
+  if (!selected) return;
+  const current = buildings.find((building) => building.id === selected.id);
+  selectBuilding(current ?? null);
+  if (!current) {
+    const messageKey =
+      selected.status === 'pending' ? 'buildings.requestEnded' : 'buildings.membershipEnded';
+    showToast(t(messageKey, { name: selected.name }), { tone: 'info' });
+  }
+}
+
+function removeInaccessibleData(buildings: Building[]): void {
+  const activeIds = buildings.filter(({ status }) => status === 'active').map(({ id }) => id);
+  queryClient.removeQueries({
+    queryKey: BUILDING_DATA_KEY,
+    predicate: ({ queryKey: [, buildingId] }) => !activeIds.includes(String(buildingId)),
+  });
+}
+
+/** Applies approvals, role changes and removals whenever the server sends the building list. */
+export function watchBuildingList(): Unsubscribe {
+  return new QueryObserver(queryClient, buildingListQuery).subscribe((result) => {
+    // A stored list can be older than the stored selection.
+    if (!result.isSuccess || result.fetchStatus !== 'idle' || result.isStale) return;
+    updateSelectedBuilding(result.data);
+    removeInaccessibleData(result.data);
+  });
+}
+
+export const buildingEventHandlers: EventHandlers = {
+  'building:changed': reloadBuildings,
+  'membership:changed': reloadBuildings,
+};

@@ -1,0 +1,52 @@
+import type { Page } from '@lintel/core/contract/schemas';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: FetchPage<Item>;
+  enabled?: boolean;
+  meta?: QueryMeta;
+  /** Shows the previous key's items while the next key loads, as when a search term changes. */
+  keepsPreviousItems?: boolean;
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** A list that loads page by page; `data` holds the items of all loaded pages. */
+export function usePagedQuery<Item>({
+  fetchPage,
+  keepsPreviousItems,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+  });
+}
+
+export async function fetchAllPages<Item>(fetchPage: FetchPage<Item>): Promise<Item[]> {
+  let page = await fetchPage(undefined);
+  const items = [...page.items];
+  while (page.nextCursor) {
+    page = await fetchPage(page.nextCursor);
+    items.push(...page.items);
+  }
+  return items;
+}

@@ -1,0 +1,30 @@
+import type { User } from '@lintel/core/contract/accounts';
+import type { Unsubscribe } from '../ports';
+import { accountEventHandlers } from './accounts';
+import { bookingEventHandlers } from './bookings';
+import { buildingEventHandlers, watchBuildingList } from './buildings';
+import { watchConnection } from './catch-up';
+import { openSocket, type EventHandlers } from './client/socket';
+import { memberEventHandlers } from './members';
+import { resourceEventHandlers } from './resources';
+
+const EVENT_HANDLERS: EventHandlers[] = [
+  accountEventHandlers,
+  bookingEventHandlers,
+  buildingEventHandlers,
+  memberEventHandlers,
+  resourceEventHandlers,
+];
+
+/** Background work for an account that has no pending deletion. */
+const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [watchBuildingList];
+
+/** Starts what runs for as long as `user` is signed in. */
+export function startUserServices(user: User): Unsubscribe {
+  const subscriptions = [watchConnection(), openSocket(EVENT_HANDLERS)];
+  if (!user.deletionRequestedAt)
+    subscriptions.push(...ACTIVE_ACCOUNT_SERVICES.map((startService) => startService()));
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+interface AuthDraft {
+  email: string;
+  /** The screen for which a code has been mailed to `email`. */
+  codeSentFor: 'CodeSignIn' | 'ResetPassword' | null;
+}
+
+/** Carries the typed address between the signed-out screens, and keeps it out of the URL. */
+export const useAuthDraftStore = create<AuthDraft>(() => ({ email: '', codeSentFor: null }));
+
+export function clearAuthDraft(): void {
+  useAuthDraftStore.setState(useAuthDraftStore.getInitialState());
+}

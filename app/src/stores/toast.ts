@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { describeError } from '../utils/errors';
+
+export interface ToastMessage {
+  tone: 'success' | 'danger' | 'info';
+  text: string;
+  onPress?: () => void;
+}
+
+interface ToastState {
+  toast: ToastMessage | null;
+  /** The mounted hosts, from the root to the topmost overlay. Only the last shows the toast. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+
+export function showToast(text: string, options: Partial<Omit<ToastMessage, 'text'>> = {}): void {
+  useToastStore.setState({ toast: { tone: 'success', text, ...options } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), { tone: 'danger' });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

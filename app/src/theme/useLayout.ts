@@ -1,0 +1,38 @@
+import { useWindowDimensions } from 'react-native';
+import { breakpoints, sizes, spacing } from './metrics';
+
+type NavigationKind = 'tabBar' | 'rail' | 'sidebar';
+
+interface Layout {
+  navigation: NavigationKind;
+  isCompact: boolean;
+  /** The width that remains for a screen beside the navigation. */
+  screenWidth: number;
+  /** `screenWidth` without the gutters, up to `sizes.content`. */
+  contentWidth: number;
+}
+
+const NAVIGATION_WIDTHS: Record<NavigationKind, number> = {
+  tabBar: 0,
+  rail: sizes.rail,
+  sidebar: sizes.sidebar,
+};
+
+function getNavigationKind(windowWidth: number): NavigationKind {
+  if (windowWidth < breakpoints.rail) return 'tabBar';
+  return windowWidth < breakpoints.sidebar ? 'rail' : 'sidebar';
+}
+
+export function useLayout(): Layout {
+  const { width } = useWindowDimensions();
+  const navigation = getNavigationKind(width);
+  const isCompact = navigation === 'tabBar';
+  const screenWidth = width - NAVIGATION_WIDTHS[navigation];
+  const gutter = isCompact ? spacing.lg : spacing.xxl;
+  return {
+    navigation,
+    isCompact,
+    screenWidth,
+    contentWidth: Math.min(screenWidth - 2 * gutter, sizes.content),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Resource } from '@lintel/core/contract/resources';
+import { t } from 'i18next';
+import { joinDetails } from './text';
+
+/** A number becomes "Floor 2" or, for parking, "Level −1"; any other text stays as it is. */
+export function formatFloor({
+  type,
+  floor,
+}: Pick<Resource, 'floor'> & Partial<Pick<Resource, 'type'>>): string {
+  if (!/^-?\d+$/.test(floor)) return floor;
+  return t(type === 'parking' ? 'resources.levelNumber' : 'resources.floorNumber', {
+    floor: floor.replace('-', '−'),
+  });
+}
+
+export function formatResourceDetails(resource: Resource): string {
+  const seats =
+    resource.type !== 'parking' && t('resources.seatCount', { count: resource.capacity });
+  return joinDetails(formatFloor(resource), seats, resource.equipment.join(', '));
+}

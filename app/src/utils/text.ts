@@ -1,0 +1,16 @@
+/** Joins the non-empty parts of a detail line. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(/\s+/)[0] ?? '';
+}
+
+export function getInitials(displayName: string): string {
+  const initials = displayName.split(/\s+/).map((word) => [...word][0] ?? '');
+  return [initials[0], initials.length > 1 ? initials.at(-1) : ''].join('').toUpperCase();
+}
+
+/** Sorts "P2" before "P10". */
+export const compareNames = new Intl.Collator(undefined, { numeric: true }).compare;
