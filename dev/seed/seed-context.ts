@@ -1,0 +1,60 @@
+import {
+  endpoints,
+  type EndpointName,
+  type HandlerResult,
+  type RequestInput,
+} from '@lintel/core/contract/api';
+import { parseInput } from '@lintel/core/contract/errors';
+import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
+import { addLocalDays, getLocalDate, resolveWallClock } from '@lintel/core/rules/building-time';
+import type { ServerContext } from '@lintel/server/context';
+import { endpointHandlers } from '@lintel/server/handlers';
+import type { AdjustableClock } from '../server/adjustable-clock';
+import type { TEST_LOGINS } from './logins';
+
+export interface SeededBuilding {
+  buildingId: string;
+  timezone: string;
+  logins: Record<keyof typeof TEST_LOGINS, MemberCaller>;
+  /** Active employees who have no password. */
+  colleagues: MemberCaller[];
+}
+
+export interface SeedContext extends SeededBuilding {
+  server: ServerContext;
+  /** Set it to a past instant to create history under the product's own rules. */
+  clock: AdjustableClock;
+  /** The real time at which seeding began. */
+  now: Date;
+}
+
+/** Calls an endpoint's handler with validated input, as a request from `caller` would. */
+export function callHandler<Name extends EndpointName>(
+  server: ServerContext,
+  caller: UserCaller,
+  name: Name,
+  input: RequestInput<Name>,
+): Promise<HandlerResult<Name>> {
+  const handler = endpointHandlers[name] as (...args: unknown[]) => Promise<HandlerResult<Name>>;
+  return handler(server, caller, parseInput(endpoints[name].input, input));
+}
+
+/** The instant of `hour` (9.5 is 09:30) in the building, `dayOffset` days from today. */
+export function getSeedInstant(
+  { now, timezone }: SeedContext,
+  dayOffset: number,
+  hour: number,
+): Date {
+  return resolveWallClock(
+    addLocalDays(getLocalDate(now, timezone), dayOffset),
+    hour * 60,
+    timezone,
+  );
+}
+
+/** Returns `items[index]`, wrapping around at the end. */
+export function pickCyclic<Item>(items: readonly Item[], index: number): Item {
+  const item = items.at(index % items.length);
+  if (item === undefined) throw new Error('pickCyclic was called with no items');
+  return item;
+}

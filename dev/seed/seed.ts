@@ -1,0 +1,23 @@
+import type { ServerContext } from '@lintel/server/context';
+import { users } from '@lintel/server/domains/accounts/tables';
+import type { AdjustableClock } from '../server/adjustable-clock';
+import { seedBookings } from './bookings';
+import { seedBuilding } from './building';
+import { seedResources } from './resources';
+import type { SeedContext } from './seed-context';
+
+const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [seedResources, seedBookings];
+
+export async function seedDatabaseIfEmpty(
+  server: ServerContext,
+  clock: AdjustableClock,
+): Promise<void> {
+  if ((await server.db.$count(users)) > 0) return;
+  const now = clock.now();
+  const seed = { ...(await seedBuilding(server, clock, now)), server, clock, now };
+  for (const runStep of SEED_STEPS) {
+    clock.set(now);
+    await runStep(seed);
+  }
+  clock.set(null);
+}

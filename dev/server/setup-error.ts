@@ -1,0 +1,2 @@
+/** A problem with the developer's machine. Its message says what to do, so no stack is printed. */
+export class SetupError extends Error {}
