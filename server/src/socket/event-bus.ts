@@ -19,22 +19,33 @@ interface EventBus {
 
 const RELAY_EVENT = 'relay';
 
-/** Relays each event to all server processes, and delivers it to this process's sockets in order. */
+/**
+ * Relays each event to all server processes, and delivers it to this process's sockets in order.
+ * Events that arrive during a delivery form the next batch, so a burst shares its queries. Those
+ * start after the batch's last event arrived, and so see every removal that preceded it.
+ */
 export function createEventBus(io: SocketServer, db: Database, logger: Logger): EventBus {
+  const pendingEvents: EventEnvelope[] = [];
   let lastDelivery = Promise.resolve();
 
-  async function deliverEvent({ audience, name, payload }: EventEnvelope): Promise<void> {
-    const socketIds = await findRecipients(io, db, audience);
-    // An empty list would address every socket.
-    if (socketIds.length > 0) io.local.to(socketIds).emit(name, payload);
+  async function deliverPendingEvents(): Promise<void> {
+    const events = pendingEvents.splice(0);
+    const audiences = events.map(({ audience }) => audience);
+    const socketIdsByAudience = await findRecipients(io, db, audiences);
+    for (const { audience, name, payload } of events) {
+      const socketIds = socketIdsByAudience.get(audience) ?? [];
+      // An empty list would address every socket.
+      if (socketIds.length > 0) io.local.to(socketIds).emit(name, payload);
+    }
   }
 
   function enqueueDelivery(envelope: EventEnvelope): void {
+    const isBatchScheduled = pendingEvents.length > 0;
+    pendingEvents.push(envelope);
+    if (isBatchScheduled) return;
     lastDelivery = lastDelivery
-      .then(() => deliverEvent(envelope))
-      .catch((error: unknown) =>
-        logger.error({ error, event: envelope.name }, 'Event delivery failed'),
-      );
+      .then(deliverPendingEvents)
+      .catch((error: unknown) => logger.error({ error }, 'Event delivery failed'));
   }
 
   io.on(RELAY_EVENT, enqueueDelivery);

@@ -159,12 +159,12 @@ export async function listMembers(
 
 const sessionRolesQuery = definePreparedQuery((db) =>
   db
-    .select({ sessionId: sessions.id, role: memberships.role })
+    .select({ sessionId: sessions.id, buildingId: memberships.buildingId, role: memberships.role })
     .from(sessions)
     .leftJoin(
       memberships,
       and(
-        eq(memberships.buildingId, sql.placeholder('buildingId')),
+        sql`${memberships.buildingId} = any(${sql.placeholder('buildingIds')})`,
         eq(memberships.userId, sessions.userId),
         eq(memberships.status, 'active'),
       ),
@@ -173,12 +173,16 @@ const sessionRolesQuery = definePreparedQuery((db) =>
     .prepare('find_session_roles'),
 );
 
-/** Maps each session that still exists to its user's role in the building, or null for none. */
+/** Maps each session that still exists to its user's active roles, by id, in `buildingIds`. */
 export async function findSessionRoles(
   db: Database,
   sessionIds: string[],
-  buildingId: string | null,
-): Promise<Map<string, Role | null>> {
-  const rows = await sessionRolesQuery(db).execute({ sessionIds, buildingId });
-  return new Map(rows.map((row) => [row.sessionId, row.role]));
+  buildingIds: string[],
+): Promise<Map<string, Map<string, Role>>> {
+  const rows = await sessionRolesQuery(db).execute({ sessionIds, buildingIds });
+  const rolesBySessionId = new Map(rows.map((row) => [row.sessionId, new Map<string, Role>()]));
+  for (const { sessionId, buildingId, role } of rows) {
+    if (buildingId && role) rolesBySessionId.get(sessionId)?.set(buildingId, role);
+  }
+  return rolesBySessionId;
 }
