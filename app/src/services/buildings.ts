@@ -65,22 +65,37 @@ function updateSelectedBuilding(buildings: Building[]): void {
   }
 }
 
+function listActiveIds(buildings: Building[]): string[] {
+  return buildings.filter(({ status }) => status === 'active').map(({ id }) => id);
+}
+
 function removeInaccessibleData(buildings: Building[]): void {
-  const activeIds = buildings.filter(({ status }) => status === 'active').map(({ id }) => id);
+  const activeIds = listActiveIds(buildings);
   queryClient.removeQueries({
     queryKey: BUILDING_DATA_KEY,
     predicate: ({ queryKey: [, buildingId] }) => !activeIds.includes(String(buildingId)),
   });
 }
 
-/** Applies approvals, role changes and removals whenever the server sends the building list. */
-export function watchBuildingList(): Unsubscribe {
+function observeBuildingList(listener: (buildings: Building[]) => void): Unsubscribe {
   return new QueryObserver(queryClient, buildingListQuery).subscribe((result) => {
     // A stored list can be older than the stored selection.
     if (!result.isSuccess || result.fetchStatus !== 'idle' || result.isStale) return;
-    updateSelectedBuilding(result.data);
-    removeInaccessibleData(result.data);
+    listener(result.data);
   });
+}
+
+/** Applies approvals, role changes and removals whenever the server sends the building list. */
+export function watchBuildingList(): Unsubscribe {
+  return observeBuildingList((buildings) => {
+    updateSelectedBuilding(buildings);
+    removeInaccessibleData(buildings);
+  });
+}
+
+/** For data outside the query cache that must be wiped when a membership ends. */
+export function watchActiveBuildingIds(listener: (buildingIds: string[]) => void): Unsubscribe {
+  return observeBuildingList((buildings) => listener(listActiveIds(buildings)));
 }
 
 export const buildingEventHandlers: EventHandlers = {
