@@ -6,6 +6,7 @@ import { bookingHandlers } from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { memberHandlers } from './domains/members/handlers';
+import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers } from './domains/resources/handlers';
 import type { SocketContext } from './socket/types';
 
@@ -16,6 +17,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...healthHandlers,
   ...memberHandlers,
   ...resourceHandlers,
+  ...notificationHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

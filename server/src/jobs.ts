@@ -1,8 +1,10 @@
 import { accountJobs } from './domains/accounts/jobs';
+import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
 import { deleteExpiredRateLimits } from './rate-limit';
 
 export const jobHandlers: JobHandler[] = [
   definePeriodicJob('delete_expired_rate_limits', 30, deleteExpiredRateLimits),
   ...accountJobs,
+  ...notificationJobs,
 ];

@@ -4,6 +4,7 @@ import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
 import { healthEndpoints } from './health';
 import { memberEndpoints, type MemberEvents } from './members';
+import { notificationEndpoints, type NotificationEvents } from './notifications';
 import { resourceEndpoints, type ResourceEvents } from './resources';
 
 export const endpoints = {
@@ -13,6 +14,7 @@ export const endpoints = {
   ...healthEndpoints,
   ...memberEndpoints,
   ...resourceEndpoints,
+  ...notificationEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -25,7 +27,8 @@ export type SocketEvents = AccountEvents &
   BookingEvents &
   BuildingEvents &
   MemberEvents &
-  ResourceEvents;
+  ResourceEvents &
+  NotificationEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

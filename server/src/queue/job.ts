@@ -26,6 +26,26 @@ export async function enqueueJob<Payload>(
   );
 }
 
+/** The queue runs lower numbers first, and its default is 0. */
+const BULK_PRIORITY = 10;
+
+/** Enqueues one job per payload in one statement. They yield to other jobs, such as sign-in codes. */
+export async function enqueueBulkJobs<Payload>(
+  { db }: Transaction,
+  type: JobType<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({
+    identifier: type.name,
+    payload,
+    priority: BULK_PRIORITY,
+  }));
+  await db.execute(sql`select from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)
+  ))`);
+}
+
 /** `run` must be idempotent. */
 export function defineJobHandler<Payload>(
   type: JobType<Payload>,

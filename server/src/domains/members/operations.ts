@@ -3,6 +3,11 @@ import type { MembershipRecord } from '@lintel/core/contract/members';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { BuildingTransaction, Transaction } from '../../context';
 import { targetManagers, targetUsers } from '../../socket/audience';
+import {
+  deleteManagerNotifications,
+  deleteMemberNotifications,
+} from '../notifications/operations/inbox';
+import { sendNotification } from '../notifications/operations/send-notification';
 import { findMembership, upsertMembership, type MembershipKey } from './queries';
 import { memberships } from './tables';
 
@@ -15,6 +20,26 @@ export function publishMembershipChange(
   publishEvent(targetManagers(buildingId), 'members:changed', { buildingId });
 }
 
+/** Notifies the member of a new status or role, and withdraws what the previous one gave them. */
+export async function propagateMembershipChange(
+  transaction: Transaction,
+  previous: MembershipRecord,
+  current: MembershipRecord,
+): Promise<void> {
+  const { buildingId, userId } = current;
+  const notification = { buildingId, to: [userId], facts: {} };
+  if (current.status === 'removed') {
+    await deleteMemberNotifications(transaction, current);
+  } else if (previous.status === 'pending' && current.status === 'active') {
+    await sendNotification(transaction, { ...notification, kind: 'membership_approved' });
+  } else if (previous.role === 'employee' && current.role === 'manager') {
+    await sendNotification(transaction, { ...notification, kind: 'member_promoted' });
+  } else if (previous.role === 'manager' && current.role === 'employee') {
+    await deleteManagerNotifications(transaction, current);
+  }
+  publishMembershipChange(transaction, buildingId, [userId]);
+}
+
 /** Makes the user a pending employee, unless they are already pending or active. */
 export async function requestMembership(
   transaction: BuildingTransaction,
@@ -25,6 +50,15 @@ export async function requestMembership(
   if (existing && existing.status !== 'removed') return existing;
 
   publishMembershipChange(transaction, key.buildingId, [key.userId]);
+  await sendNotification(transaction, {
+    kind: 'join_requested',
+    // One entry per building, so that a whole office signing up does not flood the inbox.
+    id: key.buildingId,
+    buildingId: key.buildingId,
+    to: 'managers',
+    actorId: key.userId,
+    facts: {},
+  });
   return upsertMembership(db, {
     ...key,
     role: 'employee',
@@ -51,5 +85,13 @@ export async function reviewJoinRequests(
     .returning();
   const reviewedUserIds = reviewed.map((membership) => membership.userId);
   publishMembershipChange(transaction, buildingId, reviewedUserIds);
+  if (status === 'active') {
+    await sendNotification(transaction, {
+      kind: 'membership_approved',
+      buildingId,
+      to: reviewedUserIds,
+      facts: {},
+    });
+  }
   return { userIds: reviewedUserIds };
 }

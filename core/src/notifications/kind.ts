@@ -1,0 +1,28 @@
+import type { NotificationCategory } from './categories';
+
+/**
+ * Ids, ISO instants and the building's own labels. Never a person's name or private text: erasure
+ * and message deletion do not look here.
+ */
+export type NotificationFacts = Record<string, string | number>;
+
+/**
+ * i18next templates, shared by the app and by mail. They can use each fact, `actor`, `building` and
+ * `count`; with a `start` fact also `date` and `time`, which is a range if there is an `end` fact.
+ */
+export type NotificationText = { title: string } & (
+  { body: string } | { body_one: string; body_other: string }
+);
+
+export interface NotificationKind<Facts = NotificationFacts> {
+  category: NotificationCategory;
+  text: NotificationText;
+  /** The URL, below the app's base path, of the screen that the notification opens. */
+  getPath(facts: Facts): string;
+}
+
+export function defineNotificationKind<Facts extends NotificationFacts = Record<string, never>>(
+  kind: NotificationKind<Facts>,
+): NotificationKind<Facts> {
+  return kind;
+}

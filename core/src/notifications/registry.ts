@@ -1,0 +1,14 @@
+import { memberNotificationKinds } from './kinds/members';
+
+/** The keys are stored in the database, so renaming one needs a migration. */
+export const notificationKinds = {
+  ...memberNotificationKinds,
+};
+
+export type NotificationKindName = keyof typeof notificationKinds;
+
+export type FactsOf<Name extends NotificationKindName> = Parameters<
+  (typeof notificationKinds)[Name]['getPath']
+>[0];
+
+export const KIND_NAMES = Object.keys(notificationKinds) as NotificationKindName[];

@@ -1,0 +1,82 @@
+import { notificationCategories } from '@lintel/core/notifications/categories';
+import { KIND_NAMES, notificationKinds } from '@lintel/core/notifications/registry';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import type { ServerContext, Transaction } from '../../../context';
+import { targetUsers } from '../../../socket/audience';
+import type { MembershipKey } from '../../members/queries';
+import { notifications } from '../tables';
+
+const RETENTION_DAYS = 60;
+
+const MANAGER_KINDS = KIND_NAMES.filter(
+  (name) => notificationCategories[notificationKinds[name].category].isForManagers,
+);
+
+function publishInboxChange(
+  { publishEvent }: ServerContext | Transaction,
+  changedRows: { userId: string }[],
+): void {
+  if (changedRows.length === 0) return;
+  const userIds = new Set(changedRows.map((row) => row.userId));
+  publishEvent(targetUsers([...userIds]), 'notifications:changed', {});
+}
+
+/** Without `notificationId`, marks all of the user's notifications. */
+export async function markNotificationsRead(
+  context: ServerContext | Transaction,
+  userId: string,
+  notificationId?: string,
+): Promise<void> {
+  const rows = await context.db
+    .update(notifications)
+    .set({ readAt: context.clock.now() })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        notificationId ? eq(notifications.id, notificationId) : undefined,
+        isNull(notifications.readAt),
+      ),
+    )
+    .returning({ userId: notifications.userId });
+  publishInboxChange(context, rows);
+}
+
+async function deleteNotifications(transaction: Transaction, conditions: SQL[]): Promise<void> {
+  const rows = await transaction.db
+    .delete(notifications)
+    .where(and(...conditions))
+    .returning({ userId: notifications.userId });
+  publishInboxChange(transaction, rows);
+}
+
+function matchMember({ buildingId, userId }: MembershipKey): SQL[] {
+  return [eq(notifications.buildingId, buildingId), eq(notifications.userId, userId)];
+}
+
+/** Deletes from every inbox the notification that was sent with this `id`. */
+export function retractNotification(transaction: Transaction, id: string): Promise<void> {
+  return deleteNotifications(transaction, [eq(notifications.id, id)]);
+}
+
+export function deleteMemberNotifications(
+  transaction: Transaction,
+  key: MembershipKey,
+): Promise<void> {
+  return deleteNotifications(transaction, matchMember(key));
+}
+
+export function deleteManagerNotifications(
+  transaction: Transaction,
+  key: MembershipKey,
+): Promise<void> {
+  return deleteNotifications(transaction, [
+    ...matchMember(key),
+    inArray(notifications.kind, MANAGER_KINDS),
+  ]);
+}
+
+export async function deleteExpiredNotifications({ db, clock }: ServerContext): Promise<void> {
+  const cutoff = new Date(clock.now().getTime() - RETENTION_DAYS * millisecondsInDay);
+  await db.delete(notifications).where(lt(notifications.createdAt, cutoff));
+}
