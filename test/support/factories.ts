@@ -23,8 +23,9 @@ export async function createUser(backend: Backend, fields: Partial<RequestInput<
 export async function createBuilding(
   backend: Backend,
   fields: Partial<RequestInput<'createBuilding'>> = {},
+  creator?: TestUser,
 ) {
-  const manager = await createUser(backend, { displayName: 'Tomas Okafor' });
+  const manager = creator ?? (await createUser(backend, { displayName: 'Tomas Okafor' }));
   const building = await manager.call('createBuilding', {
     name: 'Alder House',
     addressLabel: '12 Quay Street',
