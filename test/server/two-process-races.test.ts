@@ -105,7 +105,11 @@ test('leaves no booking to members who are removed while they book', async () =>
     const user = users[index];
     const [{ data }] = await Promise.all([
       selectClient(user, index).send('createBooking', { resourceId: rooms[index].id, ...RANGE }),
-      selectClient(manager, index + 1).call('updateMember', { buildingId, userId: user.id, status: 'removed' }),
+      selectClient(manager, index + 1).call('updateMember', {
+        buildingId,
+        userId: user.id,
+        status: 'removed',
+      }),
     ]);
     expect(data.code).toBeOneOf([undefined, 'not_member']);
   });
@@ -115,7 +119,9 @@ test('leaves no booking to members who are removed while they book', async () =>
 
 test('keeps one manager when all of them leave at once', async () => {
   const { buildingId, manager } = await createBuilding(server);
-  const others = await runInParallel(5, () => insertTestMember(server, buildingId, { role: 'manager' }));
+  const others = await runInParallel(5, () =>
+    insertTestMember(server, buildingId, { role: 'manager' }),
+  );
   const managers = [manager, ...others];
 
   const responses = await runInParallel(6, (index) =>

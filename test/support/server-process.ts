@@ -9,11 +9,15 @@ type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 async function startServerProcess({ context, mailbox, clock }: TestServer) {
   const options = { config: context.config, smtpUrl: mailbox.url, now: clock.now() };
-  const child = fork(new URL('server-process-entry.ts', import.meta.url), [JSON.stringify(options)], {
-    execArgv: ['--import', 'tsx'],
-    // A host zone far from every test's building, since no result may depend on it.
-    env: { ...process.env, TZ: 'Pacific/Kiritimati' },
-  });
+  const child = fork(
+    new URL('server-process-entry.ts', import.meta.url),
+    [JSON.stringify(options)],
+    {
+      execArgv: ['--import', 'tsx'],
+      // A host zone far from every test's building, since no result may depend on it.
+      env: { ...process.env, TZ: 'Pacific/Kiritimati' },
+    },
+  );
   const exit = once(child, 'exit');
 
   async function readMessage() {
@@ -28,7 +32,8 @@ async function startServerProcess({ context, mailbox, clock }: TestServer) {
     url,
     axiosConfig,
     /** A client that calls this process with the tokens of `user`. */
-    createClient: (user: Pick<ApiClient, 'tokens'>) => createApiClient({ axiosConfig }, user.tokens),
+    createClient: (user: Pick<ApiClient, 'tokens'>) =>
+      createApiClient({ axiosConfig }, user.tokens),
     setClock: async (instant: string) => {
       child.send(instant);
       await readMessage();

@@ -1,0 +1,16 @@
+import type { AccessSamples } from './sample';
+import { accountSamples } from './samples/accounts';
+import { bookingSamples } from './samples/bookings';
+import { buildingSamples } from './samples/buildings';
+import { healthSamples } from './samples/health';
+import { memberSamples } from './samples/members';
+import { resourceSamples } from './samples/resources';
+
+export const accessSamples: AccessSamples = {
+  ...accountSamples,
+  ...bookingSamples,
+  ...buildingSamples,
+  ...healthSamples,
+  ...memberSamples,
+  ...resourceSamples,
+};

@@ -1,0 +1,5 @@
+import type { AccessSamples } from '../sample';
+
+export const healthSamples: AccessSamples = {
+  getHealth: { allowed: 'anyone', createInput: () => ({}) },
+};
