@@ -1,8 +1,8 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { getTableName, lt } from 'drizzle-orm';
+import { getTableName, inArray, lt, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { ServerContext } from './context';
+import type { ServerContext, Transaction } from './context';
 import { computeKeyedHash } from './crypto';
 import { rateLimits } from './db/tables';
 
@@ -26,7 +26,7 @@ function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPo
 }
 
 /** Subjects are e-mail addresses, IP addresses and user ids, so only their hashes are stored. */
-function hashSubject({ config }: ServerContext, subject: string): string {
+function hashSubject({ config }: Pick<ServerContext, 'config'>, subject: string): string {
   return computeKeyedHash(config.secretKey, 'rate-limit', subject);
 }
 
@@ -57,6 +57,17 @@ export async function refundRateLimit(
   subject: string,
 ): Promise<void> {
   await createLimiter(context, limit).reward(hashSubject(context, subject));
+}
+
+/** Deletes the counters of `subjects` under every limit. A key is `<limit name>:<hash>`. */
+export async function deleteRateLimits(
+  transaction: Transaction,
+  subjects: string[],
+): Promise<void> {
+  const hashes = subjects.map((subject) => hashSubject(transaction, subject));
+  await transaction.db
+    .delete(rateLimits)
+    .where(inArray(sql`split_part(${rateLimits.key}, ':', 2)`, hashes));
 }
 
 export async function deleteExpiredRateLimits({ db }: ServerContext): Promise<void> {

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountEndpoints, type AccountEvents } from './accounts';
 import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
+import type { DeletionEvents } from './deletion';
 import { healthEndpoints } from './health';
 import { memberEndpoints, type MemberEvents } from './members';
 import { notificationEndpoints, type NotificationEvents } from './notifications';
@@ -28,7 +29,8 @@ export type SocketEvents = AccountEvents &
   BuildingEvents &
   MemberEvents &
   ResourceEvents &
-  NotificationEvents;
+  NotificationEvents &
+  DeletionEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

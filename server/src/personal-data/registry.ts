@@ -1,0 +1,17 @@
+import { libraryPersonalData } from '../db/personal-data';
+import { accountPersonalData } from '../domains/accounts/personal-data';
+import { buildingPersonalData } from '../domains/buildings/personal-data';
+import { memberPersonalData } from '../domains/members/personal-data';
+import { resourcePersonalData } from '../domains/resources/personal-data';
+import { queuePersonalData } from '../queue/personal-data';
+import type { PersonalData } from './declaration';
+
+/** Drives the preview, the export, the request, erasure and the receipt. */
+export const personalDataMap: PersonalData[] = [
+  libraryPersonalData,
+  accountPersonalData,
+  buildingPersonalData,
+  memberPersonalData,
+  resourcePersonalData,
+  queuePersonalData,
+];
