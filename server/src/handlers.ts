@@ -5,6 +5,7 @@ import { accountHandlers } from './domains/accounts/handlers';
 import { bookingHandlers } from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
 import { healthHandlers } from './domains/health/handlers';
+import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers } from './domains/resources/handlers';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
+import { mediaUrlSchema } from './media';
 import { createTextSchema, emptySchema, idSchema, instantSchema } from './schemas';
 
 /** A browser sends this header, set to `cookie`, to keep the refresh token away from scripts. */
@@ -160,9 +161,11 @@ export const accountEndpoints = {
     access: 'user',
     input: z.object({
       displayName: displayNameSchema.optional(),
+      photoUrl: mediaUrlSchema.nullable().optional(),
       plate: createTextSchema(16).toUpperCase().nullable().optional(),
     }),
     output: userSchema,
+    errors: ['media_unavailable'],
   },
 } as const satisfies EndpointTable;
 

@@ -4,6 +4,7 @@ import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
 import type { DeletionEvents } from './deletion';
 import { healthEndpoints } from './health';
+import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
 import { notificationEndpoints, type NotificationEvents } from './notifications';
 import { resourceEndpoints, type ResourceEvents } from './resources';

@@ -28,6 +28,8 @@ export interface Endpoint extends Procedure {
   path: string;
   /** Defaults to 200. */
   status?: 201 | 202;
+  /** Defaults to JSON. */
+  bodyType?: 'multipart/form-data';
   /** The input or output has a `refreshToken`, which browsers exchange in a cookie instead. */
   carriesRefreshToken?: true;
 }

@@ -59,8 +59,15 @@ export interface FileResponse {
   contentType: string;
   /** When set, clients save the response under this name instead of displaying it. */
   filename?: string;
+  /** When set, clients can show the progress of the download. */
+  sizeBytes?: number;
   body: string | AsyncIterable<string | Uint8Array>;
 }
 
 /** The `output` of an endpoint that responds with a file instead of JSON. */
 export const fileResponseSchema = z.custom<FileResponse>();
+
+/** The file part of a multipart body, which a handler receives as a stream. */
+export const fileUploadSchema: z.ZodType<AsyncIterable<Uint8Array>> = z.custom<
+  AsyncIterable<Uint8Array>
+>((value) => value instanceof Object && Symbol.asyncIterator in value, 'Expected a file');

@@ -5,6 +5,7 @@ import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { home } from './home';
+import { mediaErrors } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
 import { resourceErrors, resources } from './resources';
@@ -15,6 +16,7 @@ const errors = {
   ...bookingErrors,
   ...memberErrors,
   ...resourceErrors,
+  ...mediaErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {

@@ -1,0 +1,62 @@
+import { ApiError } from '@lintel/core/contract/errors';
+import { getMediaId, type MediaFile } from '@lintel/core/contract/media';
+import { and, eq, isNull, notInArray, or, sql } from 'drizzle-orm';
+import type { Transaction } from '../../../context';
+import type { AttachmentType } from '../attachment-type';
+import { serializeMedia } from '../queries';
+import { mediaFiles } from '../tables';
+import { discardMedia } from './delete-media';
+
+interface Attachments {
+  recordId: string;
+  /** Null only for a record that belongs to no building. */
+  buildingId: string | null;
+  /** The caller. Each URL that the record does not have yet must be an unused upload of theirs. */
+  userId: string;
+  urls: string[];
+}
+
+/**
+ * Makes `urls` the record's files, in that order, and deletes those that it no longer lists.
+ * Call it in the transaction that writes the record. Throws `media_unavailable`.
+ */
+export async function setAttachments(
+  transaction: Transaction,
+  type: AttachmentType,
+  { recordId, buildingId, userId, urls }: Attachments,
+): Promise<MediaFile[]> {
+  const mediaIds = [...new Set(urls.map(getMediaId))];
+  const isAttached = and(
+    eq(mediaFiles.recordId, recordId),
+    eq(mediaFiles.attachmentType, type.name),
+  );
+  const isUnusedUpload = and(
+    isNull(mediaFiles.recordId),
+    eq(mediaFiles.ownerId, userId),
+    eq(mediaFiles.purpose, type.purpose),
+  );
+
+  const files: MediaFile[] = [];
+  for (const [sortIndex, mediaId] of mediaIds.entries()) {
+    const [row] = await transaction.db
+      .update(mediaFiles)
+      .set({ attachmentType: type.name, recordId, buildingId, sortIndex })
+      .where(
+        and(
+          eq(mediaFiles.id, mediaId),
+          eq(mediaFiles.status, 'stored'),
+          or(isAttached, isUnusedUpload),
+        ),
+      )
+      .returning();
+    if (!row) {
+      throw new ApiError(
+        'media_unavailable',
+        `Media ${mediaId} is not an unused upload of the caller with purpose ${type.purpose}`,
+      );
+    }
+    files.push(serializeMedia(row));
+  }
+  await discardMedia(transaction, sql`${isAttached} and ${notInArray(mediaFiles.id, mediaIds)}`);
+  return files;
+}

@@ -1,0 +1,134 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import type { ParsedInput } from '@lintel/core/contract/api';
+import { ApiError } from '@lintel/core/contract/errors';
+import { MAX_UPLOAD_BYTES, type MediaFile, type MediaPurpose } from '@lintel/core/contract/media';
+import { and, eq } from 'drizzle-orm';
+import { fileTypeFromFile } from 'file-type';
+import pLimit from 'p-limit';
+import type { Database, ServerConfig, ServerContext } from '../../../context';
+import { requireFirstRow } from '../../../db/errors';
+import { runTransaction } from '../../../db/transaction';
+import { lockUser } from '../../accounts/queries';
+import { serializeMedia } from '../queries';
+import { getMediaDirectory, getMediaPath, removeMediaDirectory } from '../storage';
+import { mediaFiles } from '../tables';
+import { encodeImage, encodeThumbnail } from './encode-image';
+
+type Upload = ParsedInput<'uploadMedia'>;
+type FileProperties = Omit<MediaFile, 'url'>;
+
+const PDF_TYPE = 'application/pdf';
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+const ACCEPTED_TYPES: Record<MediaPurpose, string[]> = {
+  photo: IMAGE_TYPES,
+  document: [...IMAGE_TYPES, PDF_TYPE],
+};
+
+// Decoding one image at a time bounds memory. Photos have their own queue, so that a chat message
+// does not wait for large documents.
+const imageQueues = { photo: pLimit(1), document: pLimit(1) };
+
+/** Streams the upload to `path` and returns its size in bytes. */
+async function receiveUpload(path: string, { purpose, file }: Upload): Promise<number> {
+  const maxBytes = MAX_UPLOAD_BYTES[purpose];
+  let sizeBytes = 0;
+  async function* readWithinLimit(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of file) {
+      sizeBytes += chunk.length;
+      if (sizeBytes > maxBytes)
+        throw new ApiError('too_large', `file exceeds the ${purpose} limit of ${maxBytes} bytes`);
+      yield chunk;
+    }
+  }
+  await pipeline(readWithinLimit, createWriteStream(path, { flush: true }));
+  return sizeBytes;
+}
+
+/** Reads the type from the bytes; the declared type and the file name are ignored. */
+async function detectMimeType(path: string, purpose: MediaPurpose): Promise<string> {
+  const mimeType = (await fileTypeFromFile(path))?.mime;
+  if (mimeType && ACCEPTED_TYPES[purpose].includes(mimeType)) return mimeType;
+  throw new ApiError(
+    'unsupported_type',
+    `file is ${mimeType ?? 'empty, text (such as SVG or HTML) or of an unknown type'}; ` +
+      `a ${purpose} must be one of ${ACCEPTED_TYPES[purpose].join(', ')}`,
+  );
+}
+
+async function writeImageVariants(
+  config: ServerConfig,
+  mediaId: string,
+  purpose: MediaPurpose,
+): Promise<FileProperties> {
+  const uploadPath = getMediaPath(config, mediaId, 'upload');
+  const image = await encodeImage(uploadPath, purpose);
+  const thumbnail = await encodeThumbnail(image);
+  await writeFile(getMediaPath(config, mediaId, 'full'), image.data, { flush: true });
+  await writeFile(getMediaPath(config, mediaId, 'thumbnail'), thumbnail.data, { flush: true });
+  await rm(uploadPath);
+  const { data, ...properties } = image;
+  return { ...properties, sizeBytes: data.length };
+}
+
+async function writeVariants(
+  config: ServerConfig,
+  mediaId: string,
+  upload: Upload,
+): Promise<FileProperties> {
+  const { purpose } = upload;
+  const uploadPath = getMediaPath(config, mediaId, 'upload');
+  await mkdir(getMediaDirectory(config, mediaId), { recursive: true, mode: 0o700 });
+  const sizeBytes = await receiveUpload(uploadPath, upload);
+  const mimeType = await detectMimeType(uploadPath, purpose);
+  if (mimeType !== PDF_TYPE)
+    return imageQueues[purpose](() => writeImageVariants(config, mediaId, purpose));
+
+  await rename(uploadPath, getMediaPath(config, mediaId, 'full'));
+  return { mimeType, sizeBytes, width: null, height: null };
+}
+
+/** The row lock orders the caller's transaction against a deletion request. */
+async function lockActiveUser(db: Database, userId: string): Promise<void> {
+  const { deletionRequestedAt } = await lockUser(db, userId);
+  if (deletionRequestedAt)
+    throw new ApiError('deletion_pending', 'Deletion was requested during the upload');
+}
+
+/** Stores an unattached file. After a failure, neither a row nor a file remains. */
+export async function storeMedia(
+  context: ServerContext,
+  ownerId: string,
+  upload: Upload,
+): Promise<MediaFile> {
+  const { id } = await runTransaction(context, async ({ db, clock }) => {
+    await lockActiveUser(db, ownerId);
+    return requireFirstRow(
+      await db
+        .insert(mediaFiles)
+        .values({ ownerId, purpose: upload.purpose, status: 'uploading', createdAt: clock.now() })
+        .returning(),
+    );
+  });
+
+  try {
+    const properties = await writeVariants(context.config, id, upload);
+    return await runTransaction(context, async ({ db }) => {
+      await lockActiveUser(db, ownerId);
+      const [row] = await db
+        .update(mediaFiles)
+        .set({ ...properties, status: 'stored' })
+        .where(and(eq(mediaFiles.id, id), eq(mediaFiles.status, 'uploading')))
+        .returning();
+      if (!row) throw new ApiError('invalid_input', 'The upload expired before it was complete');
+      return serializeMedia(row);
+    });
+  } catch (error) {
+    await removeMediaDirectory(context.config, id);
+    await context.db.delete(mediaFiles).where(eq(mediaFiles.id, id));
+    // If an erasure removed the directory, that is reported instead of the resulting I/O error.
+    await lockActiveUser(context.db, ownerId);
+    throw error;
+  }
+}
