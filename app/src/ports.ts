@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { PushGateway } from './push-gateway';
 
 // What the app needs from its platform. An entry point passes implementations to `createApp`.
 
@@ -58,6 +59,8 @@ export interface Ports {
   socketTransport: SocketTransport;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
+  /** Absent in the release, which has no push vendor. */
+  pushGateway?: PushGateway;
   /** Reports the current state, then every change. */
   watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Formats in the device's locale. */

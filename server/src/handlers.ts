@@ -19,6 +19,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...memberHandlers,
   ...resourceHandlers,
   ...notificationHandlers,
+  ...mediaHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

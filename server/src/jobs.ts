@@ -1,4 +1,5 @@
 import { accountJobs } from './domains/accounts/jobs';
+import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
 import { deleteExpiredRateLimits } from './rate-limit';
@@ -7,4 +8,5 @@ export const jobHandlers: JobHandler[] = [
   definePeriodicJob('delete_expired_rate_limits', 30, deleteExpiredRateLimits),
   ...accountJobs,
   ...notificationJobs,
+  ...mediaJobs,
 ];

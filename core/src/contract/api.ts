@@ -17,6 +17,7 @@ export const endpoints = {
   ...memberEndpoints,
   ...resourceEndpoints,
   ...notificationEndpoints,
+  ...mediaEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
