@@ -36,7 +36,7 @@ export async function buildServer({
   const db = getDatabase(pool);
 
   const http = await createHttpServer(httpOptions, logger);
-  const io = createSocketServer(http.server, adapterPool, logger);
+  const io = createSocketServer(http.server, adapterPool, logger, httpOptions.trustProxy);
   const eventBus = createEventBus(io, db, logger);
   const context: ServerContext = {
     config,

@@ -19,6 +19,13 @@ export function summarizeError(error: unknown): ErrorSummary {
   };
 }
 
+/** The message of the innermost cause. For start-up failures only, which quote no user's data. */
+export function describeRootCause(error: unknown): string {
+  if (error instanceof AggregateError) return describeRootCause(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? describeRootCause(error.cause) : error.message;
+}
+
 /** Log errors under the key `error`, with a message of your own. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { error: summarizeError, err: summarizeError } }, destination);

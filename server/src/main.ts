@@ -3,9 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { buildServer } from './build-server';
-import { migrateDatabase } from './db/migrate';
-import { createLogger } from './logging';
+import { createLogger, describeRootCause } from './logging';
 import { parseSettings, SettingsError } from './settings';
+import { prepareDatabase, prepareDirectory, startListening } from './startup';
 
 // Both are right from src/ and from dist/.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -13,9 +13,19 @@ const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.ur
 
 const logger = createLogger('info');
 
-async function startServer(): Promise<void> {
+/** The listeners stay, because Ctrl+C arrives twice: from the terminal and from npm. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function runServer(): Promise<void> {
   const { smtpUrl, mailFrom, host, port, ...options } = parseSettings(process.env);
-  await migrateDatabase(options.config.databaseUrl, MIGRATIONS_DIRECTORY);
+  await prepareDirectory('DATA_DIR', options.config.dataDirectory);
+  await prepareDirectory('LEDGER_DIR', options.config.ledgerDirectory);
+  await prepareDatabase(options.config.databaseUrl, MIGRATIONS_DIRECTORY);
+
+  // Jobs run from here on, and a signal must not interrupt them.
+  const stopSignal = waitForStopSignal();
   const server = await buildServer({
     ...options,
     clock: systemClock,
@@ -23,19 +33,25 @@ async function startServer(): Promise<void> {
     mailer: createSmtpMailer(smtpUrl, mailFrom),
     webAppDirectory: WEB_APP_DIRECTORY,
   });
-  logger.info({ address: await server.http.listen({ host, port }) }, 'Server started');
-
-  const signal = await new Promise((resolve) =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve),
-  );
-  await server.close();
-  logger.info({ signal }, 'Server stopped');
+  try {
+    logger.info({ address: await startListening(server.http, host, port) }, 'Server started');
+    logger.info({ signal: await stopSignal }, 'Server stopping');
+  } finally {
+    await server.close();
+  }
+  logger.info('Server stopped');
 }
 
-try {
-  await startServer();
-} catch (error) {
-  if (error instanceof SettingsError) console.error(`Lintel cannot start:\n${error.message}`);
-  else logger.fatal({ error }, 'Server failed');
+function exitWithError(error: unknown): never {
+  if (error instanceof SettingsError) {
+    const reason = error.cause ? `: ${describeRootCause(error)}` : '';
+    console.error(`Lintel cannot start:\n${error.message}${reason}`);
+  } else {
+    logger.fatal({ error }, 'Server failed');
+  }
   process.exit(1);
 }
+
+// Node's own report would print the error's message, which can quote personal data.
+process.on('uncaughtException', exitWithError);
+await runServer().catch(exitWithError);

@@ -1,13 +1,16 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { isAbsolute, relative, resolve } from 'node:path';
+import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import type { ServerConfig } from './context';
 import type { HttpOptions } from './http/http-server';
+import { parseProxyTrust } from './http/proxy-trust';
 
 /** Its message names the setting and is safe to print. */
 export class SettingsError extends Error {}
 
-interface Settings extends Pick<HttpOptions, 'tls' | 'trustProxy'> {
+interface Settings extends Pick<HttpOptions, 'tls' | 'trustProxy' | 'sentryOrigin'> {
   config: ServerConfig;
   smtpUrl: string;
   mailFrom: string;
@@ -30,6 +33,9 @@ const environmentSchema = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
+  EXPO_PUBLIC_SENTRY_DSN: z
+    .url({ protocol: /^https$/, error: 'must be an https:// URL' })
+    .optional(),
 });
 type Environment = z.infer<typeof environmentSchema>;
 
@@ -55,23 +61,45 @@ function applySmtpTlsDefault(smtpUrl: string): string {
   return url.href;
 }
 
-function readPemFile(environment: Environment, name: 'TLS_CERT_FILE' | 'TLS_KEY_FILE'): string {
+function readPemFile(
+  environment: Environment,
+  name: 'TLS_CERT_FILE' | 'TLS_KEY_FILE',
+  validatePem: (pem: string) => unknown,
+): string {
   try {
-    return readFileSync(environment[name] ?? '', 'utf8');
-  } catch {
-    throw new SettingsError(`${name} must be the path of a readable PEM file`);
+    const pem = readFileSync(environment[name] ?? '', 'utf8');
+    validatePem(pem);
+    return pem;
+  } catch (cause) {
+    throw new SettingsError(`${name} must be the path of an unencrypted PEM file`, { cause });
   }
 }
 
 function readTlsFiles(environment: Environment): HttpOptions['tls'] {
-  if (environment.TLS_CERT_FILE || environment.TLS_KEY_FILE) {
-    return {
-      cert: readPemFile(environment, 'TLS_CERT_FILE'),
-      key: readPemFile(environment, 'TLS_KEY_FILE'),
-    };
+  if (!environment.TLS_CERT_FILE && !environment.TLS_KEY_FILE) return undefined;
+  const tls = {
+    cert: readPemFile(environment, 'TLS_CERT_FILE', (pem) => new X509Certificate(pem)),
+    key: readPemFile(environment, 'TLS_KEY_FILE', createPrivateKey),
+  };
+  if (!new X509Certificate(tls.cert).checkPrivateKey(createPrivateKey(tls.key)))
+    throw new SettingsError('TLS_KEY_FILE must hold the key of the certificate in TLS_CERT_FILE');
+  try {
+    createSecureContext(tls);
+  } catch (cause) {
+    throw new SettingsError('TLS_CERT_FILE must hold a usable certificate chain', { cause });
   }
-  if (environment.TRUST_PROXY) return undefined;
-  throw new SettingsError('Either TLS_CERT_FILE with TLS_KEY_FILE, or TRUST_PROXY, must be set');
+  return tls;
+}
+
+function readProxyTrust({ TRUST_PROXY }: Environment): HttpOptions['trustProxy'] {
+  try {
+    return parseProxyTrust(TRUST_PROXY ?? 'false');
+  } catch (cause) {
+    throw new SettingsError(
+      'TRUST_PROXY must be true, a hop count, loopback, or a list of addresses and subnets',
+      { cause },
+    );
+  }
 }
 
 function resolveLedgerDirectory({ DATA_DIR, LEDGER_DIR }: Environment): string {
@@ -93,6 +121,12 @@ export function parseSettings(variables: NodeJS.ProcessEnv): Settings {
       error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'),
     );
 
+  const tls = readTlsFiles(environment);
+  const trustProxy = readProxyTrust(environment);
+  if (!tls && !trustProxy)
+    throw new SettingsError('Either TLS_CERT_FILE with TLS_KEY_FILE, or TRUST_PROXY, must be set');
+
+  const sentryDsn = environment.EXPO_PUBLIC_SENTRY_DSN;
   const publicUrl = new URL(environment.PUBLIC_URL).origin;
   return {
     config: {
@@ -107,7 +141,8 @@ export function parseSettings(variables: NodeJS.ProcessEnv): Settings {
     mailFrom: environment.MAIL_FROM,
     host: environment.HOST,
     port: environment.PORT,
-    tls: readTlsFiles(environment),
-    trustProxy: environment.TRUST_PROXY,
+    tls,
+    trustProxy,
+    sentryOrigin: sentryDsn && new URL(sentryDsn).origin,
   };
 }

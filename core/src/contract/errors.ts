@@ -11,6 +11,7 @@ const STATUS_BY_CODE = {
   manager_only: 403,
   deletion_pending: 403,
   forbidden_origin: 403,
+  https_required: 403,
   not_found: 404,
   too_large: 413,
   unsupported_type: 415,

@@ -1,5 +1,5 @@
 import { ApiError } from '@lintel/core/contract/errors';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
@@ -9,6 +9,16 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (status === 415) return new ApiError('unsupported_type', error.message);
   if (status < 500) return new ApiError('invalid_input', error.message);
   return new ApiError('internal_error', 'The server failed to handle the request');
+}
+
+export function sendErrorResponse(
+  reply: FastifyReply,
+  error: FastifyError | ApiError,
+): FastifyReply {
+  const apiError = convertToApiError(error);
+  if (apiError.details.retryAfterSeconds)
+    reply.header('retry-after', apiError.details.retryAfterSeconds);
+  return reply.status(apiError.status).type('application/json').send(apiError.toJSON());
 }
 
 /** Makes every failure a `{code, message}` response. */
@@ -21,8 +31,6 @@ export function registerErrorHandler(http: FastifyInstance, logger: Logger): voi
     const apiError = convertToApiError(error);
     if (apiError.code === 'internal_error')
       logger.error({ error, route: request.routeOptions.url }, 'Request failed');
-    if (apiError.details.retryAfterSeconds)
-      reply.header('retry-after', apiError.details.retryAfterSeconds);
-    return reply.status(apiError.status).type('application/json').send(apiError.toJSON());
+    return sendErrorResponse(reply, apiError);
   });
 }

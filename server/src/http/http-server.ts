@@ -1,49 +1,37 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import { registerErrorHandler } from './error-handler';
+import { registerErrorHandler, sendErrorResponse } from './error-handler';
+import { registerGracefulClose } from './graceful-close';
+import type { ProxyTrust } from './proxy-trust';
+import { registerHttpsCheck, registerSecurityHeaders } from './security';
 import { registerWebApp } from './web-app';
 
 export interface HttpOptions {
   /** PEM text. */
   tls?: { cert: string; key: string };
-  /** Comma-separated addresses or subnets of the proxies that terminate TLS. */
-  trustProxy?: string;
+  /** Identifies the proxies that terminate TLS. When set, plain HTTP is refused. */
+  trustProxy?: ProxyTrust;
   webAppDirectory?: string;
   /** The origin of a web app that is served from another port or host. */
   corsOrigin?: string;
+  /** The origin to which the web app may send crash reports. */
+  sentryOrigin?: string;
 }
 
-export async function createHttpServer(
-  { tls, trustProxy, webAppDirectory, corsOrigin }: HttpOptions,
-  logger: Logger,
-): Promise<FastifyInstance> {
-  const http: FastifyInstance = fastify({ https: tls ?? null, trustProxy });
-  // Photos and documents are fetched with the bearer token and then shown from blob URLs.
-  const blobSources = ["'self'", 'blob:', 'data:'];
-  await http.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: blobSources,
-        connectSrc: blobSources,
-        frameSrc: ['blob:'],
-        objectSrc: ['blob:'],
-      },
-    },
-  });
-  await http.register(cookie);
-  if (corsOrigin) {
-    await http.register(cors, {
-      origin: corsOrigin,
-      credentials: true,
-      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    });
-  }
-  registerErrorHandler(http, logger);
+/** Many HTTP clients send a JSON content type with every request, also with no body. */
+function acceptEmptyJsonBody(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+}
 
-  // The route pattern is logged instead of the URL, which can hold search terms and tokens.
+/** Logs the route pattern instead of the URL, which can hold search terms and tokens. */
+function registerRequestLog(http: FastifyInstance, logger: Logger): void {
   http.addHook('onResponse', (request, reply, done) => {
     logger.info(
       {
@@ -56,6 +44,32 @@ export async function createHttpServer(
     );
     done();
   });
+}
+
+export async function createHttpServer(
+  { tls, trustProxy, webAppDirectory, corsOrigin, sentryOrigin }: HttpOptions,
+  logger: Logger,
+): Promise<FastifyInstance> {
+  const http: FastifyInstance = fastify({
+    https: tls ?? null,
+    trustProxy,
+    // The router reports a malformed URL here, not to the error handler.
+    frameworkErrors: (error, _request, reply) => void sendErrorResponse(reply, error),
+  });
+  await registerSecurityHeaders(http, sentryOrigin);
+  if (trustProxy) registerHttpsCheck(http, trustProxy);
+  await http.register(cookie);
+  if (corsOrigin) {
+    await http.register(cors, {
+      origin: corsOrigin,
+      credentials: true,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
+  }
+  acceptEmptyJsonBody(http);
+  registerErrorHandler(http, logger);
+  registerRequestLog(http, logger);
+  registerGracefulClose(http);
   if (webAppDirectory) await registerWebApp(http, webAppDirectory);
   return http;
 }

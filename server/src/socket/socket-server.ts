@@ -3,6 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
+import { isHttpsRequest, type ProxyTrust } from '../http/proxy-trust';
 import type { SocketServer } from './types';
 
 /** One connection listens and one publishes. A second publisher would reorder events. */
@@ -16,8 +17,14 @@ export function createSocketServer(
   httpServer: HttpServer,
   adapterPool: Pool,
   logger: Logger,
+  trustProxy: ProxyTrust | undefined,
 ): SocketServer {
   return new Server(httpServer, {
+    // A handshake does not pass through Fastify's hooks.
+    allowRequest: (request, callback) => {
+      const isAllowed = !trustProxy || isHttpsRequest(request, trustProxy);
+      callback(isAllowed ? null : 'https_required', isAllowed);
+    },
     // Long polling would need sticky routing between server processes.
     transports: ['websocket'],
     serveClient: false,

@@ -26,6 +26,7 @@ export const common = {
   save: 'Save',
   showPassword: 'Show password',
   tryLaterIn: 'Try again later, in {{duration}}.',
+  updateReady: 'A new version of Lintel is ready. Tap to reload.',
   crash: {
     title: 'Something went wrong',
     message: 'Lintel ran into a problem. Everything you saved is safe.',
@@ -77,6 +78,7 @@ export const commonErrors = {
   deletion_pending: 'Your account is about to be deleted.',
   forbidden_origin:
     "Lintel can't sign you in at this web address. Use the one your manager gave you.",
+  https_required: "The connection to Lintel isn't secure. Please tell your manager.",
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_credentials: "That e-mail address and password don't match.",
   invalid_input: "Something you entered doesn't look right.",
