@@ -10,6 +10,7 @@ import { definePreparedQuery } from './db/prepared-query';
 import { accessTokens, sessions, users } from './domains/accounts/tables';
 import { bookings } from './domains/bookings/tables';
 import { buildings } from './domains/buildings/tables';
+import { conversations } from './domains/chat/tables';
 import { memberships } from './domains/members/tables';
 import { resources } from './domains/resources/tables';
 
@@ -52,7 +53,7 @@ function defineAuthenticationQuery(name: string, buildingId: SQL): Authenticatio
 
 const scopeId = sql`${sql.placeholder('scopeId')}::uuid`;
 
-const queryByScopeField: Record<ScopeField, AuthenticationQuery> = {
+const queryByScopeField = {
   buildingId: defineAuthenticationQuery('authenticate_by_building', scopeId),
   resourceId: defineAuthenticationQuery(
     'authenticate_by_resource',
@@ -61,6 +62,10 @@ const queryByScopeField: Record<ScopeField, AuthenticationQuery> = {
   bookingId: defineAuthenticationQuery(
     'authenticate_by_booking',
     sql`(select ${bookings.buildingId} from ${bookings} where ${bookings.id} = ${scopeId})`,
+  ),
+  conversationId: defineAuthenticationQuery(
+    'authenticate_by_conversation',
+    sql`(select ${conversations.buildingId} from ${conversations} where ${conversations.id} = ${scopeId})`,
   ),
 };
 
