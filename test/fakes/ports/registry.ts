@@ -1,0 +1,3 @@
+import { createFakeStoragePorts } from './storage';
+/** Each receives the backend and returns some of the app's `Ports`. */
+export const portFactories = [createFakeStoragePorts];

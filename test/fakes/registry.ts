@@ -1,0 +1,29 @@
+import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
+import type { FakeCommandHandlers, FakeHandlers, ScopeResolvers } from './context';
+import { fakeAccountHandlers } from './domains/accounts';
+import { fakeBookingHandlers, fakeBookingScopes } from './domains/bookings';
+import {
+  fakeBuildingHandlers,
+  fakeBuildingCommandHandlers,
+  fakeBuildingScopes,
+} from './domains/buildings';
+import { fakeMemberHandlers } from './domains/members';
+import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
+
+export const endpointHandlers: FakeHandlers<Endpoints> = {
+  ...fakeAccountHandlers,
+  ...fakeBookingHandlers,
+  ...fakeBuildingHandlers,
+  ...fakeMemberHandlers,
+  ...fakeResourceHandlers,
+};
+
+export const commandHandlers: FakeCommandHandlers<SocketCommands> = {
+  ...fakeBuildingCommandHandlers,
+};
+
+export const scopeResolvers: ScopeResolvers = {
+  ...fakeBookingScopes,
+  ...fakeBuildingScopes,
+  ...fakeResourceScopes,
+};

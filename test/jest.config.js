@@ -1,0 +1,37 @@
+// The device's time zone. Jest's workers inherit it.
+process.env.TZ = 'Europe/Paris';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+    cacheDirectory: '<rootDir>/../.cache/jest',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          // With lazy imports, a test file loads only the libraries that its screens use.
+          presets: [['babel-preset-expo', { lazyImports: true }]],
+          plugins: ['dynamic-import-node'],
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@formatjs)',
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/app/support/native-mocks.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/app/support/test-hooks.ts'],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+};
