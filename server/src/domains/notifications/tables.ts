@@ -35,6 +35,7 @@ export const notifications = pgTable(
   (table) => [
     primaryKey({ name: 'notifications_pkey', columns: [table.id, table.userId] }),
     index('notifications_user_index').on(table.userId, table.createdAt, table.id),
+    index('notifications_building_index').on(table.buildingId),
     index('notifications_actor_index').on(table.actorId),
     index('notifications_created_index').on(table.createdAt),
   ],
