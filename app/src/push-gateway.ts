@@ -5,7 +5,7 @@ export interface PushNotification {
   body: string;
 }
 
-/** "undetermined" means that the user has not answered yet, so they can be asked again. */
+/** "undetermined" means that the user has not answered the prompt. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Shows the signed-in user's notifications on this device, in place of the app's own toast. */

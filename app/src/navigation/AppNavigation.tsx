@@ -3,17 +3,25 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationRef, TAB_NAMES } from '../services/navigation';
+import { useLocationStore } from '../stores/location';
 import { useTheme } from '../theme/ThemeProvider';
 import { joinDetails } from '../utils/text';
-import { createLinkingOptions, openDeferredLink } from './linking';
+import {
+  createLinkingOptions,
+  openDeferredLink,
+  openRequestedPath,
+  recordCurrentPath,
+} from './linking';
+import type { RouteAccess } from './route';
 import { routeNames, routes } from './route-table';
 import { Shell } from './shell/Shell';
 import { useRouteAccess } from './useRouteAccess';
 
 // Off by default in a browser, where inactive tabs would then stay in the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -33,20 +41,29 @@ function TabNavigator(): ReactNode {
   );
 }
 
+function renderStackScreens(level: RouteAccess): ReactNode[] {
+  return routeNames
+    .filter((name) => routes[name].access === level && !TAB_NAMES.includes(name))
+    .map((name) => <Stack.Screen key={name} name={name} component={routes[name].component} />);
+}
+
 export function AppNavigation(): ReactNode {
   const { colors, scheme } = useTheme();
   const { levels, resetKey } = useRouteAccess();
   const [linking] = useState(createLinkingOptions);
-  const stackRouteNames = levels.flatMap((level) =>
-    routeNames.filter((name) => routes[name].access === level && !TAB_NAMES.includes(name)),
-  );
+  const requestedPath = useLocationStore((state) => state.requestedPath);
 
   useEffect(() => openDeferredLink(levels), [levels]);
+  useEffect(() => {
+    if (requestedPath !== null) openRequestedPath(requestedPath, levels);
+  }, [requestedPath, levels]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={recordCurrentPath}
+      onStateChange={recordCurrentPath}
       theme={{
         ...DefaultTheme,
         dark: scheme === 'dark',
@@ -60,10 +77,10 @@ export function AppNavigation(): ReactNode {
       >
         <Stack.Group navigationKey={resetKey}>
           {levels.includes('member') && <Stack.Screen name="Tabs" component={TabNavigator} />}
-          {stackRouteNames.map((name) => (
-            <Stack.Screen key={name} name={name} component={routes[name].component} />
-          ))}
+          {levels.filter((level) => level !== 'public').flatMap(renderStackScreens)}
         </Stack.Group>
+        {/* Outside the group, so that they stay open across a sign-in or sign-out. */}
+        {renderStackScreens('public')}
       </Stack.Navigator>
     </NavigationContainer>
   );

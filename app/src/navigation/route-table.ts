@@ -5,6 +5,7 @@ import { adminRoutes } from './routes/admin';
 import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
 import { homeRoutes } from './routes/home';
+import { notificationRoutes } from './routes/notifications';
 
 /** The first route of each access level is the screen on which that level opens. */
 const typedRoutes = {
@@ -13,6 +14,7 @@ const typedRoutes = {
   ...accountRoutes,
   ...bookingRoutes,
   ...adminRoutes,
+  ...notificationRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -1,5 +1,6 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { Building } from '@lintel/core/contract/buildings';
+import { ApiError } from '@lintel/core/contract/errors';
 import { QueryObserver, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { Unsubscribe } from '../ports';
@@ -40,6 +41,17 @@ export async function joinBuilding(
   await queryClient.cancelQueries({ queryKey: BUILDING_LIST_KEY });
   queryClient.setQueryData(BUILDING_LIST_KEY, buildings);
   return buildings.find((building) => building.id === buildingId);
+}
+
+/** Selects a building of which the user is an active member, unless it is open already. */
+export async function switchToBuilding(buildingId: string): Promise<void> {
+  const isTarget = (building: Building | null): boolean =>
+    building?.id === buildingId && building.status === 'active';
+  if (isTarget(useBuildingStore.getState().building)) return;
+
+  const building = (await queryClient.fetchQuery(buildingListQuery)).find(isTarget);
+  if (!building) throw new ApiError('not_member', `No active membership in building ${buildingId}`);
+  selectBuilding(building);
 }
 
 export async function leaveBuilding(buildingId: string): Promise<void> {

@@ -22,7 +22,7 @@ export interface ScreenProps<Name extends ScreenName> {
   navigation: { setParams(params: Partial<ScreenParams[Name]>): void };
 }
 
-type Destination =
+export type Destination =
   | {
       [Name in ScreenName]: undefined extends ScreenParams[Name]
         ? [name: Name, params?: ScreenParams[Name]]

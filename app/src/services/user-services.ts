@@ -6,6 +6,9 @@ import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
 import { openSocket, type EventHandlers } from './client/socket';
 import { memberEventHandlers } from './members';
+import { alertEventHandlers } from './notification-alerts';
+import { notificationEventHandlers } from './notifications';
+import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
 
 const EVENT_HANDLERS: EventHandlers[] = [
@@ -14,10 +17,12 @@ const EVENT_HANDLERS: EventHandlers[] = [
   buildingEventHandlers,
   memberEventHandlers,
   resourceEventHandlers,
+  alertEventHandlers,
+  notificationEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
-const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [watchBuildingList];
+const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [watchBuildingList, startPushService];
 
 /** Starts what runs for as long as `user` is signed in. */
 export function startUserServices(user: User): Unsubscribe {

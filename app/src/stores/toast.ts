@@ -4,6 +4,8 @@ import { describeError } from '../utils/errors';
 export interface ToastMessage {
   tone: 'success' | 'danger' | 'info';
   text: string;
+  /** A second line, below `text`. */
+  detail?: string;
   onPress?: () => void;
 }
 

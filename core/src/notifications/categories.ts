@@ -5,26 +5,28 @@ export interface Delivery {
   email: boolean;
 }
 
+/** The sections of the settings screen. Only managers see, and keep, what is in "managing". */
+export const CATEGORY_GROUPS = ['booking', 'building', 'chat', 'managing'] as const;
+
 interface CategoryDefinition {
+  group: (typeof CATEGORY_GROUPS)[number];
   defaults: Delivery;
   /** Users who have turned on neither alerts nor e-mail get no inbox entry either. */
   isOptIn?: true;
-  /** Offered to managers only, and deleted from the inbox of a demoted manager. */
-  isForManagers?: true;
 }
 
 const definitions = {
-  bookings: { defaults: { alert: true, email: true } },
-  waitingList: { defaults: { alert: true, email: true } },
-  reminders: { defaults: { alert: true, email: false } },
-  helpRequests: { defaults: { alert: true, email: true } },
-  serviceRequests: { defaults: { alert: true, email: false } },
-  directMessages: { defaults: { alert: true, email: false } },
-  channelMessages: { defaults: { alert: false, email: false }, isOptIn: true },
-  news: { defaults: { alert: true, email: false } },
-  membership: { defaults: { alert: true, email: true } },
-  joinRequests: { defaults: { alert: true, email: false }, isForManagers: true },
-  moderation: { defaults: { alert: true, email: false }, isForManagers: true },
+  bookings: { group: 'booking', defaults: { alert: true, email: true } },
+  waitingList: { group: 'booking', defaults: { alert: true, email: true } },
+  reminders: { group: 'booking', defaults: { alert: true, email: false } },
+  helpRequests: { group: 'building', defaults: { alert: true, email: true } },
+  serviceRequests: { group: 'building', defaults: { alert: true, email: false } },
+  news: { group: 'building', defaults: { alert: true, email: false } },
+  membership: { group: 'building', defaults: { alert: true, email: true } },
+  directMessages: { group: 'chat', defaults: { alert: true, email: false } },
+  channelMessages: { group: 'chat', defaults: { alert: false, email: false }, isOptIn: true },
+  joinRequests: { group: 'managing', defaults: { alert: true, email: false } },
+  moderation: { group: 'managing', defaults: { alert: true, email: false } },
 } satisfies Record<string, CategoryDefinition>;
 
 /** A row of the notification settings. */

@@ -10,7 +10,7 @@ export type NotificationFacts = Record<string, string | number>;
  * i18next templates, shared by the app and by mail. They can use each fact, `actor`, `building` and
  * `count`; with a `start` fact also `date` and `time`, which is a range if there is an `end` fact.
  */
-export type NotificationText = { title: string } & (
+type NotificationText = { title: string } & (
   { body: string } | { body_one: string; body_other: string }
 );
 

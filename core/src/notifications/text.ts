@@ -1,16 +1,16 @@
+import { DELETED_USER_NAME } from '../contract/deletion';
 import type { InboxNotification } from '../contract/notifications';
 import { getLocalDate, type LocalDate } from '../rules/building-time';
-import type { NotificationFacts, NotificationText } from './kind';
+import type { NotificationFacts } from './kind';
 import { KIND_NAMES, notificationKinds, type NotificationKindName } from './registry';
 
-/** The English templates of every kind, as an i18next resource. */
+/** The English templates of every kind, as an i18next resource. The key `body` covers its plurals. */
 export const notificationTexts = Object.fromEntries(
   KIND_NAMES.map((name) => [name, notificationKinds[name].text]),
-) as Record<NotificationKindName, NotificationText>;
+) as Record<NotificationKindName, { title: string; body: string }>;
 
 /** The parts of a text that depend on the reader's locale. */
 export interface TextLocale {
-  deletedUserName: string;
   formatDate(date: LocalDate): string;
   formatTime(instant: Date, timeZone: string): string;
 }
@@ -37,7 +37,7 @@ export function getTemplateValues(
   return {
     ...notification.facts,
     ...formatTimeValues(notification, locale),
-    actor: notification.actorName ?? locale.deletedUserName,
+    actor: notification.actorName ?? DELETED_USER_NAME,
     building: notification.buildingName,
     count: notification.count,
   };

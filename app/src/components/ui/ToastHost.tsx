@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,12 +18,15 @@ const ICON_BY_TONE: Record<ToastMessage['tone'], IconName> = {
   info: 'information-circle',
 };
 
-function ToastCard({ tone, text, onPress }: ToastMessage): ReactNode {
+function ToastCard({ tone, text, detail, onPress }: ToastMessage): ReactNode {
   const styles = useStyles();
   const content = (
     <>
       <Icon name={ICON_BY_TONE[tone]} color={tone} size={sizes.iconLarge} />
-      <Text variant="label">{text}</Text>
+      <View style={styles.lines}>
+        <Text variant="label">{text}</Text>
+        {Boolean(detail) && <Text variant="detail">{detail}</Text>}
+      </View>
     </>
   );
   if (!onPress) return <View style={styles.card}>{content}</View>;
@@ -53,7 +57,7 @@ function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
       visibilityTime: VISIBLE_DURATION_MS,
       onHide: dismissToast,
     });
-    AccessibilityInfo.announceForAccessibility(toast.text);
+    AccessibilityInfo.announceForAccessibility(joinDetails(toast.text, toast.detail));
   }, [toast]);
   return <Toast config={TOAST_CONFIG} type="none" topOffset={insets.top + spacing.md} />;
 }
@@ -102,5 +106,6 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
+  lines: { flexShrink: 1 },
   pressableCard: { pointerEvents: 'auto' },
 }));

@@ -8,6 +8,7 @@ import { home } from './home';
 import { mediaErrors } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
+import { notifications } from './notifications';
 import { resourceErrors, resources } from './resources';
 
 const errors = {
@@ -32,4 +33,5 @@ export const en = {
   more,
   resources,
   time,
+  notifications,
 };

@@ -17,7 +17,6 @@ void i18n.init({
 });
 
 const MAIL_LOCALE: TextLocale = {
-  deletedUserName: 'Deleted user',
   formatDate: (date) =>
     new Date(date).toLocaleDateString('en-GB', {
       weekday: 'long',

@@ -10,7 +10,7 @@ import { notifications } from '../tables';
 const RETENTION_DAYS = 60;
 
 const MANAGER_KINDS = KIND_NAMES.filter(
-  (name) => notificationCategories[notificationKinds[name].category].isForManagers,
+  (name) => notificationCategories[notificationKinds[name].category].group === 'managing',
 );
 
 function publishInboxChange(

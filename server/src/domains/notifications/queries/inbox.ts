@@ -6,6 +6,7 @@ import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { createPage, decodeCursor, instantCursorSchema } from '../../../db/pagination';
+import { selectIfUserShown } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { buildings } from '../../buildings/tables';
 import { memberships } from '../../members/tables';
@@ -69,7 +70,7 @@ async function selectNotifications(
       buildingId: notifications.buildingId,
       buildingName: buildings.name,
       timezone: buildings.timezone,
-      actorName: users.displayName,
+      actorName: selectIfUserShown(users.displayName),
       facts: notifications.facts,
       count: notifications.count,
       createdAt: notifications.createdAt,
@@ -78,7 +79,7 @@ async function selectNotifications(
     .from(notifications)
     .innerJoin(memberships, activeMembershipJoin)
     .innerJoin(buildings, eq(buildings.id, notifications.buildingId))
-    .leftJoin(users, and(eq(users.id, notifications.actorId), isNull(users.deletionRequestedAt)))
+    .leftJoin(users, eq(users.id, notifications.actorId))
     .where(and(eq(notifications.userId, userId), condition))
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
     .limit(limit);

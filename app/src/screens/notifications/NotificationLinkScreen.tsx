@@ -1,0 +1,41 @@
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryPlaceholder } from '../../components/layout/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { replaceScreen, type ScreenProps } from '../../services/navigation';
+import { openNotification, useNotification } from '../../services/notifications';
+import { useBuildingStore } from '../../stores/building';
+import { showErrorToast } from '../../stores/toast';
+
+/** The target of a mail's link. It forwards to the screen that the notification is about. */
+export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useNotification(route.params.notificationId);
+  const notification = query.data;
+  const isMember = useBuildingStore((state) => state.building?.status === 'active');
+  const parent = isMember ? 'Notifications' : 'BuildingChoice';
+
+  useEffect(() => {
+    if (notification) openNotification(notification).catch(showErrorToast);
+  }, [notification]);
+
+  return (
+    <Screen title={t('notifications.title')} parent={parent} isNarrow>
+      {hasErrorCode(query.error, 'not_found') ? (
+        <EmptyState
+          icon="notifications-off-outline"
+          tone="neutral"
+          title={t('notifications.goneTitle')}
+          message={t('notifications.goneMessage')}
+        >
+          <Button label={t('common.continue')} onPress={() => replaceScreen(parent)} />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={query} skeletonRowCount={1} />
+      )}
+    </Screen>
+  );
+}
