@@ -17,6 +17,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     android: { ...expo.android, package: 'app.lintel.dev' },
     // That plugin forbids plain HTTP, which the development server speaks.
     plugins: expo.plugins?.filter((plugin) => plugin[0] !== 'expo-build-properties'),
-    experiments: { reactCompiler: true },
+    // An export is served below /app, like the release; the bundler serves from its root.
+    experiments: process.env.NODE_ENV === 'production' ? expo.experiments : { reactCompiler: true },
   };
 }

@@ -2,6 +2,7 @@ import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
+import { notificationPersonalData } from '../domains/notifications/personal-data';
 import { resourcePersonalData } from '../domains/resources/personal-data';
 import { queuePersonalData } from '../queue/personal-data';
 import type { PersonalData } from './declaration';
@@ -14,4 +15,5 @@ export const personalDataMap: PersonalData[] = [
   memberPersonalData,
   resourcePersonalData,
   queuePersonalData,
+  notificationPersonalData,
 ];

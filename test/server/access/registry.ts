@@ -4,6 +4,7 @@ import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
 import { healthSamples } from './samples/health';
 import { memberSamples } from './samples/members';
+import { notificationSamples } from './samples/notifications';
 import { resourceSamples } from './samples/resources';
 
 export const accessSamples: AccessSamples = {
@@ -13,4 +14,5 @@ export const accessSamples: AccessSamples = {
   ...healthSamples,
   ...memberSamples,
   ...resourceSamples,
+  ...notificationSamples,
 };

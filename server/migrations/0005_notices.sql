@@ -1,0 +1,1 @@
+CREATE INDEX "notifications_building_index" ON "notifications" USING btree ("building_id");
