@@ -2,7 +2,12 @@ import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from './context';
 import { accountHandlers } from './domains/accounts/handlers';
-import { bookingHandlers } from './domains/bookings/handlers';
+import {
+  bookingHandlers,
+  seriesHandlers,
+  parkingHandlers,
+  availabilityCommandHandlers,
+} from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { mediaHandlers } from './domains/media/handlers';
@@ -24,4 +29,5 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {
   ...buildingCommandHandlers,
+  ...availabilityCommandHandlers,
 };

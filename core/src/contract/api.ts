@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints, type AccountEvents } from './accounts';
+import { availabilityCommands, type AvailabilityEvents } from './availability';
+import { seriesEndpoints } from './booking-series';
 import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
 import type { DeletionEvents } from './deletion';
@@ -23,6 +25,7 @@ export const endpoints = {
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
 export const socketCommands = {
   ...buildingCommands,
+  ...availabilityCommands,
 };
 
 /** Payloads of the Socket.IO events from server to client. */

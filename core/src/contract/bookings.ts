@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { BOOKING_TIME_VIOLATIONS } from '../rules/booking-rules';
+import { RESERVATION_ERRORS } from '../rules/booking-rules';
+import { PARKING_FEATURES } from '../rules/parking';
 import { getDurationMinutes } from '../rules/time-ranges';
 import type { EndpointTable } from './endpoint';
 import { MAX_CAPACITY, resourceSchema, resourceTypeSchema } from './resources';
@@ -16,7 +17,24 @@ import {
 const bookingStatusSchema = z.enum(['confirmed', 'cancelled']);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
-const bookingSchema = z.object({
+export const bookingTitleSchema = createTextSchema(120);
+
+export const parkingFeatureSchema = z.enum(PARKING_FEATURES).nullable();
+
+export const seriesSchema = z.object({
+  id: idSchema,
+  /** Null if each occurrence takes any free parking space that has `feature`. */
+  resourceId: idSchema.nullable(),
+  feature: parkingFeatureSchema,
+  /** ISO weekdays: 1 is Monday and 7 is Sunday. */
+  weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+  intervalWeeks: z.literal([1, 2]),
+  firstDate: z.iso.date(),
+  lastDate: z.iso.date(),
+});
+export type Series = z.infer<typeof seriesSchema>;
+
+export const bookingSchema = z.object({
   id: idSchema,
   resourceId: idSchema,
   buildingId: idSchema,
@@ -28,18 +46,38 @@ const bookingSchema = z.object({
   title: z.string().nullable(),
   createdAt: instantSchema,
   resource: resourceSchema,
+  series: seriesSchema.nullable(),
 });
 export type Booking = z.input<typeof bookingSchema>;
 export type BookingRecord = z.output<typeof bookingSchema>;
 
-const resourceAvailabilitySchema = resourceSchema.extend({
-  /** Whether the resource is free for the whole requested range. */
-  free: z.boolean(),
+const cancellationSchema = z.object({
+  /** `access_ended`: the owner left, was removed or requested deletion. */
+  cause: z.enum(['owner', 'manager', 'access_ended']),
+  cancelledAt: instantSchema,
+  /** Null if no user cancelled it, or if that user has requested deletion. */
+  cancelledByName: z.string().nullable(),
+  reason: z.string().nullable(),
+});
+export type Cancellation = z.input<typeof cancellationSchema>;
+export type CancellationRecord = z.output<typeof cancellationSchema>;
+export type CancelCause = Cancellation['cause'];
+
+const bookingDetailSchema = bookingSchema.extend({ cancellation: cancellationSchema.nullable() });
+export type BookingDetail = z.input<typeof bookingDetailSchema>;
+
+export const resourceBusyTimesSchema = resourceSchema.extend({
   /**
    * `[start, end]` in Unix seconds, in order, of each booking that could overlap one that starts
-   * on the requested day. Clients check other times of that day without another request.
+   * on a requested day. Clients check other times of that day without another request.
    */
   busy: z.array(z.tuple([z.int(), z.int()])),
+});
+export type ResourceBusyTimes = z.infer<typeof resourceBusyTimesSchema>;
+
+const resourceAvailabilitySchema = resourceBusyTimesSchema.extend({
+  /** Whether the resource is free for the whole requested range. */
+  free: z.boolean(),
 });
 export type ResourceAvailability = z.infer<typeof resourceAvailabilitySchema>;
 
@@ -81,16 +119,36 @@ export const bookingEndpoints = {
       resourceId: idSchema,
       start: instantSchema,
       end: instantSchema,
-      title: createTextSchema(120).optional(),
+      title: bookingTitleSchema.optional(),
     }),
     output: bookingSchema,
-    errors: [
-      ...BOOKING_TIME_VIOLATIONS,
-      'overlap',
-      'parking_limit',
-      'resource_inactive',
-      'id_conflict',
-    ],
+    errors: [...RESERVATION_ERRORS, 'id_conflict'],
+  },
+  getBooking: {
+    summary: "Returns one of the caller's bookings and, if it is cancelled, by whom and why.",
+    method: 'GET',
+    path: '/bookings/:bookingId',
+    access: 'member',
+    scopeField: 'bookingId',
+    input: z.object({ bookingId: idSchema }),
+    output: bookingDetailSchema,
+    errors: ['not_found'],
+  },
+  changeBooking: {
+    summary: "Changes one of the caller's bookings before its start. A rejection changes nothing.",
+    method: 'PATCH',
+    path: '/bookings/:bookingId',
+    access: 'member',
+    scopeField: 'bookingId',
+    input: z.object({
+      bookingId: idSchema,
+      resourceId: idSchema.optional(),
+      start: instantSchema.optional(),
+      end: instantSchema.optional(),
+      title: bookingTitleSchema.optional(),
+    }),
+    output: bookingSchema,
+    errors: [...RESERVATION_ERRORS, 'not_found', 'booking_started', 'booking_cancelled'],
   },
   cancelBooking: {
     summary: "Cancels one of the caller's bookings before its start.",
@@ -98,7 +156,11 @@ export const bookingEndpoints = {
     path: '/bookings/:bookingId/cancel',
     access: 'member',
     scopeField: 'bookingId',
-    input: z.object({ bookingId: idSchema }),
+    input: z.object({
+      bookingId: idSchema,
+      /** `following` also cancels the later occurrences of the booking's series, and ends it. */
+      scope: z.enum(['single', 'following']).default('single'),
+    }),
     output: bookingSchema,
     errors: ['not_found', 'booking_started'],
   },
@@ -106,6 +168,14 @@ export const bookingEndpoints = {
     summary: "Lists the caller's confirmed bookings that have not ended, earliest first.",
     method: 'GET',
     path: '/buildings/:buildingId/bookings/mine',
+    access: 'member',
+    input: buildingScopeSchema.extend(pageFields),
+    output: createPageSchema(bookingSchema),
+  },
+  listMyPastBookings: {
+    summary: "Lists the caller's ended and cancelled bookings, latest first.",
+    method: 'GET',
+    path: '/buildings/:buildingId/bookings/past',
     access: 'member',
     input: buildingScopeSchema.extend(pageFields),
     output: createPageSchema(bookingSchema),

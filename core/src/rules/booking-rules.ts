@@ -7,6 +7,7 @@ import { getDurationMinutes, type TimeRange } from './time-ranges';
 export const STEP_MINUTES = 15;
 export const MAX_BOOKING_MINUTES = 10 * 60;
 export const BOOKING_WINDOW_DAYS = 30;
+const REMINDER_LEAD_MINUTES = 15;
 
 // The current offset of every IANA zone is a multiple of 15 minutes, so all zones share one grid.
 const STEP_MS = STEP_MINUTES * millisecondsInMinute;
@@ -19,6 +20,14 @@ export const BOOKING_TIME_VIOLATIONS = [
 ] as const;
 export type BookingTimeViolation = (typeof BOOKING_TIME_VIOLATIONS)[number];
 
+/** The error code of every rule that a booking of a given resource can violate. */
+export const RESERVATION_ERRORS = [
+  ...BOOKING_TIME_VIOLATIONS,
+  'overlap',
+  'parking_limit',
+  'resource_inactive',
+] as const;
+
 function isOnGrid(instant: Date): boolean {
   return instant.getTime() % STEP_MS === 0;
 }
@@ -26,6 +35,10 @@ function isOnGrid(instant: Date): boolean {
 /** The start of the quarter-hour that is running at `now`. */
 export function getEarliestStart(now: Date): Date {
   return new Date(Math.floor(now.getTime() / STEP_MS) * STEP_MS);
+}
+
+export function getNextStart(now: Date): Date {
+  return addMinutes(getEarliestStart(now), STEP_MINUTES);
 }
 
 export function getLastStartDate(now: Date, timeZone: string): LocalDate {
@@ -50,6 +63,21 @@ export function findTimeViolation(
 /** From its start, a booking is read-only for everyone. */
 export function hasStarted({ start }: TimeRange, now: Date): boolean {
   return start <= now;
+}
+
+/** Null if the booking starts too soon after `now` to need a reminder. */
+export function getReminderTime({ start }: TimeRange, now: Date): Date | null {
+  const reminderTime = addMinutes(start, -REMINDER_LEAD_MINUTES);
+  return reminderTime > now ? reminderTime : null;
+}
+
+/** The range that covers every booking that can start from `today` to the last start date. */
+export function getBookingWindow(today: LocalDate, timeZone: string): TimeRange {
+  const lastDay = getDayRange(addLocalDays(today, BOOKING_WINDOW_DAYS), timeZone);
+  return {
+    start: getDayRange(today, timeZone).start,
+    end: addMinutes(lastDay.end, MAX_BOOKING_MINUTES),
+  };
 }
 
 /** The range that covers `range` and every booking that could start on the same local date. */

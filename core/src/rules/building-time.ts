@@ -27,7 +27,7 @@ export function getWallClock(instant: Date, timeZone: string): Date {
   return new Date(instant.getTime() + getOffsetMs(instant.getTime(), timeZone));
 }
 
-function formatUtcDate(date: Date): LocalDate {
+export function formatUtcDate(date: Date): LocalDate {
   return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 

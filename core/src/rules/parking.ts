@@ -1,4 +1,6 @@
+import type { Resource } from '../contract/resources';
 import { getLocalDate } from './building-time';
+import { listFreeResources, type ResourceSchedule } from './schedules';
 import { hasOverlap, type TimeRange } from './time-ranges';
 
 /**
@@ -13,5 +15,54 @@ export function findParkingConflict<HeldBooking extends TimeRange>(
   const startDate = getLocalDate(range.start, timeZone);
   return heldBookings.find(
     (held) => getLocalDate(held.start, timeZone) === startDate || hasOverlap(held, range),
+  );
+}
+
+export const PARKING_FEATURES = ['evCharger', 'accessible', 'motorbike'] as const;
+export type ParkingFeature = (typeof PARKING_FEATURES)[number];
+
+// Equipment is free text, so each feature has several spellings.
+const EQUIPMENT_PATTERNS: Record<ParkingFeature, RegExp> = {
+  evCharger: /\b(ev|charger|charging|charge point|electric)\b/i,
+  accessible: /\b(accessible|accessibility|disabled|disability|wheelchair)\b/i,
+  motorbike: /\b(motor[ -]?bike|motor[ -]?cycle|moped|scooter)s?\b/i,
+};
+
+export function hasParkingFeature({ equipment }: Resource, feature: ParkingFeature): boolean {
+  return equipment.some((item) => EQUIPMENT_PATTERNS[feature].test(item));
+}
+
+/** Accessible and motorbike spaces are assigned only to a user who asks for that feature. */
+export function isAssignable(space: Resource, requestedFeature: ParkingFeature | null): boolean {
+  return PARKING_FEATURES.every((feature) =>
+    feature === requestedFeature
+      ? hasParkingFeature(space, feature)
+      : feature === 'evCharger' || !hasParkingFeature(space, feature),
+  );
+}
+
+export interface SpaceRequest extends TimeRange {
+  feature: ParkingFeature | null;
+}
+
+/** The space that "any free space" assigns: one without a charger first, then the usual one. */
+export function pickParkingSpace(
+  schedules: ResourceSchedule[],
+  request: SpaceRequest,
+  usualResourceId?: string,
+): Resource | undefined {
+  const freeSpaces = listAssignableSpaces(schedules, request);
+  const spacesWithoutCharger = freeSpaces.filter((space) => !hasParkingFeature(space, 'evCharger'));
+  const candidates = spacesWithoutCharger.length > 0 ? spacesWithoutCharger : freeSpaces;
+  return candidates.find(({ id }) => id === usualResourceId) ?? candidates[0];
+}
+
+/** The spaces that are free for `request` and may be assigned to it. */
+export function listAssignableSpaces(
+  schedules: ResourceSchedule[],
+  request: SpaceRequest,
+): Resource[] {
+  return listFreeResources(schedules, request).filter((space) =>
+    isAssignable(space, request.feature),
   );
 }

@@ -6,6 +6,7 @@ import type { ResourceType } from '../contract/resources';
 import {
   BOOKING_WINDOW_DAYS,
   getEarliestStart,
+  getNextStart,
   MAX_BOOKING_MINUTES,
   STEP_MINUTES,
 } from './booking-rules';
@@ -41,10 +42,6 @@ const MORNING_START_MINUTE = 7 * 60;
 
 function listSteps(first: Date, stepCount: number): Date[] {
   return Array.from({ length: stepCount }, (_, index) => addMinutes(first, index * STEP_MINUTES));
-}
-
-function getNextStart(now: Date): Date {
-  return addMinutes(getEarliestStart(now), STEP_MINUTES);
 }
 
 export function listBookableDates(now: Date, timeZone: string): LocalDate[] {

@@ -13,12 +13,24 @@ export function hasOverlap(a: TimeRange, b: TimeRange): boolean {
   return a.start.getTime() < b.end.getTime() && b.start.getTime() < a.end.getTime();
 }
 
+export function isSameRange(a: TimeRange, b: TimeRange): boolean {
+  return a.start.getTime() === b.start.getTime() && a.end.getTime() === b.end.getTime();
+}
+
 export function getDurationMinutes({ start, end }: TimeRange): number {
   return (end.getTime() - start.getTime()) / millisecondsInMinute;
 }
 
 export function parseIsoRange({ start, end }: { start: string; end: string }): TimeRange {
   return { start: new Date(start), end: new Date(end) };
+}
+
+export function formatIsoRange({ start, end }: TimeRange): { start: string; end: string } {
+  return { start: start.toISOString(), end: end.toISOString() };
+}
+
+export function formatUnixRange({ start, end }: TimeRange): UnixRange {
+  return [start.getTime() / millisecondsInSecond, end.getTime() / millisecondsInSecond];
 }
 
 export function parseUnixRange([start, end]: UnixRange): TimeRange {

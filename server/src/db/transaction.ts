@@ -1,12 +1,15 @@
 import type { ServerContext, Transaction } from '../context';
 import { getDatabase } from './connection';
 
-/** Runs `operation` in a READ COMMITTED transaction and publishes its events after the commit. */
+/**
+ * Runs `operation` in a READ COMMITTED transaction and publishes its events after the commit.
+ * Of identical events, only the last is published.
+ */
 export async function runTransaction<Result>(
   context: ServerContext,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const afterCommit: (() => void)[] = [];
+  const eventByKey = new Map<string, () => void>();
   const client = await context.pool.connect();
   let result: Result;
   try {
@@ -16,7 +19,9 @@ export async function runTransaction<Result>(
       isTransaction: true,
       db: getDatabase(client),
       publishEvent: (audience, name, payload) => {
-        afterCommit.push(() => context.publishEvent(audience, name, payload));
+        const key = JSON.stringify([audience, name, payload]);
+        eventByKey.delete(key);
+        eventByKey.set(key, () => context.publishEvent(audience, name, payload));
       },
     });
     await client.query('COMMIT');
@@ -26,6 +31,6 @@ export async function runTransaction<Result>(
   } finally {
     client.release();
   }
-  for (const callback of afterCommit) callback();
+  for (const publishEvent of eventByKey.values()) publishEvent();
   return result;
 }

@@ -65,13 +65,17 @@ export const bookings = {
 };
 
 export const bookingErrors = {
+  booking_cancelled: "This booking was cancelled, so it can't be changed.",
   booking_started: "This booking has started, so it can't be changed or cancelled.",
   id_conflict: "That didn't go through. Please try again.",
   in_the_past: 'That time has passed. Pick a later one.',
   invalid_length: 'A booking lasts between 15 minutes and 10 hours.',
   off_grid: 'Bookings start and end on a quarter-hour.',
   overlap: 'Just taken, pick another slot',
+  parking_full: 'No space is free at that time',
   parking_limit: 'You already have a parking space that day',
   resource_inactive: 'This was just taken out of use. Pick another one.',
+  series_empty: 'None of these dates can be booked. Pick another time or other days.',
+  series_too_long: 'A repeat can run for up to six months.',
   too_far_ahead: 'You can book up to 30 days ahead.',
 };

@@ -1,11 +1,29 @@
+import type { availabilityCommands } from '@lintel/core/contract/availability';
+import type { seriesEndpoints } from '@lintel/core/contract/booking-series';
 import type { bookingEndpoints } from '@lintel/core/contract/bookings';
 import type { Handlers } from '@lintel/core/contract/handlers';
+import type { parkingEndpoints } from '@lintel/core/contract/parking';
 import type { ServerContext } from '../../context';
-import { runBuildingTransaction } from './operations/building-transaction';
-import { cancelBooking } from './operations/cancel-booking';
-import { createBooking } from './operations/create-booking';
-import { getAvailability } from './queries/availability';
-import { listUpcomingBookings } from './queries/bookings';
+import type { SocketContext } from '../../socket/types';
+import { subscribeToAvailability } from './operations/booking-events';
+import {
+  runBuildingTransaction,
+  runReservationTransaction,
+} from './operations/building-transaction';
+import { cancelBooking, cancelFollowingOccurrences } from './operations/cancel-booking';
+import { changeBooking } from './operations/change-booking';
+import { bookAnySpace, createBooking } from './operations/create-booking';
+import { createSeries, previewSeries } from './operations/create-series';
+import { joinWaitlist, leaveWaitlist } from './operations/waitlist';
+import { getAvailability, getParkingAvailability } from './queries/availability';
+import {
+  findCancellation,
+  getOwnBooking,
+  listPastBookings,
+  listUpcomingBookings,
+} from './queries/bookings';
+import { findUsualParking } from './queries/usual-parking';
+import { listOwnWaitlistEntries } from './queries/waitlist';
 
 export const bookingHandlers: Handlers<ServerContext, typeof bookingEndpoints> = {
   getAvailability: ({ db }, { timezone }, input) => getAvailability(db, timezone, input),
@@ -13,10 +31,65 @@ export const bookingHandlers: Handlers<ServerContext, typeof bookingEndpoints> =
   listMyBookings: ({ db, clock }, caller, input) =>
     listUpcomingBookings(db, caller, clock.now(), input),
 
+  listMyPastBookings: ({ db, clock }, caller, input) =>
+    listPastBookings(db, caller, clock.now(), input),
+
+  getBooking: async ({ db }, caller, { bookingId }) => ({
+    ...(await getOwnBooking(db, caller, bookingId)),
+    cancellation: await findCancellation(db, bookingId),
+  }),
+
   createBooking,
 
-  cancelBooking: (context, caller, { bookingId }) =>
-    runBuildingTransaction(context, caller.buildingId, (transaction) =>
-      cancelBooking(transaction, caller, bookingId),
+  changeBooking: (context, caller, { bookingId, ...changes }) =>
+    runReservationTransaction(context, caller.buildingId, async (transaction) =>
+      changeBooking(transaction, await getOwnBooking(transaction.db, caller, bookingId), changes),
     ),
+
+  cancelBooking: (context, caller, { bookingId, scope }) =>
+    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
+      const booking = await getOwnBooking(transaction.db, caller, bookingId);
+      const cancellation = { cancelCause: 'owner', cancelledBy: caller.userId } as const;
+      const cancelledBooking = await cancelBooking(transaction, booking, cancellation);
+      if (scope === 'following')
+        await cancelFollowingOccurrences(transaction, booking, cancellation);
+      return cancelledBooking;
+    }),
+};
+
+export const seriesHandlers: Handlers<ServerContext, typeof seriesEndpoints> = {
+  previewSeries,
+  createSeries,
+};
+
+export const parkingHandlers: Handlers<ServerContext, typeof parkingEndpoints> = {
+  getParkingAvailability: ({ db, clock }, { timezone }, input) =>
+    getParkingAvailability(db, timezone, clock.now(), input),
+
+  getUsualParking: async ({ db }, caller) => ({ usual: await findUsualParking(db, caller) }),
+
+  bookAnySpace,
+
+  listMyWaitlistEntries: async ({ db, clock }, caller) => ({
+    items: await listOwnWaitlistEntries(db, caller, clock.now()),
+    nextCursor: null,
+  }),
+
+  joinWaitlist: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, async (transaction) => ({
+      entry: await joinWaitlist(transaction, caller, input),
+    })),
+
+  leaveWaitlist: (context, caller, { entryId }) =>
+    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
+      await leaveWaitlist(transaction, caller, entryId);
+      return {};
+    }),
+};
+
+export const availabilityCommandHandlers: Handlers<SocketContext, typeof availabilityCommands> = {
+  'availability:subscribe': async ({ socket }, { buildingId }, { types }) => {
+    await subscribeToAvailability(socket, buildingId, types);
+    return {};
+  },
 };

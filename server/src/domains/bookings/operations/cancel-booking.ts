@@ -1,50 +1,74 @@
-import type { BookingRecord } from '@lintel/core/contract/bookings';
-import { ApiError } from '@lintel/core/contract/errors';
-import { hasStarted } from '@lintel/core/rules/booking-rules';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import type { BookingRecord, CancelCause } from '@lintel/core/contract/bookings';
+import { addLocalDays } from '@lintel/core/rules/building-time';
+import { and, eq, gt, gte, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
-import { targetUsers } from '../../../socket/audience';
 import type { MembershipKey } from '../../members/queries';
-import { findOwnBooking } from '../queries/bookings';
+import { matchOwner } from '../queries/bookings';
+import { updateBookings } from '../queries/reservation';
+import { deleteOwnSeries, findOccurrenceDate, truncateSeries } from '../queries/series';
 import { bookings, isConfirmed } from '../tables';
+import { publishBookingChange } from './booking-events';
+import { checkNotStarted } from './change-booking';
+import { leaveWaitlist } from './waitlist';
 
+interface CancellationFields {
+  cancelCause: CancelCause;
+  cancelledBy?: string;
+  cancelReason?: string;
+}
+
+/** Cancels the confirmed bookings that match `condition`. */
 async function cancelMatchingBookings(
-  { db, publishEvent }: BuildingTransaction,
-  { buildingId, userId }: MembershipKey,
-  condition: SQL,
+  transaction: BuildingTransaction,
+  condition: SQL | undefined,
+  cancellation: CancellationFields,
 ): Promise<void> {
-  await db
-    .update(bookings)
-    .set({ status: 'cancelled' })
-    .where(
-      and(eq(bookings.userId, userId), eq(bookings.buildingId, buildingId), isConfirmed, condition),
-    );
-  publishEvent(targetUsers([userId]), 'bookings:changed', { buildingId });
+  const cancelledBookings = await updateBookings(transaction.db, and(isConfirmed, condition), {
+    ...cancellation,
+    status: 'cancelled',
+    remindAt: null,
+    updatedAt: transaction.clock.now(),
+  });
+  for (const booking of cancelledBookings) publishBookingChange(transaction, booking, 'released');
 }
 
 /** Idempotent: cancelling a cancelled booking returns it unchanged. */
 export async function cancelBooking(
   transaction: BuildingTransaction,
-  owner: MembershipKey,
-  bookingId: string,
+  booking: BookingRecord,
+  cancellation: CancellationFields,
 ): Promise<BookingRecord> {
-  const booking = await findOwnBooking(transaction.db, owner, bookingId);
-  if (!booking) throw new ApiError('not_found', `The caller has no booking ${bookingId}`);
   if (booking.status === 'cancelled') return booking;
-  if (hasStarted(booking, transaction.clock.now())) {
-    throw new ApiError(
-      'booking_started',
-      `Booking ${bookingId} started at ${booking.start.toISOString()}`,
-    );
-  }
-  await cancelMatchingBookings(transaction, owner, eq(bookings.id, bookingId));
+  checkNotStarted(booking, transaction.clock.now());
+  await cancelMatchingBookings(transaction, eq(bookings.id, booking.id), cancellation);
   return { ...booking, status: 'cancelled' };
 }
 
-/** Cancels all of the owner's bookings in the building that have not started. */
-export function cancelFutureBookings(
+/** Ends the series of `booking` before it, and cancels the occurrences from there on. */
+export async function cancelFollowingOccurrences(
+  transaction: BuildingTransaction,
+  { id, series }: BookingRecord,
+  cancellation: CancellationFields,
+): Promise<void> {
+  const { db, clock } = transaction;
+  const occurrenceDate = await findOccurrenceDate(db, id);
+  if (!series || !occurrenceDate) return;
+  await truncateSeries(db, series.id, addLocalDays(occurrenceDate, -1));
+  const isFollowing = and(
+    eq(bookings.seriesId, series.id),
+    gte(bookings.occurrenceDate, occurrenceDate),
+    gt(bookings.start, clock.now()),
+  );
+  await cancelMatchingBookings(transaction, isFollowing, cancellation);
+}
+
+/** Cancels the owner's bookings that have not started, their series and their waitlist entries. */
+export async function cancelFutureBookings(
   transaction: BuildingTransaction,
   owner: MembershipKey,
 ): Promise<void> {
-  return cancelMatchingBookings(transaction, owner, gt(bookings.start, transaction.clock.now()));
+  const isOwnFutureBooking = and(matchOwner(owner), gt(bookings.start, transaction.clock.now()));
+  await cancelMatchingBookings(transaction, isOwnFutureBooking, { cancelCause: 'access_ended' });
+  await deleteOwnSeries(transaction.db, owner);
+  await leaveWaitlist(transaction, owner);
 }

@@ -2,40 +2,57 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
-import type { ServerContext } from '../../../context';
+import type { BuildingTransaction, Database, ServerContext } from '../../../context';
 import type { MembershipKey } from '../../members/queries';
 import { getResource } from '../../resources/queries';
-import { findOwnBooking } from '../queries/bookings';
-import { runBuildingTransaction } from './building-transaction';
+import { findOwnBooking, type BookingOwner } from '../queries/bookings';
+import { runBuildingTransaction, runReservationTransaction } from './building-transaction';
+import { chooseParkingSpace } from './choose-parking-space';
 import { reserveResource } from './reserve-resource';
 
-export async function createBooking(
-  context: ServerContext,
-  { buildingId, userId }: MembershipKey,
-  { id, resourceId, start, end, title }: ParsedInput<'createBooking'>,
+/** A retry of a request that succeeded gets its booking, whichever rule it would violate now. */
+async function createIdempotently(
+  db: Database,
+  owner: MembershipKey,
+  requestedId: string | undefined,
+  createWithId: (id: string) => Promise<BookingRecord>,
 ): Promise<BookingRecord> {
-  const { type } = await getResource(context.db, buildingId, resourceId);
-  const reservation = {
-    id: id ?? randomUUID(),
-    buildingId,
-    userId,
-    resourceId,
-    start,
-    end,
-    title: title || null,
-  };
   try {
-    return await runBuildingTransaction(
-      context,
-      buildingId,
-      (transaction) => reserveResource(transaction, reservation),
-      type === 'parking' ? 'exclusive' : 'shared',
-    );
+    return await createWithId(requestedId ?? randomUUID());
   } catch (error) {
-    // A retry of a request that succeeded gets its booking, whichever rule it would violate now.
     const earlierBooking =
-      id && error instanceof ApiError && (await findOwnBooking(context.db, reservation, id));
+      requestedId && error instanceof ApiError && (await findOwnBooking(db, owner, requestedId));
     if (earlierBooking) return earlierBooking;
     throw error;
   }
+}
+
+export async function createBooking(
+  context: ServerContext,
+  owner: MembershipKey,
+  input: ParsedInput<'createBooking'>,
+): Promise<BookingRecord> {
+  const { type } = await getResource(context.db, owner.buildingId, input.resourceId);
+  return createIdempotently(context.db, owner, input.id, (id) => {
+    const reservation = { ...owner, ...input, id, title: input.title || null };
+    const operation = (transaction: BuildingTransaction): Promise<BookingRecord> =>
+      reserveResource(transaction, reservation);
+    return type === 'parking'
+      ? runReservationTransaction(context, owner.buildingId, operation)
+      : runBuildingTransaction(context, owner.buildingId, operation, 'shared');
+  });
+}
+
+export function bookAnySpace(
+  context: ServerContext,
+  owner: BookingOwner,
+  { id: requestedId, title, ...request }: ParsedInput<'bookAnySpace'>,
+): Promise<BookingRecord> {
+  return createIdempotently(context.db, owner, requestedId, (id) =>
+    runReservationTransaction(context, owner.buildingId, async (transaction) => {
+      const { id: resourceId } = await chooseParkingSpace(transaction, owner, request);
+      const reservation = { ...owner, ...request, id, resourceId, title: title || null };
+      return reserveResource(transaction, reservation);
+    }),
+  );
 }

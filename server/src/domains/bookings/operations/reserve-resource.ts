@@ -1,8 +1,10 @@
-import type { BookingRecord } from '@lintel/core/contract/bookings';
+import type { BookingRecord, Series } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
+import type { Resource } from '@lintel/core/contract/resources';
 import {
   BOOKING_WINDOW_DAYS,
   findTimeViolation,
+  getReminderTime,
   MAX_BOOKING_MINUTES,
   STEP_MINUTES,
   type BookingTimeViolation,
@@ -10,20 +12,32 @@ import {
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { findParkingConflict } from '@lintel/core/rules/parking';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
-import type { BuildingTransaction, Database } from '../../../context';
-import { targetUsers } from '../../../socket/audience';
+import type { BuildingTransaction, Database, ServerContext } from '../../../context';
 import type { MembershipKey } from '../../members/queries';
 import {
   findReservationTarget,
+  hasOverlappingBooking,
   insertBooking,
   isBookingIdUsed,
   listParkingAroundDate,
 } from '../queries/reservation';
+import { publishBookingChange } from './booking-events';
 
-interface Reservation extends MembershipKey, TimeRange {
+/** Checks only read, so they also run outside a transaction, for a preview. */
+export type CheckContext = Pick<ServerContext, 'db' | 'clock'>;
+
+export interface Reservation extends MembershipKey, TimeRange {
+  /** An existing booking with this id is the one being changed, and is no conflict. */
   id: string;
   resourceId: string;
   title: string | null;
+}
+
+interface CheckedReservation {
+  resource: Resource;
+  timezone: string;
+  /** The columns that are derived from the resource and the time. */
+  derivedColumns: { parkingDate: LocalDate | null; remindAt: Date | null };
 }
 
 const MESSAGE_BY_VIOLATION: Record<BookingTimeViolation, string> = {
@@ -33,25 +47,78 @@ const MESSAGE_BY_VIOLATION: Record<BookingTimeViolation, string> = {
   too_far_ahead: `start is more than ${BOOKING_WINDOW_DAYS} days after today in the building's time zone`,
 };
 
-/** Determines which constraint rejected `reservation`. */
-async function diagnoseConflict(
+const OVERLAP_MESSAGE = 'Just taken, pick another slot';
+
+export function createNotMemberError({ buildingId, userId }: MembershipKey): ApiError {
+  return new ApiError(
+    'not_member',
+    `User ${userId} is not an active member of building ${buildingId}`,
+  );
+}
+
+export function checkTimeRules(range: TimeRange, now: Date, timezone: string): void {
+  const violation = findTimeViolation(range, now, timezone);
+  if (violation) throw new ApiError(violation, MESSAGE_BY_VIOLATION[violation]);
+}
+
+/** The limits on one user's parking, whichever space they ask for. */
+export async function checkParkingLimit(
   db: Database,
-  reservation: Reservation,
-  parkingDate: LocalDate | null,
+  request: MembershipKey & TimeRange & { id?: string },
   timezone: string,
-): Promise<ApiError> {
-  if (await isBookingIdUsed(db, reservation.id)) {
-    return new ApiError('id_conflict', `id ${reservation.id} belongs to another booking`);
-  }
-  // The parking limit comes before an overlap, since another space would not help.
-  const heldBookings = parkingDate ? await listParkingAroundDate(db, reservation, parkingDate) : [];
-  const heldBooking = findParkingConflict(heldBookings, reservation, timezone);
+): Promise<void> {
+  const date = getLocalDate(request.start, timezone);
+  const nearbyBookings = await listParkingAroundDate(db, request, date);
+  const otherBookings = nearbyBookings.filter(({ id }) => id !== request.id);
+  const heldBooking = findParkingConflict(otherBookings, request, timezone);
   if (heldBooking) {
-    return new ApiError('parking_limit', 'You already have a parking space that day', {
+    throw new ApiError('parking_limit', 'You already have a parking space that day', {
       bookingId: heldBooking.id,
     });
   }
-  return new ApiError('overlap', 'Just taken, pick another slot');
+}
+
+/** The rules that no database constraint enforces. Every create, change and preview passes here. */
+async function checkRules(
+  { db, clock }: CheckContext,
+  reservation: Reservation,
+): Promise<CheckedReservation> {
+  const { resourceId, start } = reservation;
+  // Read under the lock: a removal or deactivation can have committed since authorization.
+  const target = await findReservationTarget(db, reservation, resourceId);
+  if (!target) throw createNotMemberError(reservation);
+  const { resource, timezone } = target;
+  if (!resource.active)
+    throw new ApiError('resource_inactive', `Resource ${resourceId} is deactivated`);
+
+  const now = clock.now();
+  checkTimeRules(reservation, now, timezone);
+  const derivedColumns = {
+    parkingDate: resource.type === 'parking' ? getLocalDate(start, timezone) : null,
+    remindAt: resource.type === 'room' ? getReminderTime(reservation, now) : null,
+  };
+  return { resource, timezone, derivedColumns };
+}
+
+/** The rules that the database constraints also enforce. */
+async function checkConflicts(
+  db: Database,
+  reservation: Reservation,
+  { resource, timezone }: CheckedReservation,
+): Promise<void> {
+  // The parking limit comes before an overlap, since another space would not help.
+  if (resource.type === 'parking') await checkParkingLimit(db, reservation, timezone);
+  if (await hasOverlappingBooking(db, reservation)) throw new ApiError('overlap', OVERLAP_MESSAGE);
+}
+
+/** Checks every rule without writing. The result stays true only under the exclusive lock. */
+export async function checkReservation(
+  context: CheckContext,
+  reservation: Reservation,
+): Promise<CheckedReservation> {
+  const checked = await checkRules(context, reservation);
+  await checkConflicts(context.db, reservation, checked);
+  return checked;
 }
 
 /**
@@ -59,31 +126,34 @@ async function diagnoseConflict(
  * An `ApiError` from this function leaves the transaction usable.
  */
 export async function reserveResource(
-  { db, clock, publishEvent }: BuildingTransaction,
-  reservation: Reservation,
+  transaction: BuildingTransaction,
+  { id, buildingId, userId, resourceId, start, end, title }: Reservation,
+  occurrence?: { series: Series; date: LocalDate },
 ): Promise<BookingRecord> {
-  const { buildingId, userId, resourceId } = reservation;
-  // Read under the lock: a removal or deactivation can have committed since authorization.
-  const target = await findReservationTarget(db, reservation, resourceId);
-  if (!target)
-    throw new ApiError(
-      'not_member',
-      `User ${userId} is not an active member of building ${buildingId}`,
-    );
-  const { resource, timezone } = target;
-  if (!resource.active)
-    throw new ApiError('resource_inactive', `Resource ${resourceId} is deactivated`);
+  const { db, clock } = transaction;
+  const fields = { id, buildingId, userId, resourceId, start, end, title, createdAt: clock.now() };
+  const checked = await checkRules(transaction, fields);
 
-  const now = clock.now();
-  const violation = findTimeViolation(reservation, now, timezone);
-  if (violation) throw new ApiError(violation, MESSAGE_BY_VIOLATION[violation]);
+  // Under the shared lock only the constraints can decide a race, so the insert comes first.
+  const wasInserted = await insertBooking(db, {
+    ...fields,
+    ...checked.derivedColumns,
+    seriesId: occurrence?.series.id ?? null,
+    occurrenceDate: occurrence?.date ?? null,
+  });
+  if (!wasInserted) {
+    if (await isBookingIdUsed(db, id))
+      throw new ApiError('id_conflict', `id ${id} belongs to another booking`);
+    await checkConflicts(db, fields, checked);
+    throw new ApiError('overlap', OVERLAP_MESSAGE);
+  }
 
-  const booking = { ...reservation, status: 'confirmed', createdAt: now } as const;
-  const parkingDate =
-    resource.type === 'parking' ? getLocalDate(reservation.start, timezone) : null;
-  const wasInserted = await insertBooking(db, { ...booking, parkingDate });
-  if (!wasInserted) throw await diagnoseConflict(db, reservation, parkingDate, timezone);
-
-  publishEvent(targetUsers([userId]), 'bookings:changed', { buildingId });
-  return { ...booking, resource };
+  const booking: BookingRecord = {
+    ...fields,
+    status: 'confirmed',
+    resource: checked.resource,
+    series: occurrence?.series ?? null,
+  };
+  publishBookingChange(transaction, booking, 'reserved');
+  return booking;
 }

@@ -1,8 +1,20 @@
 import type { ParsedInput } from '@lintel/core/contract/api';
-import type { ResourceAvailability } from '@lintel/core/contract/bookings';
+import type { ResourceAvailability, ResourceBusyTimes } from '@lintel/core/contract/bookings';
+import type { ResourceType } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
-import { getAvailabilityWindow, MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
-import { hasOverlap, parseUnixRange, type UnixRange } from '@lintel/core/rules/time-ranges';
+import {
+  getAvailabilityWindow,
+  getBookingWindow,
+  MAX_BOOKING_MINUTES,
+} from '@lintel/core/rules/booking-rules';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { parseSchedule, type ResourceSchedule } from '@lintel/core/rules/schedules';
+import {
+  hasOverlap,
+  parseUnixRange,
+  type TimeRange,
+  type UnixRange,
+} from '@lintel/core/rules/time-ranges';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, getTableColumns, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
@@ -55,25 +67,65 @@ const availabilityQuery = definePreparedQuery((db) => {
     .prepare('get_availability');
 });
 
-export async function getAvailability(
+interface BusyTimesFilter {
+  buildingId: string;
+  type: ResourceType;
+  minCapacity?: number;
+  cursor?: string;
+  /** Without it, all resources are returned. */
+  limit?: number;
+}
+
+/** The one source of "which resources are free": for clients, "any free space" and the waitlist. */
+function listBusyTimes(
   db: Database,
-  timezone: string,
-  input: ParsedInput<'getAvailability'>,
-): Promise<Page<ResourceAvailability>> {
-  const window = getAvailabilityWindow(input, timezone);
-  const [afterName, afterId] = decodeCursor(input.cursor, textCursorSchema) ?? ['', NIL_UUID];
-  const rows = await availabilityQuery(db).execute({
-    ...input,
+  { buildingId, type, minCapacity = 1, cursor, limit }: BusyTimesFilter,
+  window: TimeRange,
+): Promise<ResourceBusyTimes[]> {
+  const [afterName, afterId] = decodeCursor(cursor, textCursorSchema) ?? ['', NIL_UUID];
+  return availabilityQuery(db).execute({
+    buildingId,
+    type,
+    minCapacity,
     earliestStart: subMinutes(window.start, MAX_BOOKING_MINUTES),
     windowStart: window.start,
     windowEnd: window.end,
     afterName,
     afterId,
-    rowLimit: input.limit + 1,
+    rowLimit: limit === undefined ? null : limit + 1,
   });
+}
+
+export async function getAvailability(
+  db: Database,
+  timezone: string,
+  input: ParsedInput<'getAvailability'>,
+): Promise<Page<ResourceAvailability>> {
+  const rows = await listBusyTimes(db, input, getAvailabilityWindow(input, timezone));
   const items = rows.map((row) => ({
     ...row,
     free: !row.busy.some((busyRange) => hasOverlap(parseUnixRange(busyRange), input)),
   }));
   return createPage(items, input.limit, ({ name, id }) => [name, id]);
+}
+
+export async function getParkingAvailability(
+  db: Database,
+  timezone: string,
+  now: Date,
+  input: ParsedInput<'getParkingAvailability'>,
+): Promise<Page<ResourceBusyTimes>> {
+  const window = getBookingWindow(getLocalDate(now, timezone), timezone);
+  const rows = await listBusyTimes(db, { ...input, type: 'parking' }, window);
+  return createPage(rows, input.limit, ({ name, id }) => [name, id]);
+}
+
+/** Every active parking space, with its busy times during `window`. */
+export async function listParkingSchedules(
+  db: Database,
+  buildingId: string,
+  window: TimeRange,
+): Promise<ResourceSchedule[]> {
+  const rows = await listBusyTimes(db, { buildingId, type: 'parking' }, window);
+  return rows.map(parseSchedule);
 }

@@ -1,8 +1,9 @@
-import type { BookingRecord } from '@lintel/core/contract/bookings';
+import type { BookingRecord, CancellationRecord } from '@lintel/core/contract/bookings';
+import { ApiError } from '@lintel/core/contract/errors';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
   buildAfterCondition,
@@ -12,9 +13,16 @@ import {
   NIL_UUID,
 } from '../../../db/pagination';
 import { definePreparedQuery } from '../../../db/prepared-query';
+import { users } from '../../accounts/tables';
 import type { MembershipKey } from '../../members/queries';
 import { resources } from '../../resources/tables';
-import { bookings, isConfirmed } from '../tables';
+import { bookings, bookingSeries, isConfirmed } from '../tables';
+
+/** The member for whom a booking is made. */
+export interface BookingOwner extends MembershipKey {
+  /** The building's IANA time zone. */
+  timezone: string;
+}
 
 const bookingRecordColumns = {
   id: bookings.id,
@@ -27,33 +35,85 @@ const bookingRecordColumns = {
   title: bookings.title,
   createdAt: bookings.createdAt,
   resource: resources,
+  series: {
+    id: bookingSeries.id,
+    resourceId: bookingSeries.resourceId,
+    feature: bookingSeries.feature,
+    weekdays: bookingSeries.weekdays,
+    intervalWeeks: bookingSeries.intervalWeeks,
+    firstDate: bookingSeries.firstDate,
+    lastDate: bookingSeries.lastDate,
+  },
 };
+
+const resourceJoin = eq(resources.id, bookings.resourceId);
+const seriesJoin = eq(bookingSeries.id, bookings.seriesId);
+const sortColumns = [bookings.start, bookings.id];
+
+export function matchOwner({ buildingId, userId }: MembershipKey): SQL | undefined {
+  return and(eq(bookings.userId, userId), eq(bookings.buildingId, buildingId));
+}
+
+/** The bookings that match `condition`, latest first. */
+export function listBookings(
+  db: Database,
+  condition: SQL | undefined,
+  rowLimit?: number,
+): Promise<BookingRecord[]> {
+  const query = db
+    .select(bookingRecordColumns)
+    .from(bookings)
+    .innerJoin(resources, resourceJoin)
+    .leftJoin(bookingSeries, seriesJoin)
+    .where(condition)
+    .orderBy(...sortColumns.map((column) => desc(column)));
+  return rowLimit === undefined ? query : query.limit(rowLimit);
+}
 
 export async function findOwnBooking(
   db: Database,
-  { buildingId, userId }: MembershipKey,
+  owner: MembershipKey,
   bookingId: string,
 ): Promise<BookingRecord | undefined> {
-  const [row] = await db
-    .select(bookingRecordColumns)
-    .from(bookings)
-    .innerJoin(resources, eq(resources.id, bookings.resourceId))
-    .where(
-      and(
-        eq(bookings.id, bookingId),
-        eq(bookings.buildingId, buildingId),
-        eq(bookings.userId, userId),
-      ),
-    );
-  return row;
+  const [booking] = await listBookings(db, and(eq(bookings.id, bookingId), matchOwner(owner)));
+  return booking;
 }
 
-const upcomingBookingsQuery = definePreparedQuery((db) => {
-  const sortColumns = [bookings.start, bookings.id];
-  return db
+export async function getOwnBooking(
+  db: Database,
+  owner: MembershipKey,
+  bookingId: string,
+): Promise<BookingRecord> {
+  const booking = await findOwnBooking(db, owner, bookingId);
+  if (!booking) throw new ApiError('not_found', `The caller has no booking ${bookingId}`);
+  return booking;
+}
+
+export async function findCancellation(
+  db: Database,
+  bookingId: string,
+): Promise<CancellationRecord | null> {
+  const [row] = await db
+    .select({
+      cause: bookings.cancelCause,
+      // Cancelling is the last update that a booking can have.
+      cancelledAt: bookings.updatedAt,
+      cancelledByName: users.displayName,
+      reason: bookings.cancelReason,
+    })
+    .from(bookings)
+    .leftJoin(users, and(eq(users.id, bookings.cancelledBy), isNull(users.deletionRequestedAt)))
+    .where(eq(bookings.id, bookingId));
+  if (!row?.cause || !row.cancelledAt) return null;
+  return { ...row, cause: row.cause, cancelledAt: row.cancelledAt };
+}
+
+const upcomingBookingsQuery = definePreparedQuery((db) =>
+  db
     .select(bookingRecordColumns)
     .from(bookings)
-    .innerJoin(resources, eq(resources.id, bookings.resourceId))
+    .innerJoin(resources, resourceJoin)
+    .leftJoin(bookingSeries, seriesJoin)
     .where(
       and(
         eq(bookings.userId, sql.placeholder('userId')),
@@ -68,8 +128,8 @@ const upcomingBookingsQuery = definePreparedQuery((db) => {
     )
     .orderBy(...sortColumns)
     .limit(sql.placeholder('rowLimit'))
-    .prepare('list_upcoming_bookings');
-});
+    .prepare('list_upcoming_bookings'),
+);
 
 export async function listUpcomingBookings(
   db: Database,
@@ -92,11 +152,39 @@ export async function listUpcomingBookings(
   return createPage(rows, limit, ({ start, id }) => [start, id]);
 }
 
+export async function listPastBookings(
+  db: Database,
+  owner: MembershipKey,
+  now: Date,
+  { cursor, limit }: PageInput,
+): Promise<Page<BookingRecord>> {
+  const beforeKey = decodeCursor(cursor, instantCursorSchema);
+  const condition = and(
+    matchOwner(owner),
+    or(lte(bookings.end, now), not(isConfirmed)),
+    beforeKey && sql`${sortColumns} < ${beforeKey}`,
+  );
+  const rows = await listBookings(db, condition, limit + 1);
+  return createPage(rows, limit, ({ start, id }) => [start, id]);
+}
+
+/** A series with unprocessed dates counts too, since it will book the resource. */
 export async function hasConfirmedBookings(db: Database, resourceId: string): Promise<boolean> {
   const rows = await db
     .select({ id: bookings.id })
     .from(bookings)
     .where(and(eq(bookings.resourceId, resourceId), isConfirmed))
+    .unionAll(
+      db
+        .select({ id: bookingSeries.id })
+        .from(bookingSeries)
+        .where(
+          and(
+            eq(bookingSeries.resourceId, resourceId),
+            gt(bookingSeries.lastDate, bookingSeries.processedThrough),
+          ),
+        ),
+    )
     .limit(1);
   return rows.length > 0;
 }

@@ -1,6 +1,8 @@
 import type { Resource } from '@lintel/core/contract/resources';
+import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, type LocalDate } from '@lintel/core/rules/building-time';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, between, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
@@ -38,6 +40,18 @@ export async function findReservationTarget(
   return row;
 }
 
+export async function isActiveMember(
+  db: Database,
+  { buildingId, userId }: MembershipKey,
+): Promise<boolean> {
+  const [row] = await db
+    .select({ status: memberships.status })
+    .from(memberships)
+    .innerJoin(users, visibleUserJoin)
+    .where(and(eq(memberships.buildingId, buildingId), eq(memberships.userId, userId)));
+  return row?.status === 'active';
+}
+
 const insertBookingQuery = definePreparedQuery((db) =>
   db
     .insert(bookings)
@@ -50,6 +64,10 @@ const insertBookingQuery = definePreparedQuery((db) =>
       end: sql.placeholder('end'),
       title: sql.placeholder('title'),
       parkingDate: sql.placeholder('parkingDate'),
+      seriesId: sql.placeholder('seriesId'),
+      occurrenceDate: sql.placeholder('occurrenceDate'),
+      // Wrapped in SQL to bypass the column's encoder, which throws on a null placeholder value.
+      remindAt: sql`${sql.placeholder('remindAt')}`,
       createdAt: sql.placeholder('createdAt'),
     })
     // Unlike a plain INSERT, this cannot deadlock with another on an exclusion constraint.
@@ -58,7 +76,10 @@ const insertBookingQuery = definePreparedQuery((db) =>
 );
 
 /** Returns false if a constraint rejects the row: an overlap, the parking limit or a used id. */
-export async function insertBooking(db: Database, row: BookingRow): Promise<boolean> {
+export async function insertBooking(
+  db: Database,
+  row: typeof bookings.$inferInsert,
+): Promise<boolean> {
   const { rowCount } = await insertBookingQuery(db).execute(row);
   return rowCount === 1;
 }
@@ -67,21 +88,73 @@ export async function isBookingIdUsed(db: Database, bookingId: string): Promise<
   return (await db.$count(bookings, eq(bookings.id, bookingId))) > 0;
 }
 
+const overlappingBookingQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.resourceId, sql.placeholder('resourceId')),
+        isConfirmed,
+        gt(bookings.start, sql.placeholder('earliestStart')),
+        lt(bookings.start, sql.placeholder('end')),
+        gt(bookings.end, sql.placeholder('start')),
+        ne(bookings.id, sql.placeholder('id')),
+      ),
+    )
+    .prepare('list_overlapping_bookings'),
+);
+
+/** Whether a confirmed booking other than `id` overlaps the range on the resource. */
+export async function hasOverlappingBooking(
+  db: Database,
+  { id, resourceId, start, end }: Pick<BookingRow, 'id' | 'resourceId' | 'start' | 'end'>,
+): Promise<boolean> {
+  const earliestStart = subMinutes(start, MAX_BOOKING_MINUTES);
+  const values = { id, resourceId, start, end, earliestStart };
+  return (await overlappingBookingQuery(db).execute(values)).length > 0;
+}
+
+const parkingBetweenDatesQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: bookings.id, start: bookings.start, end: bookings.end })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, sql.placeholder('userId')),
+        eq(bookings.buildingId, sql.placeholder('buildingId')),
+        isConfirmed,
+        between(bookings.parkingDate, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+      ),
+    )
+    .prepare('list_parking_between_dates'),
+);
+
 /** The user's confirmed parking bookings that start on `date` or on an adjacent day. */
 export function listParkingAroundDate(
   db: Database,
   { buildingId, userId }: MembershipKey,
   date: LocalDate,
-): Promise<BookingRow[]> {
+): Promise<Pick<BookingRow, 'id' | 'start' | 'end'>[]> {
+  return parkingBetweenDatesQuery(db).execute({
+    buildingId,
+    userId,
+    firstDate: addLocalDays(date, -1),
+    lastDate: addLocalDays(date, 1),
+  });
+}
+
+/** Updates the bookings that match `condition` and increments their revision. */
+export function updateBookings(
+  db: Database,
+  condition: SQL | undefined,
+  changes: Partial<BookingRow> & { updatedAt: Date },
+): Promise<(Pick<BookingRow, 'id' | 'userId' | 'start' | 'end'> & { resource: Resource })[]> {
+  const { id, userId, start, end, revision } = bookings;
   return db
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.userId, userId),
-        eq(bookings.buildingId, buildingId),
-        isConfirmed,
-        between(bookings.parkingDate, addLocalDays(date, -1), addLocalDays(date, 1)),
-      ),
-    );
+    .update(bookings)
+    .set({ ...changes, revision: sql`${revision} + 1` })
+    .from(resources)
+    .where(and(eq(resources.id, bookings.resourceId), condition))
+    .returning({ id, userId, start, end, resource: getTableColumns(resources) });
 }

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { BookingRecord } from '@lintel/core/contract/bookings';
+import { ApiError } from '@lintel/core/contract/errors';
+import type { WaitlistEntryRecord } from '@lintel/core/contract/parking';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { getGrantRange, getLatestExpiry } from '@lintel/core/rules/waitlist';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { BuildingTransaction } from '../../../context';
+import { targetUsers } from '../../../socket/audience';
+import type { MembershipKey } from '../../members/queries';
+import { listParkingSchedules } from '../queries/availability';
+import type { BookingOwner } from '../queries/bookings';
+import { isActiveMember } from '../queries/reservation';
+import {
+  listBuildingWaitlist,
+  listOwnWaitlistEntries,
+  listWaitingUserIds,
+  upsertWaitlistEntry,
+  type QueuedEntry,
+} from '../queries/waitlist';
+import { waitlistEntries } from '../tables';
+import { findFreeSpace } from './choose-parking-space';
+import {
+  checkParkingLimit,
+  checkTimeRules,
+  createNotMemberError,
+  reserveResource,
+} from './reserve-resource';
+
+/** Also tells the other users who wait on those dates, since their positions change. */
+async function deleteEntries(
+  { db, publishEvent }: BuildingTransaction,
+  buildingId: string,
+  condition: SQL | undefined,
+): Promise<void> {
+  const deletedEntries = await db
+    .delete(waitlistEntries)
+    .where(and(eq(waitlistEntries.buildingId, buildingId), condition))
+    .returning();
+  if (deletedEntries.length === 0) return;
+  const dates = deletedEntries.map(({ date }) => date);
+  const userIds = [
+    ...deletedEntries.map(({ userId }) => userId),
+    ...(await listWaitingUserIds(db, buildingId, dates)),
+  ];
+  publishEvent(targetUsers(userIds), 'waitlist:changed', { buildingId });
+}
+
+/** Returns undefined if no free space fits, or if a rule forbids the booking at present. */
+async function grantSpace(
+  transaction: BuildingTransaction,
+  entry: QueuedEntry,
+  schedules: ResourceSchedule[],
+): Promise<BookingRecord | undefined> {
+  const request = { ...entry, ...getGrantRange(entry, transaction.clock.now()) };
+  const space = await findFreeSpace(transaction.db, entry, schedules, request);
+  if (!space) return undefined;
+  try {
+    const reservation = { ...request, id: randomUUID(), resourceId: space.id, title: null };
+    return await reserveResource(transaction, reservation);
+  } catch (error) {
+    if (error instanceof ApiError) return undefined;
+    throw error;
+  }
+}
+
+/**
+ * Grants each free space to the earliest entry that it fits, and deletes the entries that are
+ * granted, expired or superseded by another parking booking. Needs the exclusive lock.
+ */
+export async function serveWaitlist(
+  transaction: BuildingTransaction,
+  buildingId: string,
+): Promise<void> {
+  const { db, clock } = transaction;
+  const entries = await listBuildingWaitlist(db, buildingId);
+  if (entries.length === 0) return;
+  const schedules = await listParkingSchedules(db, buildingId, {
+    start: min(entries.map(({ start }) => start)),
+    end: max(entries.map(({ end }) => end)),
+  });
+
+  const finishedEntryIds: string[] = [];
+  for (const entry of entries) {
+    if (entry.heldBookingId || entry.expiresAt <= clock.now()) {
+      finishedEntryIds.push(entry.id);
+      continue;
+    }
+    const booking = await grantSpace(transaction, entry, schedules);
+    if (!booking) continue;
+    schedules.find(({ resource }) => resource.id === booking.resourceId)?.busyRanges.push(booking);
+    finishedEntryIds.push(entry.id);
+  }
+  if (finishedEntryIds.length > 0)
+    await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));
+}
+
+/** Returns null if a space was free and has been granted. */
+export async function joinWaitlist(
+  transaction: BuildingTransaction,
+  owner: BookingOwner,
+  { start, end, feature, expiresAt: requestedExpiry = end }: ParsedInput<'joinWaitlist'>,
+): Promise<WaitlistEntryRecord | null> {
+  const { db, clock, publishEvent } = transaction;
+  const { buildingId, userId, timezone } = owner;
+  const now = clock.now();
+  const date = getLocalDate(start, timezone);
+  const expiresAt = min([requestedExpiry, getLatestExpiry({ start, end })]);
+  const entry = { buildingId, userId, date, start, end, feature, expiresAt };
+
+  // Read under the lock: a removal can have committed since authorization.
+  if (!(await isActiveMember(db, owner))) throw createNotMemberError(owner);
+  checkTimeRules(entry, now, timezone);
+  if (expiresAt <= now)
+    throw new ApiError('in_the_past', `expiresAt ${expiresAt.toISOString()} has passed`);
+  await checkParkingLimit(db, entry, timezone);
+
+  await upsertWaitlistEntry(db, entry);
+  publishEvent(targetUsers([userId]), 'waitlist:changed', { buildingId });
+  await serveWaitlist(transaction, buildingId);
+  const ownEntries = await listOwnWaitlistEntries(db, owner, now);
+  return ownEntries.find((ownEntry) => ownEntry.date === date) ?? null;
+}
+
+/** Without `entryId`, deletes all of the owner's entries in the building. */
+export function leaveWaitlist(
+  transaction: BuildingTransaction,
+  { buildingId, userId }: MembershipKey,
+  entryId?: string,
+): Promise<void> {
+  const matchesId = entryId ? eq(waitlistEntries.id, entryId) : undefined;
+  return deleteEntries(transaction, buildingId, and(eq(waitlistEntries.userId, userId), matchesId));
+}

@@ -1,0 +1,108 @@
+import type { WaitlistEntryRecord } from '@lintel/core/contract/parking';
+import type { LocalDate } from '@lintel/core/rules/building-time';
+import { and, count, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../../../context';
+import { definePreparedQuery } from '../../../db/prepared-query';
+import { buildings } from '../../buildings/tables';
+import type { MembershipKey } from '../../members/queries';
+import { bookings, isConfirmed, waitlistEntries, type WaitlistRow } from '../tables';
+
+export interface QueuedEntry extends WaitlistRow {
+  timezone: string;
+  /** The user's confirmed parking booking on the entry's date. */
+  heldBookingId: string | null;
+}
+
+const buildingWaitlistQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      ...getTableColumns(waitlistEntries),
+      timezone: buildings.timezone,
+      heldBookingId: bookings.id,
+    })
+    .from(waitlistEntries)
+    .innerJoin(buildings, eq(buildings.id, waitlistEntries.buildingId))
+    .leftJoin(
+      bookings,
+      and(
+        eq(bookings.userId, waitlistEntries.userId),
+        eq(bookings.buildingId, waitlistEntries.buildingId),
+        eq(bookings.parkingDate, waitlistEntries.date),
+        isConfirmed,
+      ),
+    )
+    .where(eq(waitlistEntries.buildingId, sql.placeholder('buildingId')))
+    .orderBy(waitlistEntries.sequence)
+    .prepare('list_building_waitlist'),
+);
+
+/** All of the building's entries, in the order of joining. */
+export function listBuildingWaitlist(db: Database, buildingId: string): Promise<QueuedEntry[]> {
+  return buildingWaitlistQuery(db).execute({ buildingId });
+}
+
+export function listOwnWaitlistEntries(
+  db: Database,
+  owner: MembershipKey,
+  now: Date,
+): Promise<WaitlistEntryRecord[]> {
+  const { userId, sequence, ...columns } = getTableColumns(waitlistEntries);
+  const competitors = alias(waitlistEntries, 'competitors');
+  return db
+    .select({ ...columns, position: count() })
+    .from(waitlistEntries)
+    .innerJoin(
+      competitors,
+      and(
+        eq(competitors.buildingId, columns.buildingId),
+        eq(competitors.date, columns.date),
+        lte(competitors.sequence, sequence),
+        gt(competitors.expiresAt, now),
+        // An entry without a feature can also be granted a space with a charger.
+        sql`coalesce(${competitors.feature}, 'evCharger') = coalesce(${columns.feature}, 'evCharger')`,
+      ),
+    )
+    .where(
+      and(
+        eq(userId, owner.userId),
+        eq(columns.buildingId, owner.buildingId),
+        gt(columns.expiresAt, now),
+      ),
+    )
+    .groupBy(columns.id)
+    .orderBy(columns.date);
+}
+
+/** An existing entry for the date keeps its `sequence`, and with it its position. */
+export async function upsertWaitlistEntry(
+  db: Database,
+  entry: Omit<WaitlistRow, 'id' | 'sequence'>,
+): Promise<void> {
+  const { userId, buildingId, date } = waitlistEntries;
+  await db
+    .insert(waitlistEntries)
+    .values(entry)
+    .onConflictDoUpdate({ target: [userId, buildingId, date], set: entry });
+}
+
+export async function listWaitingUserIds(
+  db: Database,
+  buildingId: string,
+  dates: LocalDate[],
+): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ userId: waitlistEntries.userId })
+    .from(waitlistEntries)
+    .where(and(eq(waitlistEntries.buildingId, buildingId), inArray(waitlistEntries.date, dates)));
+  return rows.map(({ userId }) => userId);
+}
+
+/** The buildings with an entry that has started or expired. */
+export async function listBuildingsWithDueEntries(db: Database, now: Date): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ buildingId: waitlistEntries.buildingId })
+    .from(waitlistEntries)
+    .where(or(lte(waitlistEntries.start, now), lte(waitlistEntries.expiresAt, now)));
+  return rows.map(({ buildingId }) => buildingId);
+}
