@@ -25,6 +25,8 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...resourceHandlers,
   ...notificationHandlers,
   ...mediaHandlers,
+  ...seriesHandlers,
+  ...parkingHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -1,4 +1,5 @@
 import { accountJobs } from './domains/accounts/jobs';
+import { bookingJobs } from './domains/bookings/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
@@ -9,4 +10,5 @@ export const jobHandlers: JobHandler[] = [
   ...accountJobs,
   ...notificationJobs,
   ...mediaJobs,
+  ...bookingJobs,
 ];

@@ -9,6 +9,7 @@ import { healthEndpoints } from './health';
 import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
 import { notificationEndpoints, type NotificationEvents } from './notifications';
+import { parkingEndpoints, type ParkingEvents } from './parking';
 import { resourceEndpoints, type ResourceEvents } from './resources';
 
 export const endpoints = {
@@ -20,6 +21,8 @@ export const endpoints = {
   ...resourceEndpoints,
   ...notificationEndpoints,
   ...mediaEndpoints,
+  ...seriesEndpoints,
+  ...parkingEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -35,7 +38,9 @@ export type SocketEvents = AccountEvents &
   MemberEvents &
   ResourceEvents &
   NotificationEvents &
-  DeletionEvents;
+  DeletionEvents &
+  AvailabilityEvents &
+  ParkingEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

@@ -55,7 +55,7 @@ const cancellationSchema = z.object({
   /** `access_ended`: the owner left, was removed or requested deletion. */
   cause: z.enum(['owner', 'manager', 'access_ended']),
   cancelledAt: instantSchema,
-  /** Null if no user cancelled it, or if that user has requested deletion. */
+  /** Null for `access_ended`. */
   cancelledByName: z.string().nullable(),
   reason: z.string().nullable(),
 });

@@ -1,8 +1,10 @@
+import { bookingNotificationKinds } from './kinds/bookings';
 import { memberNotificationKinds } from './kinds/members';
 
 /** The keys are stored in the database, so renaming one needs a migration. */
 export const notificationKinds = {
   ...memberNotificationKinds,
+  ...bookingNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

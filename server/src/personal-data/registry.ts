@@ -1,5 +1,6 @@
 import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
+import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
@@ -16,4 +17,5 @@ export const personalDataMap: PersonalData[] = [
   resourcePersonalData,
   queuePersonalData,
   notificationPersonalData,
+  bookingPersonalData,
 ];

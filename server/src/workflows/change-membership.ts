@@ -7,7 +7,7 @@ import {
 } from '@lintel/core/rules/membership-rules';
 import type { BuildingTransaction } from '../context';
 import { cancelFutureBookings } from '../domains/bookings/operations/cancel-booking';
-import { publishMembershipChange } from '../domains/members/operations';
+import { propagateMembershipChange } from '../domains/members/operations';
 import {
   countActiveManagers,
   findMembership,
@@ -47,6 +47,6 @@ export async function changeMembership(
     joinedAt: isApproval ? clock.now() : current.joinedAt,
   });
   if (next.status === 'removed') await cancelFutureBookings(transaction, key);
-  publishMembershipChange(transaction, key.buildingId, [key.userId]);
+  await propagateMembershipChange(transaction, current, membership);
   return membership;
 }

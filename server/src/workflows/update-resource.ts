@@ -2,6 +2,7 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource } from '@lintel/core/contract/resources';
 import type { BuildingTransaction } from '../context';
+import { notifyOfDeactivation } from '../domains/bookings/operations/booking-notifications';
 import { hasConfirmedBookings } from '../domains/bookings/queries/bookings';
 import { saveResource } from '../domains/resources/operations';
 import { getResource } from '../domains/resources/queries';
@@ -19,5 +20,6 @@ export async function updateResource(
       `type cannot change, because resource ${resourceId} has bookings`,
     );
   }
+  if (current.active && !next.active) await notifyOfDeactivation(transaction, resourceId);
   return saveResource(transaction, next);
 }

@@ -1,6 +1,12 @@
 import { accountMarkers } from './accounts';
+import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import type { MarkerSource } from './marker-source';
 import { notificationMarkers } from './notifications';
 
-export const markerSources: MarkerSource[] = [accountMarkers, buildingMarkers, notificationMarkers];
+export const markerSources: MarkerSource[] = [
+  accountMarkers,
+  buildingMarkers,
+  notificationMarkers,
+  bookingMarkers,
+];

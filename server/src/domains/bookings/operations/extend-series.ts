@@ -1,5 +1,9 @@
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
+import { getOccurrenceRange } from '@lintel/core/rules/recurrence';
+import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction, ServerContext } from '../../../context';
+import { sendNotification } from '../../notifications/operations/send-notification';
+import { getResource } from '../../resources/queries';
 import { findSeries, listUnfinishedSeries } from '../queries/series';
 import { runReservationTransaction } from './building-transaction';
 import { reserveDueOccurrences } from './occurrences';
@@ -11,8 +15,21 @@ async function extendSeries(
 ): Promise<void> {
   // Read under the lock: another process can have extended it, or its owner can have ended it.
   const series = await findSeries(transaction.db, seriesId);
-  if (!series) return;
-  await reserveDueOccurrences(transaction, series, timezone);
+  if (!series?.resourceId) return;
+  const { buildingId, userId } = series;
+  const { name, type } = await getResource(transaction.db, buildingId, series.resourceId);
+  const { skipReasons } = await reserveDueOccurrences(transaction, series, timezone);
+
+  const skippedDates = Object.keys(skipReasons).filter((date) => date > series.processedThrough);
+  for (const date of skippedDates) {
+    const range = formatIsoRange(getOccurrenceRange(series, date, timezone));
+    await sendNotification(transaction, {
+      kind: 'occurrence_skipped',
+      facts: { resourceName: name, type, ...range },
+      buildingId,
+      to: [userId],
+    });
+  }
 }
 
 /** Books the occurrences whose dates have entered the booking window. */

@@ -5,6 +5,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { WaitlistEntryRecord } from '@lintel/core/contract/parking';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { getGrantRange, getLatestExpiry } from '@lintel/core/rules/waitlist';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
@@ -12,6 +13,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetUsers } from '../../../socket/audience';
 import type { MembershipKey } from '../../members/queries';
+import { sendNotification } from '../../notifications/operations/send-notification';
 import { listParkingSchedules } from '../queries/availability';
 import type { BookingOwner } from '../queries/bookings';
 import { isActiveMember } from '../queries/reservation';
@@ -23,6 +25,7 @@ import {
   type QueuedEntry,
 } from '../queries/waitlist';
 import { waitlistEntries } from '../tables';
+import { notifyOwner } from './booking-notifications';
 import { findFreeSpace } from './choose-parking-space';
 import {
   checkParkingLimit,
@@ -68,6 +71,29 @@ async function grantSpace(
   }
 }
 
+/** Returns whether the entry is finished. A granted booking is added to `schedules`. */
+async function serveEntry(
+  transaction: BuildingTransaction,
+  entry: QueuedEntry,
+  schedules: ResourceSchedule[],
+): Promise<boolean> {
+  if (entry.heldBookingId) return true;
+  if (entry.expiresAt <= transaction.clock.now()) {
+    await sendNotification(transaction, {
+      kind: 'waitlist_expired',
+      facts: formatIsoRange(entry),
+      buildingId: entry.buildingId,
+      to: [entry.userId],
+    });
+    return true;
+  }
+  const booking = await grantSpace(transaction, entry, schedules);
+  if (!booking) return false;
+  schedules.find(({ resource }) => resource.id === booking.resourceId)?.busyRanges.push(booking);
+  await notifyOwner(transaction, 'space_granted', booking);
+  return true;
+}
+
 /**
  * Grants each free space to the earliest entry that it fits, and deletes the entries that are
  * granted, expired or superseded by another parking booking. Needs the exclusive lock.
@@ -76,7 +102,7 @@ export async function serveWaitlist(
   transaction: BuildingTransaction,
   buildingId: string,
 ): Promise<void> {
-  const { db, clock } = transaction;
+  const { db } = transaction;
   const entries = await listBuildingWaitlist(db, buildingId);
   if (entries.length === 0) return;
   const schedules = await listParkingSchedules(db, buildingId, {
@@ -86,14 +112,7 @@ export async function serveWaitlist(
 
   const finishedEntryIds: string[] = [];
   for (const entry of entries) {
-    if (entry.heldBookingId || entry.expiresAt <= clock.now()) {
-      finishedEntryIds.push(entry.id);
-      continue;
-    }
-    const booking = await grantSpace(transaction, entry, schedules);
-    if (!booking) continue;
-    schedules.find(({ resource }) => resource.id === booking.resourceId)?.busyRanges.push(booking);
-    finishedEntryIds.push(entry.id);
+    if (await serveEntry(transaction, entry, schedules)) finishedEntryIds.push(entry.id);
   }
   if (finishedEntryIds.length > 0)
     await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));

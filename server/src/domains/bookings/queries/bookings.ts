@@ -3,7 +3,8 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import {
   buildAfterCondition,
@@ -13,6 +14,7 @@ import {
   NIL_UUID,
 } from '../../../db/pagination';
 import { definePreparedQuery } from '../../../db/prepared-query';
+import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import type { MembershipKey } from '../../members/queries';
 import { resources } from '../../resources/tables';
@@ -52,6 +54,28 @@ const sortColumns = [bookings.start, bookings.id];
 
 export function matchOwner({ buildingId, userId }: MembershipKey): SQL | undefined {
   return and(eq(bookings.userId, userId), eq(bookings.buildingId, buildingId));
+}
+
+/** Excludes a booking that starts when its owner's previous one on that resource ends. */
+export function matchNonExtensions(db: Database): SQL {
+  const previous = alias(bookings, 'previous');
+  return notExists(
+    db
+      .select({ id: previous.id })
+      .from(previous)
+      .where(
+        and(
+          eq(previous.resourceId, bookings.resourceId),
+          eq(previous.status, 'confirmed'),
+          gte(
+            previous.start,
+            sql`${bookings.start} - make_interval(mins => ${MAX_BOOKING_MINUTES})`,
+          ),
+          eq(previous.end, bookings.start),
+          eq(previous.userId, bookings.userId),
+        ),
+      ),
+  );
 }
 
 /** The bookings that match `condition`, latest first. */
@@ -98,14 +122,15 @@ export async function findCancellation(
       cause: bookings.cancelCause,
       // Cancelling is the last update that a booking can have.
       cancelledAt: bookings.updatedAt,
-      cancelledByName: users.displayName,
+      cancelledByName: selectShownName(),
       reason: bookings.cancelReason,
     })
     .from(bookings)
-    .leftJoin(users, and(eq(users.id, bookings.cancelledBy), isNull(users.deletionRequestedAt)))
+    .leftJoin(users, eq(users.id, bookings.cancelledBy))
     .where(eq(bookings.id, bookingId));
   if (!row?.cause || !row.cancelledAt) return null;
-  return { ...row, cause: row.cause, cancelledAt: row.cancelledAt };
+  const cancelledByName = row.cause === 'access_ended' ? null : row.cancelledByName;
+  return { cause: row.cause, cancelledAt: row.cancelledAt, cancelledByName, reason: row.reason };
 }
 
 const upcomingBookingsQuery = definePreparedQuery((db) =>
