@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { FileStore } from './file-store';
 import type { PushGateway } from './push-gateway';
 
 // What the app needs from its platform. An entry point passes implementations to `createApp`.
@@ -59,6 +60,7 @@ export interface Ports {
   socketTransport: SocketTransport;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
+  fileStore: FileStore;
   /** Absent in the release, which has no push vendor. */
   pushGateway?: PushGateway;
   /** Reports the current state, then every change. */

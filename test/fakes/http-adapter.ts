@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { endpoints, type EndpointName } from '@lintel/core/contract/api';
 import type { Endpoint } from '@lintel/core/contract/endpoint';
 import { ApiError } from '@lintel/core/contract/errors';
@@ -35,6 +36,10 @@ export function parseRequest({ method, url, params, data, headers }: InternalAxi
     accessToken: /^Bearer (\S+)$/.exec(String(headers.Authorization))?.[1],
     rawInput: {
       ...(hasJsonBody ? JSON.parse(data) : {}),
+      ...(data instanceof FormData && {
+        purpose: data.getAll('purpose')[0],
+        file: Readable.from(data.getAll('file')),
+      }),
       ...Object.fromEntries([...queryEntries, ...pathEntries]),
     },
     rawBody: hasJsonBody ? undefined : data,

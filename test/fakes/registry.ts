@@ -7,6 +7,7 @@ import {
   fakeBuildingCommandHandlers,
   fakeBuildingScopes,
 } from './domains/buildings';
+import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
 
@@ -16,6 +17,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeBuildingHandlers,
   ...fakeMemberHandlers,
   ...fakeResourceHandlers,
+  ...fakeMediaHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

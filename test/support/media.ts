@@ -19,12 +19,16 @@ export function createPdf(sizeBytes = 200) {
   return pdf;
 }
 
+export function createUploadForm(purpose: MediaPurpose, content: Uint8Array | string) {
+  const form = new FormData();
+  form.append('purpose', purpose);
+  form.append('file', new Blob([Buffer.from(content)]));
+  return form;
+}
+
 export function uploadFile(client: ApiClient, purpose: MediaPurpose, content: Uint8Array | string) {
-  const file = new Blob([Buffer.from(content)]);
-  const data = new FormData();
-  data.append('purpose', purpose);
-  data.append('file', file);
-  return client.call('uploadMedia', { purpose, file }, { data });
+  const data = createUploadForm(purpose, content);
+  return client.call('uploadMedia', { purpose, file: content }, { data });
 }
 
 /** Returns the URL of a new, unattached photo. */

@@ -5,6 +5,8 @@ import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
 import { openSocket, type EventHandlers } from './client/socket';
+import { startFileCleanupService } from './files';
+import { mediaEventHandlers } from './media';
 import { memberEventHandlers } from './members';
 import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers } from './notifications';
@@ -19,10 +21,15 @@ const EVENT_HANDLERS: EventHandlers[] = [
   resourceEventHandlers,
   alertEventHandlers,
   notificationEventHandlers,
+  mediaEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
-const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [watchBuildingList, startPushService];
+const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
+  watchBuildingList,
+  startPushService,
+  startFileCleanupService,
+];
 
 /** Starts what runs for as long as `user` is signed in. */
 export function startUserServices(user: User): Unsubscribe {

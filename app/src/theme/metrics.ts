@@ -13,6 +13,7 @@ export const sizes = {
   tileSmall: 32,
   tile: 42,
   tileLarge: 72,
+  photoTile: 88,
   rail: 72,
   sidebar: 260,
   cardScreen: 440,

@@ -2,6 +2,7 @@ import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
+import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
 import { resourcePersonalData } from '../domains/resources/personal-data';
@@ -18,4 +19,5 @@ export const personalDataMap: PersonalData[] = [
   queuePersonalData,
   notificationPersonalData,
   bookingPersonalData,
+  mediaPersonalData,
 ];

@@ -3,6 +3,7 @@ import { accountSamples } from './samples/accounts';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
 import { healthSamples } from './samples/health';
+import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
 import { notificationSamples } from './samples/notifications';
 import { resourceSamples } from './samples/resources';
@@ -15,4 +16,5 @@ export const accessSamples: AccessSamples = {
   ...memberSamples,
   ...resourceSamples,
   ...notificationSamples,
+  ...mediaSamples,
 };

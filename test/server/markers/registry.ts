@@ -2,6 +2,7 @@ import { accountMarkers } from './accounts';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import type { MarkerSource } from './marker-source';
+import { mediaMarkers } from './media';
 import { notificationMarkers } from './notifications';
 
 export const markerSources: MarkerSource[] = [
@@ -9,4 +10,5 @@ export const markerSources: MarkerSource[] = [
   buildingMarkers,
   notificationMarkers,
   bookingMarkers,
+  mediaMarkers,
 ];

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
 import { createCommonPorts } from '../common-ports';
+import { browserFileStore } from './file-store';
 
 /** After a reload, the refresh cookie yields a new access token. */
 function createMemoryTokenStore(): TokenStore {
@@ -32,6 +33,7 @@ export function createBrowserPorts(apiUrl: string): Ports {
     webOrigin: window.location.origin,
     tokenStore: createMemoryTokenStore(),
     storage,
+    fileStore: browserFileStore,
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
   };
 }

@@ -5,6 +5,7 @@ import './intl-polyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../../ports';
 import { createCommonPorts } from '../common-ports';
+import { phoneFileStore } from './file-store';
 import { createSecureTokenStore } from './secure-token-store';
 
 export function createPhonePorts(apiUrl: string): Ports {
@@ -13,6 +14,7 @@ export function createPhonePorts(apiUrl: string): Ports {
     webOrigin: apiUrl,
     tokenStore: createSecureTokenStore(),
     storage: AsyncStorage,
+    fileStore: phoneFileStore,
     createDateFormat: createPlatformDateFormat,
   };
 }

@@ -5,7 +5,7 @@ import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { home } from './home';
-import { mediaErrors } from './media';
+import { mediaErrors, media } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
 import { notifications } from './notifications';
@@ -34,4 +34,5 @@ export const en = {
   resources,
   time,
   notifications,
+  media,
 };

@@ -11,7 +11,7 @@ import type { ItemStorage } from '../../stores/persistence';
 import { attachUserStores } from '../../stores/user-stores';
 import { queryClient } from './query-client';
 
-// What the device keeps for the signed-in user: the query cache and the user stores.
+// What the device keeps for the signed-in user: the query cache, the user stores and files.
 
 const USER_KEY_PREFIX = 'lintel:user:';
 const MAX_STORED_AGE_MS = 30 * millisecondsInDay;
@@ -66,7 +66,7 @@ export async function attachUserData(userId: string): Promise<Unsubscribe> {
 
 /** Deletes everything that the device has stored for any user. */
 export async function deleteUserData(): Promise<void> {
-  const { storage } = getPorts();
+  const { storage, fileStore } = getPorts();
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(USER_KEY_PREFIX));
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
+  await Promise.all([fileStore.clear(), ...keys.map((key) => storage.removeItem(key))]);
 }

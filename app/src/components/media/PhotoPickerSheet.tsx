@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import {
+  pickPhotos,
+  requestPhotoAccess,
+  type LocalPhoto,
+  type PhotoSource,
+} from '../../services/photo-picker';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+
+const SOURCE_OPTIONS = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'images-outline' },
+] as const;
+
+interface PhotoPickerSheetProps {
+  title?: string;
+  /** The photos are deleted from the device when this membership ends. */
+  buildingId: string | null;
+  maxCount: number;
+  /** Receives at least one photo, and must delete each with `deleteLocalFile` after use. */
+  onPick(photos: [LocalPhoto, ...LocalPhoto[]]): void;
+  onClose(): void;
+}
+
+/** Stays open under the system's picker: iOS cannot present one from a modal that is closing. */
+export function PhotoPickerSheet({
+  title,
+  buildingId,
+  maxCount,
+  onPick,
+  onClose,
+}: PhotoPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+
+  async function pickFromSource(source: PhotoSource): Promise<void> {
+    const isGranted = await requestPhotoAccess(source);
+    setDeniedSource(isGranted ? null : source);
+    if (!isGranted) return;
+    const [firstPhoto, ...otherPhotos] = await pickPhotos(source, { buildingId, maxCount });
+    if (!firstPhoto) return;
+    onPick([firstPhoto, ...otherPhotos]);
+    onClose();
+  }
+  const picking = useMutation({ mutationFn: pickFromSource });
+
+  return (
+    <Sheet title={title ?? t('media.picker.title', { count: maxCount })} onClose={onClose}>
+      {picking.isError && (
+        <Banner tone="danger" text={t(`media.picker.failed.${picking.variables}`)} />
+      )}
+      {/* A browser always grants access, so this appears only where `openSettings` exists. */}
+      {deniedSource && (
+        <Column gap="sm">
+          <Banner icon="lock-closed-outline" text={t(`media.picker.denied.${deniedSource}`)} />
+          <Button
+            icon="settings-outline"
+            label={t('media.picker.openSettings')}
+            onPress={() => void Linking.openSettings()}
+          />
+        </Column>
+      )}
+      <Column gap="sm">
+        {SOURCE_OPTIONS.map(({ source, icon }) => (
+          <Button
+            key={source}
+            variant="soft"
+            icon={icon}
+            label={t(`media.picker.sources.${source}`)}
+            isBusy={picking.isPending && picking.variables === source}
+            disabled={picking.isPending && picking.variables !== source}
+            onPress={() => picking.mutate(source)}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,114 @@
+import { ApiError } from '@lintel/core/contract/errors';
+import {
+  getMediaId,
+  type MediaFile,
+  type MediaPurpose,
+  type MediaVariant,
+} from '@lintel/core/contract/media';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { LocalFile, TransferOptions } from '../file-store';
+import { getPorts } from '../ports';
+import { useBuildingStore } from '../stores/building';
+import { callApi } from './client/api';
+import { queryClient } from './client/query-client';
+import type { EventHandlers } from './client/socket';
+import { defineLocalFile, deleteCachedFiles, deleteLocalFile, downloadFile } from './files';
+
+/** A media URL, or a file that has not been uploaded. */
+export type ImageSource = string | LocalFile;
+
+const IMAGE_KEY = 'image';
+
+const UPLOAD_TIMEOUT_MS: Record<MediaPurpose, number> = {
+  photo: 3 * millisecondsInMinute,
+  document: 20 * millisecondsInMinute,
+};
+
+export function getImageKey(source: ImageSource): string {
+  return typeof source === 'string' ? source : source.path;
+}
+
+async function requireUri(file: LocalFile): Promise<string> {
+  const uri = await getPorts().fileStore.getUri(file);
+  if (!uri) throw new ApiError('not_found', 'file is no longer in the file store');
+  return uri;
+}
+
+/** The local file stays, so that a failed upload can be repeated; delete it once it is attached. */
+export async function uploadFile(
+  file: LocalFile,
+  purpose: MediaPurpose,
+  { onProgress, signal }: TransferOptions = {},
+): Promise<MediaFile> {
+  await requireUri(file);
+  const form = new FormData();
+  form.append('purpose', purpose);
+  await getPorts().fileStore.appendToForm(form, 'file', file);
+  return callApi(
+    'uploadMedia',
+    { purpose, file },
+    {
+      data: form,
+      signal,
+      timeout: UPLOAD_TIMEOUT_MS[purpose],
+      onUploadProgress: ({ progress }) => progress && onProgress?.(progress),
+    },
+  );
+}
+
+function defineCachedImage(
+  url: string,
+  variant: MediaVariant,
+  buildingId: string | null,
+): LocalFile {
+  return defineLocalFile({
+    area: 'cache',
+    buildingId,
+    key: getMediaId(url),
+    // Image decoders go by the bytes, so this name and type also serve for a PNG.
+    fileName: `${variant}.jpg`,
+    mimeType: 'image/jpeg',
+  });
+}
+
+/** Deletes both variants, which share a key. */
+export function deleteCachedImage(url: string, buildingId: string): Promise<void> {
+  return deleteLocalFile(defineCachedImage(url, 'full', buildingId));
+}
+
+async function loadImage(
+  url: string,
+  variant: MediaVariant,
+  buildingId: string | null,
+): Promise<string> {
+  const file = defineCachedImage(url, variant, buildingId);
+  const cachedUri = await getPorts().fileStore.getUri(file);
+  if (cachedUri) return cachedUri;
+  await downloadFile('getMedia', { mediaId: getMediaId(url), variant }, file);
+  return requireUri(file);
+}
+
+/** Resolves to a local URI. A media URL is downloaded once, into the open building's cache. */
+export function useImageUri(source: ImageSource, variant: MediaVariant): UseQueryResult<string> {
+  const buildingId = useBuildingStore(({ building }) =>
+    building?.status === 'active' ? building.id : null,
+  );
+  return useQuery({
+    queryKey: [IMAGE_KEY, buildingId, source, variant],
+    queryFn: () =>
+      typeof source === 'string' ? loadImage(source, variant, buildingId) : requireUri(source),
+    networkMode: 'always',
+    // The system can evict the file, and a URI is not valid after a restart.
+    staleTime: 0,
+    meta: { maxStoredAgeMs: 0 },
+  });
+}
+
+export const mediaEventHandlers: EventHandlers = {
+  // The event does not say whose photos are now hidden.
+  'personal-data:changed': async () => {
+    await deleteCachedFiles();
+    await queryClient.resetQueries({ queryKey: [IMAGE_KEY] });
+  },
+};
