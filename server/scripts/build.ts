@@ -6,7 +6,7 @@ import serverPackage from '../package.json' with { type: 'json' };
 const packageNames = Object.keys({ ...corePackage.dependencies, ...serverPackage.dependencies });
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/deletions-command.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

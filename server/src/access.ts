@@ -11,6 +11,7 @@ import { accessTokens, sessions, users } from './domains/accounts/tables';
 import { bookings } from './domains/bookings/tables';
 import { buildings } from './domains/buildings/tables';
 import { conversations } from './domains/chat/tables';
+import { findRetryCaller } from './domains/deletion/queries/requests';
 import { memberships } from './domains/members/tables';
 import { resources } from './domains/resources/tables';
 
@@ -90,6 +91,21 @@ export async function authenticateToken(
   return authentication;
 }
 
+/** Like `authenticateToken`, but also accepts a token that the user's deletion request revoked. */
+async function authenticateDeletionCall(
+  context: ServerContext,
+  accessToken: string | undefined,
+): Promise<UserCaller> {
+  try {
+    const { userId, sessionId } = await authenticateToken(context, accessToken);
+    return { userId, sessionId };
+  } catch (error) {
+    const retryCaller = accessToken && (await findRetryCaller(context.db, accessToken));
+    if (!retryCaller) throw error;
+    return retryCaller;
+  }
+}
+
 /** Returns the caller if `accessToken` satisfies `procedure.access`; throws otherwise. */
 export async function authorizeCall(
   context: ServerContext,
@@ -97,6 +113,9 @@ export async function authorizeCall(
   accessToken: string | undefined,
   rawInput: Record<string, unknown>,
 ): Promise<UserCaller | MemberCaller> {
+  if (procedure.acceptsTokenRevokedByDeletion)
+    return authenticateDeletionCall(context, accessToken);
+
   const field = procedure.scopeField ?? 'buildingId';
   const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
   const { userId, sessionId, deletionRequestedAt, building, membership } = await authenticateToken(

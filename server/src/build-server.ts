@@ -9,6 +9,7 @@ import { startWorker } from './queue/worker';
 import { acceptConnections } from './socket/connections';
 import { createEventBus } from './socket/event-bus';
 import { ADAPTER_POOL_SIZE, createSocketServer } from './socket/socket-server';
+import { replayLedger } from './workflows/deletion/replay-ledger';
 
 const POOL_SIZE = 10;
 
@@ -48,6 +49,7 @@ export async function buildServer({
     publishEvent: eventBus.publishEvent,
   };
 
+  await replayLedger(context);
   registerRoutes(http, context, endpointHandlers);
   acceptConnections(io, context, commandHandlers);
   const worker = await startWorker(context, jobHandlers);

@@ -9,6 +9,7 @@ import {
   availabilityCommandHandlers,
 } from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
+import { deletionHandlers } from './domains/deletion/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
@@ -27,6 +28,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...mediaHandlers,
   ...seriesHandlers,
   ...parkingHandlers,
+  ...deletionHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -1,5 +1,6 @@
 import { accountJobs } from './domains/accounts/jobs';
 import { bookingJobs } from './domains/bookings/jobs';
+import { deletionJobs } from './domains/deletion/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
@@ -11,4 +12,5 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobs,
   ...mediaJobs,
   ...bookingJobs,
+  ...deletionJobs,
 ];

@@ -5,6 +5,7 @@ import { seriesEndpoints } from './booking-series';
 import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
 import type { DeletionEvents } from './deletion';
+import { deletionEndpoints } from './deletion';
 import { healthEndpoints } from './health';
 import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
@@ -23,6 +24,7 @@ export const endpoints = {
   ...mediaEndpoints,
   ...seriesEndpoints,
   ...parkingEndpoints,
+  ...deletionEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

@@ -16,6 +16,8 @@ export interface Procedure {
   access: Access;
   /** Defaults to `buildingId`. */
   scopeField?: ScopeField;
+  /** The token that a deletion call revoked may repeat it, since the response can have been lost. */
+  acceptsTokenRevokedByDeletion?: true;
   /** Path parameters together with the query (GET, DELETE) or the JSON body. */
   input: z.ZodObject;
   output: z.ZodType;

@@ -20,14 +20,13 @@ export interface HttpOptions {
   sentryOrigin?: string;
 }
 
-/** Many HTTP clients send a JSON content type with every request, also with no body. */
-function acceptEmptyJsonBody(http: FastifyInstance): void {
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done),
-  );
+/** Many HTTP clients send a JSON or form content type with every POST, also with no body. */
+function acceptEmptyBody(http: FastifyInstance): void {
+  http.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
 }
 
 /** Logs the route pattern instead of the URL, which can hold search terms and tokens. */
@@ -66,7 +65,7 @@ export async function createHttpServer(
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     });
   }
-  acceptEmptyJsonBody(http);
+  acceptEmptyBody(http);
   registerErrorHandler(http, logger);
   registerRequestLog(http, logger);
   registerGracefulClose(http);

@@ -35,6 +35,7 @@ export interface PersonalRows {
   table: PgTable;
   matchSubject(subject: DataSubject): SQL | undefined;
   exported: string[];
+  exportedLabels?: Record<string, SQL>;
   counts: Counts;
   /** Returns the column values that anonymize a row. Without it, erasure deletes the rows. */
   getErasedValues?(subject: ErasureSubject): PgUpdateSetSource<PgTable>;
@@ -56,7 +57,11 @@ export interface PersonalData {
    * any declared row changes, and runs again if that transaction fails.
    */
   onErasure?(transaction: BuildingTransaction, subject: ErasureSubject): Promise<void>;
-  listExportFiles?(context: ServerContext, subject: DataSubject): AsyncIterable<ExportFile>;
+  /** The person's own files. Erasure fails if one of them is still on disk after `onErasure`. */
+  listExportFiles?(
+    context: Pick<ServerContext, 'db' | 'config'>,
+    subject: DataSubject,
+  ): AsyncIterable<ExportFile>;
 }
 
 type ColumnName<Table extends PgTable> = keyof Table['_']['columns'] & string;
@@ -66,6 +71,8 @@ interface RowOptions<Table extends PgTable> {
   owner: PgColumn | PersonalRows['matchSubject'];
   /** The columns in "Download my data": no secrets, and nothing about anyone else. */
   exported: ColumnName<Table>[];
+  /** Further exported values that make ids readable, such as the name of a building. */
+  exportedLabels?: Record<string, SQL>;
   counts?: Counts;
 }
 
@@ -85,14 +92,23 @@ interface AnonymizedRowOptions<Table extends PgTable> extends RowOptions<Table> 
 
 function createPersonalRows<Table extends PgTable>(
   table: Table,
-  { owner, exported, counts = {} }: RowOptions<Table>,
+  { owner, exported, exportedLabels, counts = {} }: RowOptions<Table>,
 ): PersonalRows {
   return {
     table,
     exported,
+    exportedLabels,
     counts,
     matchSubject: typeof owner === 'function' ? owner : ({ userId }) => eq(owner, userId),
   };
+}
+
+/** For `exportedLabels`: the name of the row of `table` to which `foreignKey` refers. */
+export function selectName(
+  table: PgTable & Record<'id' | 'name', PgColumn>,
+  foreignKey: PgColumn,
+): SQL {
+  return sql`(select ${table.name} from ${table} where ${eq(table.id, foreignKey)})`;
 }
 
 /** A table from which erasure deletes the person's rows. */

@@ -2,6 +2,7 @@ import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
+import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
@@ -20,4 +21,5 @@ export const personalDataMap: PersonalData[] = [
   notificationPersonalData,
   bookingPersonalData,
   mediaPersonalData,
+  deletionPersonalData,
 ];

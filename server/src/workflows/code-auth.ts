@@ -2,7 +2,7 @@ import type { AuthResultRecord, UserRecord } from '@lintel/core/contract/account
 import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { UserCaller } from '@lintel/core/contract/handlers';
-import type { Database, ServerContext } from '../context';
+import type { Database, ServerContext, Transaction } from '../context';
 import { hashNewPassword } from '../domains/accounts/operations/passwords';
 import { startSession } from '../domains/accounts/operations/sessions';
 import { redeemCode } from '../domains/accounts/operations/verification-codes';
@@ -23,6 +23,32 @@ async function lockUserByEmail(db: Database, email: string): Promise<UserRow> {
   return lockUser(db, user.id);
 }
 
+/** Starts a session for the person who has just proved that `email` is theirs. */
+async function startOwnerSession(
+  transaction: Transaction,
+  email: string,
+): Promise<AuthResultRecord> {
+  const user = await lockUserByEmail(transaction.db, email);
+  if (user.emailConfirmed) return startSession(transaction, user);
+
+  // Whoever signed up never proved the address, so they may not be its owner.
+  await revokeAllAccess(transaction, user.id);
+  const owner = await saveUserChanges(transaction, user.id, {
+    emailConfirmed: true,
+    passwordHash: null,
+  });
+  return { ...(await startSession(transaction, owner)), passwordRemoved: true };
+}
+
+export function signInToExistingAccount(
+  context: ServerContext,
+  { email, code }: ParsedInput<'signInWithDeletionCode'>,
+): Promise<AuthResultRecord> {
+  return redeemCode(context, { email, code, purpose: 'sign_in' }, (transaction) =>
+    startOwnerSession(transaction, email),
+  );
+}
+
 export function signInWithCode(
   context: ServerContext,
   { email, code }: ParsedInput<'signInWithCode'>,
@@ -33,16 +59,7 @@ export function signInWithCode(
       emailConfirmed: true,
       createdAt: transaction.clock.now(),
     });
-    const user = await lockUserByEmail(transaction.db, email);
-    if (user.emailConfirmed) return startSession(transaction, user);
-
-    // Whoever signed up never proved the address, so they may not be its owner.
-    await revokeAllAccess(transaction, user.id);
-    const owner = await saveUserChanges(transaction, user.id, {
-      emailConfirmed: true,
-      passwordHash: null,
-    });
-    return { ...(await startSession(transaction, owner)), passwordRemoved: true };
+    return startOwnerSession(transaction, email);
   });
 }
 

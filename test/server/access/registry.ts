@@ -2,6 +2,7 @@ import type { AccessSamples } from './sample';
 import { accountSamples } from './samples/accounts';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
+import { deletionSamples } from './samples/deletion';
 import { healthSamples } from './samples/health';
 import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
@@ -17,4 +18,5 @@ export const accessSamples: AccessSamples = {
   ...resourceSamples,
   ...notificationSamples,
   ...mediaSamples,
+  ...deletionSamples,
 };

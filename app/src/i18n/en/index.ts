@@ -4,11 +4,13 @@ import { admin } from './admin';
 import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
 import { common, commonErrors, fieldErrors, time } from './common';
+import { deletionErrors, deletion } from './deletion';
 import { home } from './home';
 import { mediaErrors, media } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
 import { notifications } from './notifications';
+import { privacy } from './privacy';
 import { resourceErrors, resources } from './resources';
 
 const errors = {
@@ -18,6 +20,7 @@ const errors = {
   ...memberErrors,
   ...resourceErrors,
   ...mediaErrors,
+  ...deletionErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -35,4 +38,6 @@ export const en = {
   time,
   notifications,
   media,
+  deletion,
+  privacy,
 };

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { computeKeyedHash } from '../../crypto';
 import {
   ALL_ROWS,
   declareDeletedRows,
   declareUnownedTable,
   type PersonalData,
 } from '../../personal-data/declaration';
+import { hashEmail } from './operations/code-attempts';
 import { accessTokens, sessions, users, verificationCodes, verificationFailures } from './tables';
 
 export const accountPersonalData: PersonalData = {
@@ -44,8 +44,12 @@ export const accountPersonalData: PersonalData = {
       columns: ['emailHash', 'failedAt'],
     }),
   ],
+  // A code that is still queued would be mailed after the request.
+  onRequest: async ({ db }, { email }) => {
+    await db.delete(verificationCodes).where(eq(verificationCodes.email, email));
+  },
   onErasure: async ({ db, config }, { email }) => {
-    const emailHash = computeKeyedHash(config.secretKey, 'code-failure', email);
+    const emailHash = hashEmail(config, email);
     await db.delete(verificationFailures).where(eq(verificationFailures.emailHash, emailHash));
   },
 };

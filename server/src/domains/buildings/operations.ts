@@ -9,12 +9,14 @@ import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { requireFirstRow } from '../../db/errors';
+import { NIL_UUID } from '../../db/pagination';
 import { runTransaction } from '../../db/transaction';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limit';
 import { targetManagers } from '../../socket/audience';
+import { lockActiveUser } from '../accounts/queries';
 import { runBuildingTransaction } from '../bookings/operations/building-transaction';
 import { publishMembershipChange, requestMembership } from '../members/operations';
-import { upsertMembership } from '../members/queries';
+import { countActiveManagers, upsertMembership } from '../members/queries';
 import { findBuildingByInviteCode, serializeBuilding } from './queries';
 import { buildings } from './tables';
 
@@ -44,6 +46,7 @@ export async function createBuilding(
   await consumeRateLimit(context, NEW_BUILDINGS_PER_USER, userId);
   return runTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
+    await lockActiveUser(db, userId);
     const building = requireFirstRow(
       await db
         .insert(buildings)
@@ -72,9 +75,13 @@ export async function joinBuilding(
   if (!building) throw new ApiError('not_found', `No building has the invite code ${code}`);
   await refundRateLimit(context, WRONG_INVITE_CODES_PER_USER, userId);
 
-  return runBuildingTransaction(context, building.id, (transaction) =>
-    requestMembership(transaction, { buildingId: building.id, userId }),
-  );
+  return runBuildingTransaction(context, building.id, async (transaction) => {
+    await lockActiveUser(transaction.db, userId);
+    if ((await countActiveManagers(transaction.db, building.id, NIL_UUID)) === 0) {
+      throw new ApiError('not_found', `The building with the invite code ${code} awaits erasure`);
+    }
+    return requestMembership(transaction, { buildingId: building.id, userId });
+  });
 }
 
 export async function regenerateInviteCode(

@@ -1,4 +1,10 @@
-import { ALL_ROWS, declareDeletedRows, type PersonalData } from '../../personal-data/declaration';
+import {
+  ALL_ROWS,
+  declareDeletedRows,
+  selectName,
+  type PersonalData,
+} from '../../personal-data/declaration';
+import { buildings } from '../buildings/tables';
 import { memberships } from './tables';
 
 export const memberPersonalData: PersonalData = {
@@ -6,6 +12,7 @@ export const memberPersonalData: PersonalData = {
     declareDeletedRows(memberships, {
       owner: memberships.userId,
       exported: ['buildingId', 'role', 'status', 'joinedAt'],
+      exportedLabels: { buildingName: selectName(buildings, memberships.buildingId) },
       internal: ['userId'],
       counts: { memberships: ALL_ROWS },
     }),

@@ -1,0 +1,94 @@
+import type { DataCategory } from '@lintel/core/contract/deletion';
+
+export const deletion = {
+  title: 'Request data deletion',
+  subtitle: 'Deletes your account',
+  offline: "You're offline. A deletion request needs a connection.",
+  sections: {
+    endedAtRequest: 'Right away',
+    erased: 'Erased on {{date}}',
+    kept: 'Kept, shown as “Deleted user”',
+  },
+  signedOut: 'You are signed out',
+  deviceCount_one: '{{count}} device',
+  deviceCount_other: '{{count}} devices',
+  hidden: 'Your name and photos are hidden',
+  profile: 'Profile, e-mail and number plate',
+  erasedBuilding: '{{name}} and everything in it, as it has no other members',
+  categories: {
+    upcomingBookings: 'Upcoming bookings are cancelled',
+    waitingListEntries: 'Places on waiting lists are given up',
+    calendarFeeds: 'Calendar links stop working',
+    memberships: 'Building memberships',
+    photos: 'Photos you uploaded',
+    notifications: 'Notifications',
+    bookingTitles: 'Titles of your bookings',
+    helpRequests: 'Text of your help requests',
+    serviceRequests: 'Service requests',
+    feedbackComments: 'Feedback comments',
+    messages: 'Messages',
+    pastBookings: 'Past bookings',
+    ratings: 'Ratings',
+    publications: 'News and documents you published',
+  } satisfies Record<Exclude<DataCategory, 'devices'>, string>,
+  eraseMessages: 'Also erase the text of my messages',
+  successor: {
+    title: 'Who takes over',
+    explanation: 'You are the only manager, so someone else gets that role right away.',
+    role: 'Becomes manager of {{name}}',
+    change: 'Change',
+    choose: 'Choose the new manager',
+    search: 'Search members',
+    searchForMore: 'Search to find other members.',
+  },
+  download: {
+    label: 'Download my data',
+    first: 'Download my data first',
+  },
+  confirm: {
+    title: 'Delete your account?',
+    message:
+      '{{email}} is signed out now and erased on {{date}}. Until then you can sign in and keep your account, but cancelled bookings do not come back.',
+    submit: 'Delete my account',
+  },
+  requested: {
+    title: 'Deletion requested',
+    subtitle:
+      'You are signed out. Your data will be erased on {{date}}. To keep your account, sign in before then.',
+  },
+  erasing: {
+    title: 'Your data is being erased',
+    subtitle: 'We will e-mail you a receipt when it is done.',
+  },
+  pending: {
+    days_one: 'Your data will be erased in {{count}}\u00a0day',
+    days_other: 'Your data will be erased in {{count}}\u00a0days',
+    hours_one: 'Your data will be erased within an hour',
+    hours_other: 'Your data will be erased in {{count}}\u00a0hours',
+    subtitle: 'Until then you can still change your mind.',
+    keep: 'Keep my account',
+    kept: 'Welcome back. Your account stays.',
+  },
+  eraseNow: {
+    label: 'Erase now',
+    title: 'Erase your data now?',
+    message: 'This cannot be undone. If you want a copy of your data, download it first.',
+    submit: 'Erase for good',
+  },
+  steps: {
+    requested: 'Requested',
+    hidden: 'Hidden from your buildings',
+    hiddenDetail: 'Nobody can find or message you',
+    erased: 'Erased for good',
+    erasedDetail: '{{time}}. We will e-mail you a receipt.',
+  },
+  publicPage: {
+    link: 'Delete my data',
+    explanation:
+      "Enter your account's e-mail address and we'll send you a 6-digit code. You will see what is erased before you confirm.",
+  },
+};
+
+export const deletionErrors = {
+  erasure_started: 'Your data is already being erased, so the account cannot be kept.',
+};

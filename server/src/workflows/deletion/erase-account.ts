@@ -1,0 +1,113 @@
+import { existsSync } from 'node:fs';
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import { and, eq } from 'drizzle-orm';
+import type { BuildingTransaction, ServerContext } from '../../context';
+import { buildings } from '../../domains/buildings/tables';
+import {
+  appendToLedger,
+  readLedger,
+  recordRequest,
+} from '../../domains/deletion/operations/ledger';
+import { enqueueReceipt } from '../../domains/deletion/operations/send-mail';
+import {
+  getMailTimeZone,
+  listBuildingIdsWithoutOtherMember,
+} from '../../domains/deletion/queries/buildings';
+import {
+  findDeletionRequest,
+  isOverdue,
+  listDueRequests,
+} from '../../domains/deletion/queries/requests';
+import type { DeletionRequestRow } from '../../domains/deletion/tables';
+import { publishMembershipChange } from '../../domains/members/operations';
+import { memberships } from '../../domains/members/tables';
+import type { DataSubject, ErasureSubject } from '../../personal-data/declaration';
+import {
+  countPersonalData,
+  erasePersonalRows,
+  listPersonalFiles,
+} from '../../personal-data/personal-rows';
+import { personalDataMap } from '../../personal-data/registry';
+import { revokeAllAccess } from '../revoke-access';
+import { promoteSuccessors } from './request-deletion';
+import { publishPersonalDataChange, runSubjectTransaction } from './subject-transaction';
+
+async function deleteBuilding(transaction: BuildingTransaction, buildingId: string): Promise<void> {
+  const applicants = await transaction.db
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.buildingId, buildingId), eq(memberships.status, 'pending')));
+  await transaction.db.delete(buildings).where(eq(buildings.id, buildingId));
+  publishMembershipChange(
+    transaction,
+    buildingId,
+    applicants.map(({ userId }) => userId),
+  );
+}
+
+/** Files go first: their rows, which a failure restores, are the only record of them. */
+async function erasePersonalData(
+  transaction: BuildingTransaction,
+  subject: ErasureSubject,
+): Promise<void> {
+  const files = await listPersonalFiles(transaction, subject);
+  for (const { onErasure } of personalDataMap) await onErasure?.(transaction, subject);
+  const remainingFile = files.find(({ path }) => existsSync(path));
+  if (remainingFile) throw new Error(`Erasure left the file ${remainingFile.path}`);
+
+  for (const buildingId of subject.erasedBuildingIds) await deleteBuilding(transaction, buildingId);
+  await erasePersonalRows(transaction.db, subject);
+}
+
+/** Returns the request that it fulfilled, if any. */
+async function eraseAccountIfDue(
+  transaction: BuildingTransaction,
+  subject: DataSubject,
+): Promise<DeletionRequestRow | undefined> {
+  const { db, clock } = transaction;
+  const { userId, email } = subject;
+  // Read under the locks: the request can have been cancelled since it was listed.
+  const request = await findDeletionRequest(db, userId);
+  if (!request || request.eraseAt > clock.now()) return undefined;
+  await recordRequest(transaction, request);
+
+  const { eraseMessages } = request;
+  const erasedBuildingIds = await listBuildingIdsWithoutOtherMember(db, userId);
+  const receipt = {
+    email,
+    eraseMessages,
+    erasedAt: clock.now(),
+    erasedBuildingCount: erasedBuildingIds.length,
+    timezone: await getMailTimeZone(db, userId),
+    counts: await countPersonalData(transaction, subject),
+  };
+
+  await revokeAllAccess(transaction, userId);
+  await promoteSuccessors(transaction, request);
+  await erasePersonalData(transaction, { ...subject, eraseMessages, erasedBuildingIds });
+  publishPersonalDataChange(transaction, subject);
+
+  // A person whom a restored backup brought back has had their receipt.
+  const entries = await readLedger(transaction, userId);
+  if (entries.at(-1)?.event !== 'erased') await enqueueReceipt(transaction, receipt);
+  return request;
+}
+
+/** One transaction per person: a failure undoes no other erasure, and the next run repeats it. */
+export async function eraseDueAccounts(context: ServerContext): Promise<void> {
+  const { db, clock, logger } = context;
+  for (const dueRequest of await listDueRequests(db, clock.now())) {
+    const { id: requestId, userId, eraseAt } = dueRequest;
+    try {
+      const request = await runSubjectTransaction(context, userId, eraseAccountIfDue);
+      if (!request) continue;
+      logger.info({ requestId }, 'Account erased');
+      await appendToLedger(context, 'erased', request);
+    } catch (error) {
+      const wasErasedByAnotherProcess = hasErrorCode(error, 'signed_out');
+      if (wasErasedByAnotherProcess) continue;
+      const message = isOverdue(dueRequest, clock.now()) ? 'Erasure is overdue' : 'Erasure failed';
+      logger.error({ error, requestId, eraseAt }, message);
+    }
+  }
+}
