@@ -1,3 +1,4 @@
+import type { Device } from '@lintel/core/contract/account-security';
 import type { AxiosAdapter } from 'axios';
 import type { FileStore } from './file-store';
 import type { PushGateway } from './push-gateway';
@@ -61,6 +62,8 @@ export interface Ports {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   fileStore: FileStore;
+  /** Shown in the user's list of signed-in devices. */
+  device: Device;
   /** Absent in the release, which has no push vendor. */
   pushGateway?: PushGateway;
   /** Reports the current state, then every change. */

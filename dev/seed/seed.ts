@@ -3,10 +3,15 @@ import { users } from '@lintel/server/domains/accounts/tables';
 import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
+import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
 
-const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [seedResources, seedBookings];
+const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
+  seedResources,
+  seedBookings,
+  seedProfilePhotos,
+];
 
 export async function seedDatabaseIfEmpty(
   server: ServerContext,

@@ -1,7 +1,7 @@
 import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from './context';
-import { accountHandlers } from './domains/accounts/handlers';
+import { accountHandlers, accountSecurityHandlers } from './domains/accounts/handlers';
 import {
   bookingHandlers,
   seriesHandlers,
@@ -29,6 +29,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...seriesHandlers,
   ...parkingHandlers,
   ...deletionHandlers,
+  ...accountSecurityHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -1,5 +1,6 @@
 import type { User } from '@lintel/core/contract/accounts';
 import type { Unsubscribe } from '../ports';
+import { accountSecurityEventHandlers, startDeviceDescriptionService } from './account-security';
 import { accountEventHandlers } from './accounts';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
@@ -22,6 +23,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   alertEventHandlers,
   notificationEventHandlers,
   mediaEventHandlers,
+  accountSecurityEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -29,6 +31,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   watchBuildingList,
   startPushService,
   startFileCleanupService,
+  startDeviceDescriptionService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

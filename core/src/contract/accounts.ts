@@ -11,12 +11,14 @@ export const VERIFICATION_CODE_TTL_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 10;
 
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
+export const passwordSchema = z.string().min(1).max(128);
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
 const codeSchema = z.string().trim().length(VERIFICATION_CODE_LENGTH).regex(/^\d+$/);
 const refreshInputSchema = z.object({ refreshToken: z.string().max(200).optional() });
 export const displayNameSchema = createTextSchema(80).min(1);
+export const plateSchema = createTextSchema(16).toUpperCase();
 
-const userSchema = z.object({
+export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   /** Empty until the user has given a name. */
@@ -64,7 +66,7 @@ export const accountEndpoints = {
     path: '/auth/login',
     access: 'public',
     carriesRefreshToken: true,
-    input: z.object({ email: emailSchema, password: z.string().min(1).max(128) }),
+    input: z.object({ email: emailSchema, password: passwordSchema }),
     output: authResultSchema,
     errors: ['invalid_credentials', 'try_later'],
   },
@@ -162,7 +164,7 @@ export const accountEndpoints = {
     input: z.object({
       displayName: displayNameSchema.optional(),
       photoUrl: mediaUrlSchema.nullable().optional(),
-      plate: createTextSchema(16).toUpperCase().nullable().optional(),
+      plate: plateSchema.nullable().optional(),
     }),
     output: userSchema,
     errors: ['media_unavailable'],

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { accountSecurityEndpoints } from './account-security';
 import { accountEndpoints, type AccountEvents } from './accounts';
 import { availabilityCommands, type AvailabilityEvents } from './availability';
 import { seriesEndpoints } from './booking-series';
@@ -25,6 +26,7 @@ export const endpoints = {
   ...seriesEndpoints,
   ...parkingEndpoints,
   ...deletionEndpoints,
+  ...accountSecurityEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

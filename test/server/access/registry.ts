@@ -1,4 +1,5 @@
 import type { AccessSamples } from './sample';
+import { accountSecuritySamples } from './samples/account-security';
 import { accountSamples } from './samples/accounts';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
@@ -19,4 +20,5 @@ export const accessSamples: AccessSamples = {
   ...notificationSamples,
   ...mediaSamples,
   ...deletionSamples,
+  ...accountSecuritySamples,
 };

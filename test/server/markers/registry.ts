@@ -1,3 +1,4 @@
+import { accountSecurityMarkers } from './account-security';
 import { accountMarkers } from './accounts';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
@@ -11,4 +12,5 @@ export const markerSources: MarkerSource[] = [
   notificationMarkers,
   bookingMarkers,
   mediaMarkers,
+  accountSecurityMarkers,
 ];

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
 import { createCommonPorts } from '../common-ports';
+import { describeBrowser } from './device';
 import { browserFileStore } from './file-store';
 
 /** After a reload, the refresh cookie yields a new access token. */
@@ -34,6 +35,7 @@ export function createBrowserPorts(apiUrl: string): Ports {
     tokenStore: createMemoryTokenStore(),
     storage,
     fileStore: browserFileStore,
+    device: describeBrowser(),
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
   };
 }

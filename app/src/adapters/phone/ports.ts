@@ -5,6 +5,7 @@ import './intl-polyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../../ports';
 import { createCommonPorts } from '../common-ports';
+import { describePhone } from './device';
 import { phoneFileStore } from './file-store';
 import { createSecureTokenStore } from './secure-token-store';
 
@@ -15,6 +16,7 @@ export function createPhonePorts(apiUrl: string): Ports {
     tokenStore: createSecureTokenStore(),
     storage: AsyncStorage,
     fileStore: phoneFileStore,
+    device: describePhone(),
     createDateFormat: createPlatformDateFormat,
   };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import {
@@ -18,7 +18,7 @@ const SOURCE_OPTIONS = [
   { source: 'library', icon: 'images-outline' },
 ] as const;
 
-interface PhotoPickerSheetProps {
+interface PhotoPickerSheetProps extends PropsWithChildren {
   title?: string;
   /** The photos are deleted from the device when this membership ends. */
   buildingId: string | null;
@@ -35,6 +35,7 @@ export function PhotoPickerSheet({
   maxCount,
   onPick,
   onClose,
+  children,
 }: PhotoPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
@@ -78,6 +79,7 @@ export function PhotoPickerSheet({
             onPress={() => picking.mutate(source)}
           />
         ))}
+        {children}
       </Column>
     </Sheet>
   );

@@ -11,6 +11,7 @@ import { memberErrors, members } from './members';
 import { more } from './more';
 import { notifications } from './notifications';
 import { privacy } from './privacy';
+import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
 
 const errors = {
@@ -40,4 +41,6 @@ export const en = {
   media,
   deletion,
   privacy,
+  profile,
+  devices,
 };

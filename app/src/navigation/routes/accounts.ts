@@ -1,5 +1,6 @@
 import { CodeSignInScreen } from '../../screens/accounts/CodeSignInScreen';
 import { ConfirmEmailScreen } from '../../screens/accounts/ConfirmEmailScreen';
+import { DevicesScreen } from '../../screens/accounts/DevicesScreen';
 import { NameScreen } from '../../screens/accounts/NameScreen';
 import { ResetPasswordScreen } from '../../screens/accounts/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/accounts/SignInScreen';
@@ -14,6 +15,7 @@ declare global {
     ResetPassword: undefined;
     Name: undefined;
     ConfirmEmail: undefined;
+    Devices: undefined;
   }
 }
 
@@ -24,4 +26,5 @@ export const accountRoutes = {
   ResetPassword: { path: 'reset-password', component: ResetPasswordScreen, access: 'signedOut' },
   Name: { path: 'welcome', component: NameScreen, access: 'unnamed' },
   ConfirmEmail: { path: 'confirm-email', component: ConfirmEmailScreen, access: 'user' },
+  Devices: { path: 'more/devices', component: DevicesScreen, access: 'member', parent: 'More' },
 } satisfies RouteTable;

@@ -1,3 +1,4 @@
+import type { accountSecurityEndpoints } from '@lintel/core/contract/account-security';
 import type { accountEndpoints } from '@lintel/core/contract/accounts';
 import type { Handlers, PublicCaller } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
@@ -5,8 +6,15 @@ import { runTransaction } from '../../db/transaction';
 import { consumeRateLimit } from '../../rate-limit';
 import { confirmEmail, resetPassword, signInWithCode } from '../../workflows/code-auth';
 import { updateProfile } from '../../workflows/update-profile';
+import {
+  endOtherSessions,
+  endUserSession,
+  listSessions,
+  saveSessionDevice,
+} from './operations/manage-sessions';
 import { signInWithPassword, signUp } from './operations/password-auth';
 import { endSessionByToken, refreshSession } from './operations/sessions';
+import { setPassword } from './operations/set-password';
 import { requestCode } from './operations/verification-codes';
 import { findUserByEmail, getUser, serializeUser } from './queries';
 import { AUTH_CALLS_PER_IP, CODE_REQUESTS_PER_EMAIL } from './rate-limits';
@@ -61,4 +69,24 @@ export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> =
   },
 
   getProfile: async ({ db }, { userId }) => serializeUser(await getUser(db, userId)),
+};
+
+export const accountSecurityHandlers: Handlers<ServerContext, typeof accountSecurityEndpoints> = {
+  setPassword,
+  listSessions,
+
+  describeDevice: async (context, { sessionId }, device) => {
+    await saveSessionDevice(context, sessionId, device);
+    return {};
+  },
+
+  endSession: async (context, { userId }, { sessionId }) => {
+    await runTransaction(context, (transaction) => endUserSession(transaction, userId, sessionId));
+    return {};
+  },
+
+  endOtherSessions: async (context, caller) => {
+    await runTransaction(context, (transaction) => endOtherSessions(transaction, caller));
+    return {};
+  },
 };

@@ -1,3 +1,4 @@
+import type { Device } from '@lintel/core/contract/account-security';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../db/columns';
 
@@ -35,6 +36,7 @@ export const sessions = pgTable(
     refreshTokenHash: text().notNull(),
     /** The refresh tokens that were used within the grace period before the last rotation. */
     recentRotations: jsonb().$type<Rotation[]>().notNull().default([]),
+    device: jsonb().$type<Device>(),
     createdAt: defineInstantColumn().notNull(),
     refreshedAt: defineInstantColumn().notNull(),
   },

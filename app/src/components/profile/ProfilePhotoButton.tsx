@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { updateProfile } from '../../services/accounts';
+import type { LocalFile } from '../../services/files';
+import { useUser } from '../../stores/session';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { MediaImage } from '../media/MediaImage';
+import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+interface ProfilePhotoButtonProps {
+  /** Shown in place of the saved photo until it has been uploaded. */
+  pendingPhoto: LocalFile | null;
+  disabled: boolean;
+  onPick(photo: LocalFile): void;
+}
+
+function RemovePhotoButton({ onRemoved }: { onRemoved(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useAction(() => updateProfile({ photoUrl: null }).then(onRemoved));
+  return (
+    <>
+      <Button
+        variant="dangerOutline"
+        icon="trash-outline"
+        label={t('profile.photo.remove')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('profile.photo.removeTitle')}
+          message={t('profile.photo.removeMessage')}
+          confirmLabel={t('profile.photo.remove')}
+          isBusy={removal.isPending}
+          onConfirm={removal.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProfilePhotoButton({
+  pendingPhoto,
+  disabled,
+  onPick,
+}: ProfilePhotoButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { displayName, photoUrl } = useUser();
+  const [isPicking, setIsPicking] = useState(false);
+  const source = pendingPhoto ?? photoUrl;
+
+  return (
+    <>
+      <Touchable
+        aria-label={t(photoUrl ? 'profile.photo.change' : 'profile.photo.add')}
+        disabled={disabled}
+        onPress={() => setIsPicking(true)}
+      >
+        <Avatar name={displayName} size="large">
+          {source !== null && (
+            <MediaImage source={source} placeholder={null} style={StyleSheet.absoluteFill} />
+          )}
+        </Avatar>
+        <View style={styles.badge}>
+          <Icon name="camera" color="onAccent" size={sizes.iconSmall} />
+        </View>
+      </Touchable>
+      {isPicking && (
+        <PhotoPickerSheet
+          title={t('profile.photo.title')}
+          buildingId={null}
+          maxCount={1}
+          onPick={([photo]) => onPick(photo)}
+          onClose={() => setIsPicking(false)}
+        >
+          {photoUrl !== null && <RemovePhotoButton onRemoved={() => setIsPicking(false)} />}
+        </PhotoPickerSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    width: sizes.tileSmall,
+    height: sizes.tileSmall,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: spacing.xxs,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,47 @@
+import { displayNameSchema, plateSchema } from '@lintel/core/contract/accounts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { updateProfile } from '../../services/accounts';
+import { useUser } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+import { NameField } from '../accounts/AccountFields';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet } from '../ui/Sheet';
+
+const profileSchema = z.object({ displayName: displayNameSchema, plate: plateSchema });
+
+export function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, plate } = useUser();
+  const form = useSchemaForm({
+    schema: profileSchema,
+    defaultValues: { displayName, plate: plate ?? '' },
+    onSubmit: async (values) => {
+      await updateProfile(values);
+      showToast(t('profile.saved'));
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet title={t('profile.edit')} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+      <NameField form={form} name="displayName" />
+      <FormTextField
+        form={form}
+        name="plate"
+        label={t('profile.plate')}
+        hint={t('profile.plateHint')}
+        icon="car-outline"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+    </Sheet>
+  );
+}
