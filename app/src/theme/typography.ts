@@ -1,9 +1,12 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
+
+// For a character that the font lacks, a phone uses its system font, but a browser a serif one.
+const FALLBACK_FAMILIES = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 // Android selects a custom font's weight by family name, not by `fontWeight`.
-const medium = { fontFamily: 'Inter_500Medium' };
-const bold = { fontFamily: 'Inter_700Bold' };
-const extraBold = { fontFamily: 'Inter_800ExtraBold' };
+const medium = { fontFamily: `Inter_500Medium${FALLBACK_FAMILIES}` };
+const bold = { fontFamily: `Inter_700Bold${FALLBACK_FAMILIES}` };
+const extraBold = { fontFamily: `Inter_800ExtraBold${FALLBACK_FAMILIES}` };
 
 export const typography = {
   title: { ...extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },

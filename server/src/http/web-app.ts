@@ -14,6 +14,8 @@ export async function registerWebApp(http: FastifyInstance, directory: string): 
     const path = request.params['*'];
     // A path without an extension is a screen, which the app resolves itself.
     if (!basename(path).includes('.')) return reply.sendFile('index.html');
+    // The worker also handles / and /app, which are outside its default scope.
+    if (path === 'service-worker.js') reply.header('service-worker-allowed', '/');
     return reply.sendFile(path, CONTENT_HASH.test(path) ? { maxAge: '1y', immutable: true } : {});
   });
 }
