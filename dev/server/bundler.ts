@@ -15,7 +15,6 @@ export function startBundler(port: number): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { migrateDatabase } from '@lintel/server/db/migrate';
+import { describeRootCause } from '@lintel/server/logging';
 import { Client, DatabaseError, escapeIdentifier, type QueryResult } from 'pg';
 import { loadEnvFile, resolveProjectPath } from './environment';
 import { SetupError } from './setup-error';
@@ -9,6 +11,7 @@ import { SetupError } from './setup-error';
 export const MIGRATIONS_DIRECTORY = resolveProjectPath('server/migrations');
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** `DATABASE_URL`, or the local server as the current system user, by its socket if it has one. */
 export function getDevDatabaseUrl(): string {
@@ -46,7 +49,7 @@ function createConnectionError(error: unknown): SetupError {
   }
   return new SetupError(
     [
-      `PostgreSQL refused: ${error instanceof Error ? error.message : String(error)}`,
+      `PostgreSQL refused: ${describeRootCause(error)}`,
       'On a stock installation, create a role that may create databases:',
       '  sudo -u postgres createuser --createdb "$USER"',
       alternative,
@@ -54,23 +57,45 @@ function createConnectionError(error: unknown): SetupError {
   );
 }
 
-/** Runs one statement, such as CREATE DATABASE, in the server's maintenance database. */
-export async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<QueryResult> {
-  const client = new Client({ connectionString: getSiblingDatabaseUrl('postgres') });
+/** Runs a query on a connection of its own. */
+export async function runQuery(
+  connectionString: string,
+  text: string,
+  values?: unknown[],
+): Promise<QueryResult> {
+  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   try {
     await client.connect();
     return await client.query(text, values);
-  } catch (error) {
-    throw createConnectionError(error);
   } finally {
     await client.end();
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+/** Runs one statement, such as CREATE DATABASE, in the server's maintenance database. */
+export async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<QueryResult> {
+  return runQuery(getSiblingDatabaseUrl('postgres'), text, values).catch((error: unknown) => {
+    throw createConnectionError(error);
+  });
+}
+
+export function getDatabaseName(databaseUrl: string): string {
   const name = decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
   if (!name)
     throw new SetupError('DATABASE_URL must end with a database name, such as /lintel_dev');
+  return name;
+}
+
+export async function migrateDevDatabase(databaseUrl: string): Promise<void> {
+  await migrateDatabase(databaseUrl, MIGRATIONS_DIRECTORY).catch((error: unknown) => {
+    throw new SetupError(
+      `The database ${getDatabaseName(databaseUrl)} cannot be migrated: ${describeRootCause(error)}\nTo use a new database, change its name in DATABASE_URL in .env (see .env.example).`,
+    );
+  });
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
     name,
   ]);
