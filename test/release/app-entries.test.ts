@@ -1,0 +1,42 @@
+import { registerRootComponent } from 'expo';
+import { beforeEach, expect, test, vi } from 'vitest';
+
+// Only the entry points run: the modules that they assemble need React Native.
+vi.mock('expo', () => ({ registerRootComponent: vi.fn() }));
+vi.mock('@lintel/app/src/create-app', () => ({ createApp: (ports: object) => ports }));
+vi.mock('@lintel/app/src/adapters/browser/register-service-worker', () => ({}));
+vi.mock('@lintel/app/src/adapters/browser/ports', () => ({}));
+vi.mock('@lintel/app/src/adapters/phone/ports', () => ({
+  createPhonePorts: (apiUrl: string) => ({ apiUrl }),
+}));
+
+beforeEach(() => {
+  vi.resetModules();
+});
+
+test('the phone app starts with an https API address', async () => {
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'https://lintel.example.test/');
+
+  await import('@lintel/app/index');
+
+  expect(registerRootComponent).toHaveBeenCalledWith({ apiUrl: 'https://lintel.example.test' });
+});
+
+test.each(['http://lintel.example.test', 'http://localhost:4000', 'lintel.example.test', undefined])(
+  'the phone app refuses the API address %s',
+  async (apiUrl) => {
+    vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+
+    await expect(import('@lintel/app/index')).rejects.toThrow(
+      'EXPO_PUBLIC_API_URL must be an https:// URL',
+    );
+  },
+);
+
+test('the web app refuses a page that was served over http', async () => {
+  vi.stubGlobal('window', { location: new URL('http://lintel.example.test/app/') });
+
+  await expect(import('@lintel/app/index.web')).rejects.toThrow(
+    'The page origin must be an https:// URL',
+  );
+});

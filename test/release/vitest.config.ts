@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+// These tests need the output of `npm run build`.
+export default defineConfig({
+  test: {
+    globalSetup: '../support/global-setup.ts',
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    unstubEnvs: true,
+  },
+});
