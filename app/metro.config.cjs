@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(module.path);
 
 // These settings are inlined into the code, and Metro's cache would keep their previous values.
-const { EXPO_PUBLIC_API_URL = '', EXPO_PUBLIC_SENTRY_DSN = '' } = process.env;
-config.cacheVersion += EXPO_PUBLIC_API_URL + EXPO_PUBLIC_SENTRY_DSN;
+const inlinedSettings = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN];
+config.cacheVersion += inlinedSettings.join('');
 
 module.exports = config;

@@ -54,7 +54,9 @@ test('opens offline at any URL, with the bookings', async ({ server, openAppAs }
   await expect(page.getByText('Birch')).toBeVisible();
 });
 
-test('a new release replaces the cached app and leaves an open tab working', async ({ openApp }) => {
+test('a new release replaces the cached app and leaves an open tab working', async ({
+  openApp,
+}) => {
   const directory = await mkdtemp(join(tmpdir(), 'lintel-web-'));
   await cp(WEB_APP_DIRECTORY, directory, {
     recursive: true,

@@ -22,16 +22,18 @@ test('the phone app starts with an https API address', async () => {
   expect(registerRootComponent).toHaveBeenCalledWith({ apiUrl: 'https://lintel.example.test' });
 });
 
-test.each(['http://lintel.example.test', 'http://localhost:4000', 'lintel.example.test', undefined])(
-  'the phone app refuses the API address %s',
-  async (apiUrl) => {
-    vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+test.each([
+  'http://lintel.example.test',
+  'http://localhost:4000',
+  'lintel.example.test',
+  undefined,
+])('the phone app refuses the API address %s', async (apiUrl) => {
+  vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
 
-    await expect(import('@lintel/app/index')).rejects.toThrow(
-      'EXPO_PUBLIC_API_URL must be an https:// URL',
-    );
-  },
-);
+  await expect(import('@lintel/app/index')).rejects.toThrow(
+    'EXPO_PUBLIC_API_URL must be an https:// URL',
+  );
+});
 
 test('the web app refuses a page that was served over http', async () => {
   vi.stubGlobal('window', { location: new URL('http://lintel.example.test/app/') });

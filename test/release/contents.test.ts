@@ -29,7 +29,11 @@ async function traceImports(entryPath: string, suffixes: string[]) {
     write: false,
     metafile: true,
     format: 'esm',
-    resolveExtensions: [...suffixes, ''].flatMap((suffix) => [`${suffix}.tsx`, `${suffix}.ts`, `${suffix}.js`]),
+    resolveExtensions: [...suffixes, ''].flatMap((suffix) => [
+      `${suffix}.tsx`,
+      `${suffix}.ts`,
+      `${suffix}.js`,
+    ]),
     loader: { '.png': 'dataurl', '.ttf': 'dataurl' },
     plugins: [skipThirdPartyPackages],
   });
@@ -88,7 +92,13 @@ test('the server bundles were built from server and core only', () => {
 
 test.each(['server/dist', 'app/dist'])('%s holds no test login or stand-in', (directory) => {
   const code = readBuiltFiles(directory, '.js').join('\n');
-  const markers = [TEST_PASSWORD, TEST_LOGINS.tomas.email, 'development-only', 'notifee', 'maildev'];
+  const markers = [
+    TEST_PASSWORD,
+    TEST_LOGINS.tomas.email,
+    'development-only',
+    'notifee',
+    'maildev',
+  ];
 
   expect(code).toContain('parking_limit');
   expect(markers.filter((marker) => code.includes(marker))).toEqual([]);

@@ -41,13 +41,19 @@ function getHandshakeError({ url }: ReleaseServer, protocol?: string) {
   return new Promise((resolve) => socket.once('connect_error', (error) => resolve(error.message)));
 }
 
-test.each(['https', 'HTTPS', 'http, https'])('accepts a request forwarded as %s', async (protocol) => {
-  expect(await getRequestErrorCode(server, protocol)).toBe('signed_out');
-});
+test.each(['https', 'HTTPS', 'http, https'])(
+  'accepts a request forwarded as %s',
+  async (protocol) => {
+    expect(await getRequestErrorCode(server, protocol)).toBe('signed_out');
+  },
+);
 
-test.each([undefined, 'http', 'https, http'])('refuses a request forwarded as %s', async (protocol) => {
-  expect(await getRequestErrorCode(server, protocol)).toBe('https_required');
-});
+test.each([undefined, 'http', 'https, http'])(
+  'refuses a request forwarded as %s',
+  async (protocol) => {
+    expect(await getRequestErrorCode(server, protocol)).toBe('https_required');
+  },
+);
 
 test('refuses to serve the web app over plain HTTP', async () => {
   expect((await server.http.get('/app/')).status).toBe(403);

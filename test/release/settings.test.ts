@@ -4,7 +4,11 @@ import { parseSettings } from '@lintel/server/settings';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createLoopbackCertificate } from '../support/certificate';
 import type { Environment } from './support/child-process';
-import { createInstallation, WITHOUT_CERTIFICATE, type Installation } from './support/release-server';
+import {
+  createInstallation,
+  WITHOUT_CERTIFICATE,
+  type Installation,
+} from './support/release-server';
 
 let installation: Installation;
 

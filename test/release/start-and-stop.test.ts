@@ -5,7 +5,11 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createUser } from '../support/factories';
 import { runNpmScript, occupyPort, type Environment } from './support/child-process';
-import { createInstallation, startReleaseServer, type Installation } from './support/release-server';
+import {
+  createInstallation,
+  startReleaseServer,
+  type Installation,
+} from './support/release-server';
 
 let installation: Installation;
 
@@ -70,7 +74,10 @@ describe('a signal to npm', () => {
     const [response] = await once(pendingRequest.end('{"refreshToken":"unknown"}'), 'response');
 
     expect(response.statusCode).toBe(200);
-    expect(await result).toEqual({ exitCode: 0, output: expect.stringContaining('Server stopped') });
+    expect(await result).toEqual({
+      exitCode: 0,
+      output: expect.stringContaining('Server stopped'),
+    });
   });
 
   test('closes sockets in a way that makes clients reconnect', async () => {
