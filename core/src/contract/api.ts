@@ -5,6 +5,7 @@ import { availabilityCommands, type AvailabilityEvents } from './availability';
 import { seriesEndpoints } from './booking-series';
 import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
+import { calendarEndpoints } from './calendars';
 import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
 import { healthEndpoints } from './health';

@@ -2,6 +2,7 @@ import { accountSecurityMarkers } from './account-security';
 import { accountMarkers } from './accounts';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
+import { calendarMarkers } from './calendars';
 import type { MarkerSource } from './marker-source';
 import { mediaMarkers } from './media';
 import { notificationMarkers } from './notifications';

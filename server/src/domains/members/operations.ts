@@ -3,12 +3,14 @@ import type { MembershipRecord } from '@lintel/core/contract/members';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { BuildingTransaction, Transaction } from '../../context';
 import { targetManagers, targetUsers } from '../../socket/audience';
+import { deleteMemberFeed } from '../calendars/queries/feeds';
 import {
   deleteManagerNotifications,
   deleteMemberNotifications,
+  retractNotification,
 } from '../notifications/operations/inbox';
 import { sendNotification } from '../notifications/operations/send-notification';
-import { findMembership, upsertMembership, type MembershipKey } from './queries';
+import { countMembers, findMembership, upsertMembership, type MembershipKey } from './queries';
 import { memberships } from './tables';
 
 export function publishMembershipChange(
@@ -18,6 +20,12 @@ export function publishMembershipChange(
 ): void {
   publishEvent(targetUsers(userIds), 'membership:changed', { buildingId });
   publishEvent(targetManagers(buildingId), 'members:changed', { buildingId });
+}
+
+/** Once every request has been decided, no manager needs the notification about them. */
+async function retractDecidedRequests(transaction: Transaction, buildingId: string): Promise<void> {
+  const { pending } = await countMembers(transaction.db, buildingId);
+  if (pending === 0) await retractNotification(transaction, buildingId);
 }
 
 /** Notifies the member of a new status or role, and withdraws what the previous one gave them. */
@@ -30,6 +38,7 @@ export async function propagateMembershipChange(
   const notification = { buildingId, to: [userId], facts: {} };
   if (current.status === 'removed') {
     await deleteMemberNotifications(transaction, current);
+    await deleteMemberFeed(transaction.db, current);
   } else if (previous.status === 'pending' && current.status === 'active') {
     await sendNotification(transaction, { ...notification, kind: 'membership_approved' });
   } else if (previous.role === 'employee' && current.role === 'manager') {
@@ -37,6 +46,7 @@ export async function propagateMembershipChange(
   } else if (previous.role === 'manager' && current.role === 'employee') {
     await deleteManagerNotifications(transaction, current);
   }
+  if (previous.status === 'pending') await retractDecidedRequests(transaction, buildingId);
   publishMembershipChange(transaction, buildingId, [userId]);
 }
 
@@ -85,6 +95,7 @@ export async function reviewJoinRequests(
     .returning();
   const reviewedUserIds = reviewed.map((membership) => membership.userId);
   publishMembershipChange(transaction, buildingId, reviewedUserIds);
+  await retractDecidedRequests(transaction, buildingId);
   if (status === 'active') {
     await sendNotification(transaction, {
       kind: 'membership_approved',
