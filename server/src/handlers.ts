@@ -9,6 +9,7 @@ import {
   availabilityCommandHandlers,
 } from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
+import { calendarHandlers } from './domains/calendars/handlers';
 import { deletionHandlers } from './domains/deletion/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { mediaHandlers } from './domains/media/handlers';
@@ -30,6 +31,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...parkingHandlers,
   ...deletionHandlers,
   ...accountSecurityHandlers,
+  ...calendarHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -9,6 +9,7 @@ import {
 } from './domains/buildings';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
+import { fakeNotificationHandlers } from './domains/notifications';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
 
 export const endpointHandlers: FakeHandlers<Endpoints> = {
@@ -18,6 +19,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeMemberHandlers,
   ...fakeResourceHandlers,
   ...fakeMediaHandlers,
+  ...fakeNotificationHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

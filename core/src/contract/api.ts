@@ -28,6 +28,7 @@ export const endpoints = {
   ...parkingEndpoints,
   ...deletionEndpoints,
   ...accountSecurityEndpoints,
+  ...calendarEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

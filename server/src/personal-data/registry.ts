@@ -2,6 +2,7 @@ import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
+import { calendarPersonalData } from '../domains/calendars/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
@@ -22,4 +23,5 @@ export const personalDataMap: PersonalData[] = [
   bookingPersonalData,
   mediaPersonalData,
   deletionPersonalData,
+  calendarPersonalData,
 ];

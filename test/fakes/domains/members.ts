@@ -16,6 +16,7 @@ import { createPage } from '../pagination';
 import { getUser } from './accounts';
 import { cancelFutureBookings } from './bookings';
 import { findMembership, listMemberships, saveMembership, type MembershipKey } from './memberships';
+import { sendNotification } from './notifications';
 
 /** Leaves out users who have asked for deletion. */
 function listVisibleMemberships(context: FakeContext, buildingId: string) {
@@ -59,6 +60,9 @@ function changeMembership(
 
   if (next.status === 'removed') cancelFutureBookings(context, key);
   const isApproval = current.status === 'pending' && next.status === 'active';
+  const isPromotion = current.role === 'employee' && next.role === 'manager';
+  if (isApproval) sendNotification(context, key, 'membership_approved');
+  else if (isPromotion) sendNotification(context, key, 'member_promoted');
   const joinedAt = isApproval ? context.clock.now() : current.joinedAt;
   return saveMembership(context, { ...current, ...next, joinedAt });
 }

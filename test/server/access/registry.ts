@@ -3,6 +3,7 @@ import { accountSecuritySamples } from './samples/account-security';
 import { accountSamples } from './samples/accounts';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
+import { calendarSamples } from './samples/calendars';
 import { deletionSamples } from './samples/deletion';
 import { healthSamples } from './samples/health';
 import { mediaSamples } from './samples/media';
@@ -21,4 +22,5 @@ export const accessSamples: AccessSamples = {
   ...mediaSamples,
   ...deletionSamples,
   ...accountSecuritySamples,
+  ...calendarSamples,
 };

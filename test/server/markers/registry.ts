@@ -14,4 +14,5 @@ export const markerSources: MarkerSource[] = [
   bookingMarkers,
   mediaMarkers,
   accountSecurityMarkers,
+  calendarMarkers,
 ];

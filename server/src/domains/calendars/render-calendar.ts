@@ -12,7 +12,10 @@ import type { CalendarEntry } from './queries/entries';
 const TYPE_LABELS = { room: 'Room', office: 'Office', parking: 'Parking' };
 
 // Dates without a time zone are written in UTC, which every calendar converts correctly.
-function createEvent({ booking, resource, building }: CalendarEntry, appUrl: string): ICalEventData {
+function createEvent(
+  { booking, resource, building }: CalendarEntry,
+  appUrl: string,
+): ICalEventData {
   const isConfirmed = booking.status === 'confirmed';
   // A desk or a parking space must not show its holder as busy all day.
   const blocksTime = isConfirmed && resource.type === 'room';
