@@ -4,6 +4,7 @@ import { accountRoutes } from './routes/accounts';
 import { adminRoutes } from './routes/admin';
 import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
+import { deletionRoutes } from './routes/deletion';
 import { homeRoutes } from './routes/home';
 import { notificationRoutes } from './routes/notifications';
 
@@ -15,6 +16,7 @@ const typedRoutes = {
   ...bookingRoutes,
   ...adminRoutes,
   ...notificationRoutes,
+  ...deletionRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -89,7 +89,7 @@ function removeInaccessibleData(buildings: Building[]): void {
   });
 }
 
-function observeBuildingList(listener: (buildings: Building[]) => void): Unsubscribe {
+export function observeBuildingList(listener: (buildings: Building[]) => void): Unsubscribe {
   return new QueryObserver(queryClient, buildingListQuery).subscribe((result) => {
     // A stored list can be older than the stored selection.
     if (!result.isSuccess || result.fetchStatus !== 'idle' || result.isStale) return;

@@ -7,6 +7,7 @@ import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
 import { openSocket, type EventHandlers } from './client/socket';
 import { startFileCleanupService } from './files';
+import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { mediaEventHandlers } from './media';
 import { memberEventHandlers } from './members';
 import { alertEventHandlers } from './notification-alerts';

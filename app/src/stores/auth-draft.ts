@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 
+export type CodeScreenName = 'CodeSignIn' | 'ResetPassword' | 'RequestDeletion';
+
 interface AuthDraft {
   email: string;
   /** The screen for which a code has been mailed to `email`. */
-  codeSentFor: 'CodeSignIn' | 'ResetPassword' | null;
+  codeSentFor: CodeScreenName | null;
 }
 
 /** Carries the typed address between the signed-out screens, and keeps it out of the URL. */

@@ -19,6 +19,8 @@ const buildingSchema = z.object({
   timezone: z.string(),
   /** Null once the creator has been erased. */
   createdBy: idSchema.nullable(),
+  /** Rises when a member is hidden, shown again or erased; clients then drop their cache. */
+  personalDataRevision: z.int(),
   /** For managers only. */
   inviteCode: z.string().optional(),
   /** The caller's role. */

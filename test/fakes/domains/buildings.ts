@@ -43,7 +43,13 @@ export const fakeBuildingHandlers: FakeHandlers<typeof buildingEndpoints> = {
   createBuilding: (context, { userId }, fields) => {
     const id = randomUUID();
     const inviteCode = generateInviteCode();
-    getBuildings(context).set(id, { ...fields, id, inviteCode, createdBy: userId });
+    getBuildings(context).set(id, {
+      ...fields,
+      id,
+      inviteCode,
+      createdBy: userId,
+      personalDataRevision: 0,
+    });
     const membership = saveMembership(context, {
       buildingId: id,
       userId,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { navigateTo } from '../../services/navigation';
 import { useUser } from '../../stores/session';
+import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { SignOutButton } from './SignOutButton';
@@ -16,6 +18,12 @@ export function AccountFooter(): ReactNode {
       </Text>
       <Row gap="none" justify="center" wraps>
         <SignOutButton isPlain />
+        <Button
+          variant="plain"
+          isSmall
+          label={t('deletion.title')}
+          onPress={() => navigateTo('RequestDeletion')}
+        />
       </Row>
     </Column>
   );

@@ -2,17 +2,21 @@ import { endpoints } from '@lintel/core/contract/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { goBack } from '../../services/navigation';
-import { useAuthDraftStore } from '../../stores/auth-draft';
+import { replaceScreen } from '../../services/navigation';
+import { useAuthDraftStore, type CodeScreenName } from '../../stores/auth-draft';
 import { CardScreen } from '../layout/CardScreen';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { EmailField } from './AccountFields';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface MailedCodeFlowProps {
-  screenName: 'CodeSignIn' | 'ResetPassword';
+  screenName: CodeScreenName;
   title: string;
+  explanation?: string;
+  /** Shown beside "Back to sign in". */
+  footerAction?: ReactNode;
   requestCode(email: string): Promise<void>;
   renderCodeForm(email: string): ReactNode;
 }
@@ -21,6 +25,8 @@ interface MailedCodeFlowProps {
 export function MailedCodeFlow({
   screenName,
   title,
+  explanation,
+  footerAction,
   requestCode,
   renderCodeForm,
 }: MailedCodeFlowProps): ReactNode {
@@ -43,7 +49,7 @@ export function MailedCodeFlow({
       subtitle={
         isCodeSent
           ? t(`accounts.code.sent.${screenName}`, { email })
-          : t('accounts.code.explanation')
+          : (explanation ?? t('accounts.code.explanation'))
       }
     >
       {isCodeSent ? (
@@ -62,12 +68,15 @@ export function MailedCodeFlow({
           />
         </>
       )}
-      <Button
-        variant="plain"
-        isSmall
-        label={t('accounts.backToSignIn')}
-        onPress={() => goBack('SignIn')}
-      />
+      <Row gap="none" justify="center" wraps>
+        <Button
+          variant="plain"
+          isSmall
+          label={t('accounts.backToSignIn')}
+          onPress={() => replaceScreen('SignIn')}
+        />
+        {footerAction}
+      </Row>
     </CardScreen>
   );
 }

@@ -5,6 +5,8 @@ import { spacing } from '../../theme/metrics';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { ItemSummary, type ItemSummaryProps } from './ItemSummary';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A card of `GroupRow`s that are separated by hairlines. */
@@ -34,6 +36,18 @@ export function GroupRow({
     <Touchable onPress={onPress} style={styles.row}>
       <ItemSummary {...summary} trailing={trailing} />
     </Touchable>
+  );
+}
+
+export function ValueRow({ label, value }: { label: string; value?: string | number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row accessible style={styles.row}>
+      <Column fills>
+        <Text>{label}</Text>
+      </Column>
+      {value !== undefined && <Text variant="detail">{value}</Text>}
+    </Row>
   );
 }
 

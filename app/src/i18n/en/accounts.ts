@@ -40,6 +40,7 @@ export const accounts = {
     sent: {
       CodeSignIn: 'We sent a code to {{email}}.',
       ResetPassword: 'If {{email}} has an account, we sent a code to it.',
+      RequestDeletion: 'If {{email}} has an account, we sent a sign-in code to it.',
     },
   },
   reset: {

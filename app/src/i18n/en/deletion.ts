@@ -33,9 +33,8 @@ export const deletion = {
   } satisfies Record<Exclude<DataCategory, 'devices'>, string>,
   eraseMessages: 'Also erase the text of my messages',
   successor: {
-    title: 'Who takes over',
-    explanation: 'You are the only manager, so someone else gets that role right away.',
-    role: 'Becomes manager of {{name}}',
+    title: 'Who takes over from you',
+    role: 'Becomes manager of {{name}} right away',
     change: 'Change',
     choose: 'Choose the new manager',
     search: 'Search members',
@@ -85,7 +84,8 @@ export const deletion = {
   publicPage: {
     link: 'Delete my data',
     explanation:
-      "Enter your account's e-mail address and we'll send you a 6-digit code. You will see what is erased before you confirm.",
+      "To delete your Lintel account, enter its address and we'll e-mail you a code. You will see what is erased before you confirm.",
+    submit: 'Continue',
   },
 };
 

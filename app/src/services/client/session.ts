@@ -2,6 +2,7 @@ import type { AuthResult, User } from '@lintel/core/contract/accounts';
 import { t } from 'i18next';
 import { getPorts, type Unsubscribe } from '../../ports';
 import { clearAuthDraft } from '../../stores/auth-draft';
+import { clearDeletionOutcome, isSignOutExpected } from '../../stores/deletion';
 import { readStoredState } from '../../stores/persistence';
 import { getCurrentUserId, useSessionStore, type SessionState } from '../../stores/session';
 import { dismissToast, showToast } from '../../stores/toast';
@@ -46,6 +47,7 @@ export async function saveSession({
   refreshToken,
   ...state
 }: AuthResult): Promise<void> {
+  clearDeletionOutcome();
   await getPorts().tokenStore.save({ accessToken, refreshToken });
   await updateSessionState({ ...state, hasPendingSignOut: false });
 }
@@ -72,10 +74,15 @@ export async function signOut(): Promise<void> {
 }
 
 /** Signs out after the server has ended the session. */
-export async function expireSession(): Promise<void> {
+export async function clearSession(): Promise<void> {
   await updateSessionState({ user: null, passwordRemoved: false });
   await Promise.all([deleteUserData(), getPorts().tokenStore.clear()]);
-  showToast(t('errors.signed_out'), { tone: 'info' });
+}
+
+/** Like `clearSession`, and tells the user unless their own deletion request is the cause. */
+export async function expireSession(): Promise<void> {
+  await clearSession();
+  if (!isSignOutExpected()) showToast(t('errors.signed_out'), { tone: 'info' });
 }
 
 /** Loads the stored session, which lets the app open offline. */

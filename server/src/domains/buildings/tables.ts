@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 
 export const buildings = pgTable('buildings', {
@@ -8,5 +8,6 @@ export const buildings = pgTable('buildings', {
   inviteCode: text().notNull().unique('buildings_invite_code_unique'),
   timezone: text().notNull(),
   createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+  personalDataRevision: integer().notNull().default(0),
 });
 export type BuildingRow = typeof buildings.$inferSelect;

@@ -23,7 +23,7 @@ export async function restoreAccount(
   for (const { buildingId } of await listBuildingsWithoutOtherManager(db, userId)) {
     await changeMembership(transaction, { buildingId, userId }, { role: 'manager' });
   }
-  publishPersonalDataChange(transaction, subject);
+  await publishPersonalDataChange(transaction, subject);
 }
 
 export function cancelDeletionRequest(context: ServerContext, userId: string): Promise<void> {

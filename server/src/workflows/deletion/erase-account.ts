@@ -85,7 +85,7 @@ async function eraseAccountIfDue(
   await revokeAllAccess(transaction, userId);
   await promoteSuccessors(transaction, request);
   await erasePersonalData(transaction, { ...subject, eraseMessages, erasedBuildingIds });
-  publishPersonalDataChange(transaction, subject);
+  await publishPersonalDataChange(transaction, subject);
 
   // A person whom a restored backup brought back has had their receipt.
   const entries = await readLedger(transaction, userId);

@@ -59,7 +59,7 @@ export async function applyDeletionRequest(
   await revokeAllAccess(transaction, userId);
   await promoteSuccessors(transaction, request);
   for (const { onRequest } of personalDataMap) await onRequest?.(transaction, subject);
-  publishPersonalDataChange(transaction, subject);
+  await publishPersonalDataChange(transaction, subject);
 }
 
 /**

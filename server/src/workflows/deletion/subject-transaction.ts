@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
-import type { BuildingTransaction, Database, ServerContext, Transaction } from '../../context';
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { BuildingTransaction, Database, ServerContext } from '../../context';
 import { lockCodeAttempts } from '../../domains/accounts/operations/code-attempts';
 import { getUser } from '../../domains/accounts/queries';
 import { users } from '../../domains/accounts/tables';
 import { runBuildingTransaction } from '../../domains/bookings/operations/building-transaction';
+import { buildings } from '../../domains/buildings/tables';
 import { listBuildingIds } from '../../domains/deletion/queries/buildings';
 import type { DataSubject } from '../../personal-data/declaration';
 import { targetMembers } from '../../socket/audience';
@@ -37,10 +38,15 @@ export async function runSubjectTransaction<Result>(
   return outcome ? outcome.result : runSubjectTransaction(context, userId, operation);
 }
 
-export function publishPersonalDataChange(
-  { publishEvent }: Transaction,
+/** Makes other members' apps drop what they have cached of the person's buildings. */
+export async function publishPersonalDataChange(
+  { db, publishEvent }: BuildingTransaction,
   { buildingIds }: DataSubject,
-): void {
+): Promise<void> {
+  await db
+    .update(buildings)
+    .set({ personalDataRevision: sql`${buildings.personalDataRevision} + 1` })
+    .where(inArray(buildings.id, buildingIds));
   for (const buildingId of buildingIds) {
     publishEvent(targetMembers(buildingId), 'personal-data:changed', { buildingId });
   }

@@ -12,12 +12,12 @@ import { and, eq, gt, lt, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerConfig, ServerContext, Transaction } from '../../../context';
 import { computeKeyedHash } from '../../../crypto';
-import { acquireLock } from '../../../db/advisory-lock';
 import { runTransaction } from '../../../db/transaction';
 import { renderMail } from '../../../mail/render-mail';
 import { enqueueJob } from '../../../queue/job';
 import { composeCodeMail } from '../mail';
 import { verificationCodes, verificationFailures, type CodePurpose } from '../tables';
+import { hashEmail, lockCodeAttempts } from './code-attempts';
 
 const MAX_FAILURES_PER_CODE = 5;
 const MAX_FAILURES_PER_EMAIL = 10;
@@ -118,9 +118,9 @@ async function assertBelowFailureLimit(
 /** Deletes the code if `attempt` matches it, and counts a failure if not. */
 async function consumeCode(transaction: Transaction, attempt: CodeAttempt): Promise<boolean> {
   const { db, clock, config } = transaction;
-  const emailHash = computeKeyedHash(config.secretKey, 'code-failure', attempt.email);
+  const emailHash = hashEmail(config, attempt.email);
   // Serializes attempts per address, so that parallel guesses cannot exceed the limits.
-  await acquireLock(transaction, `verification:${emailHash}`);
+  await lockCodeAttempts(transaction, attempt.email);
   await assertBelowFailureLimit(transaction, emailHash);
 
   const [row] = await db

@@ -1,0 +1,93 @@
+import type { DeletionPreview, Successor } from '@lintel/core/contract/deletion';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { downloadPersonalData, requestDeletion } from '../../services/deletion';
+import { spacing } from '../../theme/metrics';
+import { formatDeviceDate } from '../../utils/format-device-time';
+import { ScreenActions } from '../layout/StandaloneScreen';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { DeletionSummary } from './DeletionSummary';
+import { SuccessorSection, type Promotion } from './SuccessorSection';
+
+interface DeletionFormProps {
+  email: string;
+  preview: DeletionPreview;
+}
+
+export function DeletionForm({ email, preview }: DeletionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const [eraseMessages, setEraseMessages] = useState(false);
+  const [chosenSuccessors, setChosenSuccessors] = useState<Record<string, Successor>>({});
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const promotions = preview.successions.flatMap<Promotion>(({ successor, ...building }) =>
+    successor ? { ...building, successor: chosenSuccessors[building.buildingId] ?? successor } : [],
+  );
+  const download = useAction(downloadPersonalData);
+  const submit = useAction(() =>
+    requestDeletion({
+      eraseMessages,
+      successors: promotions.map(({ buildingId, successor }) => ({
+        buildingId,
+        userId: successor.userId,
+      })),
+    }),
+  );
+
+  return (
+    <>
+      <DeletionSummary preview={preview} eraseMessages={eraseMessages} />
+      {preview.counts.messages !== undefined && (
+        <Card style={styles.option}>
+          <Checkbox
+            label={t('deletion.eraseMessages')}
+            isChecked={eraseMessages}
+            onChange={setEraseMessages}
+          />
+        </Card>
+      )}
+      <SuccessorSection
+        promotions={promotions}
+        onChange={(buildingId, successor) =>
+          setChosenSuccessors({ ...chosenSuccessors, [buildingId]: successor })
+        }
+      />
+      <ScreenActions>
+        <Button
+          variant="outline"
+          icon="download-outline"
+          label={t('deletion.download.first')}
+          isBusy={download.isPending}
+          onPress={download.run}
+        />
+        <Button
+          variant="danger"
+          label={t('deletion.title')}
+          // The request wipes the device, which would discard a download in progress.
+          disabled={download.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ScreenActions>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deletion.confirm.title')}
+          message={t('deletion.confirm.message', {
+            email,
+            date: formatDeviceDate(new Date(preview.eraseAt), 'longDate'),
+          })}
+          confirmLabel={t('deletion.confirm.submit')}
+          isBusy={submit.isPending}
+          onConfirm={submit.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ option: { paddingVertical: spacing.xxs } });
