@@ -25,6 +25,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   notificationEventHandlers,
   mediaEventHandlers,
   accountSecurityEventHandlers,
+  hiddenPeopleEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -33,6 +34,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startPushService,
   startFileCleanupService,
   startDeviceDescriptionService,
+  startHiddenPeopleService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -2,6 +2,7 @@ import { endpoints } from '@lintel/core/contract/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField } from '../../components/accounts/AccountFields';
+import { PrivacyLinks } from '../../components/deletion/PrivacyLinks';
 import { CardScreen } from '../../components/layout/CardScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -77,6 +78,7 @@ export function SignInScreen(): ReactNode {
         <Text variant="detail">{t('accounts.signIn.newHere')}</Text>
         <TextLink label={t('accounts.signUp.title')} onPress={() => openWithEmail('SignUp')} />
       </Row>
+      <PrivacyLinks />
     </CardScreen>
   );
 }

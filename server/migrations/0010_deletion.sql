@@ -1,0 +1,1 @@
+ALTER TABLE "buildings" ADD COLUMN "personal_data_revision" integer DEFAULT 0 NOT NULL;
