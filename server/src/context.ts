@@ -33,10 +33,11 @@ export interface ServerConfig {
   ledgerDirectory: string;
 }
 
+/** `message:new` is published as an id; the process that delivers it loads the message. */
 export type PublishEvent = <Name extends SocketEventName>(
   audience: Audience,
   name: Name,
-  payload: SocketEvents[Name],
+  payload: Name extends 'message:new' ? { id: string } : SocketEvents[Name],
 ) => void;
 
 /** The dependencies of every handler, job and operation. */

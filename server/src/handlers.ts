@@ -37,4 +37,5 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {
   ...buildingCommandHandlers,
   ...availabilityCommandHandlers,
+  ...chatCommandHandlers,
 };

@@ -35,6 +35,7 @@ export const endpoints = {
 export const socketCommands = {
   ...buildingCommands,
   ...availabilityCommands,
+  ...chatCommands,
 };
 
 /** Payloads of the Socket.IO events from server to client. */
@@ -46,7 +47,9 @@ export type SocketEvents = AccountEvents &
   NotificationEvents &
   DeletionEvents &
   AvailabilityEvents &
-  ParkingEvents;
+  ParkingEvents &
+  ChatModerationEvents &
+  ChatEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

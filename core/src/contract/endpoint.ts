@@ -8,7 +8,7 @@ import type { z } from 'zod';
 export type Access = 'public' | 'session' | 'user' | 'member' | 'manager';
 
 /** The input field from which the server resolves the building of a `member` or `manager` call. */
-export type ScopeField = 'buildingId' | 'resourceId' | 'bookingId';
+export type ScopeField = 'buildingId' | 'resourceId' | 'bookingId' | 'conversationId';
 
 /** The part of a declaration that HTTP endpoints and socket commands share. */
 export interface Procedure {

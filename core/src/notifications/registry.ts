@@ -1,10 +1,12 @@
 import { bookingNotificationKinds } from './kinds/bookings';
+import { chatNotificationKinds } from './kinds/chat';
 import { memberNotificationKinds } from './kinds/members';
 
 /** The keys are stored in the database, so renaming one needs a migration. */
 export const notificationKinds = {
   ...memberNotificationKinds,
   ...bookingNotificationKinds,
+  ...chatNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

@@ -1,3 +1,5 @@
+import type { Role } from '../contract/members';
+
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const CONVERSATION_TYPES = ['building', 'direct'] as const;
@@ -9,7 +11,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export const SEND_RESTRICTIONS = ['recipient_blocked', 'recipient_unavailable', 'muted'] as const;
 export type SendRestriction = (typeof SEND_RESTRICTIONS)[number];
 
-interface SenderState {
+export interface SenderState {
   type: ConversationType;
   isMuted: boolean;
   hasBlockedPeer: boolean;
@@ -25,4 +27,13 @@ export function getSendRestriction(sender: SenderState): SendRestriction | null 
     if (sender.isBlockedByPeer) return 'recipient_unavailable';
   }
   return sender.isMuted ? 'muted' : null;
+}
+
+/** Within a conversation that the member can read. Managers can also delete a reported message. */
+export function canDeleteMessage(
+  member: { userId: string; role: Role },
+  senderId: string | null,
+  type: ConversationType,
+): boolean {
+  return senderId === member.userId || (member.role === 'manager' && type === 'building');
 }

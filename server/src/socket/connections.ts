@@ -6,6 +6,7 @@ import {
 import type { Procedure } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput, type ErrorBody } from '@lintel/core/contract/errors';
 import type { Handlers } from '@lintel/core/contract/handlers';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { authenticateToken, authorizeCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
@@ -15,6 +16,13 @@ import type { ClientSocket, SocketContext, SocketServer } from './types';
 type UntypedHandler = (context: SocketContext, caller: unknown, input: unknown) => Promise<object>;
 
 const payloadSchema = z.looseObject({});
+
+const MAX_PENDING_COMMANDS = 1000;
+
+const QUEUE_FULL_ERROR: ErrorBody = {
+  code: 'try_later',
+  message: `The socket has ${MAX_PENDING_COMMANDS} unacknowledged commands`,
+};
 
 function createErrorBody({ logger }: ServerContext, error: unknown): ErrorBody {
   if (error instanceof ApiError) return error.toJSON();
@@ -69,10 +77,21 @@ export function acceptConnections(
     const expiryTimer = setTimeout(() => socket.disconnect(true), remainingMs);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
+    // One command at a time, so that a client's messages are stored in the order it sent them.
+    const enqueueCommand = pLimit(1);
     for (const [name, command] of Object.entries<Procedure>(socketCommands)) {
       const handler = handlers[name as SocketCommandName] as UntypedHandler;
       socket.on(name, async (payload: unknown, acknowledge?: (result: object) => void) => {
-        const result = await executeCommand({ ...context, socket }, command, handler, payload);
+        const result =
+          enqueueCommand.pendingCount < MAX_PENDING_COMMANDS
+            ? await enqueueCommand(
+                executeCommand,
+                { ...context, socket },
+                command,
+                handler,
+                payload,
+              )
+            : QUEUE_FULL_ERROR;
         if (typeof acknowledge === 'function') acknowledge(result);
       });
     }

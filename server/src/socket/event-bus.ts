@@ -1,15 +1,8 @@
-import type { SocketEventName } from '@lintel/core/contract/api';
 import type { Logger } from 'pino';
 import type { Database, PublishEvent } from '../context';
-import type { Audience } from './audience';
+import { loadPayloads, type EventEnvelope } from './event-payloads';
 import { findRecipients } from './recipients';
 import type { SocketServer } from './types';
-
-interface EventEnvelope {
-  audience: Audience;
-  name: SocketEventName;
-  payload: object;
-}
 
 interface EventBus {
   publishEvent: PublishEvent;
@@ -29,7 +22,7 @@ export function createEventBus(io: SocketServer, db: Database, logger: Logger): 
   let lastDelivery = Promise.resolve();
 
   async function deliverPendingEvents(): Promise<void> {
-    const events = pendingEvents.splice(0);
+    const events = await loadPayloads(db, pendingEvents.splice(0));
     const audiences = events.map(({ audience }) => audience);
     const socketIdsByAudience = await findRecipients(io, db, audiences);
     for (const { audience, name, payload } of events) {

@@ -54,8 +54,6 @@ export const conversationStates = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     readSequence: integer().notNull().default(0),
-    /** Null until the user chooses; the default depends on the conversation's type. */
-    notifies: boolean(),
     /** The user has blocked the other member of this direct conversation. */
     blocked: boolean().notNull().default(false),
   },
@@ -84,9 +82,6 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex('messages_sequence_unique').on(table.conversationId, table.sequence),
     index('messages_sender_index').on(table.senderId),
-    index('messages_photo_index')
-      .on(table.photoUrl)
-      .where(sql`${table.photoUrl} is not null`),
   ],
 );
 
@@ -108,6 +103,7 @@ export const messageReports = pgTable(
   (table) => [
     uniqueIndex('message_reports_reporter_unique').on(table.messageId, table.reporterId),
     index('message_reports_queue_index').on(table.buildingId, table.createdAt, table.id),
+    index('message_reports_reporter_index').on(table.reporterId),
   ],
 );
 
@@ -122,5 +118,8 @@ export const chatMutes = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ name: 'chat_mutes_pkey', columns: [table.buildingId, table.userId] })],
+  (table) => [
+    primaryKey({ name: 'chat_mutes_pkey', columns: [table.buildingId, table.userId] }),
+    index('chat_mutes_user_index').on(table.userId),
+  ],
 );

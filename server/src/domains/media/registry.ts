@@ -1,4 +1,5 @@
 import { profilePhotoAttachment } from '../accounts/attachments';
+import { messagePhotoAttachment } from '../chat/attachments';
 import type { AttachmentType } from './attachment-type';
 
-export const attachmentTypes: AttachmentType[] = [profilePhotoAttachment];
+export const attachmentTypes: AttachmentType[] = [profilePhotoAttachment, messagePhotoAttachment];

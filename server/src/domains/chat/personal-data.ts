@@ -1,0 +1,49 @@
+import {
+  ALL_ROWS,
+  declareAnonymizedRows,
+  declareDeletedRows,
+  declareUnownedTable,
+  type PersonalData,
+} from '../../personal-data/declaration';
+import { chatMutes, conversations, conversationStates, messageReports, messages } from './tables';
+
+export const chatPersonalData: PersonalData = {
+  tables: [
+    declareAnonymizedRows(messages, {
+      owner: messages.senderId,
+      exported: ['id', 'conversationId', 'text', 'photoUrl', 'sentAt', 'deleted'],
+      erased: { senderId: null, photoUrl: null },
+      erasedWithMessages: { text: null, deleted: true },
+      kept: ['id', 'conversationId', 'sequence', 'text', 'sentAt', 'deleted'],
+      counts: { messages: ALL_ROWS },
+    }),
+    declareAnonymizedRows(messageReports, {
+      owner: messageReports.reporterId,
+      exported: ['messageId', 'reason', 'createdAt'],
+      erased: { reporterId: null },
+      kept: ['id', 'buildingId', 'messageId', 'reason', 'createdAt'],
+    }),
+    declareDeletedRows(conversationStates, {
+      owner: conversationStates.userId,
+      exported: ['conversationId', 'readSequence', 'blocked'],
+      internal: ['userId'],
+    }),
+    declareDeletedRows(chatMutes, {
+      owner: chatMutes.userId,
+      exported: ['buildingId'],
+      internal: ['userId'],
+    }),
+    declareUnownedTable(conversations, {
+      reason: 'The foreign keys set the id of an erased member to null.',
+      columns: [
+        'id',
+        'buildingId',
+        'type',
+        'firstUserId',
+        'secondUserId',
+        'lastSequence',
+        'lastMessageAt',
+      ],
+    }),
+  ],
+};
