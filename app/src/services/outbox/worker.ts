@@ -1,0 +1,92 @@
+import { ApiError, hasErrorCode, type ErrorBody } from '@lintel/core/contract/errors';
+import { onlineManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+import type { Unsubscribe } from '../../ports';
+import { showToast } from '../../stores/toast';
+import { ConnectionError, describeError, reportUnexpectedError } from '../../utils/errors';
+import { useSocketStore } from '../client/socket';
+import { deliverItem } from './deliver-item';
+import { findOutboxItem, updateOutboxItem, useOutboxStore, type OutboxItem } from './queue';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+/** An item that keeps failing on the server is refused, so that it cannot block the queue. */
+const MAX_INTERNAL_ERROR_COUNT = 6;
+
+export function describeRefusal({ code, message, ...details }: ErrorBody): string {
+  return t('outbox.refused', { reason: describeError(new ApiError(code, message, details)) });
+}
+
+function refuseItem(itemId: string, refusal: ErrorBody): void {
+  updateOutboxItem(itemId, { refusal });
+  showToast(describeRefusal(refusal), { tone: 'danger' });
+}
+
+/** Sends the queued items one at a time, oldest first, until the returned function is called. */
+export function startOutboxWorker(): Unsubscribe {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let isSending = false;
+  let internalErrorCount = 0;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function findNextItem(): OutboxItem | undefined {
+    // A socket can stay open for a while after the device has gone offline.
+    if (signal.aborted || !onlineManager.isOnline()) return undefined;
+    return useOutboxStore.getState().items.find((item) => !item.refusal);
+  }
+
+  /** Returns undefined for an error after which the item should be sent again. */
+  function classifyError(error: unknown): ErrorBody | undefined {
+    if (error instanceof ConnectionError || hasErrorCode(error, 'signed_out')) return undefined;
+    if (error instanceof ApiError && error.status < 500) return error.toJSON();
+    reportUnexpectedError(error);
+    internalErrorCount += 1;
+    if (internalErrorCount < MAX_INTERNAL_ERROR_COUNT) return undefined;
+    return { code: 'internal_error', message: `Delivery failed ${internalErrorCount} times` };
+  }
+
+  /** Returns whether the item is settled: sent, refused or discarded. */
+  async function attemptDelivery(item: OutboxItem): Promise<boolean> {
+    try {
+      await deliverItem(item, signal);
+      return true;
+    } catch (error) {
+      if (signal.aborted || !findOutboxItem(item.id)) return true;
+      const refusal = classifyError(error);
+      if (refusal) refuseItem(item.id, refusal);
+      return refusal !== undefined;
+    }
+  }
+
+  async function sendQueuedItems(): Promise<void> {
+    if (isSending) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    for (let item = findNextItem(); item; item = findNextItem()) {
+      const isSettled = await attemptDelivery(item);
+      if (!isSettled) {
+        retryTimer = setTimeout(sendQueuedItems, retryDelayMs);
+        retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+        break;
+      }
+      internalErrorCount = 0;
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+    }
+    isSending = false;
+  }
+
+  const subscriptions = [
+    useOutboxStore.subscribe(sendQueuedItems),
+    useSocketStore.subscribe(sendQueuedItems),
+    onlineManager.subscribe(sendQueuedItems),
+  ];
+  void sendQueuedItems();
+
+  return () => {
+    abortController.abort();
+    clearTimeout(retryTimer);
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}
