@@ -5,6 +5,9 @@ import { accountEventHandlers } from './accounts';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
+import { startDraftService } from './chat/drafts';
+import { chatEventHandlers } from './chat/messages';
+import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
 import { startFileCleanupService } from './files';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
@@ -12,6 +15,7 @@ import { mediaEventHandlers } from './media';
 import { memberEventHandlers } from './members';
 import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers } from './notifications';
+import { startOutboxService } from './outbox/service';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
 

@@ -3,6 +3,7 @@ import { accountErrors, accounts } from './accounts';
 import { admin } from './admin';
 import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
+import { chatErrors, chat, moderation } from './chat';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { deletionErrors, deletion } from './deletion';
 import { home } from './home';
@@ -10,6 +11,7 @@ import { mediaErrors, media } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
 import { notifications } from './notifications';
+import { outbox } from './outbox';
 import { privacy } from './privacy';
 import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
@@ -22,6 +24,7 @@ const errors = {
   ...resourceErrors,
   ...mediaErrors,
   ...deletionErrors,
+  ...chatErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {

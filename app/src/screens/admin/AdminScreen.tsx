@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteCodeCard } from '../../components/buildings/InviteCodeCard';
+import { ReportedMessagesRow } from '../../components/chat/ReportedMessagesRow';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ActionTile } from '../../components/ui/ActionTile';
@@ -33,6 +34,7 @@ export function AdminScreen(): ReactNode {
                   trailing={<Badge count={pending} />}
                   onPress={() => navigateTo('Members', { status: 'pending' })}
                 />
+                <ReportedMessagesRow />
               </RowGroup>
             )}
           </QueryContent>

@@ -1,0 +1,135 @@
+import type { ConversationScope } from '@lintel/core/contract/chat';
+import { MAX_MESSAGE_LENGTH } from '@lintel/core/rules/chat-rules';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { saveDraft, useDraft } from '../../services/chat/drafts';
+import { sendDraft } from '../../services/chat/messages';
+import { deleteLocalFile, type LocalFile } from '../../services/files';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { typography } from '../../theme/typography';
+import { reportUnexpectedError } from '../../utils/errors';
+import { MediaImage } from '../media/MediaImage';
+import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { MessageInput } from '../ui/MessageInput';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ComposerProps {
+  scope: ConversationScope;
+  onSent(): void;
+}
+
+export function Composer({ scope, onSent }: ComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const { text, photo } = useDraft(scope);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
+
+  const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
+  const canSend = (text.trim() !== '' || photo !== undefined) && excessLength <= 0;
+
+  function sendMessage(): void {
+    if (!canSend) return;
+    sendDraft(scope);
+    onSent();
+  }
+
+  function replacePhoto(newPhoto: LocalFile | undefined): void {
+    saveDraft(scope, { photo: newPhoto });
+    if (photo) deleteLocalFile(photo).catch(reportUnexpectedError);
+  }
+
+  return (
+    <Column gap="sm">
+      {photo && (
+        <Row gap="xs" align="flex-start">
+          <MediaImage
+            source={photo}
+            label={t('chat.composer.attachedPhoto')}
+            style={styles.photo}
+          />
+          <IconButton
+            isPlain
+            icon="close-circle"
+            label={t('chat.composer.removePhoto')}
+            onPress={() => replacePhoto(undefined)}
+          />
+        </Row>
+      )}
+      {excessLength > 0 && (
+        <Text role="alert" variant="detail" color="danger">
+          {t('chat.composer.tooLong', { count: excessLength })}
+        </Text>
+      )}
+      <Row gap="sm" align="flex-end">
+        <Touchable
+          aria-label={t('chat.composer.addPhoto')}
+          onPress={() => setIsPickingPhoto(true)}
+          style={[styles.roundButton, styles.outlined]}
+        >
+          <Icon name="image-outline" />
+        </Touchable>
+        <View style={[styles.field, styles.outlined, isFocused && styles.focused]}>
+          <MessageInput
+            aria-label={t('chat.composer.label')}
+            placeholder={t('chat.composer.label')}
+            placeholderTextColor={colors.secondary}
+            keyboardAppearance={scheme}
+            value={text}
+            onChangeText={(newText) => saveDraft(scope, { text: newText })}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            onSend={sendMessage}
+            style={styles.input}
+          />
+        </View>
+        <Touchable
+          aria-label={t('chat.composer.send')}
+          disabled={!canSend}
+          onPress={sendMessage}
+          style={[styles.roundButton, styles.sendButton, !canSend && styles.disabled]}
+        >
+          <Icon name="arrow-up" color="onAccent" size={sizes.iconLarge} />
+        </Touchable>
+      </Row>
+      {isPickingPhoto && (
+        <PhotoPickerSheet
+          buildingId={scope.buildingId}
+          maxCount={1}
+          onPick={([pickedPhoto]) => replacePhoto(pickedPhoto)}
+          onClose={() => setIsPickingPhoto(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  photo: { width: sizes.tileLarge, height: sizes.tileLarge, borderRadius: radii.control },
+  roundButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  outlined: { borderWidth: 1, borderColor: colors.fieldBorder, backgroundColor: colors.card },
+  sendButton: { backgroundColor: colors.accent },
+  disabled: { opacity: 0.45 },
+  field: { flex: 1, overflow: 'hidden', borderRadius: sizes.touchTarget / 2 },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentWash}` },
+  input: {
+    ...typography.input,
+    lineHeight: typography.prose.lineHeight,
+    minHeight: sizes.tile,
+    maxHeight: 3 * sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm + spacing.xxs,
+    paddingBottom: spacing.sm + spacing.xxs,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import type { MessageInputProps } from './message-input-props';
+
+/** Grows with its text. Return inserts a line break, as in the phone's own messaging apps. */
+export function MessageInput({ onSend: _onSend, ...props }: MessageInputProps): ReactNode {
+  return <TextInput multiline {...props} />;
+}

@@ -1,0 +1,50 @@
+import { ChatReportsScreen } from '../../screens/chat/ChatReportsScreen';
+import { ChatScreen } from '../../screens/chat/ChatScreen';
+import { ConversationScreen } from '../../screens/chat/ConversationScreen';
+import { DirectoryScreen } from '../../screens/chat/DirectoryScreen';
+import { useUnreadMessageCount } from '../../services/chat/conversations';
+import { useReportCount } from '../../services/chat/moderation';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    Chat: undefined;
+    Directory: undefined;
+    Conversation: { conversationId: string };
+    ChatReports: { view?: string } | undefined;
+  }
+}
+
+export const chatRoutes = {
+  Chat: {
+    path: 'chat',
+    component: ChatScreen,
+    access: 'member',
+    menuItem: {
+      labelKey: 'chat.title',
+      icon: 'chatbubbles-outline',
+      activeIcon: 'chatbubbles',
+      useBadgeCount: useUnreadMessageCount,
+    },
+  },
+  Directory: { path: 'chat/new', component: DirectoryScreen, access: 'member', parent: 'Chat' },
+  Conversation: {
+    path: 'chat/:conversationId',
+    component: ConversationScreen,
+    access: 'member',
+    parent: 'Chat',
+    hidesTabBar: true,
+  },
+  ChatReports: {
+    path: 'admin/chat',
+    component: ChatReportsScreen,
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: {
+      labelKey: 'moderation.title',
+      icon: 'flag-outline',
+      activeIcon: 'flag',
+      useBadgeCount: useReportCount,
+    },
+  },
+} satisfies RouteTable;

@@ -1,0 +1,54 @@
+import type { Conversation, Message } from '@lintel/core/contract/chat';
+import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import { t } from 'i18next';
+import { formatDate, formatRelativeDate, formatTime } from './format-time';
+import { getSentDate } from './messages';
+import { getFirstName } from './text';
+
+export function getConversationTitle({ type, peer }: Conversation, buildingName: string): string {
+  return type === 'building' ? buildingName : (peer?.displayName ?? t('chat.deletedUser'));
+}
+
+export function getConversationSubtitle({ type, memberCount }: Conversation): string {
+  return type === 'building' ? t('chat.everyone', { count: memberCount }) : t('chat.direct');
+}
+
+export function getSenderName({ senderId, senderName }: Message): string {
+  return senderId ? senderName : t('chat.deletedUser');
+}
+
+/** A message's text, or what it holds instead. */
+export function describeContent({ deleted, text, photoUrl }: Message): string {
+  if (deleted) return t('chat.message.deleted');
+  return text ?? t(photoUrl ? 'chat.message.photo' : 'chat.message.photoRemoved');
+}
+
+export function formatPreview({ type, lastMessage }: Conversation, userId: string): string {
+  if (!lastMessage) return t('chat.noMessages.title');
+  const content = describeContent(lastMessage).replace(/\s+/g, ' ');
+  if (lastMessage.senderId === userId) return t('chat.ownPreview', { content });
+  if (type === 'direct') return content;
+  const name = lastMessage.senderId ? getFirstName(lastMessage.senderName) : t('chat.deletedUser');
+  return t('chat.preview', { name, content });
+}
+
+export function formatSentTime(message: Message, timeZone: string): string {
+  const date = formatDate(getSentDate(message, timeZone), 'dateWithYear');
+  return `${date}, ${formatTime(new Date(message.sentAt), timeZone)}`;
+}
+
+function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.startsWith(second.slice(0, 'YYYY'.length));
+}
+
+export function formatDayBreak(date: LocalDate, today: LocalDate): string {
+  return formatRelativeDate(date, today, isSameYear(date, today) ? 'longDate' : 'dateWithYear');
+}
+
+/** The time for an instant of today, and the date otherwise. */
+export function formatActivityTime(instant: Date, now: Date, timeZone: string): string {
+  const date = getLocalDate(instant, timeZone);
+  const today = getLocalDate(now, timeZone);
+  if (date === today) return formatTime(instant, timeZone);
+  return formatRelativeDate(date, today, isSameYear(date, today) ? 'dayAndMonth' : 'dateWithYear');
+}
