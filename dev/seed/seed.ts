@@ -3,6 +3,7 @@ import { users } from '@lintel/server/domains/accounts/tables';
 import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
+import { seedChat } from './chat';
 import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
@@ -11,6 +12,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedResources,
   seedBookings,
   seedProfilePhotos,
+  seedChat,
 ];
 
 export async function seedDatabaseIfEmpty(

@@ -10,6 +10,7 @@ import {
 } from './domains/bookings/handlers';
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
 import { calendarHandlers } from './domains/calendars/handlers';
+import { chatHandlers, chatModerationHandlers, chatCommandHandlers } from './domains/chat/handlers';
 import { deletionHandlers } from './domains/deletion/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { mediaHandlers } from './domains/media/handlers';
@@ -32,6 +33,8 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...deletionHandlers,
   ...accountSecurityHandlers,
   ...calendarHandlers,
+  ...chatHandlers,
+  ...chatModerationHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -7,6 +7,12 @@ import {
   fakeBuildingCommandHandlers,
   fakeBuildingScopes,
 } from './domains/buildings';
+import {
+  fakeChatHandlers,
+  fakeChatModerationHandlers,
+  fakeChatCommandHandlers,
+  fakeChatScopes,
+} from './domains/chat';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
@@ -20,14 +26,18 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeResourceHandlers,
   ...fakeMediaHandlers,
   ...fakeNotificationHandlers,
+  ...fakeChatHandlers,
+  ...fakeChatModerationHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {
   ...fakeBuildingCommandHandlers,
+  ...fakeChatCommandHandlers,
 };
 
 export const scopeResolvers: ScopeResolvers = {
   ...fakeBookingScopes,
   ...fakeBuildingScopes,
   ...fakeResourceScopes,
+  ...fakeChatScopes,
 };

@@ -4,6 +4,7 @@ import { accountRoutes } from './routes/accounts';
 import { adminRoutes } from './routes/admin';
 import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
+import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
 import { homeRoutes } from './routes/home';
 import { notificationRoutes } from './routes/notifications';
@@ -17,6 +18,7 @@ const typedRoutes = {
   ...adminRoutes,
   ...notificationRoutes,
   ...deletionRoutes,
+  ...chatRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

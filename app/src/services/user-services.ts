@@ -30,6 +30,8 @@ const EVENT_HANDLERS: EventHandlers[] = [
   mediaEventHandlers,
   accountSecurityEventHandlers,
   hiddenPeopleEventHandlers,
+  chatEventHandlers,
+  moderationEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -39,6 +41,8 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startFileCleanupService,
   startDeviceDescriptionService,
   startHiddenPeopleService,
+  startDraftService,
+  startOutboxService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -6,6 +6,8 @@ import { seriesEndpoints } from './booking-series';
 import { bookingEndpoints, type BookingEvents } from './bookings';
 import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buildings';
 import { calendarEndpoints } from './calendars';
+import { chatEndpoints, chatCommands, type ChatEvents } from './chat';
+import { chatModerationEndpoints, type ChatModerationEvents } from './chat-moderation';
 import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
 import { healthEndpoints } from './health';
@@ -29,6 +31,8 @@ export const endpoints = {
   ...deletionEndpoints,
   ...accountSecurityEndpoints,
   ...calendarEndpoints,
+  ...chatModerationEndpoints,
+  ...chatEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

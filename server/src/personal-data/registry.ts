@@ -3,6 +3,7 @@ import { accountPersonalData } from '../domains/accounts/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { calendarPersonalData } from '../domains/calendars/personal-data';
+import { chatPersonalData } from '../domains/chat/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
@@ -24,4 +25,5 @@ export const personalDataMap: PersonalData[] = [
   mediaPersonalData,
   deletionPersonalData,
   calendarPersonalData,
+  chatPersonalData,
 ];

@@ -4,6 +4,7 @@ import { accountSamples } from './samples/accounts';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
 import { calendarSamples } from './samples/calendars';
+import { chatSamples } from './samples/chat';
 import { deletionSamples } from './samples/deletion';
 import { healthSamples } from './samples/health';
 import { mediaSamples } from './samples/media';
@@ -23,4 +24,5 @@ export const accessSamples: AccessSamples = {
   ...deletionSamples,
   ...accountSecuritySamples,
   ...calendarSamples,
+  ...chatSamples,
 };

@@ -3,6 +3,7 @@ import { accountMarkers } from './accounts';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
+import { chatMarkers } from './chat';
 import type { MarkerSource } from './marker-source';
 import { mediaMarkers } from './media';
 import { notificationMarkers } from './notifications';
@@ -15,4 +16,5 @@ export const markerSources: MarkerSource[] = [
   mediaMarkers,
   accountSecurityMarkers,
   calendarMarkers,
+  chatMarkers,
 ];

@@ -46,4 +46,7 @@ export const en = {
   privacy,
   profile,
   devices,
+  chat,
+  moderation,
+  outbox,
 };
