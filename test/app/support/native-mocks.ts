@@ -33,11 +33,6 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
-jest.mock('react-native-screens', () => ({
-  ...jest.requireActual<object>('react-native-screens'),
-  enableScreens: jest.fn(),
-}));
-
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: process.env.TZ, uses24hourClock: true }],

@@ -1,25 +1,34 @@
 import { ApiError, hasErrorCode } from '@lintel/core/contract/errors';
 import { getPorts } from '../../ports';
-import { getCurrentUserId } from '../../stores/session';
+import { getCurrentUserId, useSessionStore } from '../../stores/session';
 import { ConnectionError } from '../../utils/errors';
 import { sendRequest } from './http';
-import { expireSession, saveSession } from './session';
+import { expireSession, saveUser } from './session';
 
+/** Tells one session from the next, also when both belong to the same user. */
+let currentSessionNumber = 0;
 let pendingRefresh: Promise<string> | undefined;
 
-/** Keeps one user's late response, or retry, out of the next user's session. */
-function assertCurrentUser(userId: string | undefined): void {
-  if (!userId || userId !== getCurrentUserId()) {
+useSessionStore.subscribe((state, previousState) => {
+  if (state.user?.id === previousState.user?.id) return;
+  currentSessionNumber += 1;
+  pendingRefresh = undefined;
+});
+
+/** Keeps one session's late response, or retry, out of the next session. */
+function assertCurrentSession(sessionNumber: number): void {
+  if (sessionNumber !== currentSessionNumber || !getCurrentUserId()) {
     throw new ApiError('signed_out', 'The session that made the request has ended');
   }
 }
 
 async function requestNewAccessToken(): Promise<string> {
-  const userId = getCurrentUserId();
-  const tokens = await getPorts().tokenStore.load();
-  const result = await sendRequest('refreshSession', { refreshToken: tokens?.refreshToken }).catch(
+  const sessionNumber = currentSessionNumber;
+  const { tokenStore } = getPorts();
+  const input = { refreshToken: (await tokenStore.load())?.refreshToken };
+  const { accessToken, refreshToken, user } = await sendRequest('refreshSession', input).catch(
     async (error: unknown) => {
-      assertCurrentUser(userId);
+      assertCurrentSession(sessionNumber);
       // Only a rejection ends the session. No response, 429 and 5xx count as being offline.
       if (!hasErrorCode(error, 'signed_out'))
         throw new ConnectionError('refreshSession failed', { cause: error });
@@ -27,9 +36,12 @@ async function requestNewAccessToken(): Promise<string> {
       throw error;
     },
   );
-  assertCurrentUser(userId);
-  await saveSession(result);
-  return result.accessToken;
+  assertCurrentSession(sessionNumber);
+  await tokenStore.save({ accessToken, refreshToken });
+  // The user can have signed out during the write to the keystore.
+  assertCurrentSession(sessionNumber);
+  await saveUser(user);
+  return accessToken;
 }
 
 /**
@@ -39,8 +51,9 @@ async function requestNewAccessToken(): Promise<string> {
 export async function getAccessToken(rejectedToken?: string): Promise<string> {
   const tokens = await getPorts().tokenStore.load();
   if (tokens && tokens.accessToken !== rejectedToken) return tokens.accessToken;
+  const sessionNumber = currentSessionNumber;
   pendingRefresh ??= requestNewAccessToken().finally(() => {
-    pendingRefresh = undefined;
+    if (sessionNumber === currentSessionNumber) pendingRefresh = undefined;
   });
   return pendingRefresh;
 }
@@ -49,22 +62,22 @@ export async function getAccessToken(rejectedToken?: string): Promise<string> {
 export async function sendWithAccessToken<Result>(
   send: (accessToken: string) => Promise<Result>,
 ): Promise<Result> {
-  const userId = getCurrentUserId();
+  const sessionNumber = currentSessionNumber;
 
-  async function sendAsCurrentUser(accessToken: string): Promise<Result> {
-    assertCurrentUser(userId);
+  async function sendInCurrentSession(accessToken: string): Promise<Result> {
+    assertCurrentSession(sessionNumber);
     const result = await send(accessToken);
-    assertCurrentUser(userId);
+    assertCurrentSession(sessionNumber);
     return result;
   }
 
-  assertCurrentUser(userId);
+  assertCurrentSession(sessionNumber);
   const accessToken = await getAccessToken();
   try {
-    return await sendAsCurrentUser(accessToken);
+    return await sendInCurrentSession(accessToken);
   } catch (error) {
-    assertCurrentUser(userId);
+    assertCurrentSession(sessionNumber);
     if (!hasErrorCode(error, 'signed_out')) throw error;
-    return sendAsCurrentUser(await getAccessToken(accessToken));
+    return sendInCurrentSession(await getAccessToken(accessToken));
   }
 }

@@ -4,11 +4,13 @@ import {
   type RequestInput,
   type ResponseBody,
 } from '@lintel/core/contract/api';
-import { ApiError } from '@lintel/core/contract/errors';
+import { ApiError, hasErrorCode } from '@lintel/core/contract/errors';
+import { reportUnexpectedError } from '../../utils/errors';
 import { sendWithAccessToken } from './access-token';
 import { sendRequest, type RequestOptions } from './http';
 import { invalidateQueries } from './query-client';
 import { BUILDING_LIST_KEY } from './query-keys';
+import { saveUser } from './session';
 
 /** Calls an endpoint of the contract. Rejects with `ApiError` or `ConnectionError`. */
 export async function callApi<Name extends EndpointName>(
@@ -22,9 +24,11 @@ export async function callApi<Name extends EndpointName>(
       sendRequest(name, input, accessToken, options),
     );
   } catch (error) {
-    // A 403 means that the known status or role is outdated; the building list holds both.
+    // A 403 means that the user record is outdated, or the status or role in the building list.
     const isForbidden = error instanceof ApiError && error.status === 403;
-    if (isForbidden && name !== 'listBuildings') void invalidateQueries(BUILDING_LIST_KEY);
+    if (hasErrorCode(error, 'deletion_pending'))
+      callApi('getProfile', {}).then(saveUser).catch(reportUnexpectedError);
+    else if (isForbidden && name !== 'listBuildings') void invalidateQueries(BUILDING_LIST_KEY);
     throw error;
   }
 }

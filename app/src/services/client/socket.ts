@@ -57,6 +57,7 @@ export function openSocket(handlerGroups: EventHandlers[]): Unsubscribe {
       useSocketStore.setState({ isConnected: false });
       if (reason === 'lost') return;
       rejectedToken = lastToken;
+      clearTimeout(retryTimer);
       retryTimer = setTimeout(() => socket.connect(), retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2 + RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS);
     },
