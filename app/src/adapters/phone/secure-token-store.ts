@@ -14,7 +14,14 @@ export function createSecureTokenStore(): TokenStore {
   let cachedTokens: Promise<Tokens | null> | undefined;
   return {
     usesRefreshCookie: false,
-    load: () => (cachedTokens ??= readTokens()),
+    load: () => {
+      cachedTokens ??= readTokens().catch((error: unknown) => {
+        // The failure can be temporary, as while the keychain is locked.
+        cachedTokens = undefined;
+        throw error;
+      });
+      return cachedTokens;
+    },
     save: (tokens) => {
       cachedTokens = Promise.resolve(tokens);
       return SecureStore.setItemAsync(TOKENS_KEY, JSON.stringify(tokens), OPTIONS);
