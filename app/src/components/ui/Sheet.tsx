@@ -1,32 +1,53 @@
-import { useState, type ReactNode } from 'react';
+import { NavigationContext, type NavigationAction } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Overlay, type OverlayProps } from './overlay/Overlay';
 
 interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
-  /** Closing then asks first. */
+  /** Closing the sheet, or leaving its screen, then asks first. */
   hasUnsavedChanges?: boolean;
+}
+
+interface DiscardRequest {
+  /** The navigation that continues if the user discards. */
+  blockedAction?: NavigationAction;
 }
 
 /** A bottom sheet on phones and a dialog on wider screens. It is open while it is mounted. */
 export function Sheet({ hasUnsavedChanges, onClose, children, ...header }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const navigation = use(NavigationContext);
+  const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(null);
+
+  useEffect(() => {
+    if (!hasUnsavedChanges) return;
+    return navigation?.addListener('beforeRemove', (event) => {
+      event.preventDefault();
+      setDiscardRequest({ blockedAction: event.data.action });
+    });
+  }, [navigation, hasUnsavedChanges]);
+
+  function discardChanges(): void {
+    onClose();
+    if (discardRequest?.blockedAction) navigation?.dispatch(discardRequest.blockedAction);
+  }
+
   return (
     <Overlay
       {...header}
       canSwipeToClose={!hasUnsavedChanges}
-      onClose={hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={hasUnsavedChanges ? () => setDiscardRequest({}) : onClose}
     >
       {children}
-      {isConfirmingDiscard && (
+      {discardRequest && (
         <ConfirmSheet
           title={t('common.discard.title')}
           message={t('common.discard.message')}
           confirmLabel={t('common.discard.confirm')}
           cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
+          onConfirm={discardChanges}
+          onClose={() => setDiscardRequest(null)}
         />
       )}
     </Overlay>

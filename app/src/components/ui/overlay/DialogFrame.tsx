@@ -26,6 +26,7 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
   },
   dialog: {
     width: sizes.dialog,
+    maxWidth: '100%',
     maxHeight: '100%',
     overflow: 'hidden',
     borderWidth: 1,

@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { defineStyles } from '../../../theme/define-styles';
@@ -11,6 +12,7 @@ import { Text } from '../Text';
 import { ToastHost } from '../ToastHost';
 import { BottomSheetFrame } from './BottomSheetFrame';
 import { DialogFrame } from './DialogFrame';
+import { useIsCovered } from './useIsCovered';
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -30,8 +32,14 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
   const styles = useStyles();
+  const navigation = use(NavigationContext);
+  const isCovered = useIsCovered();
+  // Fixed while open: another frame would remount the content, which loses its state and focus.
+  const [isBottomSheet] = useState(useLayout().isCompact);
+
+  // A screen stays mounted behind the next one, which its modal would cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   const content = (
     <Column gap="lg">
@@ -56,6 +64,8 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      // Phones hide a covered modal from screen readers by themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
@@ -67,7 +77,7 @@ export function Overlay({
           onResponderRelease={onClose}
         />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          {isCompact ? (
+          {isBottomSheet ? (
             <BottomSheetFrame canSwipeToClose={canSwipeToClose} onClose={onClose}>
               {content}
             </BottomSheetFrame>

@@ -1,0 +1,38 @@
+import { createBuilding } from '../support/factories';
+import { DESKTOP, expect, test } from './support/fixtures';
+
+test("unsaved text in a sheet survives a resize and the browser's Back", async ({ server, openAppAs }) => {
+  const { manager } = await createBuilding(server);
+  const page = await openAppAs(manager, '', DESKTOP);
+  const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
+  await page.getByRole('link', { name: 'Resources' }).click();
+  await page.getByRole('button', { name: 'Add a room' }).click();
+  await nameField.fill('Birch');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await expect(page.getByRole('link', { name: 'Resources' })).toBeHidden();
+  await expect(nameField).toBeFocused();
+  await expect(nameField).toBeInViewport({ ratio: 1 });
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(nameField).toHaveValue('Birch');
+  await expect(page).toHaveURL(/admin\/resources$/);
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
+});
+
+test("a sheet closes when the browser's Back leaves its tab", async ({ server, openAppAs }) => {
+  const { manager } = await createBuilding(server);
+  const page = await openAppAs(manager);
+  await page.getByRole('link', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
