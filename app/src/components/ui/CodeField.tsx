@@ -30,14 +30,19 @@ export function CodeField({ label, length, value, onChange, error }: CodeFieldPr
     return inputRef.current?.state.focusedInput ?? 0;
   }
 
+  function getEditedCode(index: number, cellDigits: string): string {
+    // Unless it was selected, the cell's old digit is still beside the new ones.
+    const hasOldDigit = cellDigits.length > 1 && cellDigits.length !== length;
+    const typedDigits = hasOldDigit ? cellDigits.replace(value.charAt(index), '') : cellDigits;
+    if (typedDigits.length >= length) return typedDigits.slice(-length);
+    // Typing on after a rejected code starts the next attempt.
+    const isAfterRejectedCode = Boolean(error) && value.length === length && index === length - 1;
+    if (isAfterRejectedCode && typedDigits) return typedDigits;
+    return (value.slice(0, index) + typedDigits + value.slice(index + 1)).slice(0, length);
+  }
+
   function replaceFocusedCell(cellText: string): void {
-    const digits = cellText.replace(/\D/g, '');
-    const index = getFocusedIndex();
-    const isWholeCode = digits.length >= length;
-    const code = isWholeCode
-      ? digits.slice(-length)
-      : value.slice(0, index) + digits + value.slice(index + 1);
-    inputRef.current?.setValue(code.slice(0, length));
+    inputRef.current?.setValue(getEditedCode(getFocusedIndex(), cellText.replace(/\D/g, '')));
   }
 
   function deleteFromEmptyCell({ nativeEvent }: TextInputKeyPressEvent): void {
