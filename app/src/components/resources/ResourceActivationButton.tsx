@@ -20,6 +20,7 @@ export function ResourceActivationButton({
   const toggle = useAction(async () => {
     await updateResource({ buildingId, resourceId, active: !active });
     showToast(t(active ? 'resources.deactivate.done' : 'resources.reactivate.done', { name }));
+    setIsConfirming(false);
     onDone();
   });
 

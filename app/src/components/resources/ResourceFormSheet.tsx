@@ -58,6 +58,10 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
     },
   });
 
+  function closeUnlessEdited(): void {
+    if (!form.isDirty) onClose();
+  }
+
   return (
     <Sheet
       leading={<ResourceIcon type={type} />}
@@ -101,7 +105,7 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
       <Banner tone="danger" text={form.errorMessage} />
       <Column gap="sm">
         <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {resource && <ResourceActivationButton resource={resource} onDone={onClose} />}
+        {resource && <ResourceActivationButton resource={resource} onDone={closeUnlessEdited} />}
       </Column>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { Member } from '@lintel/core/contract/members';
+import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberList } from '../../components/members/MemberList';
@@ -30,10 +31,13 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
   const [search, setSearch] = useState('');
   const [openMember, setOpenMember] = useState<Member | null>(null);
   const counts = useMemberCounts(building).data;
+  const appliedSearch = useDebouncedValue(search.trim());
   const query = useMembers({
     buildingId: building.id,
     status,
-    search: useDebouncedValue(search.trim()),
+    search: appliedSearch,
+    // "Select all" covers the loaded requests, so load as many as one review accepts.
+    limit: isPending ? MAX_PAGE_SIZE : undefined,
   });
   const members = query.data ?? [];
   const review = useJoinRequestReview(building.id, members);
@@ -128,7 +132,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
       <MemberList
         status={status}
         query={query}
-        isSearching={search !== ''}
+        isSearching={appliedSearch !== ''}
         controls={controls}
         renderCard={renderCard}
         renderNameCell={(member) => (

@@ -46,7 +46,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
   const query = useResources(building.id);
   const type = parseTypeParameter(route.params?.type);
   const [search, setSearch] = useState('');
-  const [form, setForm] = useState<{ resource?: Resource } | null>(null);
+  const [form, setForm] = useState<{ resourceId?: string } | null>(null);
 
   const tableColumns: ListColumn<Resource>[] = [
     {
@@ -94,7 +94,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
           isSmall
           label={t('common.edit')}
           accessibilityLabel={t('common.editItem', { name: resource.name })}
-          onPress={() => setForm({ resource })}
+          onPress={() => setForm({ resourceId: resource.id })}
         />
       ),
     },
@@ -131,7 +131,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         getKey={(resource) => resource.id}
         tableColumns={tableColumns}
         renderCard={(resource) => (
-          <Card onPress={() => setForm({ resource })}>
+          <Card onPress={() => setForm({ resourceId: resource.id })}>
             <ItemSummary
               leading={<ResourceIcon type={type} isMuted={!resource.active} />}
               title={resource.name}
@@ -160,7 +160,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         }
       />
       {form && (
-        <ResourceFormSheet type={type} resource={form.resource} onClose={() => setForm(null)} />
+        <ResourceFormSheet type={type} resource={query.data?.find(({ id }) => id === form.resourceId)} onClose={() => setForm(null)} />
       )}
     </>
   );
