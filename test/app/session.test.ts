@@ -5,7 +5,12 @@ import { getCurrentUserId, useSessionStore } from '@lintel/app/src/stores/sessio
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { getUser } from '../fakes/domains/accounts';
-import { createResponseDelay, dropRequest, dropResponse, respondWithStatus } from '../fakes/network';
+import {
+  createResponseDelay,
+  dropRequest,
+  dropResponse,
+  respondWithStatus,
+} from '../fakes/network';
 import { createBuilding } from '../support/factories';
 import { getParisInstant, getParisRange } from '../support/time';
 import { advanceTime, openTab, pressButton, setOnline } from './support/actions';

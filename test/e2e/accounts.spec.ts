@@ -14,7 +14,10 @@ async function waitForCodeField(page: Page) {
   await expect(page.getByRole('textbox', { name: '6-digit code' }).first()).toBeFocused();
 }
 
-test('a visitor follows an invite link, signs up and confirms the address', async ({ server, openApp }) => {
+test('a visitor follows an invite link, signs up and confirms the address', async ({
+  server,
+  openApp,
+}) => {
   const { inviteCode } = await createBuilding(server);
   const email = generateEmail();
   const page = await openApp(`join/${inviteCode}`);
@@ -37,7 +40,9 @@ test('a visitor follows an invite link, signs up and confirms the address', asyn
   await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
   await page.keyboard.type(code);
 
-  await expect(page.getByRole('status').getByText('Your e-mail address is confirmed')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('Your e-mail address is confirmed'),
+  ).toBeVisible();
 });
 
 test('a new user signs in with a pasted code and gives a name', async ({ server, openApp }) => {
@@ -77,7 +82,10 @@ test('a user resets the password with a mailed code', async ({ server, openApp }
   expect(response.status).toBe(200);
 });
 
-test('a session survives a reload with no token that scripts can read', async ({ server, openApp }) => {
+test('a session survives a reload with no token that scripts can read', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   const signInResponse = page.waitForResponse('**/auth/login');
   await signIn(page, await createUser(server));

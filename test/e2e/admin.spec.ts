@@ -20,7 +20,10 @@ test('a manager approves the selected applicants at once', async ({ server, open
   expect(items).toMatchObject([{ displayName: 'Ravi Nair' }]);
 });
 
-test("removal closes the building at once and wipes it from the member's storage", async ({ server, openAppAs }) => {
+test("removal closes the building at once and wipes it from the member's storage", async ({
+  server,
+  openAppAs,
+}) => {
   const { manager, addEmployee, addRoom } = await createBuilding(server);
   const employee = await addEmployee();
   const { id: resourceId } = await addRoom('Birch');

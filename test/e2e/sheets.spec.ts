@@ -1,7 +1,10 @@
 import { createBuilding } from '../support/factories';
 import { DESKTOP, expect, test } from './support/fixtures';
 
-test("unsaved text in a sheet survives a resize and the browser's Back", async ({ server, openAppAs }) => {
+test("unsaved text in a sheet survives a resize and the browser's Back", async ({
+  server,
+  openAppAs,
+}) => {
   const { manager } = await createBuilding(server);
   const page = await openAppAs(manager, '', DESKTOP);
   const nameField = page.getByRole('textbox', { name: 'Name', exact: true });

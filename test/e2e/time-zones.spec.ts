@@ -1,7 +1,10 @@
 import { createBuilding } from '../support/factories';
 import { expect, test } from './support/fixtures';
 
-test('a device in Los Angeles books a Tokyo building in Tokyo time', async ({ server, openAppAs }) => {
+test('a device in Los Angeles books a Tokyo building in Tokyo time', async ({
+  server,
+  openAppAs,
+}) => {
   server.clock.set('2027-05-31T23:00:00Z');
   const { buildingId, manager, addRoom } = await createBuilding(server, { timezone: 'Asia/Tokyo' });
   await addRoom('Birch');

@@ -9,13 +9,7 @@ export interface ToastMessage {
   onPress?: () => void;
 }
 
-interface ToastState {
-  toast: ToastMessage | null;
-  /** The mounted hosts, from the root to the topmost overlay. Only the last shows the toast. */
-  hostIds: string[];
-}
-
-export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
 
 export function showToast(text: string, options: Partial<Omit<ToastMessage, 'text'>> = {}): void {
   useToastStore.setState({ toast: { tone: 'success', text, ...options } });

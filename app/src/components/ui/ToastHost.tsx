@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -7,6 +7,7 @@ import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from './Icon';
+import { useIsCovered } from './overlay/useIsCovered';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,19 +64,12 @@ function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
 }
 
 /**
- * Shows the current toast if this is the topmost host. The root and every overlay have one, so a
- * toast is neither covered by an overlay nor closed with it.
+ * Shows the current toast unless `isCovered`. The root and every overlay have one, so a toast is
+ * neither covered by an overlay nor closed with it.
  */
-export function ToastHost(): ReactNode {
+export function ToastRegion({ isCovered }: { isCovered: boolean }): ReactNode {
   const styles = useStyles();
-  const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-
-  useEffect(() => {
-    useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
+  const toast = useToastStore((state) => (isCovered ? null : state.toast));
 
   return (
     <View
@@ -85,6 +79,11 @@ export function ToastHost(): ReactNode {
       {toast && <VisibleToast toast={toast} />}
     </View>
   );
+}
+
+/** The root's toast region, below all overlays. */
+export function ToastHost(): ReactNode {
+  return <ToastRegion isCovered={useIsCovered()} />;
 }
 
 const useStyles = defineStyles(({ colors, shadows }) => ({

@@ -32,8 +32,20 @@ export function SignUpScreen(): ReactNode {
       title={t('accounts.signUp.title')}
       subtitle={t('accounts.signUp.subtitle')}
     >
-      <NameField form={form} name="displayName" enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('email')} />
-      <EmailField form={form} name="email" enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
+      <NameField
+        form={form}
+        name="displayName"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        form={form}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField form={form} name="password" isNew />
       <Banner tone="danger" text={form.errorMessage} />
       <Button

@@ -160,7 +160,11 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         }
       />
       {form && (
-        <ResourceFormSheet type={type} resource={query.data?.find(({ id }) => id === form.resourceId)} onClose={() => setForm(null)} />
+        <ResourceFormSheet
+          type={type}
+          resource={query.data?.find(({ id }) => id === form.resourceId)}
+          onClose={() => setForm(null)}
+        />
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { ToastHost } from '../ToastHost';
+import { ToastRegion } from '../ToastHost';
 import { BottomSheetFrame } from './BottomSheetFrame';
 import { DialogFrame } from './DialogFrame';
 import { useIsCovered } from './useIsCovered';
@@ -85,7 +85,7 @@ export function Overlay({
             <DialogFrame>{content}</DialogFrame>
           )}
         </KeyboardAvoidingView>
-        <ToastHost />
+        <ToastRegion isCovered={isCovered} />
       </GestureHandlerRootView>
     </Modal>
   );
