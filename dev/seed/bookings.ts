@@ -2,10 +2,13 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { Resource } from '@lintel/core/contract/resources';
 import { getWallClock } from '@lintel/core/rules/building-time';
+import { subMinutes } from 'date-fns/subMinutes';
+import { addFullParkingDay, addWeeklySeries, getSeedRange } from './booking-situations';
 import { callHandler, getSeedInstant, pickCyclic, type SeedContext } from './seed-context';
 
 const FIRST_DAY_OFFSET = -14;
 const LAST_DAY_OFFSET = 10;
+const DEACTIVATED_DESK = 'Desk 36';
 
 type HourRange = [startHour: number, endHour: number];
 
@@ -39,6 +42,7 @@ function planLoginBookings({ logins: { tomas, mira, ines, ravi } }: SeedContext)
     { owner: mira, resourceName: 'Desk 31', dayOffset: 0, hours: [9, 19] },
     { owner: mira, resourceName: 'Birch', dayOffset: 0, hours: [17, 18], title: 'Design review' },
     { owner: mira, resourceName: 'P14', dayOffset: 3, hours: [8, 18] },
+    { owner: mira, resourceName: DEACTIVATED_DESK, dayOffset: 3, hours: [9, 17] },
     { owner: mira, resourceName: 'Harbour', dayOffset: 3, hours: [10, 11], title: 'Roadmap' },
     { owner: tomas, resourceName: 'Office 2A', dayOffset: 0, hours: [8.5, 18.5] },
     {
@@ -91,6 +95,10 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
   const { items: resources } = await callHandler(server, seed.logins.tomas, 'listResources', {
     buildingId,
   });
+  const getResourceId = (resourceName: string): string =>
+    resources.find(({ name }) => name === resourceName)?.id ?? '';
+  await addWeeklySeries(seed, getResourceId('Linden'));
+
   const plannedBookings = planLoginBookings(seed);
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset++) {
     plannedBookings.push(...planColleagueBookings(seed, resources, dayOffset));
@@ -100,9 +108,8 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
     clock.set(getSeedInstant(seed, Math.min(dayOffset, 0) - 1, 12));
     try {
       await callHandler(server, owner, 'createBooking', {
-        resourceId: resources.find(({ name }) => name === resourceName)?.id ?? '',
-        start: getSeedInstant(seed, dayOffset, hours[0]).toISOString(),
-        end: getSeedInstant(seed, dayOffset, hours[1]).toISOString(),
+        resourceId: getResourceId(resourceName),
+        ...getSeedRange(seed, dayOffset, hours),
         title,
       });
     } catch (error) {
@@ -110,4 +117,12 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
       if (!(error instanceof ApiError && error.status === 409)) throw error;
     }
   }
+
+  clock.set(subMinutes(seed.now, 40));
+  await addFullParkingDay(seed);
+  await callHandler(server, seed.logins.tomas, 'updateResource', {
+    buildingId,
+    resourceId: getResourceId(DEACTIVATED_DESK),
+    active: false,
+  });
 }

@@ -1,7 +1,11 @@
 import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { FakeCommandHandlers, FakeHandlers, ScopeResolvers } from './context';
 import { fakeAccountHandlers } from './domains/accounts';
-import { fakeBookingHandlers, fakeBookingScopes } from './domains/bookings';
+import {
+  fakeBookingHandlers,
+  fakeBookingScopes,
+  fakeAvailabilityCommandHandlers,
+} from './domains/bookings';
 import {
   fakeBuildingHandlers,
   fakeBuildingCommandHandlers,
@@ -16,6 +20,7 @@ import {
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
+import { fakeParkingHandlers } from './domains/parking';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
 
 export const endpointHandlers: FakeHandlers<Endpoints> = {
@@ -28,11 +33,13 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeNotificationHandlers,
   ...fakeChatHandlers,
   ...fakeChatModerationHandlers,
+  ...fakeParkingHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {
   ...fakeBuildingCommandHandlers,
   ...fakeChatCommandHandlers,
+  ...fakeAvailabilityCommandHandlers,
 };
 
 export const scopeResolvers: ScopeResolvers = {

@@ -1,82 +1,96 @@
-import type { Booking, ResourceAvailability } from '@lintel/core/contract/bookings';
-import type { Building } from '@lintel/core/contract/buildings';
+import type { RequestInput } from '@lintel/core/contract/api';
+import type { Booking, BookingDetail } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
-import type { Resource, ResourceType } from '@lintel/core/contract/resources';
-import { getDayRange, type LocalDate } from '@lintel/core/rules/building-time';
-import { parseUnixRange, type TimeRange } from '@lintel/core/rules/time-ranges';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { millisecondsInDay } from 'date-fns/constants';
-import { compareNames } from '../utils/text';
+import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from './client/api';
 import { sendIdempotently } from './client/idempotency';
-import { fetchAllPages, usePagedQuery, type PagedQuery } from './client/pagination';
+import { usePagedQuery, type PagedQuery } from './client/pagination';
 import { invalidateQueries } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
-/** A resource with the times at which it is taken on one day. */
-export interface ResourceSchedule {
-  resource: Resource;
-  busyRanges: TimeRange[];
+/** Without `resourceId`, it asks for any free parking space. */
+export type BookingRequest = RequestInput<'bookAnySpace'> & { resourceId?: string };
+
+/** The key of data that changes only with the user's own bookings. */
+export function getOwnBookingsKey(buildingId: string, ...parts: unknown[]): QueryKey {
+  return getBuildingKey(buildingId, 'bookings', 'own', ...parts);
 }
 
 export function reloadBookings({ buildingId }: { buildingId: string }): Promise<void> {
   return invalidateQueries(getBuildingKey(buildingId, 'bookings'));
 }
 
-function parseSchedules(items: ResourceAvailability[]): ResourceSchedule[] {
-  return items
-    .map((resource) => ({ resource, busyRanges: resource.busy.map(parseUnixRange) }))
-    .sort((a, b) => compareNames(a.resource.name, b.resource.name));
-}
-
-/** Loads the whole day, so that changing the time or a filter needs no request. */
-export function useDaySchedules(
-  building: Building,
-  type: ResourceType,
-  date: LocalDate,
-): UseQueryResult<ResourceSchedule[]> {
-  const day = getDayRange(date, building.timezone);
-  const filter = { type, start: day.start.toISOString(), end: day.end.toISOString() };
-  return useQuery({
-    queryKey: getBuildingKey(building.id, 'bookings', 'availability', filter),
-    queryFn: () =>
-      fetchAllPages((cursor) =>
-        callApi('getAvailability', { buildingId: building.id, ...filter, cursor }),
-      ),
-    select: parseSchedules,
-    staleTime: 0,
-    meta: { maxStoredAgeMs: millisecondsInDay },
-  });
-}
-
-export function useMyBookings(buildingId: string): PagedQuery<Booking> {
-  return usePagedQuery({
-    queryKey: getBuildingKey(buildingId, 'bookings', 'mine'),
-    fetchPage: (cursor) => callApi('listMyBookings', { buildingId, cursor }),
-  });
-}
-
-export async function createBooking(
-  { id: resourceId, buildingId }: Resource,
-  slot: TimeRange,
-): Promise<Booking> {
-  const fields = { resourceId, start: slot.start.toISOString(), end: slot.end.toISOString() };
+/** Also reloads after a rejection, which means that the data on screen is outdated. */
+export async function reloadAfterWrite<Result>(
+  buildingId: string,
+  write: Promise<Result>,
+): Promise<Result> {
   try {
-    const booking = await sendIdempotently(fields, (input) => callApi('createBooking', input));
-    // The id belonged to a booking that was made, despite a lost response, and then cancelled.
-    if (booking.status === 'cancelled') return await createBooking(booking.resource, slot);
+    const result = await write;
     void reloadBookings({ buildingId });
-    return booking;
+    return result;
   } catch (error) {
-    // A rejection means that the list on screen is outdated.
     if (error instanceof ApiError) void reloadBookings({ buildingId });
     throw error;
   }
 }
 
-export async function cancelBooking(bookingId: string): Promise<void> {
-  await reloadBookings(await callApi('cancelBooking', { bookingId }));
+/** The booking window bounds the list, so one large page keeps all of it readable offline. */
+export function useMyBookings(buildingId: string): PagedQuery<Booking> {
+  return usePagedQuery({
+    queryKey: getOwnBookingsKey(buildingId, 'upcoming'),
+    fetchPage: (cursor) => callApi('listMyBookings', { buildingId, cursor, limit: MAX_PAGE_SIZE }),
+  });
 }
 
-export const bookingEventHandlers: EventHandlers = { 'bookings:changed': reloadBookings };
+export function useMyPastBookings(buildingId: string, enabled: boolean): PagedQuery<Booking> {
+  return usePagedQuery({
+    queryKey: getOwnBookingsKey(buildingId, 'past'),
+    fetchPage: (cursor) => callApi('listMyPastBookings', { buildingId, cursor }),
+    enabled,
+  });
+}
+
+export function useBooking(buildingId: string, bookingId: string): UseQueryResult<BookingDetail> {
+  return useQuery({
+    queryKey: getOwnBookingsKey(buildingId, 'detail', bookingId),
+    queryFn: async () => {
+      const booking = await callApi('getBooking', { bookingId });
+      // The screen's time zone and actions are those of the open building.
+      if (booking.buildingId !== buildingId)
+        throw new ApiError('not_found', `Booking ${bookingId} is not in building ${buildingId}`);
+      return booking;
+    },
+  });
+}
+
+export async function createBooking(request: BookingRequest): Promise<Booking> {
+  const write = sendIdempotently(request, ({ resourceId, ...input }) =>
+    resourceId
+      ? callApi('createBooking', { ...input, resourceId })
+      : callApi('bookAnySpace', input),
+  );
+  const booking = await reloadAfterWrite(request.buildingId, write);
+  // The id belonged to a booking that was made, despite a lost response, and then cancelled.
+  return booking.status === 'cancelled' ? createBooking(request) : booking;
+}
+
+export function changeBooking(
+  { id: bookingId, buildingId }: Booking,
+  changes: Omit<RequestInput<'changeBooking'>, 'bookingId'>,
+): Promise<Booking> {
+  return reloadAfterWrite(buildingId, callApi('changeBooking', { bookingId, ...changes }));
+}
+
+export function cancelBooking(
+  { id: bookingId, buildingId }: Booking,
+  scope: RequestInput<'cancelBooking'>['scope'],
+): Promise<Booking> {
+  return reloadAfterWrite(buildingId, callApi('cancelBooking', { bookingId, scope }));
+}
+
+export const bookingEventHandlers: EventHandlers = {
+  'bookings:changed': ({ buildingId }) => invalidateQueries(getOwnBookingsKey(buildingId)),
+};

@@ -2,6 +2,7 @@ import type { User } from '@lintel/core/contract/accounts';
 import type { Unsubscribe } from '../ports';
 import { accountSecurityEventHandlers, startDeviceDescriptionService } from './account-security';
 import { accountEventHandlers } from './accounts';
+import { availabilityEventHandlers } from './availability';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
@@ -16,6 +17,7 @@ import { memberEventHandlers } from './members';
 import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers } from './notifications';
 import { startOutboxService } from './outbox/service';
+import { parkingEventHandlers } from './parking';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
 
@@ -32,6 +34,8 @@ const EVENT_HANDLERS: EventHandlers[] = [
   hiddenPeopleEventHandlers,
   chatEventHandlers,
   moderationEventHandlers,
+  availabilityEventHandlers,
+  parkingEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */

@@ -1,20 +1,30 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
-import { getMinuteOfDay } from '@lintel/core/rules/building-time';
 import { DEFAULT_HOURS, type UsualHours } from '@lintel/core/rules/slots';
-import type { TimeRange } from '@lintel/core/rules/time-ranges';
+import { NO_FILTERS, type ResourceFilters } from '../utils/resource-filters';
 import { createUserStore } from './user-stores';
 
-const useBookingPreferencesStore = createUserStore('booking-preferences', {
-  parkingEndMinute: DEFAULT_HOURS.parking.endMinute,
-});
-
-export function useUsualHours(type: ResourceType): UsualHours {
-  const parkingEndMinute = useBookingPreferencesStore((state) => state.parkingEndMinute);
-  return type === 'parking'
-    ? { ...DEFAULT_HOURS.parking, endMinute: parkingEndMinute }
-    : DEFAULT_HOURS[type];
+/** The last choices on Book, for one resource type. */
+interface BookingPreferences {
+  hours: UsualHours;
+  filters: ResourceFilters;
 }
 
-export function saveUsualParkingEnd({ end }: TimeRange, timeZone: string): void {
-  useBookingPreferencesStore.setState({ parkingEndMinute: getMinuteOfDay(end, timeZone) });
+const usePreferencesStore = createUserStore<Record<ResourceType, BookingPreferences>>(
+  'booking-preferences',
+  {
+    room: { hours: DEFAULT_HOURS.room, filters: NO_FILTERS },
+    office: { hours: DEFAULT_HOURS.office, filters: NO_FILTERS },
+    parking: { hours: DEFAULT_HOURS.parking, filters: NO_FILTERS },
+  },
+);
+
+export function useBookingPreferences(type: ResourceType): BookingPreferences {
+  return usePreferencesStore((state) => state[type]);
+}
+
+export function saveBookingPreferences(
+  type: ResourceType,
+  changes: Partial<BookingPreferences>,
+): void {
+  usePreferencesStore.setState((state) => ({ [type]: { ...state[type], ...changes } }));
 }

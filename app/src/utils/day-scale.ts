@@ -1,7 +1,12 @@
+import { getEarliestStart, STEP_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getLocalDate, resolveWallClock } from '@lintel/core/rules/building-time';
+import { createSlot, moveSlotToStart } from '@lintel/core/rules/slots';
 import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { clamp } from 'date-fns/clamp';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { formatHour } from './format-time';
 
 const DEFAULT_START_MINUTE = 8 * 60;
@@ -33,4 +38,23 @@ export function getScalePercent(scale: TimeRange, instant: Date): number {
     (100 * getDurationMinutes({ start: scale.start, end: clamp(instant, scale) })) /
     getDurationMinutes(scale)
   );
+}
+
+/** The start of the quarter-hour at `fraction` (0 to 1) of the scale, or the earliest bookable one. */
+export function getTimeAtFraction(scale: TimeRange, fraction: number, now: Date): Date {
+  const instant = addMinutes(scale.start, fraction * getDurationMinutes(scale));
+  const lastStart = addMinutes(scale.end, -STEP_MINUTES);
+  return getEarliestStart(max([clamp(instant, { start: scale.start, end: lastStart }), now]));
+}
+
+/** Moves `slot` to `start`, and shortens it if it would run into the next busy range. */
+export function getTappedSlot(start: Date, slot: TimeRange, busyRanges: TimeRange[]): TimeRange {
+  const { end } = moveSlotToStart(slot, start);
+  const nextBusyStart = busyRanges.find((range) => range.start > start)?.start;
+  return { start, end: min([end, nextBusyStart ?? end]) };
+}
+
+/** Covers the quarter-hours that start at `anchor` and at `pointer`, in either order. */
+export function getDraggedSlot(anchor: Date, pointer: Date): TimeRange {
+  return createSlot(min([anchor, pointer]), addMinutes(max([anchor, pointer]), STEP_MINUTES));
 }

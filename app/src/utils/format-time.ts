@@ -60,6 +60,10 @@ export function formatDate(date: LocalDate, formatName: DateFormatName): string 
   return formatWallClock(new Date(date), formatName);
 }
 
+export function formatDateAndTime(instant: Date, timeZone: string): string {
+  return `${formatDate(getLocalDate(instant, timeZone), 'shortDate')}, ${formatTime(instant, timeZone)}`;
+}
+
 export function formatDateAndTimeRange(range: TimeRange, timeZone: string): string {
   return `${formatDate(getLocalDate(range.start, timeZone), 'shortDate')}, ${formatTimeRange(range, timeZone)}`;
 }

@@ -10,6 +10,8 @@ export type LocalDate = string;
 export function isValidTimeZone(timeZone: string): boolean {
   // Intl also accepts fixed offsets such as "+05:07", which are not IANA names.
   if (!/^[A-Za-z]/.test(timeZone)) return false;
+  // Node also accepts ambiguous abbreviations: it reads "BST" as Bangladesh.
+  if (/^(?!UTC|GMT)[A-Z]{3}$/i.test(timeZone)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;

@@ -28,17 +28,22 @@ const EQUIPMENT_PATTERNS: Record<ParkingFeature, RegExp> = {
   motorbike: /\b(motor[ -]?bike|motor[ -]?cycle|moped|scooter)s?\b/i,
 };
 
-export function hasParkingFeature({ equipment }: Resource, feature: ParkingFeature): boolean {
+type Equipped = Pick<Resource, 'equipment'>;
+
+export function hasParkingFeature({ equipment }: Equipped, feature: ParkingFeature): boolean {
   return equipment.some((item) => EQUIPMENT_PATTERNS[feature].test(item));
+}
+
+/** The feature to ask for in order to be assigned a space like `space`. */
+export function getPrimaryFeature(space: Equipped): ParkingFeature | null {
+  const featuresByPriority = ['accessible', 'motorbike', 'evCharger'] as const;
+  return featuresByPriority.find((feature) => hasParkingFeature(space, feature)) ?? null;
 }
 
 /** Accessible and motorbike spaces are assigned only to a user who asks for that feature. */
 export function isAssignable(space: Resource, requestedFeature: ParkingFeature | null): boolean {
-  return PARKING_FEATURES.every((feature) =>
-    feature === requestedFeature
-      ? hasParkingFeature(space, feature)
-      : feature === 'evCharger' || !hasParkingFeature(space, feature),
-  );
+  const feature = getPrimaryFeature(space);
+  return feature === requestedFeature || (feature === 'evCharger' && requestedFeature === null);
 }
 
 export interface SpaceRequest extends TimeRange {

@@ -53,12 +53,11 @@ export function listOccurrenceDates({
   return dates;
 }
 
-/** The first date on which `recurrence` would occur if it continued after its `lastDate`. */
-export function findRenewalDate(recurrence: Recurrence): LocalDate | undefined {
-  const lastDate = addLocalDays(recurrence.lastDate, recurrence.intervalWeeks * daysInWeek);
-  return listOccurrenceDates({ ...recurrence, lastDate }).find(
-    (date) => date > recurrence.lastDate,
-  );
+/** The first date after its `lastDate` and after `today` on which `recurrence` would occur. */
+export function findRenewalDate(recurrence: Recurrence, today: LocalDate): LocalDate | undefined {
+  const afterDate = recurrence.lastDate > today ? recurrence.lastDate : today;
+  const lastDate = addLocalDays(afterDate, recurrence.intervalWeeks * daysInWeek);
+  return listOccurrenceDates({ ...recurrence, lastDate }).find((date) => date > afterDate);
 }
 
 /** An occurrence keeps its wall-clock start across a clock change. */

@@ -25,8 +25,9 @@ import { getDurationMinutes, type TimeRange } from './time-ranges';
 /** Wall-clock times, in minutes after 00:00. */
 export interface UsualHours {
   startMinute: number;
-  /** Without it, a slot lasts `DEFAULT_DURATION_MINUTES`. */
+  /** Without it, a slot lasts `durationMinutes`. */
   endMinute?: number;
+  durationMinutes?: number;
 }
 
 const DEFAULT_DURATION_MINUTES = 60;
@@ -40,7 +41,7 @@ export const DEFAULT_HOURS: Record<ResourceType, UsualHours> = {
 
 const MORNING_START_MINUTE = 7 * 60;
 
-function listSteps(first: Date, stepCount: number): Date[] {
+export function listSteps(first: Date, stepCount: number): Date[] {
   return Array.from({ length: stepCount }, (_, index) => addMinutes(first, index * STEP_MINUTES));
 }
 
@@ -84,18 +85,27 @@ function clampStart(start: Date, date: LocalDate, now: Date, timeZone: string): 
 /** From the next quarter-hour if `date` is today and the day has begun, else the usual hours. */
 export function getDefaultSlot(
   date: LocalDate,
-  { startMinute, endMinute }: UsualHours,
+  { startMinute, endMinute, durationMinutes = DEFAULT_DURATION_MINUTES }: UsualHours,
   now: Date,
   timeZone: string,
 ): TimeRange {
   const hasDayBegun = now >= resolveWallClock(date, MORNING_START_MINUTE, timeZone);
   const preferredStart = hasDayBegun ? now : resolveWallClock(date, startMinute, timeZone);
   const start = clampStart(preferredStart, date, now, timeZone);
-  const shortestEnd = addMinutes(start, DEFAULT_DURATION_MINUTES);
+  const shortestEnd = addMinutes(start, durationMinutes);
   if (endMinute === undefined) return { start, end: shortestEnd };
 
   const endDate = endMinute > startMinute ? date : addLocalDays(date, 1);
   return createSlot(start, max([shortestEnd, resolveWallClock(endDate, endMinute, timeZone)]));
+}
+
+/** What is remembered of a chosen slot: the length for a room, and the hours for other types. */
+export function getUsualHours(type: ResourceType, slot: TimeRange, timeZone: string): UsualHours {
+  if (type === 'room') return { ...DEFAULT_HOURS.room, durationMinutes: getDurationMinutes(slot) };
+  return {
+    startMinute: getMinuteOfDay(slot.start, timeZone),
+    endMinute: getMinuteOfDay(slot.end, timeZone),
+  };
 }
 
 /** Moves `slot` to `start`, keeping its length. */
@@ -112,7 +122,12 @@ export function moveSlotToDate(
 ): TimeRange {
   const start = resolveWallClock(date, getMinuteOfDay(slot.start, timeZone), timeZone);
   const hasPassed = start < getEarliestStart(now);
-  return moveSlotToStart(slot, hasPassed ? clampStart(start, date, now, timeZone) : start);
+  // A skipped time moves forward, which at the end of a day leaves `date`.
+  const isOnDate = getLocalDate(start, timeZone) === date;
+  return moveSlotToStart(
+    slot,
+    hasPassed || !isOnDate ? clampStart(start, date, now, timeZone) : start,
+  );
 }
 
 /** Returns the one of `times` whose wall clock is closest to `minuteOfDay`, across midnight too. */

@@ -1,16 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { availabilityCommands } from '@lintel/core/contract/availability';
 import type { bookingEndpoints, BookingRecord } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
+import type { ResourceType } from '@lintel/core/contract/resources';
 import {
   findTimeViolation,
   getAvailabilityWindow,
   hasStarted,
 } from '@lintel/core/rules/booking-rules';
 import { findParkingConflict } from '@lintel/core/rules/parking';
-import { hasOverlap } from '@lintel/core/rules/time-ranges';
-import { getUnixTime } from 'date-fns/getUnixTime';
-import { defineState, type FakeContext, type FakeHandlers, type ScopeResolvers } from '../context';
+import { isFree, parseSchedule } from '@lintel/core/rules/schedules';
+import { formatUnixRange, hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
+import {
+  defineState,
+  type FakeCommandHandlers,
+  type FakeContext,
+  type FakeHandlers,
+  type ScopeResolvers,
+} from '../context';
 import { createPage } from '../pagination';
 import type { MembershipKey } from './memberships';
 import { getResources, listResources } from './resources';
@@ -35,9 +44,18 @@ function listOwnBookings(context: FakeContext, { buildingId, userId }: Membershi
   return listConfirmedBookings(context, buildingId).filter((booking) => booking.userId === userId);
 }
 
+function publishAvailability(context: FakeContext, booking: StoredBooking, isBusy: boolean) {
+  const { id: resourceId, buildingId, type } = getResources(context).get(booking.resourceId)!;
+  const change = { buildingId, type, resourceId, range: formatUnixRange(booking), isBusy };
+  context.publishEvent({ buildingId }, 'availability:changed', change);
+}
+
 function saveBooking(context: FakeContext, booking: StoredBooking) {
   const { id, userId, buildingId } = booking;
+  const previous = getBookings(context).get(id);
   getBookings(context).set(id, booking);
+  if (previous?.status === 'confirmed') publishAvailability(context, previous, false);
+  if (booking.status === 'confirmed') publishAvailability(context, booking, true);
   context.publishEvent({ userIds: [userId!] }, 'bookings:changed', { buildingId });
   return serializeBooking(context, booking);
 }
@@ -51,7 +69,7 @@ function assertBookable(context: FakeContext, caller: MemberCaller, booking: Sto
   if (violation) throw new ApiError(violation, `start and end violate the rule ${violation}`);
 
   const heldParking = listOwnBookings(context, caller).filter(
-    (held) => held.resource.type === 'parking',
+    (held) => held.resource.type === 'parking' && held.id !== booking.id,
   );
   const conflict = findParkingConflict(heldParking, booking, caller.timezone);
   if (resource.type === 'parking' && conflict) {
@@ -61,7 +79,8 @@ function assertBookable(context: FakeContext, caller: MemberCaller, booking: Sto
   }
 
   const isTaken = listConfirmedBookings(context, caller.buildingId).some(
-    (other) => other.resourceId === resource.id && hasOverlap(other, booking),
+    (other) =>
+      other.id !== booking.id && other.resourceId === resource.id && hasOverlap(other, booking),
   );
   if (isTaken) throw new ApiError('overlap', 'Just taken, pick another slot');
 }
@@ -73,25 +92,67 @@ export function cancelFutureBookings(context: FakeContext, owner: MembershipKey)
   }
 }
 
+export function listBusyTimes(
+  context: FakeContext,
+  buildingId: string,
+  type: ResourceType,
+  window: TimeRange,
+) {
+  return listResources(context, buildingId)
+    .filter((resource) => resource.active && resource.type === type)
+    .map((resource) => ({
+      ...resource,
+      busy: listConfirmedBookings(context, buildingId)
+        .filter((booking) => booking.resourceId === resource.id && hasOverlap(booking, window))
+        .map(formatUnixRange),
+    }));
+}
+
+export function createBooking(
+  context: FakeContext,
+  caller: MemberCaller,
+  { id = randomUUID(), resourceId, start, end, title }: ParsedInput<'createBooking'>,
+) {
+  const { buildingId, userId } = caller;
+  const earlierBooking = getBookings(context).get(id);
+  if (earlierBooking?.userId === userId) return serializeBooking(context, earlierBooking);
+  if (earlierBooking) throw new ApiError('id_conflict', `id ${id} belongs to another booking`);
+
+  const booking: StoredBooking = {
+    id,
+    buildingId,
+    userId,
+    resourceId,
+    start,
+    end,
+    title: title || null,
+    status: 'confirmed',
+    series: null,
+    createdAt: context.clock.now(),
+  };
+  assertBookable(context, caller, booking);
+  return saveBooking(context, booking);
+}
+
+function getEditableBooking(context: FakeContext, { userId }: MemberCaller, bookingId: string) {
+  const booking = getBookings(context).get(bookingId)!;
+  if (booking.userId !== userId)
+    throw new ApiError('not_found', `The caller has no booking ${bookingId}`);
+  if (booking.status === 'confirmed' && hasStarted(booking, context.clock.now()))
+    throw new ApiError('booking_started', `Booking ${bookingId} has started`);
+  return booking;
+}
+
 export const fakeBookingHandlers: FakeHandlers<typeof bookingEndpoints> = {
   getAvailability: (context, { buildingId, timezone }, input) => {
-    const window = getAvailabilityWindow(input, timezone);
-    const items = listResources(context, buildingId)
-      .filter(({ active, type }) => active && type === input.type)
+    const items = listBusyTimes(
+      context,
+      buildingId,
+      input.type,
+      getAvailabilityWindow(input, timezone),
+    )
       .filter(({ capacity }) => capacity >= input.minCapacity)
-      .map((resource) => {
-        const bookings = listConfirmedBookings(context, buildingId).filter(
-          (booking) => booking.resourceId === resource.id && hasOverlap(booking, window),
-        );
-        return {
-          ...resource,
-          free: !bookings.some((booking) => hasOverlap(booking, input)),
-          busy: bookings.map(({ start, end }): [number, number] => [
-            getUnixTime(start),
-            getUnixTime(end),
-          ]),
-        };
-      });
+      .map((item) => ({ ...item, free: isFree(parseSchedule(item), input) }));
     return createPage(items, input);
   },
 
@@ -101,35 +162,26 @@ export const fakeBookingHandlers: FakeHandlers<typeof bookingEndpoints> = {
       page,
     ),
 
-  createBooking: (context, caller, { id = randomUUID(), resourceId, start, end, title }) => {
-    const { buildingId, userId } = caller;
-    const earlierBooking = getBookings(context).get(id);
-    if (earlierBooking?.userId === userId) return serializeBooking(context, earlierBooking);
-    if (earlierBooking) throw new ApiError('id_conflict', `id ${id} belongs to another booking`);
+  createBooking,
 
-    const booking: StoredBooking = {
-      id,
-      buildingId,
-      userId,
-      resourceId,
-      start,
-      end,
-      title: title || null,
-      status: 'confirmed',
-      createdAt: context.clock.now(),
-    };
+  changeBooking: (context, caller, { bookingId, ...changes }) => {
+    const booking = { ...getEditableBooking(context, caller, bookingId), ...changes };
+    if (booking.status === 'cancelled')
+      throw new ApiError('booking_cancelled', `Booking ${bookingId} is cancelled`);
     assertBookable(context, caller, booking);
-    return saveBooking(context, booking);
+    return saveBooking(context, { ...booking, title: booking.title || null });
   },
 
-  cancelBooking: (context, { userId }, { bookingId }) => {
-    const booking = getBookings(context).get(bookingId)!;
-    if (booking.userId !== userId)
-      throw new ApiError('not_found', `The caller has no booking ${bookingId}`);
-    if (booking.status === 'confirmed' && hasStarted(booking, context.clock.now()))
-      throw new ApiError('booking_started', `Booking ${bookingId} has started`);
-    return saveBooking(context, { ...booking, status: 'cancelled' });
-  },
+  cancelBooking: (context, caller, { bookingId }) =>
+    saveBooking(context, {
+      ...getEditableBooking(context, caller, bookingId),
+      status: 'cancelled',
+    }),
+};
+
+/** The fake publishes availability to every socket of the building, subscribed or not. */
+export const fakeAvailabilityCommandHandlers: FakeCommandHandlers<typeof availabilityCommands> = {
+  'availability:subscribe': () => ({}),
 };
 
 export const fakeBookingScopes: ScopeResolvers = {

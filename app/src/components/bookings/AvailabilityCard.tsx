@@ -1,23 +1,24 @@
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
 import { findBusyUntil, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ResourceSchedule } from '../../services/bookings';
 import { useBuilding } from '../../stores/building';
 import type { DayScale } from '../../utils/day-scale';
 import { formatLaterTime } from '../../utils/format-time';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Card } from '../ui/Card';
-import { ItemSummary } from '../ui/ItemSummary';
+import { CardHeaderButton } from '../ui/CardHeaderButton';
 import { Pill } from '../ui/Pill';
-import { DayStrip } from './DayStrip';
+import { DayStripPicker } from './DayStripPicker';
 
 interface AvailabilityCardProps {
   schedule: ResourceSchedule;
   slot: TimeRange;
   scale: DayScale;
   onPress(): void;
+  onPickSlot(slot: TimeRange): void;
 }
 
 export function AvailabilityCard({
@@ -25,6 +26,7 @@ export function AvailabilityCard({
   slot,
   scale,
   onPress,
+  onPickSlot,
 }: AvailabilityCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
@@ -36,20 +38,18 @@ export function AvailabilityCard({
   const details = formatResourceDetails(resource);
 
   return (
-    <Card
-      onPress={onPress}
-      disabled={isTaken}
-      accessibilityLabel={`${resource.name}, ${status}, ${details}`}
-      style={styles.card}
-    >
-      <ItemSummary
+    <Card disabled={isTaken} style={styles.card}>
+      <CardHeaderButton
+        onPress={onPress}
+        disabled={isTaken}
+        accessibilityLabel={`${resource.name}, ${status}, ${details}`}
         leading={<ResourceIcon type={resource.type} isMuted={isTaken} />}
         title={resource.name}
         titleColor={isTaken ? 'secondary' : 'text'}
         detail={details}
         trailing={<Pill label={status} tone={isTaken ? 'neutral' : 'success'} />}
       />
-      <DayStrip scale={scale} busyRanges={busyRanges} slot={slot} />
+      <DayStripPicker scale={scale} busyRanges={busyRanges} slot={slot} onPick={onPickSlot} />
     </Card>
   );
 }

@@ -1,47 +1,61 @@
 import type { Booking } from '@lintel/core/contract/bookings';
-import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { sizes, spacing } from '../../theme/metrics';
+import { isEditable } from '../../utils/booking-state';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ItemSummary } from '../ui/ItemSummary';
+import { CardHeaderButton } from '../ui/CardHeaderButton';
 import { Row } from '../ui/Stack';
 import { createBookingSummary } from './booking-summary';
 
-export function BookingCard({
-  booking,
-  onCancel,
-}: {
+interface BookingCardProps {
   booking: Booking;
+  onChange(): void;
   onCancel(): void;
-}): ReactNode {
+}
+
+export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const now = useNow();
+  const canEdit = isEditable(booking, useNow());
   const { resource } = booking;
-  const range = parseIsoRange(booking);
+  const description = `${resource.name}, ${formatDateAndTimeRange(parseIsoRange(booking), timezone)}`;
+
+  function openDetail(): void {
+    navigateTo('Booking', { bookingId: booking.id });
+  }
 
   return (
     <Card>
-      <ItemSummary {...createBookingSummary(booking, timezone)} />
-      {!resource.active && <Banner text={t(`bookings.mine.deactivated.${resource.type}`)} />}
-      {!hasStarted(range, now) && (
+      <CardHeaderButton {...createBookingSummary(booking, timezone)} onPress={openDetail} />
+      {canEdit && !resource.active && (
+        <Banner
+          text={t(`bookings.mine.deactivated.${resource.type}`)}
+          action={{ label: t('bookings.move.label'), onPress: openDetail }}
+        />
+      )}
+      {canEdit && (
         <Row gap="sm" wraps style={styles.actions}>
+          <Button
+            variant="outline"
+            isSmall
+            label={t('bookings.change.label')}
+            accessibilityLabel={`${t('bookings.change.label')} ${description}`}
+            onPress={onChange}
+          />
           <Button
             variant="dangerOutline"
             isSmall
             label={t('common.cancel')}
-            accessibilityLabel={t('bookings.cancel.named', {
-              name: resource.name,
-              slot: formatDateAndTimeRange(range, timezone),
-            })}
+            accessibilityLabel={`${t('common.cancel')} ${description}`}
             onPress={onCancel}
           />
         </Row>

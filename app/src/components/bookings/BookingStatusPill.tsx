@@ -1,19 +1,37 @@
-import { hasStarted } from '@lintel/core/rules/booking-rules';
-import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
+import type { Booking } from '@lintel/core/contract/bookings';
+import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
 import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import type { Tone } from '../../theme/colors';
+import { getBookingState } from '../../utils/booking-state';
 import { formatDuration } from '../../utils/format-time';
 import { Pill } from '../ui/Pill';
 
-/** Marks a booking that is running or starts within an hour. */
-export function BookingStatusPill({ range }: { range: TimeRange }): ReactNode {
+const TONE_BY_STATE = {
+  running: 'success',
+  ended: 'neutral',
+  cancelled: 'danger',
+} satisfies Record<string, Tone>;
+
+interface BookingStatusPillProps {
+  booking: Booking;
+  /** Shown for a booking that starts in more than an hour. */
+  fallback: ReactNode;
+}
+
+export function BookingStatusPill({ booking, fallback }: BookingStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  if (hasStarted(range, now)) return <Pill tone="success" label={t('bookings.status.now')} />;
-  const minutesUntilStart = Math.ceil(getDurationMinutes({ start: now, end: range.start }));
-  if (minutesUntilStart > minutesInHour) return null;
+  const state = getBookingState(booking, now);
+  if (state !== 'upcoming')
+    return <Pill tone={TONE_BY_STATE[state]} label={t(`bookings.status.${state}`)} />;
+
+  const minutesUntilStart = Math.ceil(
+    getDurationMinutes({ start: now, end: new Date(booking.start) }),
+  );
+  if (minutesUntilStart > minutesInHour) return fallback;
   return (
     <Pill
       tone="accent"

@@ -1,6 +1,6 @@
 import type { Booking } from '@lintel/core/contract/bookings';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { cancelBooking } from '../../services/bookings';
@@ -8,6 +8,9 @@ import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const SCOPES = ['single', 'following'] as const;
 
 export function CancelBookingSheet({
   booking,
@@ -18,24 +21,34 @@ export function CancelBookingSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>('single');
   const cancellation = useAction(async () => {
-    await cancelBooking(booking.id);
-    showToast(t('bookings.cancel.done'));
+    await cancelBooking(booking, scope);
+    showToast(t(`bookings.cancel.${scope}.done`));
     onClose();
   });
 
   return (
     <ConfirmSheet
       title={t('bookings.cancel.title')}
-      message={t('bookings.cancel.message', {
+      message={t(`bookings.cancel.${scope}.message`, {
         name: booking.resource.name,
         slot: formatDateAndTimeRange(parseIsoRange(booking), timezone),
       })}
-      confirmLabel={t('bookings.cancel.confirm')}
+      confirmLabel={t(`bookings.cancel.${scope}.confirm`)}
       cancelLabel={t('bookings.cancel.keep')}
       isBusy={cancellation.isPending}
       onConfirm={cancellation.run}
       onClose={onClose}
-    />
+    >
+      {booking.series && (
+        <SegmentedControl
+          label={t('bookings.cancel.scope')}
+          options={SCOPES.map((value) => ({ value, label: t(`bookings.cancel.${value}.option`) }))}
+          value={scope}
+          onChange={(value) => setScope(value)}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -1,93 +1,100 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import { hasStarted } from '@lintel/core/rules/booking-rules';
-import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
-import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { getBusyRanges } from '@lintel/core/rules/schedules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnySpace } from '../../hooks/useAnySpace';
+import { useBookingForm } from '../../hooks/useBookingForm';
 import { useNow } from '../../hooks/useNow';
-import { createBooking, type ResourceSchedule } from '../../services/bookings';
-import { saveUsualParkingEnd } from '../../stores/booking-preferences';
+import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
-import { showToast } from '../../stores/toast';
-import { createDayScale } from '../../utils/day-scale';
+import type { BookingDraft } from '../../utils/booking-draft';
 import { describeError } from '../../utils/errors';
-import { formatDateAndTimeRange, formatDuration } from '../../utils/format-time';
 import { formatResourceDetails } from '../../utils/resource-text';
-import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { PlateField } from '../parking/PlateField';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { ConflictActions } from './ConflictActions';
-import { DayStrip } from './DayStrip';
-
-const CONFLICT_CODES = ['overlap', 'parking_limit'] as const;
+import { ConflictOptions, getConflictCode } from './ConflictOptions';
+import { RecurrenceFields, RepeatField } from './RecurrenceFields';
+import { SeriesPreview } from './SeriesPreview';
+import { SlotCard } from './SlotCard';
+import { TitleField } from './TitleField';
 
 interface ConfirmBookingSheetProps {
-  schedule: ResourceSchedule;
-  slot: TimeRange;
+  initialDraft: BookingDraft;
   onClose(): void;
 }
 
+/** Every "Book" button opens this. Confirm stays enabled after a live change: the server decides. */
 export function ConfirmBookingSheet({
-  schedule: { resource, busyRanges },
-  slot,
+  initialDraft,
   onClose,
 }: ConfirmBookingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { timezone } = useBuilding();
+  const building = useBuilding();
   const now = useNow();
-  const slotText = formatDateAndTimeRange(slot, timezone);
-  const {
-    mutate: confirmBooking,
-    error,
-    isPending,
-  } = useMutation({
-    mutationFn: () => createBooking(resource, slot),
-    onSuccess: () => {
-      if (resource.type === 'parking') saveUsualParkingEnd(slot, timezone);
-      void notificationAsync(NotificationFeedbackType.Success);
-      showToast(t('bookings.confirm.done', { name: resource.name, slot: slotText }));
-      onClose();
-    },
-  });
+  const form = useBookingForm(initialDraft, onClose);
+  const { draft, updateDraft, seriesRequest, error } = form;
+  const { resource, slot, feature = null, title = '' } = draft;
+  const type = resource?.type ?? 'parking';
+  const { data: schedules } = useSchedules(
+    building,
+    type,
+    getLocalDate(slot.start, building.timezone),
+  );
+  const anySpace = useAnySpace(resource ? undefined : schedules, { ...slot, feature });
+  const sheetProps = { onClose, hasUnsavedChanges: title.trim() !== (initialDraft.title ?? '') };
 
-  const conflictCode = CONFLICT_CODES.find((code) => hasErrorCode(error, code));
+  const conflictCode = getConflictCode(error);
   if (conflictCode) {
     return (
       <Sheet
+        {...sheetProps}
         leading={<IconTile icon="time-outline" tone="warning" />}
         title={t(`errors.${conflictCode}`)}
-        subtitle={t(`bookings.conflict.${conflictCode}`, { name: resource.name })}
-        onClose={onClose}
+        subtitle={t(`bookings.conflict.${conflictCode}`, { name: resource?.name })}
       >
-        <ConflictActions code={conflictCode} resource={resource} onClose={onClose} />
+        <ConflictOptions form={form} schedules={schedules ?? []} onClose={onClose} />
       </Sheet>
     );
   }
 
   return (
     <Sheet
-      leading={<ResourceIcon type={resource.type} />}
-      title={resource.name}
-      subtitle={formatResourceDetails(resource)}
-      onClose={onClose}
+      {...sheetProps}
+      leading={<ResourceIcon type={type} />}
+      title={resource?.name ?? t('parking.anySpace')}
+      subtitle={resource ? formatResourceDetails(resource) : anySpace.description}
     >
-      <Card>
-        <Row justify="space-between" gap="xs" wraps>
-          <Text variant="strong">{slotText}</Text>
-          <Text variant="detail">{formatDuration(getDurationMinutes(slot))}</Text>
+      <Column gap="sm">
+        <SlotCard
+          slot={slot}
+          busyRanges={getBusyRanges(schedules ?? [], (resource ?? anySpace.space)?.id)}
+          onChange={(nextSlot) => updateDraft({ slot: nextSlot })}
+          onExpand={draft.isEditingTime ? undefined : () => updateDraft({ isEditingTime: true })}
+        />
+        <Row gap="sm" align="stretch">
+          {type === 'parking' ? (
+            <PlateField />
+          ) : (
+            <TitleField
+              value={title}
+              onChange={(text) => updateDraft({ title: text })}
+              onSubmit={form.submit}
+            />
+          )}
+          <RepeatField form={form} />
         </Row>
-        <DayStrip scale={createDayScale(slot, timezone)} busyRanges={busyRanges} slot={slot} />
-        <TimeZoneNote instants={[slot.start]} />
-      </Card>
+        <RecurrenceFields form={form} />
+      </Column>
+      {seriesRequest && <SeriesPreview request={seriesRequest} resourceName={resource?.name} />}
       {error && <Banner tone="danger" text={describeError(error)} />}
-      <Button label={t('common.confirm')} isBusy={isPending} onPress={confirmBooking} />
+      <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
       <Text variant="detail" isCentered>
         {t(hasStarted(slot, now) ? 'bookings.confirm.cannotCancel' : 'bookings.confirm.canCancel')}
       </Text>

@@ -1,39 +1,60 @@
 import type { LocalDate } from '@lintel/core/rules/building-time';
 import { listBookableDates } from '@lintel/core/rules/slots';
-import { useRef, type ReactNode } from 'react';
+import { daysInWeek } from 'date-fns/constants';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
+import type { Tone } from '../../theme/colors';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { formatDate } from '../../utils/format-time';
+import { joinDetails } from '../../utils/text';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const DAY_WIDTH = 58;
-const WEEK_WIDTH = 7 * (DAY_WIDTH + spacing.sm);
+const MIN_DAY_WIDTH = 58;
+const MAX_DAY_WIDTH = 96;
 
-/** Every date on which a booking can start. */
-export function DateStrip({
-  value,
-  onChange,
-}: {
+export interface DateCaption {
+  text: string;
+  tone: Tone;
+}
+
+interface DateStripProps {
   value: LocalDate;
   onChange(date: LocalDate): void;
-}): ReactNode {
+  getCaption?(date: LocalDate): DateCaption;
+}
+
+/** Every date on which a booking can start. */
+export function DateStrip({ value, onChange, getCaption }: DateStripProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const styles = useStyles();
   const dates = listBookableDates(useNow(), useBuilding().timezone);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const dayWidth = contentWidth / dates.length;
+  const selectedCenter = (dates.indexOf(value) + 0.5) * dayWidth;
+
+  // A date that a link or an existing booking selected can be outside the viewport.
+  useEffect(() => {
+    const position = selectedCenter - scrollOffset.current;
+    if (viewportWidth > 0 && (position < 0 || position > viewportWidth))
+      scrollViewRef.current?.scrollTo({ x: selectedCenter - viewportWidth / 2, animated: false });
+  }, [selectedCenter, viewportWidth]);
 
   function scrollByWeeks(weekCount: number): void {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset.current + weekCount * WEEK_WIDTH });
+    scrollViewRef.current?.scrollTo({
+      x: scrollOffset.current + weekCount * daysInWeek * dayWidth,
+    });
   }
 
   return (
@@ -50,6 +71,8 @@ export function DateStrip({
         horizontal
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = nativeEvent.contentOffset.x;
         }}
@@ -58,11 +81,12 @@ export function DateStrip({
           {dates.map((date, index) => {
             const isSelected = date === value;
             const color = isSelected ? 'onAccent' : undefined;
+            const caption = getCaption?.(date);
             return (
               <Touchable
                 key={date}
                 role="radio"
-                aria-label={formatDate(date, 'longDate')}
+                aria-label={joinDetails(formatDate(date, 'longDate'), caption?.text)}
                 aria-checked={isSelected}
                 onPress={() => onChange(date)}
                 style={[styles.day, isSelected && styles.selected]}
@@ -73,6 +97,11 @@ export function DateStrip({
                 <Text variant="figure" color={color}>
                   {new Date(date).getUTCDate()}
                 </Text>
+                {caption && (
+                  <Text variant="captionStrong" color={color ?? caption.tone} numberOfLines={1}>
+                    {caption.text}
+                  </Text>
+                )}
               </Touchable>
             );
           })}
@@ -91,10 +120,12 @@ export function DateStrip({
 
 const useStyles = defineStyles(({ colors }) => ({
   day: {
-    minWidth: DAY_WIDTH,
+    minWidth: MIN_DAY_WIDTH,
+    maxWidth: MAX_DAY_WIDTH,
     alignItems: 'center',
     gap: spacing.xxs,
-    padding: spacing.sm + spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm + spacing.xxs,
     borderWidth: 1,
     borderColor: colors.hairline,
     borderRadius: radii.control,

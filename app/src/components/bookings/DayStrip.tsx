@@ -6,7 +6,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { getScalePercent, type DayScale } from '../../utils/day-scale';
 import { Text } from '../ui/Text';
 
-interface DayStripProps {
+export interface DayStripProps {
   scale: DayScale;
   busyRanges: TimeRange[];
   slot: TimeRange;

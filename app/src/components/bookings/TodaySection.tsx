@@ -6,6 +6,7 @@ import { useBuilding } from '../../stores/building';
 import { formatDate } from '../../utils/format-time';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { QueryContent } from '../layout/QueryContent';
+import { ParkTomorrowCard } from '../parking/ParkTomorrowCard';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -30,7 +31,7 @@ export function TodaySection(): ReactNode {
               <GroupRow
                 key={booking.id}
                 {...createBookingSummary(booking, timezone)}
-                onPress={() => navigateTo('MyBookings')}
+                onPress={() => navigateTo('Booking', { bookingId: booking.id })}
               />
             ))}
             {bookings.length === 0 && (
@@ -43,7 +44,7 @@ export function TodaySection(): ReactNode {
                         name: nextEntry.booking.resource.name,
                         date: formatDate(nextEntry.date, 'shortDate'),
                       })
-                    : t('bookings.mine.emptyMessage')
+                    : t('bookings.mine.upcoming.emptyMessage')
                 }
                 onPress={() => navigateTo(nextEntry ? 'MyBookings' : 'Book')}
               />
@@ -51,6 +52,7 @@ export function TodaySection(): ReactNode {
           </RowGroup>
         )}
       </QueryContent>
+      <ParkTomorrowCard />
       <TimeZoneNote instants={bookings.map(({ start }) => new Date(start))} />
     </Section>
   );

@@ -14,6 +14,8 @@ interface ConfirmSheetProps {
   isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;
+  /** Options of the action, shown above `message`. */
+  children?: ReactNode;
 }
 
 /** Asks before a destructive action. */
@@ -25,10 +27,12 @@ export function ConfirmSheet({
   isBusy,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Overlay title={title} onClose={onClose}>
+      {children}
       <Text color="secondary">{message}</Text>
       <Column gap="sm">
         <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />

@@ -15,7 +15,7 @@ interface FieldTileProps {
 
 /** The closed state of a picker: a small label over the selected value. */
 export function FieldTile({ label, value, onPress, isFocused }: FieldTileProps): ReactNode {
-  const styles = useStyles();
+  const styles = useTileStyles();
   const content = (
     <>
       <Text variant="caption">{label}</Text>
@@ -35,7 +35,7 @@ export function FieldTile({ label, value, onPress, isFocused }: FieldTileProps):
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+export const useTileStyles = defineStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     gap: spacing.xxs,

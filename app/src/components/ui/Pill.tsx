@@ -5,11 +5,22 @@ import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from './Text';
 
-export function Pill({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  isStruckThrough?: boolean;
+}
+
+export function Pill({ label, tone = 'neutral', isStruckThrough }: PillProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Wash`] }]}>
-      <Text variant="captionStrong" color={tone} isCentered>
+      <Text
+        variant="captionStrong"
+        color={tone}
+        isCentered
+        style={isStruckThrough && styles.struckThrough}
+      >
         {label}
       </Text>
     </View>
@@ -22,4 +33,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -7,5 +7,6 @@ export const home = {
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
   },
-  book: { room: 'Book a room', office: 'Book an office', parking: 'Book parking' },
+  roomNow: 'Room now',
+  book: { room: 'Rooms', office: 'Offices', parking: 'Parking' },
 };

@@ -12,9 +12,11 @@ import { memberErrors, members } from './members';
 import { more } from './more';
 import { notifications } from './notifications';
 import { outbox } from './outbox';
+import { parking, waitlist } from './parking';
 import { privacy } from './privacy';
 import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
+import { series } from './series';
 
 const errors = {
   ...commonErrors,
@@ -49,4 +51,7 @@ export const en = {
   chat,
   moderation,
   outbox,
+  parking,
+  waitlist,
+  series,
 };

@@ -1,11 +1,13 @@
+import { BookingScreen } from '../../screens/bookings/BookingScreen';
 import { BookScreen } from '../../screens/bookings/BookScreen';
 import { MyBookingsScreen } from '../../screens/bookings/MyBookingsScreen';
 import type { RouteTable } from '../route';
 
 declare global {
   interface ScreenParams {
-    Book: { type?: string } | undefined;
-    MyBookings: undefined;
+    Book: { type?: string; start?: string; end?: string } | undefined;
+    MyBookings: { period?: string } | undefined;
+    Booking: { bookingId: string };
   }
 }
 
@@ -17,4 +19,10 @@ export const bookingRoutes = {
     menuItem: { labelKey: 'bookings.book.title', icon: 'calendar-outline', activeIcon: 'calendar' },
   },
   MyBookings: { path: 'bookings', component: MyBookingsScreen, access: 'member', parent: 'Book' },
+  Booking: {
+    path: 'bookings/:bookingId',
+    component: BookingScreen,
+    access: 'member',
+    parent: 'Book',
+  },
 } satisfies RouteTable;

@@ -1,57 +1,104 @@
 import type { Booking } from '@lintel/core/contract/bookings';
+import { getLocalDate } from '@lintel/core/rules/building-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingCard } from '../../components/bookings/BookingCard';
 import { CancelBookingSheet } from '../../components/bookings/CancelBookingSheet';
+import { ChangeBookingSheet } from '../../components/bookings/ChangeBookingSheet';
 import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { WaitlistSection } from '../../components/parking/WaitlistSection';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
-import { navigateTo } from '../../services/navigation';
+import { useMyPastBookings } from '../../services/bookings';
+import { navigateTo, type ScreenProps } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
 import { formatRelativeDate } from '../../utils/format-time';
 
-export function MyBookingsScreen(): ReactNode {
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'>): ReactNode {
   const { t } = useTranslation();
-  const { query, today, entries } = useUpcomingBookings();
-  const [bookingToCancel, setBookingToCancel] = useState<Booking | null>(null);
-  const isCountKnown = query.data !== undefined && !query.hasNextPage;
+  const { id: buildingId, timezone } = useBuilding();
+  const period = route.params?.period === 'past' ? 'past' : 'upcoming';
+  const upcoming = useUpcomingBookings();
+  const pastQuery = useMyPastBookings(buildingId, period === 'past');
+  const [bookingToChange, setBookingToChange] = useState<Booking>();
+  const [bookingToCancel, setBookingToCancel] = useState<Booking>();
+
+  const pastEntries = (pastQuery.data ?? []).map((booking) => ({
+    booking,
+    date: getLocalDate(new Date(booking.start), timezone),
+  }));
+  const entries = period === 'past' ? pastEntries : upcoming.entries;
+  const isCountKnown = upcoming.query.data !== undefined && !upcoming.query.hasNextPage;
 
   return (
     <>
       <ListScreen
         title={t('bookings.mine.title')}
         subtitle={
-          isCountKnown ? t('bookings.mine.upcomingCount', { count: entries.length }) : undefined
+          isCountKnown
+            ? t('bookings.mine.upcomingCount', { count: upcoming.entries.length })
+            : undefined
         }
         parent="Book"
         isNarrow
-        controls={<TimeZoneNote instants={entries.map(({ booking }) => new Date(booking.start))} />}
-        query={query}
+        controls={
+          <>
+            <SegmentedControl
+              label={t('bookings.mine.period')}
+              options={PERIODS.map((value) => ({
+                value,
+                label: t(`bookings.mine.${value}.label`),
+              }))}
+              value={period}
+              onChange={(value) => navigation.setParams({ period: value })}
+            />
+            <TimeZoneNote instants={entries.map(({ booking }) => new Date(booking.start))} />
+            {period === 'upcoming' && <WaitlistSection />}
+          </>
+        }
+        query={period === 'past' ? pastQuery : upcoming.query}
         items={entries}
         getKey={({ booking }) => booking.id}
         renderCard={({ booking, date }, index) => (
           <Column gap="sm">
             {date !== entries[index - 1]?.date && (
-              <SectionHeader title={formatRelativeDate(date, today, 'longDate')} />
+              <SectionHeader title={formatRelativeDate(date, upcoming.today, 'longDate')} />
             )}
-            <BookingCard booking={booking} onCancel={() => setBookingToCancel(booking)} />
+            <BookingCard
+              booking={booking}
+              onChange={() => setBookingToChange(booking)}
+              onCancel={() => setBookingToCancel(booking)}
+            />
           </Column>
         )}
         emptyState={
           <EmptyState
             icon="calendar-clear-outline"
-            title={t('bookings.mine.emptyTitle')}
-            message={t('bookings.mine.emptyMessage')}
+            title={t(`bookings.mine.${period}.emptyTitle`)}
+            message={t(`bookings.mine.${period}.emptyMessage`)}
           >
             <Button label={t('bookings.mine.emptyAction')} onPress={() => navigateTo('Book')} />
           </EmptyState>
         }
       />
+      {bookingToChange && (
+        <ChangeBookingSheet
+          booking={bookingToChange}
+          onClose={() => setBookingToChange(undefined)}
+        />
+      )}
       {bookingToCancel && (
-        <CancelBookingSheet booking={bookingToCancel} onClose={() => setBookingToCancel(null)} />
+        <CancelBookingSheet
+          booking={bookingToCancel}
+          onClose={() => setBookingToCancel(undefined)}
+        />
       )}
     </>
   );

@@ -3,8 +3,11 @@ import { getWallClock } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../components/accounts/UserAvatar';
+import { RoomNowTile } from '../../components/bookings/RoomNowTile';
 import { TodaySection } from '../../components/bookings/TodaySection';
 import { Screen } from '../../components/layout/Screen';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { PushDeniedBanner } from '../../components/notifications/PushDeniedBanner';
 import { RESOURCE_ICONS } from '../../components/resources/ResourceIcon';
 import { ActionTile } from '../../components/ui/ActionTile';
 import { Grid } from '../../components/ui/Grid';
@@ -21,6 +24,8 @@ import { useUser } from '../../stores/session';
 import { subjectTones } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { getFirstName } from '../../utils/text';
+
+const TILES_PER_ROW = 4;
 
 function getPartOfDay(now: Date, timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const hour = getWallClock(now, timeZone).getUTCHours();
@@ -49,15 +54,20 @@ export function HomeScreen(): ReactNode {
         </Row>
       }
       actions={
-        <Touchable aria-label={t('home.account')} onPress={() => navigateTo('More')}>
-          <UserAvatar user={user} />
-        </Touchable>
+        <>
+          <NotificationBell />
+          <Touchable aria-label={t('home.account')} onPress={() => navigateTo('More')}>
+            <UserAvatar user={user} />
+          </Touchable>
+        </>
       }
     >
+      <PushDeniedBanner />
       <SplitColumns>
         <TodaySection />
         <Section title={t('home.quickActions')}>
-          <Grid columnCount={RESOURCE_TYPES.length}>
+          <Grid columnCount={TILES_PER_ROW}>
+            <RoomNowTile />
             {RESOURCE_TYPES.map((type) => (
               <ActionTile
                 key={type}

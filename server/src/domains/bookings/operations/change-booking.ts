@@ -5,6 +5,7 @@ import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { isSameRange } from '@lintel/core/rules/time-ranges';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
+import { targetUsers } from '../../../socket/audience';
 import { getResource } from '../../resources/queries';
 import { updateBookings } from '../queries/reservation';
 import { bookings } from '../tables';
@@ -51,7 +52,11 @@ export async function changeBooking(
   });
 
   const changedBooking = { ...booking, ...fields, resource };
-  publishBookingChange(transaction, booking, 'released');
-  publishBookingChange(transaction, changedBooking, 'reserved');
+  if (isMoved) {
+    publishBookingChange(transaction, booking, 'released');
+    publishBookingChange(transaction, changedBooking, 'reserved');
+  } else {
+    transaction.publishEvent(targetUsers([userId]), 'bookings:changed', { buildingId });
+  }
   return changedBooking;
 }

@@ -146,7 +146,8 @@ const upcomingBookingsQuery = definePreparedQuery((db) =>
         isConfirmed,
         gt(bookings.end, sql.placeholder('now')),
         buildAfterCondition(sortColumns, [
-          sql.placeholder('afterStart'),
+          // The subquery hides the value from the planner, which would otherwise replan every call.
+          sql`(select ${sql.placeholder('afterStart')}::timestamptz)`,
           sql.placeholder('afterId'),
         ]),
       ),

@@ -1,0 +1,106 @@
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import { listNearestSlots, listSimilarResources } from '@lintel/core/rules/alternatives';
+import { isAssignable } from '@lintel/core/rules/parking';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BookingForm } from '../../hooks/useBookingForm';
+import { useNow } from '../../hooks/useNow';
+import { navigateTo } from '../../services/navigation';
+import { useBookingPreferences } from '../../stores/booking-preferences';
+import { useBuilding } from '../../stores/building';
+import { WaitlistForm } from '../parking/WaitlistForm';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Stack';
+import type { LinkAction } from '../ui/TextLink';
+import { Alternatives } from './Alternatives';
+
+const CONFLICT_CODES = ['overlap', 'resource_inactive', 'parking_limit', 'parking_full'] as const;
+
+export function getConflictCode(error: unknown): (typeof CONFLICT_CODES)[number] | undefined {
+  return CONFLICT_CODES.find((code) => hasErrorCode(error, code));
+}
+
+/** For a `parking_limit` error: closes the sheet and opens the booking that is already held. */
+export function useHeldBookingAction(error: unknown, onClose: () => void): LinkAction | undefined {
+  const { t } = useTranslation();
+  const bookingId = hasErrorCode(error, 'parking_limit') && error.details.bookingId;
+  if (!bookingId) return undefined;
+  return {
+    label: t('bookings.conflict.showBooking'),
+    onPress: () => {
+      onClose();
+      navigateTo('Booking', { bookingId });
+    },
+  };
+}
+
+interface ConflictOptionsProps {
+  form: BookingForm;
+  schedules: ResourceSchedule[];
+  onClose(): void;
+}
+
+function DraftAlternatives({ form, schedules, onClose }: ConflictOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const now = useNow();
+  const { resource, slot, feature = null } = form.draft;
+  const type = resource?.type ?? 'parking';
+  const { minCapacity } = useBookingPreferences(type).filters;
+
+  const requestedSchedules = schedules.filter((schedule) =>
+    resource ? schedule.resource.id === resource.id : isAssignable(schedule.resource, feature),
+  );
+  const similarResources = resource
+    ? listSimilarResources(schedules, resource, slot).filter(
+        ({ id, capacity }) =>
+          id !== resource.id && capacity >= Math.min(minCapacity, resource.capacity),
+      )
+    : [];
+
+  return (
+    <>
+      {type === 'parking' && similarResources.length === 0 && (
+        <WaitlistForm request={{ ...slot, feature }} onDone={onClose} />
+      )}
+      <Alternatives
+        slot={slot}
+        similarResources={similarResources}
+        nearestSlots={listNearestSlots(requestedSchedules, slot, now, timezone)}
+        sameResourceTitle={resource ? t(`bookings.alternatives.same.${type}`) : undefined}
+        onPick={form.updateDraft}
+      />
+    </>
+  );
+}
+
+/** What a user can do after the server has rejected a draft. Each option keeps what was entered. */
+export function ConflictOptions(props: ConflictOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { form, onClose } = props;
+  const heldBookingAction = useHeldBookingAction(form.error, onClose);
+  const type = form.draft.resource?.type ?? 'parking';
+  return (
+    <>
+      {!heldBookingAction && <DraftAlternatives {...props} />}
+      <Column gap="sm">
+        {heldBookingAction && <Button {...heldBookingAction} />}
+        <Button
+          variant="outline"
+          label={t(`bookings.conflict.back.${type}`)}
+          onPress={() => {
+            onClose();
+            navigateTo('Book', { type });
+          }}
+        />
+        <Button
+          variant="plain"
+          isSmall
+          label={t('bookings.conflict.editTime')}
+          onPress={() => form.updateDraft({ isEditingTime: true })}
+        />
+      </Column>
+    </>
+  );
+}

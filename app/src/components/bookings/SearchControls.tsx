@@ -1,0 +1,59 @@
+import type { ResourceType } from '@lintel/core/contract/resources';
+import type { ReactNode } from 'react';
+import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { useLayout } from '../../theme/useLayout';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { FeatureChips } from '../parking/FeatureChips';
+import { ParkingDateStrip } from '../parking/ParkingDateStrip';
+import { PlateField } from '../parking/PlateField';
+import { ResourceTypeSwitch } from '../resources/ResourceTypeSwitch';
+import { SplitColumns } from '../ui/SplitColumns';
+import { Column, Row } from '../ui/Stack';
+import { CapacityField } from './CapacityField';
+import { DateStrip } from './DateStrip';
+import { FilterButton } from './FilterButton';
+import { SlotFields } from './SlotFields';
+
+interface SearchControlsProps {
+  search: ResourceSearch;
+  onChangeType(type: ResourceType): void;
+}
+
+export function SearchControls({ search, onChangeType }: SearchControlsProps): ReactNode {
+  const { isCompact } = useLayout();
+  const { type, slot, filters, setFilters } = search;
+  const isParking = type === 'parking';
+  const dateStrip = isParking ? (
+    <ParkingDateStrip search={search} />
+  ) : (
+    <DateStrip value={search.date} onChange={search.setDate} />
+  );
+
+  return (
+    <>
+      <SplitColumns>
+        <ResourceTypeSwitch value={type} onChange={onChangeType} />
+        {isCompact && dateStrip}
+        <Row gap="sm" align="stretch">
+          <SlotFields slot={slot} onChange={search.setSlot} keepsEnd={type !== 'room'} />
+          {isParking ? (
+            <PlateField />
+          ) : (
+            <>
+              <Column fills>
+                <CapacityField
+                  value={filters.minCapacity}
+                  onChange={(minCapacity) => setFilters({ minCapacity })}
+                />
+              </Column>
+              <FilterButton search={search} />
+            </>
+          )}
+        </Row>
+      </SplitColumns>
+      {!isCompact && dateStrip}
+      <TimeZoneNote instants={[slot.start]} />
+      {isParking && <FeatureChips search={search} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import type { BookingDraft } from '../../utils/booking-draft';
+import { NO_FILTERS } from '../../utils/resource-filters';
+import { ParkingDayCard } from '../parking/ParkingDayCard';
+import { WaitlistSection } from '../parking/WaitlistSection';
+import { Banner } from '../ui/Banner';
+import { SectionHeader } from '../ui/Section';
+import { SearchAlternatives } from './SearchAlternatives';
+
+interface SearchSummaryProps {
+  search: ResourceSearch;
+  onPick(draft: BookingDraft): void;
+}
+
+/** Between the controls and the results: the quickest way to a booking, and the free count. */
+export function SearchSummary({ search, onPick }: SearchSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { type, schedules, matches, freeCount } = search;
+  if (schedules.length === 0) return null;
+  const clearAction = {
+    label: t('bookings.filters.clear'),
+    onPress: () => search.setFilters(NO_FILTERS),
+  };
+
+  return (
+    <>
+      {type === 'parking' && (
+        <>
+          <ParkingDayCard search={search} onPick={onPick} />
+          <WaitlistSection />
+        </>
+      )}
+      {type !== 'parking' && freeCount === 0 && (
+        <>
+          <Banner
+            tone="info"
+            icon="search-outline"
+            text={t(matches.length === 0 ? 'bookings.book.noMatch' : 'bookings.book.noneFree')}
+            action={matches.length < schedules.length ? clearAction : undefined}
+          />
+          <SearchAlternatives search={search} onPick={onPick} />
+        </>
+      )}
+      {matches.length > 0 && (
+        <SectionHeader
+          title={t(`bookings.book.freeCount.${type}`, { freeCount, count: matches.length })}
+        />
+      )}
+    </>
+  );
+}

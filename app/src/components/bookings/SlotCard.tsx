@@ -1,0 +1,63 @@
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { moveSlotToDate } from '@lintel/core/rules/slots';
+import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { useBuilding } from '../../stores/building';
+import { createDayScale } from '../../utils/day-scale';
+import { formatDateAndTimeRange, formatDuration } from '../../utils/format-time';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { DateStrip } from './DateStrip';
+import { DayStripPicker } from './DayStripPicker';
+import { SlotFields } from './SlotFields';
+
+interface SlotCardProps {
+  slot: TimeRange;
+  busyRanges: TimeRange[];
+  onChange(slot: TimeRange): void;
+  /** When set, an Edit link that calls it replaces the date and time fields. */
+  onExpand?: () => void;
+}
+
+/** The time of a booking that is being made or changed. */
+export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const now = useNow();
+  return (
+    <Column gap="sm">
+      <Card>
+        <Row>
+          <Row gap="sm" align="baseline" fills wraps>
+            <Text variant="strong">{formatDateAndTimeRange(slot, timezone)}</Text>
+            <Text variant="detail">{formatDuration(getDurationMinutes(slot))}</Text>
+          </Row>
+          {onExpand && <TextLink label={t('common.edit')} onPress={onExpand} />}
+        </Row>
+        <DayStripPicker
+          scale={createDayScale(slot, timezone)}
+          busyRanges={busyRanges}
+          slot={slot}
+          onPick={onChange}
+        />
+        <TimeZoneNote instants={[slot.start]} />
+      </Card>
+      {!onExpand && (
+        <>
+          <DateStrip
+            value={getLocalDate(slot.start, timezone)}
+            onChange={(date) => onChange(moveSlotToDate(slot, date, now, timezone))}
+          />
+          <Row gap="sm" align="stretch">
+            <SlotFields slot={slot} onChange={onChange} />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import { parseIsoRange } from '@lintel/core/rules/time-ranges';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnySpace } from '../../hooks/useAnySpace';
+import { useOwnParking } from '../../hooks/useOwnParking';
+import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import type { BookingDraft } from '../../utils/booking-draft';
+import { formatDateAndTimeRange } from '../../utils/format-time';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ItemSummary, type ItemSummaryProps } from '../ui/ItemSummary';
+import { Sheet } from '../ui/Sheet';
+import { WaitlistForm, WaitlistIcon } from './WaitlistForm';
+
+interface ParkingDayCardProps {
+  search: ResourceSearch;
+  onPick(draft: BookingDraft): void;
+}
+
+/** The main action of the chosen day: see the space that is held, book any, or join the waitlist. */
+export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const { date, slot, schedules } = search;
+  const { feature } = search.filters;
+  const { bookingByDate, waitlistEntryByDate } = useOwnParking();
+  const anySpace = useAnySpace(schedules, { ...slot, feature });
+  const [isJoining, setIsJoining] = useState(false);
+
+  function createSummary(): ItemSummaryProps | undefined {
+    const booking = bookingByDate.get(date);
+    if (booking) {
+      return {
+        leading: <IconTile icon="checkmark-circle-outline" tone="success" />,
+        title: t('parking.held', { name: booking.resource.name }),
+        detail: formatDateAndTimeRange(parseIsoRange(booking), timezone),
+        trailing: (
+          <Button
+            variant="soft"
+            isSmall
+            label={t('parking.view')}
+            onPress={() => navigateTo('Booking', { bookingId: booking.id })}
+          />
+        ),
+      };
+    }
+    if (anySpace.space) {
+      return {
+        leading: <IconTile icon="sparkles-outline" />,
+        title: t('parking.anySpace'),
+        detail: anySpace.description,
+        trailing: (
+          <Button
+            isSmall
+            label={t('bookings.book.action')}
+            accessibilityLabel={t('parking.bookAnySpace')}
+            onPress={() => onPick({ resource: null, feature, slot })}
+          />
+        ),
+      };
+    }
+    if (waitlistEntryByDate.has(date)) return undefined;
+    return {
+      leading: <WaitlistIcon />,
+      title: t('parking.full.title'),
+      detail: t('parking.full.detail'),
+      trailing: <Button isSmall label={t('waitlist.join')} onPress={() => setIsJoining(true)} />,
+    };
+  }
+
+  const summary = createSummary();
+  return (
+    <>
+      {summary && (
+        <Card isHighlighted>
+          <ItemSummary {...summary} />
+        </Card>
+      )}
+      {isJoining && (
+        <Sheet
+          leading={<WaitlistIcon />}
+          title={t('waitlist.joinTitle')}
+          subtitle={formatDateAndTimeRange(slot, timezone)}
+          onClose={() => setIsJoining(false)}
+        >
+          <WaitlistForm request={{ ...slot, feature }} onDone={() => setIsJoining(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { endpoints } from '@lintel/core/contract/api';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { updateProfile } from '../../services/accounts';
+import { useUser } from '../../stores/session';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FieldTile } from '../ui/FieldTile';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+
+const plateFormSchema = endpoints.updateProfile.input.pick({ plate: true });
+
+function PlateSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: plateFormSchema,
+    defaultValues: { plate: useUser().plate ?? '' },
+    onSubmit: async ({ plate }) => {
+      await updateProfile({ plate: plate || null });
+      onClose();
+    },
+  });
+  return (
+    <Sheet title={t('parking.plate.title')} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+      <FormTextField
+        form={form}
+        name="plate"
+        label={t('parking.plate.field')}
+        hint={t('parking.plate.hint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+    </Sheet>
+  );
+}
+
+/** Shows and edits the plate of the user's profile. A cell for a row. */
+export function PlateField(): ReactNode {
+  const { t } = useTranslation();
+  const { plate } = useUser();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Column fills>
+      <FieldTile
+        label={t('parking.plate.label')}
+        value={plate || t('common.add')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <PlateSheet onClose={() => setIsEditing(false)} />}
+    </Column>
+  );
+}

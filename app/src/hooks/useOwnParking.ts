@@ -1,0 +1,28 @@
+import type { Booking } from '@lintel/core/contract/bookings';
+import type { WaitlistEntry } from '@lintel/core/contract/parking';
+import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import { useMyBookings } from '../services/bookings';
+import { useMyWaitlistEntries } from '../services/parking';
+import { useBuilding } from '../stores/building';
+import { useNow } from './useNow';
+
+interface OwnParking {
+  bookingByDate: Map<LocalDate, Booking>;
+  waitlistEntryByDate: Map<LocalDate, WaitlistEntry>;
+}
+
+/** The user's upcoming parking bookings and unexpired waitlist entries, in order of date. */
+export function useOwnParking(): OwnParking {
+  const { id: buildingId, timezone } = useBuilding();
+  const now = useNow();
+  const { data: bookings = [] } = useMyBookings(buildingId);
+  const { data: entries = [] } = useMyWaitlistEntries(buildingId);
+  const parkingBookings = bookings.filter(({ resource }) => resource.type === 'parking');
+  const activeEntries = entries.filter(({ expiresAt }) => new Date(expiresAt) > now);
+  return {
+    bookingByDate: new Map(
+      parkingBookings.map((booking) => [getLocalDate(new Date(booking.start), timezone), booking]),
+    ),
+    waitlistEntryByDate: new Map(activeEntries.map((entry) => [entry.date, entry])),
+  };
+}

@@ -1,0 +1,52 @@
+import type { ResourceType } from '@lintel/core/contract/resources';
+import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useSchedules } from '../services/availability';
+import { saveBookingPreferences, useBookingPreferences } from '../stores/booking-preferences';
+import { useBuilding } from '../stores/building';
+import {
+  listFilterOptions,
+  matchesFilters,
+  restrictFilters,
+  type FilterOptions,
+  type ResourceFilters,
+} from '../utils/resource-filters';
+import { useBookingSlot, type BookingSlot, type LinkedSlot } from './useBookingSlot';
+
+export interface ResourceSearch extends BookingSlot {
+  type: ResourceType;
+  query: UseQueryResult<ResourceSchedule[]>;
+  /** Every active resource of the type. */
+  schedules: ResourceSchedule[];
+  /** Those that pass the filters, the free ones first. */
+  matches: ResourceSchedule[];
+  freeCount: number;
+  filters: ResourceFilters;
+  filterOptions: FilterOptions;
+  setFilters(changes: Partial<ResourceFilters>): void;
+}
+
+/** The state of the Book screen. */
+export function useResourceSearch(type: ResourceType, linkedSlot?: LinkedSlot): ResourceSearch {
+  const bookingSlot = useBookingSlot(type, linkedSlot);
+  const preferences = useBookingPreferences(type);
+  const query = useSchedules(useBuilding(), type, bookingSlot.date);
+  const schedules = query.data ?? [];
+  const filterOptions = listFilterOptions(schedules.map(({ resource }) => resource));
+  const filters = restrictFilters(preferences.filters, filterOptions);
+  const matches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
+  const freeMatches = matches.filter((schedule) => isFree(schedule, bookingSlot.slot));
+  const takenMatches = matches.filter((schedule) => !isFree(schedule, bookingSlot.slot));
+
+  return {
+    ...bookingSlot,
+    type,
+    query,
+    schedules,
+    matches: [...freeMatches, ...takenMatches],
+    freeCount: freeMatches.length,
+    filters,
+    filterOptions,
+    setFilters: (changes) => saveBookingPreferences(type, { filters: { ...filters, ...changes } }),
+  };
+}

@@ -1,0 +1,30 @@
+import type { SkipReason } from '@lintel/core/contract/booking-series';
+
+export const series = {
+  repeat: 'Repeat',
+  interval: { none: 'Just once', weekly: 'Every week', biweekly: 'Every 2 weeks' },
+  summary: { weekly: 'Every {{days}}', biweekly: 'Every other {{days}}' },
+  weekdays: 'Days of the week',
+  until: 'Until',
+  untilDate: 'Until {{date}}',
+  cancelled: 'This repeat was cancelled',
+  checking: 'Checking the dates…',
+  offline: 'The dates can be checked once you have a connection.',
+  showMore: '{{count}} more',
+  scheduled: "From {{date}}, each date is booked 30 days ahead. We tell you if one can't be.",
+  skipped_one: '{{cause}}, so that day is left out.',
+  skipped_other: '{{cause}}, so those days are left out.',
+  skipCause: {
+    overlap: '{{name}} is taken on {{dates}}',
+    parking_full: 'No space is free on {{dates}}',
+    parking_limit: 'You already have a parking space on {{dates}}',
+    resource_inactive: '{{name}} is out of use on {{dates}}',
+    in_the_past: 'That time has passed on {{dates}}',
+    too_far_ahead: "It's too early to book {{dates}}",
+    invalid_length: "That length can't be booked on {{dates}}",
+    off_grid: "That time can't be booked on {{dates}}",
+  } satisfies Record<SkipReason, string>,
+  done_one: '{{count}} date booked',
+  done_other: '{{count}} dates booked',
+  leftOut: 'Left out: {{dates}}',
+};

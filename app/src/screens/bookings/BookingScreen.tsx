@@ -1,0 +1,62 @@
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookingActions } from '../../components/bookings/BookingActions';
+import { BookingFacts } from '../../components/bookings/BookingFacts';
+import { MoveOptions } from '../../components/bookings/MoveOptions';
+import { QueryContent } from '../../components/layout/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { SplitColumns } from '../../components/ui/SplitColumns';
+import { useNow } from '../../hooks/useNow';
+import { useBooking, useMyBookings } from '../../services/bookings';
+import { replaceScreen, type ScreenProps } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { isEditable } from '../../utils/booking-state';
+
+export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const now = useNow();
+  const { bookingId } = route.params;
+  const query = useBooking(building.id, bookingId);
+  // The list's copy shows at once, and offline too.
+  const listedBooking = useMyBookings(building.id).data?.find(({ id }) => id === bookingId);
+  const data = query.data ?? (listedBooking && { ...listedBooking, cancellation: null });
+  const isMissing =
+    hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_input');
+
+  return (
+    <Screen
+      title={data?.title ?? t(`bookings.detail.title.${data?.resource.type ?? 'unknown'}`)}
+      subtitle={building.name}
+      parent="MyBookings"
+    >
+      {isMissing ? (
+        <EmptyState
+          icon="search-outline"
+          tone="neutral"
+          title={t('bookings.detail.missing.title')}
+          message={t('bookings.detail.missing.message')}
+        >
+          <Button label={t('bookings.mine.title')} onPress={() => replaceScreen('MyBookings')} />
+        </EmptyState>
+      ) : (
+        <QueryContent query={{ ...query, data }}>
+          {(booking) => (
+            <SplitColumns>
+              <>
+                {isEditable(booking, now) && !booking.resource.active && (
+                  <MoveOptions booking={booking} />
+                )}
+                <BookingFacts booking={booking} />
+              </>
+              <BookingActions booking={booking} />
+            </SplitColumns>
+          )}
+        </QueryContent>
+      )}
+    </Screen>
+  );
+}

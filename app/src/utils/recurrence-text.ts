@@ -1,0 +1,20 @@
+import { addLocalDays } from '@lintel/core/rules/building-time';
+import type { Recurrence } from '@lintel/core/rules/recurrence';
+import { t } from 'i18next';
+import { formatDate } from './format-time';
+
+const REFERENCE_SUNDAY = '2023-12-31';
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
+export function formatWeekday(isoWeekday: number): string {
+  return formatDate(addLocalDays(REFERENCE_SUNDAY, isoWeekday), 'weekday');
+}
+
+/** `weekdays` must be sorted. */
+export function formatRecurrence({ weekdays, intervalWeeks }: Recurrence): string {
+  const days =
+    weekdays.join() === MONDAY_TO_FRIDAY.join()
+      ? `${formatWeekday(1)}–${formatWeekday(5)}`
+      : weekdays.map(formatWeekday).join(', ');
+  return t(intervalWeeks === 1 ? 'series.summary.weekly' : 'series.summary.biweekly', { days });
+}

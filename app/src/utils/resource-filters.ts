@@ -1,0 +1,69 @@
+import type { Resource } from '@lintel/core/contract/resources';
+import { isAssignable, PARKING_FEATURES, type ParkingFeature } from '@lintel/core/rules/parking';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { compareNames } from './text';
+
+export interface ResourceFilters {
+  minCapacity: number;
+  floor: string | null;
+  equipment: string[];
+  /** The only filter that applies to parking. */
+  feature: ParkingFeature | null;
+}
+
+export interface FilterOptions {
+  floors: string[];
+  equipment: string[];
+  features: ParkingFeature[];
+}
+
+export const NO_FILTERS: ResourceFilters = {
+  minCapacity: 1,
+  floor: null,
+  equipment: [],
+  feature: null,
+};
+
+function includesLabel(labels: string[], label: string): boolean {
+  return labels.map(normalizeSearchText).includes(normalizeSearchText(label));
+}
+
+/** Labels that differ only in case or accents count as one. */
+function listDistinctLabels(labels: string[]): string[] {
+  const labelByKey = new Map(
+    [...new Set(labels)].map((label) => [normalizeSearchText(label), label]),
+  );
+  return [...labelByKey.values()].filter(Boolean).sort(compareNames);
+}
+
+export function listFilterOptions(resources: Resource[]): FilterOptions {
+  return {
+    floors: listDistinctLabels(resources.map(({ floor }) => floor)),
+    equipment: listDistinctLabels(resources.flatMap(({ equipment }) => equipment)),
+    features: PARKING_FEATURES.filter((feature) =>
+      resources.some((resource) => isAssignable(resource, feature)),
+    ),
+  };
+}
+
+/** Drops remembered values that this building does not offer, since no control could clear them. */
+export function restrictFilters(
+  { minCapacity, floor, equipment, feature }: ResourceFilters,
+  options: FilterOptions,
+): ResourceFilters {
+  return {
+    minCapacity,
+    floor: options.floors.find((option) => option === floor) ?? null,
+    equipment: options.equipment.filter((option) => equipment.includes(option)),
+    feature: options.features.find((option) => option === feature) ?? null,
+  };
+}
+
+export function matchesFilters(resource: Resource, filters: ResourceFilters): boolean {
+  if (resource.type === 'parking') return isAssignable(resource, filters.feature);
+  return (
+    resource.capacity >= filters.minCapacity &&
+    (filters.floor === null || includesLabel([resource.floor], filters.floor)) &&
+    filters.equipment.every((item) => includesLabel(resource.equipment, item))
+  );
+}

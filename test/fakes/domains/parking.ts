@@ -1,0 +1,25 @@
+import { ApiError } from '@lintel/core/contract/errors';
+import type { parkingEndpoints } from '@lintel/core/contract/parking';
+import { getBookingWindow } from '@lintel/core/rules/booking-rules';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { pickParkingSpace } from '@lintel/core/rules/parking';
+import { parseSchedule } from '@lintel/core/rules/schedules';
+import type { FakeHandlers } from '../context';
+import { createPage } from '../pagination';
+import { createBooking, listBusyTimes } from './bookings';
+
+export const fakeParkingHandlers: FakeHandlers<typeof parkingEndpoints> = {
+  getParkingAvailability: (context, { buildingId, timezone }, page) => {
+    const window = getBookingWindow(getLocalDate(context.clock.now(), timezone), timezone);
+    return createPage(listBusyTimes(context, buildingId, 'parking', window), page);
+  },
+
+  bookAnySpace: (context, caller, input) => {
+    const schedules = listBusyTimes(context, caller.buildingId, 'parking', input).map(
+      parseSchedule,
+    );
+    const space = pickParkingSpace(schedules, input);
+    if (!space) throw new ApiError('parking_full', 'No suitable parking space is free');
+    return createBooking(context, caller, { ...input, resourceId: space.id });
+  },
+};
