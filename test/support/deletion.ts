@@ -1,10 +1,13 @@
+import { execFile } from 'node:child_process';
 import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { runTransaction } from '@lintel/server/db/transaction';
 import { startSession } from '@lintel/server/domains/accounts/operations/sessions';
 import { getUser } from '@lintel/server/domains/accounts/queries';
 import yauzl from 'yauzl';
 import type { ApiClient } from './api-client';
-import type { TestUser } from './factories';
+import { createBuilding, type TestUser } from './factories';
+import { insertTestUser } from './stored-users';
 import type { TestServer } from './test-server';
 import { getParisInstant } from './time';
 
@@ -45,4 +48,23 @@ export async function readZip(content: Buffer) {
 export async function downloadExport(user: ApiClient) {
   const { data } = await user.send('exportPersonalData', {}, { responseType: 'arraybuffer' });
   return readZip(data);
+}
+
+export async function readExportedRows(user: ApiClient, tableName: string) {
+  return JSON.parse(String((await downloadExport(user))[`${tableName}.json`]));
+}
+
+/** A building whose manager was created without a password hash or a mail. */
+export async function insertTestBuilding(server: TestServer) {
+  return createBuilding(server, {}, await insertTestUser(server, 'Tomas Okafor'));
+}
+
+/** The whole database as SQL text, the job queue included. */
+export async function dumpDatabase({ context }: TestServer) {
+  const { stdout } = await promisify(execFile)(
+    'pg_dump',
+    ['--clean', '--if-exists', context.config.databaseUrl],
+    { maxBuffer: Infinity },
+  );
+  return stdout;
 }
