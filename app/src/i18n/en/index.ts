@@ -3,6 +3,7 @@ import { accountErrors, accounts } from './accounts';
 import { admin } from './admin';
 import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
+import { calendars } from './calendars';
 import { chatErrors, chat, moderation } from './chat';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { deletionErrors, deletion } from './deletion';
