@@ -11,6 +11,12 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  // The export runs beside the release tests, and only when a test of the dev entry is selected.
+  projects: [
+    { name: 'dev-export', testMatch: 'dev-entry/export.setup.ts' },
+    { name: 'release', testIgnore: 'dev-entry/**' },
+    { name: 'dev-entry', testMatch: 'dev-entry/*.spec.ts', dependencies: ['dev-export'] },
+  ],
   use: {
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 20_000,

@@ -47,12 +47,14 @@ export async function expectNoAxeViolations(page: Page) {
 }
 
 /** Runs against the release web build. A console error or an uncaught exception fails the test. */
-export const test = base.extend<Fixtures, { server: TestServer }>({
+export const test = base.extend<Fixtures, { server: TestServer; webAppDirectory: string }>({
+  webAppDirectory: ['app/dist', { scope: 'worker' }],
+
   server: [
-    async ({}, use) => {
+    async ({ webAppDirectory }, use) => {
       const server = await startTestServer({
         tls: await createLoopbackCertificate(),
-        webAppDirectory: resolveProjectPath('app/dist'),
+        webAppDirectory: resolveProjectPath(webAppDirectory),
       });
       await use(server);
       await server.close();

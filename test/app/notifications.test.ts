@@ -1,0 +1,74 @@
+import { expect, jest, test } from '@jest/globals';
+import type { PushPermission } from '@lintel/app/src/push-gateway';
+import { createLocalPushGateway, type Notifier } from '@lintel/dev/client/local-push-gateway';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createFakeBackend } from '../fakes/backend';
+import { createFakeDevice } from '../fakes/device';
+import { createBuilding } from '../support/factories';
+import { advanceTime, pressButton, pressControl, setOnline } from './support/actions';
+import { renderAppAs } from './support/render-app';
+
+/** Signs an employee in, with the local gateway over a notifier that reports `permission`. */
+async function renderWithGateway(permission: PushPermission) {
+  const backend = createFakeBackend();
+  const { buildingId, manager, addEmployee } = await createBuilding(backend);
+  const employee = await addEmployee();
+  const notifier = {
+    getPermission: async () => permission,
+    requestPermission: async () => {},
+    showNotification: jest.fn<Notifier['showNotification']>(async () => {}),
+    clearNotifications: async () => {},
+  };
+  const device = createFakeDevice(backend, { pushGateway: createLocalPushGateway(notifier) });
+  await renderAppAs(backend, employee, device);
+
+  async function promoteEmployee() {
+    await manager.call('updateMember', { buildingId, userId: employee.id, role: 'manager' });
+    await advanceTime();
+  }
+  return { device, notifier, promoteEmployee };
+}
+
+test('offers the system settings on Home when the permission is denied', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await renderWithGateway('denied');
+
+  expect(await screen.findByText('Notifications are turned off for Lintel.')).toBeOnTheScreen();
+  await pressButton('Open settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('opens the subject of a local notification that is pressed', async () => {
+  const { notifier, promoteEmployee } = await renderWithGateway('granted');
+  await promoteEmployee();
+  const [[, pressNotification]] = notifier.showNotification.mock.calls;
+
+  await act(async () => pressNotification());
+
+  expect(await screen.findByRole('heading', { name: 'Admin' })).toBeOnTheScreen();
+});
+
+test('marks the inbox as read', async () => {
+  await renderWithGateway('granted');
+  await pressButton('Notifications, 1 new');
+
+  await pressButton('Mark all as read');
+
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Welcome to Alder House/ })).toBeOnTheScreen();
+});
+
+test('reverts a setting that could not be saved', async () => {
+  const { device } = await renderWithGateway('granted');
+  await pressButton('Notifications, 1 new');
+  await pressButton('Notification settings');
+  await screen.findByRole('checkbox', { name: 'News: Alert', checked: true });
+  await setOnline(device, false);
+
+  await pressControl('checkbox', 'News: Alert');
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'News: Alert' })).toBeChecked();
+});
