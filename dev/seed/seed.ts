@@ -4,6 +4,7 @@ import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
+import { seedNotifications } from './notifications';
 import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
@@ -13,6 +14,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedBookings,
   seedProfilePhotos,
   seedChat,
+  seedNotifications,
 ];
 
 export async function seedDatabaseIfEmpty(
