@@ -55,4 +55,5 @@ export const en = {
   parking,
   waitlist,
   series,
+  calendars,
 };
