@@ -1,0 +1,45 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { createFakeBackend } from '../fakes/backend';
+import { createBuilding } from '../support/factories';
+import { fillField, openTab, pressButton, pressControl } from './support/actions';
+import { renderAppAs } from './support/render-app';
+
+async function openAdmin() {
+  await openTab('More');
+  await pressButton(/^Admin/);
+}
+
+test('"Select all" covers more join requests than the default page size', async () => {
+  const backend = createFakeBackend();
+  const { buildingId, manager, addApplicant } = await createBuilding(backend);
+  await Promise.all(Array.from({ length: 60 }, () => addApplicant()));
+  await renderAppAs(backend, manager);
+  await openAdmin();
+  await pressButton(/Waiting for approval/);
+
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Approve 60 selected');
+
+  expect(await manager.call('countMembers', { buildingId })).toEqual({ active: 61, pending: 0 });
+});
+
+test('deactivating a resource keeps its form open while it has unsaved edits', async () => {
+  const backend = createFakeBackend();
+  const { buildingId, manager, addRoom } = await createBuilding(backend);
+  await addRoom('Birch');
+  await renderAppAs(backend, manager);
+  await openAdmin();
+  await pressButton(/Resources/);
+  await pressButton(/Birch/);
+  await fillField('Seats', '12');
+
+  await pressButton('Deactivate');
+  expect(screen.getByText('Deactivate Birch?')).toBeOnTheScreen();
+  await pressButton('Deactivate');
+  await pressButton('Save');
+
+  expect((await manager.call('listResources', { buildingId })).items).toMatchObject([
+    { capacity: 12, active: false },
+  ]);
+});
