@@ -4,11 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../../services/client/pagination';
 import { useBuilding } from '../../stores/building';
+import { useLayout } from '../../theme/useLayout';
 import { formatDate } from '../../utils/format-time';
-import { ListScreen } from '../layout/ListScreen';
+import { ListScreen, type ListColumn } from '../layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { MemberPills } from './MemberSummary';
+
+// A pending member's row also holds a checkbox and a second button.
+const PENDING_TABLE_MIN_WIDTH = 860;
 
 interface MemberListProps {
   status: 'active' | 'pending';
@@ -31,6 +35,28 @@ export function MemberList({
 }: MemberListProps): ReactNode {
   const { t } = useTranslation();
   const { name, timezone } = useBuilding();
+  const { contentWidth } = useLayout();
+  const isTableTooWide = status === 'pending' && contentWidth < PENDING_TABLE_MIN_WIDTH;
+
+  const tableColumns: ListColumn<Member>[] = [
+    { title: t('accounts.name'), weight: 6, renderCell: renderNameCell },
+    {
+      title: t(`members.columns.${status}.status`),
+      weight: 3,
+      renderCell: (member) => <MemberPills member={member} />,
+    },
+    {
+      title: t(`members.columns.${status}.date`),
+      weight: 2,
+      renderCell: ({ joinedAt }) => (
+        <Text color="secondary">
+          {formatDate(getLocalDate(new Date(joinedAt), timezone), 'dateWithYear')}
+        </Text>
+      ),
+    },
+    { title: '', weight: 4, alignsEnd: true, renderCell: renderActionCell },
+  ];
+
   return (
     <ListScreen
       title={t('members.title')}
@@ -39,24 +65,7 @@ export function MemberList({
       query={query}
       items={query.data?.filter((member) => member.status === status)}
       getKey={(member) => member.userId}
-      tableColumns={[
-        { title: t('accounts.name'), weight: 6, renderCell: renderNameCell },
-        {
-          title: t(`members.columns.${status}.status`),
-          weight: 3,
-          renderCell: (member) => <MemberPills member={member} />,
-        },
-        {
-          title: t(`members.columns.${status}.date`),
-          weight: 2,
-          renderCell: ({ joinedAt }) => (
-            <Text color="secondary">
-              {formatDate(getLocalDate(new Date(joinedAt), timezone), 'dateWithYear')}
-            </Text>
-          ),
-        },
-        { title: '', weight: 4, alignsEnd: true, renderCell: renderActionCell },
-      ]}
+      tableColumns={isTableTooWide ? undefined : tableColumns}
       emptyState={
         isSearching ? (
           <NoSearchResults />

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
@@ -21,6 +21,7 @@ const ICON_BY_TONE: Record<ToastMessage['tone'], IconName> = {
 
 function ToastCard({ tone, text, detail, onPress }: ToastMessage): ReactNode {
   const styles = useStyles();
+  const maxWidth = Math.min(sizes.cardScreen, useWindowDimensions().width - 2 * spacing.lg);
   const content = (
     <>
       <Icon name={ICON_BY_TONE[tone]} color={tone} size={sizes.iconLarge} />
@@ -30,10 +31,10 @@ function ToastCard({ tone, text, detail, onPress }: ToastMessage): ReactNode {
       </View>
     </>
   );
-  if (!onPress) return <View style={styles.card}>{content}</View>;
+  if (!onPress) return <View style={[styles.card, { maxWidth }]}>{content}</View>;
   return (
     <Touchable
-      style={[styles.card, styles.pressableCard]}
+      style={[styles.card, styles.pressableCard, { maxWidth }]}
       onPress={() => {
         dismissToast();
         onPress();
@@ -94,8 +95,6 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: sizes.cardScreen,
-    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 export const resources = {
   title: 'Resources',
-  search: 'Search by name, floor or equipment',
+  search: 'Search resources',
   type: 'Type',
   name: 'Name',
   floor: 'Floor',
