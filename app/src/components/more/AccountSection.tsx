@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo } from '../../services/navigation';
 import { useUser } from '../../stores/session';
+import { CalendarFeedRow } from '../calendars/CalendarFeedRow';
 import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { PasswordSheet } from '../profile/PasswordSheet';
 import { IconTile } from '../ui/IconTile';
@@ -18,6 +19,7 @@ export function AccountSection(): ReactNode {
     <Section title={t('more.account')}>
       <RowGroup>
         <NotificationSettingsRow />
+        <CalendarFeedRow />
         <GroupRow
           leading={<IconTile icon="key-outline" />}
           title={t(`profile.password.${passwordAction}`)}

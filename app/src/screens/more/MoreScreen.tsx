@@ -5,6 +5,7 @@ import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Screen } from '../../components/layout/Screen';
 import { AccountSection } from '../../components/more/AccountSection';
 import { BuildingSection } from '../../components/more/BuildingSection';
+import { PrivacySection } from '../../components/more/PrivacySection';
 import { ThemeSection } from '../../components/more/ThemeSection';
 import { WorkplaceSection } from '../../components/more/WorkplaceSection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
@@ -25,6 +26,7 @@ export function MoreScreen(): ReactNode {
         </Column>
         <Column>
           <AccountSection />
+          <PrivacySection />
           <SignOutButton />
         </Column>
       </SplitColumns>
