@@ -26,9 +26,11 @@ export function usePhotoUpload(attach: (url: string) => Promise<void>): PhotoUpl
       const { url } = await uploadFile(file, 'photo', { onProgress: setProgress });
       await attach(url);
       setPhoto(null);
+      await deleteLocalFile(file);
     },
   });
 
+  // A photo whose upload failed is deleted when it is replaced or its screen closes.
   useEffect(() => {
     if (photo) return () => void deleteLocalFile(photo);
     return undefined;
