@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { endpoints, type EndpointName } from '@lintel/core/contract/api';
 import type { Endpoint } from '@lintel/core/contract/endpoint';
 import { ApiError } from '@lintel/core/contract/errors';
@@ -15,6 +14,10 @@ const routes = Object.entries<Endpoint>(endpoints)
     parameterCount: endpoint.path.split(':').length - 1,
   }))
   .sort((a, b) => a.parameterCount - b.parameterCount);
+
+async function* readFileParts(form: FormData) {
+  yield* form.getAll('file');
+}
 
 export function parseRequest({ method, url, params, data, headers }: InternalAxiosRequestConfig) {
   const route = routes.find(
@@ -38,7 +41,7 @@ export function parseRequest({ method, url, params, data, headers }: InternalAxi
       ...(hasJsonBody ? JSON.parse(data) : {}),
       ...(data instanceof FormData && {
         purpose: data.getAll('purpose')[0],
-        file: Readable.from(data.getAll('file')),
+        file: readFileParts(data),
       }),
       ...Object.fromEntries([...queryEntries, ...pathEntries]),
     },

@@ -1,5 +1,6 @@
 import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { FakeCommandHandlers, FakeHandlers, ScopeResolvers } from './context';
+import { fakeAccountSecurityHandlers } from './domains/account-security';
 import { fakeAccountHandlers } from './domains/accounts';
 import {
   fakeBookingHandlers,
@@ -34,6 +35,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeChatHandlers,
   ...fakeChatModerationHandlers,
   ...fakeParkingHandlers,
+  ...fakeAccountSecurityHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

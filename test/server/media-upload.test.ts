@@ -14,6 +14,8 @@ import {
 import { setUpServer } from '../support/set-up-server';
 import { waitUntil } from '../support/wait';
 
+const CLOSING_BOUNDARY = '\r\n--boundary--\r\n';
+
 const server = setUpServer();
 let user: TestUser;
 
@@ -171,6 +173,28 @@ describe('a failed upload leaves no file and no row', () => {
     const { upload, status } = await startUpload(user);
     upload.end();
     expect(await status).toBe(400);
+    expect(await getStorageState()).toEqual(initialState);
+  });
+
+  test('an upload that ends after its user has requested deletion', async () => {
+    const initialState = await getStorageState();
+    const uploader = await createUser(server);
+    const { upload, status } = await startUpload(uploader);
+    await uploader.call('requestDeletion', {});
+    upload.end(CLOSING_BOUNDARY);
+    expect(await status).toBe(403);
+    expect(await getStorageState()).toEqual(initialState);
+  });
+
+  test('an upload that ends after its user has been erased', async () => {
+    const initialState = await getStorageState();
+    const uploader = await createUser(server);
+    const { upload, status } = await startUpload(uploader);
+    const { eraseAt } = await uploader.call('requestDeletion', {});
+    server.clock.set(eraseAt);
+    await server.runPeriodicJob('erase_due_accounts');
+    upload.end(CLOSING_BOUNDARY);
+    expect(await status).toBe(401);
     expect(await getStorageState()).toEqual(initialState);
   });
 });

@@ -1,7 +1,6 @@
 import { jest } from '@jest/globals';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { requireNativeModule } from 'expo-modules-core';
 
 interface Size {
   width: number;
@@ -43,7 +42,7 @@ function createManipulatorContext(uprightSize: Size, fullQualityBytes: number) {
   };
 }
 
-/** Stands in for the native camera, photo library and image editor. Returns the picker's mocks. */
+/** Stands in for the native camera, photo library and image editor. */
 export function mockPhotoPicker({
   isGranted = true,
   photoCount = 1,
@@ -59,15 +58,13 @@ export function mockPhotoPicker({
       uri: writeTemporaryFile(1),
     })),
   });
-  const picker = {
-    requestCameraPermissionsAsync: jest.fn(requestPermission),
-    requestMediaLibraryPermissionsAsync: jest.fn(requestPermission),
-    launchCameraAsync: jest.fn(launchPicker),
-    launchImageLibraryAsync: jest.fn(launchPicker),
-  };
-  Object.assign(requireNativeModule('ExponentImagePicker'), picker);
+  Object.assign(jest.requireActual<object>('expo-image-picker'), {
+    requestCameraPermissionsAsync: requestPermission,
+    requestMediaLibraryPermissionsAsync: requestPermission,
+    launchCameraAsync: launchPicker,
+    launchImageLibraryAsync: launchPicker,
+  });
   ImageManipulator.manipulate = () => createManipulatorContext(uprightSize, fullQualityBytes);
-  return picker;
 }
 
 function listFiles(directory: Directory): File[] {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Device } from '@lintel/core/contract/account-security';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { UserCaller } from '@lintel/core/contract/handlers';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -10,9 +11,11 @@ interface Session extends UserCaller {
   /** Every refresh token of the session, oldest first. */
   refreshTokens: string[];
   expiryByAccessToken: Map<string | undefined, Date>;
+  device: Device | null;
+  createdAt: Date;
 }
 
-const getSessions = defineState(() => new Set<Session>());
+export const getSessions = defineState(() => new Set<Session>());
 
 function issueTokens({ clock }: FakeContext, session: Session) {
   const accessToken = randomUUID();
@@ -26,6 +29,8 @@ export function startSession(context: FakeContext, userId: string) {
     sessionId: randomUUID(),
     refreshTokens: [randomUUID()],
     expiryByAccessToken: new Map(),
+    device: null,
+    createdAt: context.clock.now(),
   };
   getSessions(context).add(session);
   return issueTokens(context, session);

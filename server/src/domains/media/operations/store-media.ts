@@ -7,10 +7,10 @@ import { MAX_UPLOAD_BYTES, type MediaFile, type MediaPurpose } from '@lintel/cor
 import { and, eq } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
-import type { Database, ServerConfig, ServerContext } from '../../../context';
+import type { ServerConfig, ServerContext } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { runTransaction } from '../../../db/transaction';
-import { lockUser } from '../../accounts/queries';
+import { lockActiveUser } from '../../accounts/queries';
 import { serializeMedia } from '../queries';
 import { getMediaDirectory, getMediaPath, removeMediaDirectory } from '../storage';
 import { mediaFiles } from '../tables';
@@ -87,13 +87,6 @@ async function writeVariants(
 
   await rename(uploadPath, getMediaPath(config, mediaId, 'full'));
   return { mimeType, sizeBytes, width: null, height: null };
-}
-
-/** The row lock orders the caller's transaction against a deletion request. */
-async function lockActiveUser(db: Database, userId: string): Promise<void> {
-  const { deletionRequestedAt } = await lockUser(db, userId);
-  if (deletionRequestedAt)
-    throw new ApiError('deletion_pending', 'Deletion was requested during the upload');
 }
 
 /** Stores an unattached file. After a failure, neither a row nor a file remains. */
