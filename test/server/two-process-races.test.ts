@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createBuilding, type TestUser } from '../support/factories';
+import { countOutcomes, runInParallel } from '../support/outcomes';
 import { setUpSecondProcess } from '../support/server-process';
 import { setUpServer } from '../support/set-up-server';
 import { connectSocket } from '../support/socket-client';
@@ -14,22 +15,9 @@ const secondProcess = setUpSecondProcess(server);
 
 const RANGE = getParisRange('10:00', '11:00');
 
-function runInParallel<Result>(count: number, operation: (index: number) => Promise<Result>) {
-  return Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
-}
-
 /** Even indexes call the first process, odd ones the second. */
 function selectClient(user: TestUser, index: number) {
   return index % 2 === 0 ? user : secondProcess.createClient(user);
-}
-
-function countOutcomes(responses) {
-  const counts = {};
-  for (const { data } of responses) {
-    const outcome = data.code ?? 'success';
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
 }
 
 async function countConfirmedBookings(buildingId: string) {
@@ -129,6 +117,25 @@ test('keeps one manager when all of them leave at once', async () => {
   );
 
   expect(countOutcomes(responses)).toEqual({ success: 5, last_manager: 1 });
+});
+
+test('does not let a manager undo their demotion with a simultaneous request', async () => {
+  const { buildingId, manager } = await createBuilding(server);
+  const others = await runInParallel(10, () =>
+    insertTestMember(server, buildingId, { role: 'manager' }),
+  );
+
+  await Promise.all(
+    others.flatMap((other) => [
+      manager.call('updateMember', { buildingId, userId: other.id, role: 'employee' }),
+      secondProcess
+        .createClient(other)
+        .send('updateMember', { buildingId, userId: other.id, role: 'manager' }),
+    ]),
+  );
+
+  const { items } = await manager.call('listMembers', { buildingId });
+  expect(items.filter(({ role }) => role === 'manager')).toHaveLength(1);
 });
 
 test('returns the same successor to simultaneous refreshes', async () => {

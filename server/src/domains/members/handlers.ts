@@ -1,11 +1,12 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { memberEndpoints } from '@lintel/core/contract/members';
+import { isActiveManager } from '@lintel/core/rules/membership-rules';
 import type { ServerContext } from '../../context';
 import { changeMembership } from '../../workflows/change-membership';
 import { runBuildingTransaction } from '../bookings/operations/building-transaction';
 import { reviewJoinRequests } from './operations';
-import { countMembers, listMembers } from './queries';
+import { countMembers, findMembership, listMembers } from './queries';
 
 export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
   listMembers: ({ db }, { role }, input) => {
@@ -17,10 +18,14 @@ export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
 
   countMembers: ({ db }, { buildingId }) => countMembers(db, buildingId),
 
-  updateMember: (context, { buildingId }, { userId, status, role }) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
-      changeMembership(transaction, { buildingId, userId }, { status, role }),
-    ),
+  updateMember: (context, caller, { buildingId, userId, status, role }) =>
+    runBuildingTransaction(context, buildingId, async (transaction) => {
+      // Read under the lock: a request that waited for it could undo the caller's own demotion.
+      const callerMembership = await findMembership(transaction.db, caller);
+      if (!callerMembership || !isActiveManager(callerMembership))
+        throw new ApiError('manager_only', 'The caller lost the manager role during the request');
+      return changeMembership(transaction, { buildingId, userId }, { status, role });
+    }),
 
   reviewJoinRequests: (context, { buildingId }, input) =>
     runBuildingTransaction(context, buildingId, (transaction) =>
