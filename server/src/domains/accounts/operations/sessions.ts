@@ -124,7 +124,9 @@ async function rotateRefreshToken(
         refreshedAt: now,
       })
       .where(eq(sessions.id, session.id));
-  } else if (!isRetry) {
+  } else if (isRetry) {
+    await db.update(sessions).set({ refreshedAt: now }).where(eq(sessions.id, session.id));
+  } else {
     await endSessions(transaction, eq(sessions.id, session.id));
     return null;
   }
