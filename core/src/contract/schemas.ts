@@ -5,7 +5,13 @@ import { z } from 'zod';
 export const idSchema = z.uuid().toLowerCase();
 
 export const instantSchema = z.codec(
-  z.iso.datetime({ offset: true }),
+  z.union(
+    [
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ],
+    'Expected an ISO 8601 date and time with an offset',
+  ),
   z.date().min(new Date('1970-01-01T00:00:00Z')).max(new Date('3000-01-01T00:00:00Z')),
   { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
 );
