@@ -1,6 +1,7 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { runTransaction } from '@lintel/server/db/transaction';
+import { deleteExpiredNotifications } from '@lintel/server/domains/notifications/operations/inbox';
 import { sendNotification } from '@lintel/server/domains/notifications/operations/send-notification';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -26,6 +27,7 @@ function notifyOwner(
 /** Gives the test logins the reminders of their past rooms, and the grant of a parking space. */
 export async function seedNotifications(seed: SeedContext): Promise<void> {
   const { server, clock, now, buildingId } = seed;
+  await deleteExpiredNotifications(server);
   for (const login of Object.values(seed.logins)) {
     clock.set(subDays(now, 7));
     const { items } = await callHandler(server, login, 'listMyBookings', { buildingId });

@@ -1,20 +1,12 @@
-import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { promisify } from 'node:util';
+import { runExpoExport } from '@lintel/app/scripts/run-expo-export';
 import { resolveProjectPath } from '@lintel/dev/server/environment';
 import { test as setup } from '@playwright/test';
 
 const COLD_EXPORT_TIMEOUT_MS = 400_000;
 
-setup('export the web build of the dev entry', async () => {
+setup('export the web build of the dev entry', () => {
   setup.setTimeout(COLD_EXPORT_TIMEOUT_MS);
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await promisify(execFile)(
-    process.execPath,
-    [expoCli, 'export', '--platform', 'web', '--no-minify'],
-    {
-      cwd: resolveProjectPath('dev'),
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  // No other test runs in this project's worker process.
+  process.chdir(resolveProjectPath('dev'));
+  runExpoExport(['--platform', 'web', '--no-minify']);
 });

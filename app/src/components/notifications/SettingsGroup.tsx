@@ -2,7 +2,7 @@ import type { NotificationSettings } from '@lintel/core/contract/notifications';
 import type { NotificationCategory } from '@lintel/core/notifications/categories';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { updateNotificationSetting } from '../../services/notification-settings';
 import { sizes, spacing } from '../../theme/metrics';
@@ -15,6 +15,9 @@ import { CategoryIcon } from './CategoryIcon';
 
 const DELIVERY_METHODS = ['alert', 'email'] as const;
 
+/** Below this width, at the normal font size, a row's text needs the space of its icon. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 interface SettingsGroupProps {
   title: string;
   categories: NotificationCategory[];
@@ -25,6 +28,8 @@ interface SettingsGroupProps {
 export function SettingsGroup({ title, categories, settings }: SettingsGroupProps): ReactNode {
   const { t } = useTranslation();
   const update = useAction(updateNotificationSetting);
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <Column gap="sm">
@@ -42,7 +47,7 @@ export function SettingsGroup({ title, categories, settings }: SettingsGroupProp
         {categories.map((category) => (
           <GroupRow
             key={category}
-            leading={<CategoryIcon category={category} />}
+            leading={showsIcons && <CategoryIcon category={category} />}
             title={t(`notifications.categories.${category}.title`)}
             detail={t(`notifications.categories.${category}.detail`)}
             trailing={DELIVERY_METHODS.map((method) => (
