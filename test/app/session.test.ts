@@ -190,12 +190,12 @@ describe('a 403 response', () => {
     expect(screen.getByRole('link', { name: 'Book' })).toBeOnTheScreen();
   });
 
-  test('deletion_pending closes the building', async () => {
+  test('deletion_pending shows the pending deletion', async () => {
     const { backend, mira } = await renderHome();
     getUser(backend.context, mira.id).deletionRequestedAt = new Date();
 
     await openTab('Book');
 
-    expect(screen.queryByRole('link', { name: 'Book' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Keep my account' })).toBeOnTheScreen();
   });
 });
