@@ -33,5 +33,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
+  // With an empty cache, the first test of a file also compiles the libraries that it loads.
   testTimeout: 120_000,
 };
