@@ -6,6 +6,7 @@ import { observeBuildingList, reloadBuildings } from './buildings';
 import { invalidateQueries, queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
+import { resetImageCache } from './media';
 
 // Drops the names and photos of people who have requested deletion from this device.
 
@@ -15,7 +16,7 @@ const useRevisionStore = createUserStore<Record<string, number>>('personal-data-
 async function dropBuildingCache(buildingId: string): Promise<void> {
   const queryKey = getBuildingKey(buildingId);
   queryClient.removeQueries({ queryKey, type: 'inactive' });
-  await invalidateQueries(queryKey);
+  await Promise.all([invalidateQueries(queryKey), resetImageCache()]);
 }
 
 function dropOutdatedCaches(buildings: Building[]): void {

@@ -12,7 +12,6 @@ import { getPorts } from '../ports';
 import { useBuildingStore } from '../stores/building';
 import { callApi } from './client/api';
 import { queryClient } from './client/query-client';
-import type { EventHandlers } from './client/socket';
 import { defineLocalFile, deleteCachedFiles, deleteLocalFile, downloadFile } from './files';
 
 /** A media URL, or a file that has not been uploaded. */
@@ -105,10 +104,8 @@ export function useImageUri(source: ImageSource, variant: MediaVariant): UseQuer
   });
 }
 
-export const mediaEventHandlers: EventHandlers = {
-  // The event does not say whose photos are now hidden.
-  'personal-data:changed': async () => {
-    await deleteCachedFiles();
-    await queryClient.resetQueries({ queryKey: [IMAGE_KEY] });
-  },
-};
+/** Drops every cached photo, because the cache does not record whose each one is. */
+export async function resetImageCache(): Promise<void> {
+  await deleteCachedFiles();
+  await queryClient.resetQueries({ queryKey: [IMAGE_KEY] });
+}

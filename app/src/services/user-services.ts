@@ -12,7 +12,6 @@ import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
 import { startFileCleanupService } from './files';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
-import { mediaEventHandlers } from './media';
 import { memberEventHandlers } from './members';
 import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers } from './notifications';
@@ -29,7 +28,6 @@ const EVENT_HANDLERS: EventHandlers[] = [
   resourceEventHandlers,
   alertEventHandlers,
   notificationEventHandlers,
-  mediaEventHandlers,
   accountSecurityEventHandlers,
   hiddenPeopleEventHandlers,
   chatEventHandlers,

@@ -1,5 +1,5 @@
 import type { DataCategory } from '@lintel/core/contract/deletion';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { BuildingTransaction, ServerContext } from '../context';
 
@@ -37,6 +37,7 @@ export interface PersonalRows {
   exported: string[];
   exportedLabels?: Record<string, SQL>;
   counts: Counts;
+  buildingId?: SQLWrapper;
   /** Returns the column values that anonymize a row. Without it, erasure deletes the rows. */
   getErasedValues?(subject: ErasureSubject): PgUpdateSetSource<PgTable>;
 }
@@ -74,6 +75,8 @@ interface RowOptions<Table extends PgTable> {
   /** Further exported values that make ids readable, such as the name of a building. */
   exportedLabels?: Record<string, SQL>;
   counts?: Counts;
+  /** The building of a row, for a table with a kept category and no `buildingId` column. */
+  buildingId?: SQLWrapper;
 }
 
 interface DeletedRowOptions<Table extends PgTable> extends RowOptions<Table> {
@@ -92,13 +95,14 @@ interface AnonymizedRowOptions<Table extends PgTable> extends RowOptions<Table> 
 
 function createPersonalRows<Table extends PgTable>(
   table: Table,
-  { owner, exported, exportedLabels, counts = {} }: RowOptions<Table>,
+  { owner, exported, exportedLabels, counts = {}, buildingId }: RowOptions<Table>,
 ): PersonalRows {
   return {
     table,
     exported,
     exportedLabels,
     counts,
+    buildingId: buildingId ?? getTableColumns(table).buildingId,
     matchSubject: typeof owner === 'function' ? owner : ({ userId }) => eq(owner, userId),
   };
 }

@@ -1,11 +1,17 @@
-import type { DataCategory, DataCounts } from '@lintel/core/contract/deletion';
-import { and, getTableName } from 'drizzle-orm';
+import {
+  DATA_CATEGORIES,
+  type DataCategory,
+  type DataCounts,
+} from '@lintel/core/contract/deletion';
+import { and, getTableName, notInArray } from 'drizzle-orm';
 import type { Database, ServerContext } from '../context';
 import { users } from '../domains/accounts/tables';
 import type { DataSubject, ErasureSubject, ExportFile, PersonalRows } from './declaration';
 import { personalDataMap } from './registry';
 
 // The statements that follow from the declarations.
+
+const KEPT_CATEGORIES: readonly DataCategory[] = DATA_CATEGORIES.kept;
 
 export function listPersonalRows(): PersonalRows[] {
   return personalDataMap
@@ -24,16 +30,26 @@ export async function listPersonalFiles(
   return files;
 }
 
+/** Nothing in `erasedBuildingIds` counts as kept. */
 export async function countPersonalData(
   { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   subject: DataSubject,
+  erasedBuildingIds: string[],
 ): Promise<DataCounts> {
   const totals: DataCounts = {};
-  for (const { table, matchSubject, counts } of listPersonalRows()) {
+  for (const { table, matchSubject, counts, buildingId } of listPersonalRows()) {
+    const isInKeptBuilding = buildingId && notInArray(buildingId, erasedBuildingIds);
     for (const category of Object.keys(counts) as DataCategory[]) {
       const filter = counts[category];
       const condition = typeof filter === 'function' ? filter(clock.now()) : filter;
-      const rowCount = await db.$count(table, and(matchSubject(subject), condition));
+      const rowCount = await db.$count(
+        table,
+        and(
+          matchSubject(subject),
+          condition,
+          isInKeptBuilding?.if(KEPT_CATEGORIES.includes(category)),
+        ),
+      );
       if (rowCount > 0) totals[category] = (totals[category] ?? 0) + rowCount;
     }
   }

@@ -38,6 +38,17 @@ test('the preview counts what is cancelled, erased and kept', async () => {
   });
 });
 
+test('the preview counts nothing as kept in a building that is erased too', async () => {
+  const { manager, addRoom } = await insertTestBuilding(server);
+  const { id: resourceId } = await addRoom();
+  await manager.call('createBooking', { resourceId, ...getParisRange('07:00', '08:00') });
+
+  expect((await manager.call('previewDeletion', {})).counts).toEqual({
+    devices: 1,
+    memberships: 1,
+  });
+});
+
 test.each([undefined, 'application/json', 'application/x-www-form-urlencoded'])(
   'a POST with no body and content type %s files the request',
   async (contentType) => {

@@ -47,7 +47,7 @@ export const deletion = {
   confirm: {
     title: 'Delete your account?',
     message:
-      '{{email}} is signed out now and erased on {{date}}. Until then you can sign in and keep your account, but cancelled bookings do not come back.',
+      'You will be signed out now, and the account {{email}} will be erased on {{date}}. Until then you can sign in and keep it, but cancelled bookings do not come back.',
     submit: 'Delete my account',
   },
   requested: {

@@ -26,7 +26,7 @@ export const accountPersonalData: PersonalData = {
     }),
     declareDeletedRows(sessions, {
       owner: sessions.userId,
-      exported: ['createdAt', 'refreshedAt'],
+      exported: ['device', 'createdAt', 'refreshedAt'],
       internal: ['id', 'userId', 'familyHash', 'refreshTokenHash', 'recentRotations'],
       counts: { devices: ALL_ROWS },
     }),

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { hasErrorCode } from '@lintel/core/contract/errors';
 import { and, eq } from 'drizzle-orm';
 import type { BuildingTransaction, ServerContext } from '../../context';
+import { users } from '../../domains/accounts/tables';
 import { buildings } from '../../domains/buildings/tables';
 import {
   appendToLedger,
@@ -70,6 +71,8 @@ async function eraseAccountIfDue(
   const request = await findDeletionRequest(db, userId);
   if (!request || request.eraseAt > clock.now()) return undefined;
   await recordRequest(transaction, request);
+  // FOR UPDATE blocks the insertion of rows that refer to the user, which erasure would miss.
+  await db.select().from(users).where(eq(users.id, userId)).for('update');
 
   const { eraseMessages } = request;
   const erasedBuildingIds = await listBuildingIdsWithoutOtherMember(db, userId);
@@ -79,7 +82,7 @@ async function eraseAccountIfDue(
     erasedAt: clock.now(),
     erasedBuildingCount: erasedBuildingIds.length,
     timezone: await getMailTimeZone(db, userId),
-    counts: await countPersonalData(transaction, subject),
+    counts: await countPersonalData(transaction, subject, erasedBuildingIds),
   };
 
   await revokeAllAccess(transaction, userId);

@@ -19,9 +19,12 @@ export async function previewDeletion(
     const successor = await findSuccessor(db, { buildingId, userId });
     successions.push({ buildingId, buildingName, successor });
   }
+  const erasedBuildingIds = successions
+    .filter(({ successor }) => !successor)
+    .map(({ buildingId }) => buildingId);
   return {
     eraseAt: getErasureTime(clock.now()),
-    counts: await countPersonalData(context, await getDataSubject(db, userId)),
+    counts: await countPersonalData(context, await getDataSubject(db, userId), erasedBuildingIds),
     successions,
   };
 }

@@ -1,8 +1,7 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { BuildingTransaction, Database, ServerContext } from '../../context';
 import { lockCodeAttempts } from '../../domains/accounts/operations/code-attempts';
-import { getUser } from '../../domains/accounts/queries';
-import { users } from '../../domains/accounts/tables';
+import { getUser, lockUser } from '../../domains/accounts/queries';
 import { runBuildingTransaction } from '../../domains/bookings/operations/building-transaction';
 import { buildings } from '../../domains/buildings/tables';
 import { listBuildingIds } from '../../domains/deletion/queries/buildings';
@@ -28,8 +27,7 @@ export async function runSubjectTransaction<Result>(
   const { email, buildingIds } = await getDataSubject(context.db, userId);
   const outcome = await runBuildingTransaction(context, buildingIds, async (transaction) => {
     await lockCodeAttempts(transaction, email);
-    // FOR UPDATE also blocks the insertion of any row that refers to the user.
-    await transaction.db.select().from(users).where(eq(users.id, userId)).for('update');
+    await lockUser(transaction.db, userId);
     const subject = await getDataSubject(transaction.db, userId);
     const holdsEveryLock = subject.buildingIds.every((id) => buildingIds.includes(id));
     return holdsEveryLock ? { result: await operation(transaction, subject) } : null;
