@@ -5,6 +5,7 @@ import { fileResponseSchema } from '@lintel/core/contract/schemas';
 import type { FakeContext } from './context';
 import { getUser } from './domains/accounts';
 import { getBuildings } from './domains/buildings';
+import { getRetryCallers } from './domains/deletion';
 import { findMembership } from './domains/memberships';
 import { authenticateToken } from './domains/sessions';
 import { commandHandlers, endpointHandlers, scopeResolvers } from './registry';
@@ -22,6 +23,9 @@ const handlers = { ...endpointHandlers, ...commandHandlers };
 function authorizeCall(context: FakeContext, { name, accessToken, rawInput }: Call) {
   const { access, scopeField = 'buildingId' } = procedures[name];
   if (access === 'public') return { ipAddress: '127.0.0.1' };
+
+  const retryCaller = getRetryCallers(context).get(accessToken);
+  if (retryCaller && procedures[name].acceptsTokenRevokedByDeletion) return retryCaller;
 
   const caller = authenticateToken(context, accessToken);
   if (access === 'session') return caller;

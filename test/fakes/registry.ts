@@ -18,6 +18,7 @@ import {
   fakeChatCommandHandlers,
   fakeChatScopes,
 } from './domains/chat';
+import { fakeDeletionHandlers } from './domains/deletion';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
@@ -36,6 +37,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeChatModerationHandlers,
   ...fakeParkingHandlers,
   ...fakeAccountSecurityHandlers,
+  ...fakeDeletionHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

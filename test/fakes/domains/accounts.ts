@@ -32,7 +32,7 @@ function insertUser(context: FakeContext, fields: Partial<UserRecord> & { email:
   return user;
 }
 
-function updateUser(context: FakeContext, userId: string, changes: Partial<UserRecord>) {
+export function updateUser(context: FakeContext, userId: string, changes: Partial<UserRecord>) {
   context.publishEvent({ userIds: [userId] }, 'account:changed', {});
   return Object.assign(getUser(context, userId), changes);
 }
