@@ -10,14 +10,13 @@ import {
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import { parseSchedule, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import {
-  hasOverlap,
-  parseUnixRange,
+  formatUnixRange,
   type TimeRange,
-  type UnixRange,
 } from '@lintel/core/rules/time-ranges';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, getTableColumns, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { requireFirstRow } from '../../../db/errors';
 import {
   buildAfterCondition,
   createPage,
@@ -47,8 +46,12 @@ const availabilityQuery = definePreparedQuery((db) => {
     .orderBy(bookings.start);
 
   const sortColumns = [resources.name, resources.id];
-  return db
-    .select({ ...getTableColumns(resources), busy: sql<UnixRange[]>`to_json(array${busyRanges})` })
+  const page = db
+    .select({
+      ...getTableColumns(resources),
+      buildingId: sql`${resources.buildingId}`.as('buildingId'),
+      busy: sql`array${busyRanges}`.as('busy'),
+    })
     .from(resources)
     .where(
       and(
@@ -64,6 +67,11 @@ const availabilityQuery = definePreparedQuery((db) => {
     )
     .orderBy(...sortColumns)
     .limit(sql.placeholder('rowLimit'))
+    .as('page');
+  // One JSON value costs Node far less to parse than one row per resource does.
+  return db
+    .select({ items: sql<ResourceBusyTimes[]>`coalesce(json_agg(page), '[]')` })
+    .from(page)
     .prepare('get_availability');
 });
 
@@ -77,13 +85,13 @@ interface BusyTimesFilter {
 }
 
 /** The one source of "which resources are free": for clients, "any free space" and the waitlist. */
-function listBusyTimes(
+async function listBusyTimes(
   db: Database,
   { buildingId, type, minCapacity = 1, cursor, limit }: BusyTimesFilter,
   window: TimeRange,
 ): Promise<ResourceBusyTimes[]> {
   const [afterName, afterId] = decodeCursor(cursor, textCursorSchema) ?? ['', NIL_UUID];
-  return availabilityQuery(db).execute({
+  const rows = await availabilityQuery(db).execute({
     buildingId,
     type,
     minCapacity,
@@ -94,6 +102,7 @@ function listBusyTimes(
     afterId,
     rowLimit: limit === undefined ? null : limit + 1,
   });
+  return requireFirstRow(rows).items;
 }
 
 export async function getAvailability(
@@ -102,10 +111,11 @@ export async function getAvailability(
   input: ParsedInput<'getAvailability'>,
 ): Promise<Page<ResourceAvailability>> {
   const rows = await listBusyTimes(db, input, getAvailabilityWindow(input, timezone));
-  const items = rows.map((row) => ({
-    ...row,
-    free: !row.busy.some((busyRange) => hasOverlap(parseUnixRange(busyRange), input)),
-  }));
+  // This is the hottest path: it neither copies rows nor creates a Date per booking.
+  const [start, end] = formatUnixRange(input);
+  const items = rows.map((row) =>
+    Object.assign(row, { free: !row.busy.some((busy) => busy[0] < end && start < busy[1]) }),
+  );
   return createPage(items, input.limit, ({ name, id }) => [name, id]);
 }
 

@@ -1,0 +1,136 @@
+import { expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { createFakeBackend } from '../fakes/backend';
+import { createResponseDelay } from '../fakes/network';
+import { createBuilding } from '../support/factories';
+import { getParisRange } from '../support/time';
+import { advanceTime, fillField, openTab, pressButton, pressControl, setOnline } from './support/actions';
+import { renderAppAs, restartApp } from './support/render-app';
+import { pickTime } from './support/time-picker';
+
+async function setUpRooms() {
+  const backend = createFakeBackend();
+  const building = await createBuilding(backend);
+  const { buildingId, manager } = building;
+  const birch = await building.addRoom('Birch', { equipment: ['Screen'] });
+  await building.addRoom('Linden');
+  const employee = await building.addEmployee();
+  const device = await renderAppAs(backend, employee);
+
+  async function bookBirch(user = manager) {
+    await act(() => user.call('createBooking', { resourceId: birch.id, ...getParisRange('07:30', '10:00') }));
+    await advanceTime();
+  }
+  const listBookings = async () => (await employee.call('listMyBookings', { buildingId })).items;
+  return { ...building, employee, device, network: device.network, bookBirch, listBookings };
+}
+
+function findButton(name: RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+test('applies a booking that overtakes the response in flight', async () => {
+  const { network, bookBirch } = await setUpRooms();
+  const { delayResponse, releaseResponse } = createResponseDelay();
+  network.interceptCalls('getAvailability', delayResponse);
+  await openTab('Book');
+
+  await bookBirch();
+  releaseResponse();
+
+  expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
+});
+
+test('shows a booking that was made while the socket was disconnected', async () => {
+  const { network, bookBirch } = await setUpRooms();
+  await openTab('Book');
+  await act(async () => network.setSocketReachable(false));
+  await bookBirch();
+  expect(await findButton(/^Birch, Free/)).toBeEnabled();
+
+  await act(async () => network.setSocketReachable(true));
+
+  expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
+  expect(network.listCalls('availability:subscribe')).toMatchObject([{ types: ['room'] }, { types: ['room'] }]);
+});
+
+test('changes the time and the filters without a request', async () => {
+  const { network } = await setUpRooms();
+  await openTab('Book');
+  await findButton(/^Linden, Free/);
+  const requestCount = network.listCalls('getAvailability').length;
+
+  await pickTime('From', '14:00');
+  await pressButton('Filters');
+  await pressControl('checkbox', 'Screen');
+  await pressButton('Done');
+
+  expect(screen.getByText('1 of 1 room free')).toBeOnTheScreen();
+  expect(network.listCalls('getAvailability')).toHaveLength(requestCount);
+});
+
+test('remembers the chosen length after a restart', async () => {
+  const { device } = await setUpRooms();
+  await openTab('Book');
+  await pickTime('To', '07:45');
+
+  await restartApp(device);
+  await openTab('Book');
+
+  expect(await findButton(/^To, 07:45/)).toBeOnTheScreen();
+});
+
+test('offers the nearest free time when a search finds nothing free', async () => {
+  const { bookBirch, listBookings } = await setUpRooms();
+  await bookBirch();
+  await openTab('Book');
+  await pressButton('Filters');
+  await pressControl('checkbox', 'Screen');
+  await pressButton('Done');
+
+  await pressButton('Book 10:00–11:00');
+  await pressButton('Confirm');
+
+  expect(await listBookings()).toMatchObject([{ resource: { name: 'Birch' }, ...getParisRange('10:00', '11:00') }]);
+});
+
+test('keeps the title when Confirm fails offline', async () => {
+  const { device, listBookings } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+  await fillField('Title (optional)', 'Design review');
+  await setOnline(device, false);
+
+  await pressButton('Confirm');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  await setOnline(device, true);
+  await pressButton('Confirm');
+
+  expect(await listBookings()).toMatchObject([{ title: 'Design review' }]);
+});
+
+test('changes the time and the room of a booking', async () => {
+  const { employee, bookBirch, listBookings } = await setUpRooms();
+  await bookBirch(employee);
+  await pressButton('My bookings');
+
+  await pressButton(/^Change Birch/);
+  await pickTime('From', '09:30');
+  await pressButton('Room, Birch');
+  await pressButton(/^Linden/);
+  await pressButton('Save');
+
+  expect(await listBookings()).toMatchObject([{ resource: { name: 'Linden' }, ...getParisRange('09:30', '12:00') }]);
+});
+
+test('books any free space and shows it on its day', async () => {
+  const { addParkingSpace } = await setUpRooms();
+  await act(() => addParkingSpace('P01'));
+  await pressButton('Parking');
+
+  await pressControl('radio', 'Wednesday 9 June · 1 free');
+  await pressButton('Book any free space');
+  await pressButton('Confirm');
+
+  expect(await screen.findByRole('radio', { name: 'Wednesday 9 June · P01' })).toBeChecked();
+});
