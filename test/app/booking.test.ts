@@ -4,7 +4,14 @@ import { createFakeBackend } from '../fakes/backend';
 import { createResponseDelay } from '../fakes/network';
 import { createBuilding } from '../support/factories';
 import { getParisRange } from '../support/time';
-import { advanceTime, fillField, openTab, pressButton, pressControl, setOnline } from './support/actions';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  setOnline,
+} from './support/actions';
 import { renderAppAs, restartApp } from './support/render-app';
 import { pickTime } from './support/time-picker';
 
@@ -18,11 +25,13 @@ async function setUpRooms() {
   const device = await renderAppAs(backend, employee);
 
   async function bookBirch(user = manager) {
-    await act(() => user.call('createBooking', { resourceId: birch.id, ...getParisRange('07:30', '10:00') }));
+    await act(() =>
+      user.call('createBooking', { resourceId: birch.id, ...getParisRange('07:30', '10:00') }),
+    );
     await advanceTime();
   }
   const listBookings = async () => (await employee.call('listMyBookings', { buildingId })).items;
-  return { ...building, employee, device, network: device.network, bookBirch, listBookings };
+  return { ...building, birch, employee, device, network: device.network, bookBirch, listBookings };
 }
 
 function findButton(name: RegExp) {
@@ -41,17 +50,20 @@ test('applies a booking that overtakes the response in flight', async () => {
   expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
 });
 
-test('shows a booking that was made while the socket was disconnected', async () => {
-  const { network, bookBirch } = await setUpRooms();
+test('subscribes again and catches up after a reconnect', async () => {
+  const { device, network, bookBirch } = await setUpRooms();
   await openTab('Book');
-  await act(async () => network.setSocketReachable(false));
+  await setOnline(device, false);
   await bookBirch();
   expect(await findButton(/^Birch, Free/)).toBeEnabled();
 
-  await act(async () => network.setSocketReachable(true));
+  await setOnline(device, true);
 
   expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
-  expect(network.listCalls('availability:subscribe')).toMatchObject([{ types: ['room'] }, { types: ['room'] }]);
+  expect(network.listCalls('availability:subscribe')).toMatchObject([
+    { types: ['room'] },
+    { types: ['room'] },
+  ]);
 });
 
 test('changes the time and the filters without a request', async () => {
@@ -91,7 +103,23 @@ test('offers the nearest free time when a search finds nothing free', async () =
   await pressButton('Book 10:00–11:00');
   await pressButton('Confirm');
 
-  expect(await listBookings()).toMatchObject([{ resource: { name: 'Birch' }, ...getParisRange('10:00', '11:00') }]);
+  expect(await listBookings()).toMatchObject([
+    { resource: { name: 'Birch' }, ...getParisRange('10:00', '11:00') },
+  ]);
+});
+
+test('names the cause when the room is deactivated while Confirm is open', async () => {
+  const { buildingId, manager, birch } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+  await act(() =>
+    manager.call('updateResource', { buildingId, resourceId: birch.id, active: false }),
+  );
+
+  await pressButton('Confirm');
+
+  expect(await screen.findByText(/^This was just taken out of use/)).toBeOnTheScreen();
+  expect(await findButton(/^Book Linden/)).toBeOnTheScreen();
 });
 
 test('keeps the title when Confirm fails offline', async () => {
@@ -120,7 +148,9 @@ test('changes the time and the room of a booking', async () => {
   await pressButton(/^Linden/);
   await pressButton('Save');
 
-  expect(await listBookings()).toMatchObject([{ resource: { name: 'Linden' }, ...getParisRange('09:30', '12:00') }]);
+  expect(await listBookings()).toMatchObject([
+    { resource: { name: 'Linden' }, ...getParisRange('09:30', '12:00') },
+  ]);
 });
 
 test('books any free space and shows it on its day', async () => {

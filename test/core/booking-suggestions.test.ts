@@ -1,4 +1,8 @@
-import { findRoomForNow, listNearestSlots, listSimilarResources } from '@lintel/core/rules/alternatives';
+import {
+  findRoomForNow,
+  listNearestSlots,
+  listSimilarResources,
+} from '@lintel/core/rules/alternatives';
 import { findRenewalDate, getMaxLastDate } from '@lintel/core/rules/recurrence';
 import type { Resource } from '@lintel/core/contract/resources';
 import { parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
@@ -14,7 +18,11 @@ function getRange(startTime: string, endTime: string) {
   return parseIsoRange(getParisRange(startTime, endTime));
 }
 
-function createSchedule(name: string, fields: Partial<Resource> = {}, busyRanges: TimeRange[] = []) {
+function createSchedule(
+  name: string,
+  fields: Partial<Resource> = {},
+  busyRanges: TimeRange[] = [],
+) {
   const defaults = { buildingId: '', type: 'room', floor: '2', capacity: 6, active: true } as const;
   return { resource: { id: name, name, equipment: [], ...defaults, ...fields }, busyRanges };
 }
@@ -47,7 +55,10 @@ test.each([
   ['07:00', [getRange('08:30', '09:30'), getRange('13:00', '14:00')]],
   ['09:00', [getRange('13:00', '14:00')]],
 ])('suggests the nearest gaps that are long enough and not past at %s', (time, expectedSlots) => {
-  const birch = createSchedule('Birch', {}, [getRange('09:30', '11:00'), getRange('11:30', '13:00')]);
+  const birch = createSchedule('Birch', {}, [
+    getRange('09:30', '11:00'),
+    getRange('11:30', '13:00'),
+  ]);
 
   const proposals = listNearestSlots([birch], SLOT, getTime(time), DEFAULT_TIME_ZONE);
 
@@ -72,7 +83,12 @@ test.each([
   ['2027-06-20', '2027-07-06'],
   ['2027-07-10', '2027-07-20'],
 ])('keeps the two-week phase of a series that is renewed on %s', (today, expectedDate) => {
-  const series = { weekdays: [2], intervalWeeks: 2 as const, firstDate: '2027-06-08', lastDate: '2027-06-22' };
+  const series = {
+    weekdays: [2],
+    intervalWeeks: 2 as const,
+    firstDate: '2027-06-08',
+    lastDate: '2027-06-22',
+  };
 
   expect(findRenewalDate(series, today)).toBe(expectedDate);
 });

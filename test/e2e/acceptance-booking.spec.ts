@@ -87,7 +87,7 @@ test('acceptance check 5: limit parking bookings', async ({ server, openAppAs })
   const employee = await addEmployee();
   const heldSpace = await addParkingSpace('P01');
   await addParkingSpace('P02');
-  await employee.call('createBooking', {
+  const heldBooking = await employee.call('createBooking', {
     resourceId: heldSpace.id,
     ...getParisRange('08:00', '12:00'),
   });
@@ -102,4 +102,6 @@ test('acceptance check 5: limit parking bookings', async ({ server, openAppAs })
   ).toBeVisible();
   await expectNoAxeViolations(page);
   expect((await employee.call('listMyBookings', { buildingId })).items).toHaveLength(1);
+  await page.getByRole('button', { name: 'Show that booking' }).click();
+  await expect(page).toHaveURL(`bookings/${heldBooking.id}`);
 });

@@ -23,7 +23,10 @@ async function getStripPoint(page: Page, hour: number): Promise<[number, number]
   return [x + (width * (hour - 8)) / 12, y + height / 2];
 }
 
-test("another person's booking, change and cancellation show live", async ({ server, openAppAs }) => {
+test("another person's booking, change and cancellation show live", async ({
+  server,
+  openAppAs,
+}) => {
   const { manager, addEmployee, addRoom } = await createBuilding(server);
   await addRoom('Birch');
   const watcherPage = await openAppAs(await addEmployee(), 'book');
@@ -45,7 +48,10 @@ test("another person's booking, change and cancellation show live", async ({ ser
   watcherPage.on('request', (request) => requestUrls.push(request.url()));
   await getButton(page, 'My bookings').click();
   await getButton(page, 'Change Birch').click();
-  await page.getByRole('dialog').getByRole('combobox', { name: 'To' }).selectOption({ label: '10:30 · 1 hour' });
+  await page
+    .getByRole('dialog')
+    .getByRole('combobox', { name: 'To' })
+    .selectOption({ label: '10:30 · 1 hour' });
   await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();
   await expect(getButton(watcherPage, 'Birch, Taken until 10:30')).toBeDisabled();
@@ -83,15 +89,24 @@ test('"Just taken" offers a similar room and keeps the title', async ({ server, 
   await expectNoAxeViolations(page);
 });
 
-test("a repeat leaves out another person's date and can be ended early", async ({ server, openAppAs }) => {
+test("a repeat leaves out another person's date and can be ended early", async ({
+  server,
+  openAppAs,
+}) => {
   const { manager, addEmployee, addRoom } = await createBuilding(server);
-  await bookResource(manager, await addRoom('Birch'), getParisRange('09:30', '10:30', '2027-06-15'));
+  await bookResource(
+    manager,
+    await addRoom('Birch'),
+    getParisRange('09:30', '10:30', '2027-06-15'),
+  );
   const page = await openAppAs(await addEmployee(), 'book');
 
   await selectStart(page, '09:00');
   await getButton(page, 'Birch, Free').click();
   await page.getByRole('combobox', { name: 'Repeat' }).selectOption({ label: 'Every week' });
-  await expect(page.getByText('Birch is taken on 15 Jun, so that day is left out.')).toBeInViewport();
+  await expect(
+    page.getByText('Birch is taken on 15 Jun, so that day is left out.'),
+  ).toBeInViewport();
   await expectNoAxeViolations(page);
   await confirmBooking(page);
   await page.goto('bookings');
@@ -109,7 +124,11 @@ test("a repeat leaves out another person's date and can be ended early", async (
 
 test('a cancelled space goes to the person who waits for it', async ({ server, openAppAs }) => {
   const { manager, addEmployee, addParkingSpace } = await createBuilding(server);
-  const booking = await bookResource(manager, await addParkingSpace('P01'), getParisRange('08:00', '18:00'));
+  const booking = await bookResource(
+    manager,
+    await addParkingSpace('P01'),
+    getParisRange('08:00', '18:00'),
+  );
   const page = await openAppAs(await addEmployee(), 'book?type=parking');
   await expect(page.getByRole('radio', { name: 'Tuesday 8 June · Full' })).toBeChecked();
 

@@ -2,7 +2,7 @@ import type { Booking } from '@lintel/core/contract/bookings';
 import type { Resource } from '@lintel/core/contract/resources';
 import { findTimeViolation, getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import type { ParkingFeature } from '@lintel/core/rules/parking';
+import { getPrimaryFeature, type ParkingFeature } from '@lintel/core/rules/parking';
 import {
   findRenewalDate,
   getMaxLastDate,
@@ -66,8 +66,10 @@ function copyBooking(
   now: Date,
   timeZone: string,
 ): BookingDraft | undefined {
-  if (!booking.resource.active || findTimeViolation(slot, now, timeZone)) return undefined;
-  return { resource: booking.resource, slot, title: booking.title ?? undefined };
+  const { resource, title } = booking;
+  if (!resource.active || findTimeViolation(slot, now, timeZone)) return undefined;
+  const feature = resource.type === 'parking' ? getPrimaryFeature(resource) : null;
+  return { resource, feature, slot, title: title ?? undefined };
 }
 
 export function createExtensionDraft(

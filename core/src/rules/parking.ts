@@ -63,10 +63,7 @@ export function pickParkingSpace(
 }
 
 /** The spaces that are free for `request` and may be assigned to it. */
-export function listAssignableSpaces(
-  schedules: ResourceSchedule[],
-  request: SpaceRequest,
-): Resource[] {
+function listAssignableSpaces(schedules: ResourceSchedule[], request: SpaceRequest): Resource[] {
   return listFreeResources(schedules, request).filter((space) =>
     isAssignable(space, request.feature),
   );

@@ -10,6 +10,7 @@ import {
   type BookingDraft,
 } from '../../utils/booking-draft';
 import { getBookingState } from '../../utils/booking-state';
+import { AddToCalendarButton } from '../calendars/AddToCalendarButton';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
@@ -56,6 +57,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
         {state === 'upcoming' && (
           <Button label={t('bookings.change.title')} onPress={() => setOpenSheet('change')} />
         )}
+        {(state === 'upcoming' || state === 'running') && <AddToCalendarButton booking={booking} />}
         {state === 'upcoming' && (
           <Button
             variant="dangerOutline"

@@ -65,7 +65,7 @@ export function BookingFacts({ booking }: { booking: BookingDetail }): ReactNode
         />
         {series && (
           <GroupRow
-            leading={<IconTile icon="repeat-outline" tone="pink" />}
+            leading={<IconTile icon="repeat-outline" tone="neutral" />}
             title={formatRecurrence(series)}
             detail={
               series.lastDate < series.firstDate

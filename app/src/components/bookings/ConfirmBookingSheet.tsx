@@ -11,6 +11,7 @@ import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { describeError } from '../../utils/errors';
 import { formatResourceDetails } from '../../utils/resource-text';
+import { joinDetails } from '../../utils/text';
 import { PlateField } from '../parking/PlateField';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
@@ -48,6 +49,7 @@ export function ConfirmBookingSheet({
     getLocalDate(slot.start, building.timezone),
   );
   const anySpace = useAnySpace(resource ? undefined : schedules, { ...slot, feature });
+  const featureLabel = feature && t(`resources.equipmentSuggestions.${feature}`);
   const sheetProps = { onClose, hasUnsavedChanges: title.trim() !== (initialDraft.title ?? '') };
 
   const conflictCode = getConflictCode(error);
@@ -69,7 +71,9 @@ export function ConfirmBookingSheet({
       {...sheetProps}
       leading={<ResourceIcon type={type} />}
       title={resource?.name ?? t('parking.anySpace')}
-      subtitle={resource ? formatResourceDetails(resource) : anySpace.description}
+      subtitle={
+        resource ? formatResourceDetails(resource) : joinDetails(featureLabel, anySpace.description)
+      }
     >
       <Column gap="sm">
         <SlotCard

@@ -1,7 +1,7 @@
 import { isSameRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/metrics';
@@ -10,6 +10,11 @@ import { DayStrip, type DayStripProps } from './DayStrip';
 
 /** A touch that first moves this far vertically scrolls the list instead. */
 const DRAG_THRESHOLD: [number, number] = [-spacing.sm, spacing.sm];
+
+/** A browser follows a tap with a click, which could press Confirm in the sheet that the tap opens. */
+function suppressClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
 
 /**
  * A tap moves the slot and a drag draws a new one. The From and To fields do the same for
@@ -62,6 +67,7 @@ export function DayStripPicker({
         testID="day-strip"
         collapsable={false}
         style={styles.target}
+        onTouchEnd={suppressClick}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <DayStrip {...strip} slot={draggedSlot ?? slot} />

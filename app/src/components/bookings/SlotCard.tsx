@@ -20,7 +20,7 @@ interface SlotCardProps {
   slot: TimeRange;
   busyRanges: TimeRange[];
   onChange(slot: TimeRange): void;
-  /** When set, an Edit link that calls it replaces the date and time fields. */
+  /** When set, a link that calls it replaces the date and time fields. */
   onExpand?: () => void;
 }
 
@@ -37,7 +37,7 @@ export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps
             <Text variant="strong">{formatDateAndTimeRange(slot, timezone)}</Text>
             <Text variant="detail">{formatDuration(getDurationMinutes(slot))}</Text>
           </Row>
-          {onExpand && <TextLink label={t('common.edit')} onPress={onExpand} />}
+          {onExpand && <TextLink label={t('bookings.change.label')} onPress={onExpand} />}
         </Row>
         <DayStripPicker
           scale={createDayScale(slot, timezone)}

@@ -108,7 +108,7 @@ export const bookings = {
   change: {
     label: 'Change',
     title: 'Change booking',
-    subtitle: 'You keep the old one until this is saved.',
+    subtitle: 'It stays as it is until you save.',
     unavailable: "{{name}} isn't free at that time.",
     pick: 'Pick',
     done: 'Booking changed',

@@ -6,10 +6,12 @@ import { BookingCard } from '../../components/bookings/BookingCard';
 import { CancelBookingSheet } from '../../components/bookings/CancelBookingSheet';
 import { ChangeBookingSheet } from '../../components/bookings/ChangeBookingSheet';
 import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
+import { CalendarFeedSheet } from '../../components/calendars/CalendarFeedSheet';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { WaitlistSection } from '../../components/parking/WaitlistSection';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { SectionHeader } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
@@ -27,6 +29,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
   const period = route.params?.period === 'past' ? 'past' : 'upcoming';
   const upcoming = useUpcomingBookings();
   const pastQuery = useMyPastBookings(buildingId, period === 'past');
+  const [isFeedOpen, setIsFeedOpen] = useState(false);
   const [bookingToChange, setBookingToChange] = useState<Booking>();
   const [bookingToCancel, setBookingToCancel] = useState<Booking>();
 
@@ -47,6 +50,13 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
             : undefined
         }
         parent="Book"
+        actions={
+          <IconButton
+            icon="calendar-outline"
+            label={t('calendars.title')}
+            onPress={() => setIsFeedOpen(true)}
+          />
+        }
         isNarrow
         controls={
           <>
@@ -88,6 +98,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
           </EmptyState>
         }
       />
+      {isFeedOpen && <CalendarFeedSheet onClose={() => setIsFeedOpen(false)} />}
       {bookingToChange && (
         <ChangeBookingSheet
           booking={bookingToChange}

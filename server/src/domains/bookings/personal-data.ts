@@ -3,8 +3,10 @@ import {
   ALL_ROWS,
   declareAnonymizedRows,
   declareDeletedRows,
+  selectName,
   type PersonalData,
 } from '../../personal-data/declaration';
+import { resources } from '../resources/tables';
 import { cancelFutureBookings } from './operations/cancel-booking';
 import { bookings, bookingSeries, isConfirmed, waitlistEntries } from './tables';
 
@@ -26,6 +28,7 @@ export const bookingPersonalData: PersonalData = {
         'createdAt',
         'updatedAt',
       ],
+      exportedLabels: { resourceName: selectName(resources, bookings.resourceId) },
       erased: {
         userId: null,
         title: null,

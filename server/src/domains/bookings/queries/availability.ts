@@ -9,10 +9,7 @@ import {
 } from '@lintel/core/rules/booking-rules';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import { parseSchedule, type ResourceSchedule } from '@lintel/core/rules/schedules';
-import {
-  formatUnixRange,
-  type TimeRange,
-} from '@lintel/core/rules/time-ranges';
+import { formatUnixRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, getTableColumns, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
