@@ -214,6 +214,13 @@ describe('removal from the disk', () => {
     expect((await Promise.all(urls.map((url) => listStoredFiles(server, url)))).flat()).toEqual([]);
   });
 
+  test('erasure finds a photo that is newer than the restored database', async () => {
+    const url = await uploadPhoto(employee);
+    await server.context.pool.query('DELETE FROM media_files WHERE owner_id = $1', [employee.id]);
+    await eraseUsers(employee);
+    expect(await listStoredFiles(server, url)).toEqual([]);
+  });
+
   test("a building's document outlives its uploader", async () => {
     const url = await addRoomDocument();
     await eraseUsers(employee);

@@ -6,7 +6,7 @@ import {
 } from '../../personal-data/declaration';
 import { deleteMedia } from './operations/delete-media';
 import { iterateUserPhotos, matchUserPhotos } from './queries';
-import { getMediaPath } from './storage';
+import { getMediaPath, removeIndexedPhotos } from './storage';
 import { mediaFiles } from './tables';
 
 export const mediaPersonalData: PersonalData = {
@@ -30,6 +30,7 @@ export const mediaPersonalData: PersonalData = {
   async onErasure(transaction, { userId, erasedBuildingIds }) {
     const isUnusedUpload = sql`${eq(mediaFiles.ownerId, userId)} and ${isNull(mediaFiles.recordId)}`;
     await deleteMedia(transaction, matchUserPhotos(userId));
+    await removeIndexedPhotos(transaction.config, userId);
     await deleteMedia(transaction, isUnusedUpload);
     await deleteMedia(transaction, inArray(mediaFiles.buildingId, erasedBuildingIds));
   },

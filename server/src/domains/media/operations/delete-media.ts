@@ -28,13 +28,13 @@ export async function deleteMedia(
 ): Promise<void> {
   for (;;) {
     const rows = await db
-      .select({ id: mediaFiles.id })
+      .select({ id: mediaFiles.id, ownerId: mediaFiles.ownerId })
       .from(mediaFiles)
       .where(condition)
       .limit(DELETION_BATCH_SIZE);
     if (rows.length === 0) return;
     const mediaIds = rows.map((row) => row.id);
-    await Promise.all(mediaIds.map((mediaId) => removeMediaDirectory(config, mediaId)));
+    await Promise.all(rows.map((row) => removeMediaDirectory(config, row)));
     await db.delete(mediaFiles).where(inArray(mediaFiles.id, mediaIds));
   }
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import {
   MAX_PHOTO_SIDE_PIXELS,
   MAX_UPLOAD_BYTES,
+  type MediaFile,
   type MediaPurpose,
 } from '@lintel/core/contract/media';
 import sharp, { type Sharp } from 'sharp';
@@ -14,22 +15,20 @@ const MAX_SIDE_PIXELS: Record<MediaPurpose, number> = {
   document: 5000,
 };
 const THUMBNAIL_SIDE_PIXELS = 480;
+const THUMBNAIL_QUALITY = 75;
 /** Tried in order until the output is within the size limit. */
 const JPEG_QUALITIES = [85, 70, 50, 30, 10];
+/** sharp's errors have no code; this is how libvips words a failed system call. */
+const IO_ERROR_MESSAGE = /(unix|system) error|write error/;
 
 // The cache would keep decoded images in memory and deleted files open.
 sharp.cache(false);
 
-export interface EncodedImage {
-  data: Buffer;
-  mimeType: string;
-  width: number;
-  height: number;
-}
+export type FileProperties = Omit<MediaFile, 'url'>;
 
 /** sharp writes no EXIF, XMP or IPTC metadata unless asked to. */
-function loadUprightImage(input: string | Buffer, maxSide: number): Sharp {
-  return sharp(input, { autoOrient: true, failOn: 'error' }).resize(maxSide, maxSide, {
+function loadUprightImage(path: string, maxSide: number): Sharp {
+  return sharp(path, { autoOrient: true, failOn: 'error' }).resize(maxSide, maxSide, {
     fit: 'inside',
     withoutEnlargement: true,
   });
@@ -40,22 +39,26 @@ function convertToJpeg(image: Sharp, quality: number): Sharp {
   return image.flatten({ background: 'white' }).jpeg({ quality, optimizeCoding: false });
 }
 
-function rejectDamagedImage(): never {
+function rethrowImageError(error: Error): never {
+  if (IO_ERROR_MESSAGE.test(error.message)) throw error;
   throw new ApiError('unsupported_type', 'file is a damaged or incomplete image');
 }
 
-async function renderImage(image: Sharp): Promise<EncodedImage> {
-  const { data, info } = await image
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectDamagedImage);
-  return { data, mimeType: `image/${info.format}`, width: info.width, height: info.height };
+/** Streams to the file, because output buffers would stay in memory until a garbage collection. */
+async function writeImage(image: Sharp, outputPath: string): Promise<FileProperties> {
+  const { format, size, width, height } = await image.toFile(outputPath).catch(rethrowImageError);
+  return { mimeType: `image/${format}`, sizeBytes: size, width, height };
 }
 
-/** Returns the image upright, without metadata and within the limits of `purpose`. */
-export async function encodeImage(path: string, purpose: MediaPurpose): Promise<EncodedImage> {
-  const { width, height, format } = await sharp(path, { limitInputPixels: false })
+/** Writes the image upright, without metadata and within the limits of `purpose`. */
+export async function encodeImage(
+  inputPath: string,
+  outputPath: string,
+  purpose: MediaPurpose,
+): Promise<FileProperties> {
+  const { width, height, format } = await sharp(inputPath, { limitInputPixels: false })
     .metadata()
-    .catch(rejectDamagedImage);
+    .catch(rethrowImageError);
   if (width * height > MAX_INPUT_PIXELS) {
     throw new ApiError(
       'too_large',
@@ -63,20 +66,21 @@ export async function encodeImage(path: string, purpose: MediaPurpose): Promise<
     );
   }
 
-  const maxSide = MAX_SIDE_PIXELS[purpose];
+  const loadImage = (): Sharp => loadUprightImage(inputPath, MAX_SIDE_PIXELS[purpose]);
   const maxBytes = MAX_UPLOAD_BYTES[purpose];
   // JPEG would blur the lines and text of a drawing.
   if (purpose === 'document' && format === 'png') {
-    const png = await renderImage(loadUprightImage(path, maxSide).png());
-    if (png.data.length <= maxBytes) return png;
+    const png = await writeImage(loadImage().png(), outputPath);
+    if (png.sizeBytes <= maxBytes) return png;
   }
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await renderImage(convertToJpeg(loadUprightImage(path, maxSide), quality));
-    if (jpeg.data.length <= maxBytes) return jpeg;
+    const jpeg = await writeImage(convertToJpeg(loadImage(), quality), outputPath);
+    if (jpeg.sizeBytes <= maxBytes) return jpeg;
   }
   throw new ApiError('too_large', `file cannot be encoded in ${maxBytes} bytes`);
 }
 
-export function encodeThumbnail({ data }: EncodedImage): Promise<EncodedImage> {
-  return renderImage(convertToJpeg(loadUprightImage(data, THUMBNAIL_SIDE_PIXELS), 75));
+export async function encodeThumbnail(inputPath: string, outputPath: string): Promise<void> {
+  const image = loadUprightImage(inputPath, THUMBNAIL_SIDE_PIXELS);
+  await writeImage(convertToJpeg(image, THUMBNAIL_QUALITY), outputPath);
 }

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
@@ -12,12 +12,11 @@ import { requireFirstRow } from '../../../db/errors';
 import { runTransaction } from '../../../db/transaction';
 import { lockActiveUser } from '../../accounts/queries';
 import { serializeMedia } from '../queries';
-import { getMediaDirectory, getMediaPath, removeMediaDirectory } from '../storage';
+import { createMediaDirectory, flushFile, getMediaPath, removeMediaDirectory } from '../storage';
 import { mediaFiles } from '../tables';
-import { encodeImage, encodeThumbnail } from './encode-image';
+import { encodeImage, encodeThumbnail, type FileProperties } from './encode-image';
 
 type Upload = ParsedInput<'uploadMedia'>;
-type FileProperties = Omit<MediaFile, 'url'>;
 
 const PDF_TYPE = 'application/pdf';
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -42,7 +41,7 @@ async function receiveUpload(path: string, { purpose, file }: Upload): Promise<n
       yield chunk;
     }
   }
-  await pipeline(readWithinLimit, createWriteStream(path, { flush: true }));
+  await pipeline(readWithinLimit, createWriteStream(path));
   return sizeBytes;
 }
 
@@ -63,13 +62,12 @@ async function writeImageVariants(
   purpose: MediaPurpose,
 ): Promise<FileProperties> {
   const uploadPath = getMediaPath(config, mediaId, 'upload');
-  const image = await encodeImage(uploadPath, purpose);
-  const thumbnail = await encodeThumbnail(image);
-  await writeFile(getMediaPath(config, mediaId, 'full'), image.data, { flush: true });
-  await writeFile(getMediaPath(config, mediaId, 'thumbnail'), thumbnail.data, { flush: true });
-  await rm(uploadPath);
-  const { data, ...properties } = image;
-  return { ...properties, sizeBytes: data.length };
+  const fullPath = getMediaPath(config, mediaId, 'full');
+  const thumbnailPath = getMediaPath(config, mediaId, 'thumbnail');
+  const properties = await encodeImage(uploadPath, fullPath, purpose);
+  await encodeThumbnail(fullPath, thumbnailPath);
+  await Promise.all([flushFile(fullPath), flushFile(thumbnailPath), rm(uploadPath)]);
+  return properties;
 }
 
 async function writeVariants(
@@ -79,12 +77,12 @@ async function writeVariants(
 ): Promise<FileProperties> {
   const { purpose } = upload;
   const uploadPath = getMediaPath(config, mediaId, 'upload');
-  await mkdir(getMediaDirectory(config, mediaId), { recursive: true, mode: 0o700 });
   const sizeBytes = await receiveUpload(uploadPath, upload);
   const mimeType = await detectMimeType(uploadPath, purpose);
   if (mimeType !== PDF_TYPE)
     return imageQueues[purpose](() => writeImageVariants(config, mediaId, purpose));
 
+  await flushFile(uploadPath);
   await rename(uploadPath, getMediaPath(config, mediaId, 'full'));
   return { mimeType, sizeBytes, width: null, height: null };
 }
@@ -95,7 +93,7 @@ export async function storeMedia(
   ownerId: string,
   upload: Upload,
 ): Promise<MediaFile> {
-  const { id } = await runTransaction(context, async ({ db, clock }) => {
+  const media = await runTransaction(context, async ({ db, clock }) => {
     await lockActiveUser(db, ownerId);
     return requireFirstRow(
       await db
@@ -104,8 +102,10 @@ export async function storeMedia(
         .returning(),
     );
   });
+  const { id } = media;
 
   try {
+    await createMediaDirectory(context.config, media);
     const properties = await writeVariants(context.config, id, upload);
     return await runTransaction(context, async ({ db }) => {
       await lockActiveUser(db, ownerId);
@@ -118,7 +118,7 @@ export async function storeMedia(
       return serializeMedia(row);
     });
   } catch (error) {
-    await removeMediaDirectory(context.config, id);
+    await removeMediaDirectory(context.config, media);
     await context.db.delete(mediaFiles).where(eq(mediaFiles.id, id));
     // If an erasure removed the directory, that is reported instead of the resulting I/O error.
     await lockActiveUser(context.db, ownerId);
