@@ -9,7 +9,7 @@ import type { MediaRow } from './tables';
  * Each upload has a directory of its own. Removing it removes every variant, and makes an upload
  * that is still in progress fail instead of writing more files.
  */
-export function getMediaDirectory({ dataDirectory }: ServerConfig, mediaId: string): string {
+function getMediaDirectory({ dataDirectory }: ServerConfig, mediaId: string): string {
   return join(dataDirectory, 'media', mediaId.slice(0, 2), mediaId);
 }
 

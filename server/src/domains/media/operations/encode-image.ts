@@ -9,10 +9,10 @@ import sharp, { type Sharp } from 'sharp';
 
 /** Admits the output of a 50-megapixel camera, 8192 × 6144. */
 const MAX_INPUT_PIXELS = 51_000_000;
-/** An A3 page at 300 dpi fits within the `document` limit. */
+/** The `document` limit is the largest texture that older phones can draw. */
 const MAX_SIDE_PIXELS: Record<MediaPurpose, number> = {
   photo: MAX_PHOTO_SIDE_PIXELS,
-  document: 5000,
+  document: 4096,
 };
 const THUMBNAIL_SIDE_PIXELS = 480;
 const THUMBNAIL_QUALITY = 75;
