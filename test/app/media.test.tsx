@@ -1,14 +1,20 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { PhotoField } from '@lintel/app/src/components/media/PhotoField';
+import { initializeI18n } from '@lintel/app/src/i18n/initialize';
 import { installPorts } from '@lintel/app/src/ports';
 import { defineLocalFile, downloadFile, exportFile } from '@lintel/app/src/services/files';
 import { pickPhotos } from '@lintel/app/src/services/photo-picker';
+import { selectBuilding } from '@lintel/app/src/stores/building';
+import { ThemeProvider } from '@lintel/app/src/theme/ThemeProvider';
 import { getMediaId } from '@lintel/core/contract/media';
-import { act, screen } from '@testing-library/react-native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createFakeDevice } from '../fakes/device';
@@ -164,6 +170,45 @@ describe('picking', () => {
     mockPhotoPicker({ photoCount: 5 });
 
     expect(await pickPhotos('library', { ...options, maxCount: 3 })).toHaveLength(3);
+  });
+});
+
+describe('the photo field of a form', () => {
+  function PhotoForm() {
+    const [photos, setPhotos] = useState([]);
+    return <PhotoField label="Photos" photos={photos} maxCount={2} onChange={setPhotos} />;
+  }
+
+  beforeEach(async () => {
+    installFakeDevice();
+    initializeI18n();
+    selectBuilding(await createBuilding(createFakeBackend()));
+    mockPhotoPicker({ photoCount: 2 });
+    await renderAsync(
+      <ThemeProvider>
+        <QueryClientProvider client={new QueryClient()}>
+          <PhotoForm />
+        </QueryClientProvider>
+      </ThemeProvider>,
+    );
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+  });
+
+  test('offers no more than maxCount photos', () => {
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  test('deletes the file of a removed photo', async () => {
+    await pressButton('Remove photo 1');
+
+    expect(listDeviceFiles()).toHaveLength(1);
+  });
+
+  test('opens the gallery at the pressed photo', async () => {
+    await pressButton('View photo 2');
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 });
 

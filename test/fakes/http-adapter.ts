@@ -50,7 +50,7 @@ export function parseRequest({ method, url, params, data, headers }: InternalAxi
 }
 
 /** Like axios's own adapters, throws unless `config.validateStatus` accepts `status`. */
-export function settleRequest(config: InternalAxiosRequestConfig, status: number, data: unknown) {
+function settleRequest(config: InternalAxiosRequestConfig, status: number, data: unknown) {
   const response = { config, status, data, statusText: '', headers: {} };
   if (config.validateStatus?.(status) ?? true) return response;
   throw new AxiosError(
