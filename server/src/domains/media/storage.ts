@@ -9,7 +9,7 @@ import type { MediaRow } from './tables';
  * Each upload has a directory of its own. Removing it removes every variant, and makes an upload
  * that is still in progress fail instead of writing more files.
  */
-function getMediaDirectory({ dataDirectory }: ServerConfig, mediaId: string): string {
+export function getMediaDirectory({ dataDirectory }: ServerConfig, mediaId: string): string {
   return join(dataDirectory, 'media', mediaId.slice(0, 2), mediaId);
 }
 
@@ -58,7 +58,8 @@ export async function removeMediaDirectory(
 export async function removeIndexedPhotos(config: ServerConfig, ownerId: string): Promise<void> {
   const indexDirectory = getPhotoIndexDirectory(config, ownerId);
   if (!existsSync(indexDirectory)) return;
-  for (const id of await readdir(indexDirectory)) await removeMediaDirectory(config, { id, ownerId });
+  for (const id of await readdir(indexDirectory))
+    await removeMediaDirectory(config, { id, ownerId });
   await removeDirectory(indexDirectory);
 }
 
