@@ -15,8 +15,10 @@ import { deletionHandlers } from './domains/deletion/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
+import { newsHandlers } from './domains/news/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers } from './domains/resources/handlers';
+import { serviceHandlers, serviceRequestHandlers } from './domains/services/handlers';
 import type { SocketContext } from './socket/types';
 
 export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
@@ -35,6 +37,9 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...calendarHandlers,
   ...chatHandlers,
   ...chatModerationHandlers,
+  ...newsHandlers,
+  ...serviceHandlers,
+  ...serviceRequestHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

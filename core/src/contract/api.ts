@@ -13,9 +13,12 @@ import { deletionEndpoints } from './deletion';
 import { healthEndpoints } from './health';
 import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
+import { newsEndpoints, type NewsEvents } from './news';
 import { notificationEndpoints, type NotificationEvents } from './notifications';
 import { parkingEndpoints, type ParkingEvents } from './parking';
 import { resourceEndpoints, type ResourceEvents } from './resources';
+import { serviceRequestEndpoints } from './service-requests';
+import { serviceEndpoints, type ServiceEvents } from './services';
 
 export const endpoints = {
   ...accountEndpoints,
@@ -33,6 +36,9 @@ export const endpoints = {
   ...calendarEndpoints,
   ...chatModerationEndpoints,
   ...chatEndpoints,
+  ...newsEndpoints,
+  ...serviceRequestEndpoints,
+  ...serviceEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -53,7 +59,9 @@ export type SocketEvents = AccountEvents &
   AvailabilityEvents &
   ParkingEvents &
   ChatModerationEvents &
-  ChatEvents;
+  ChatEvents &
+  NewsEvents &
+  ServiceEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

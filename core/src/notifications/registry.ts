@@ -1,12 +1,16 @@
 import { bookingNotificationKinds } from './kinds/bookings';
 import { chatNotificationKinds } from './kinds/chat';
 import { memberNotificationKinds } from './kinds/members';
+import { newsNotificationKinds } from './kinds/news';
+import { serviceNotificationKinds } from './kinds/services';
 
 /** The keys are stored in the database, so renaming one needs a migration. */
 export const notificationKinds = {
   ...memberNotificationKinds,
   ...bookingNotificationKinds,
   ...chatNotificationKinds,
+  ...newsNotificationKinds,
+  ...serviceNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

@@ -7,8 +7,10 @@ import { chatPersonalData } from '../domains/chat/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
+import { newsPersonalData } from '../domains/news/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
 import { resourcePersonalData } from '../domains/resources/personal-data';
+import { servicePersonalData } from '../domains/services/personal-data';
 import { queuePersonalData } from '../queue/personal-data';
 import type { PersonalData } from './declaration';
 
@@ -26,4 +28,6 @@ export const personalDataMap: PersonalData[] = [
   deletionPersonalData,
   calendarPersonalData,
   chatPersonalData,
+  newsPersonalData,
+  servicePersonalData,
 ];

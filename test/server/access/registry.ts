@@ -9,8 +9,10 @@ import { deletionSamples } from './samples/deletion';
 import { healthSamples } from './samples/health';
 import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
+import { newsSamples } from './samples/news';
 import { notificationSamples } from './samples/notifications';
 import { resourceSamples } from './samples/resources';
+import { serviceSamples } from './samples/services';
 
 export const accessSamples: AccessSamples = {
   ...accountSamples,
@@ -25,4 +27,6 @@ export const accessSamples: AccessSamples = {
   ...accountSecuritySamples,
   ...calendarSamples,
   ...chatSamples,
+  ...newsSamples,
+  ...serviceSamples,
 };

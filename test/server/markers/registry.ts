@@ -6,7 +6,9 @@ import { calendarMarkers } from './calendars';
 import { chatMarkers } from './chat';
 import type { MarkerSource } from './marker-source';
 import { mediaMarkers } from './media';
+import { newsMarkers } from './news';
 import { notificationMarkers } from './notifications';
+import { serviceMarkers } from './services';
 
 export const markerSources: MarkerSource[] = [
   accountMarkers,
@@ -17,4 +19,6 @@ export const markerSources: MarkerSource[] = [
   accountSecurityMarkers,
   calendarMarkers,
   chatMarkers,
+  newsMarkers,
+  serviceMarkers,
 ];

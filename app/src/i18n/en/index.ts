@@ -18,6 +18,7 @@ import { privacy } from './privacy';
 import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
 import { series } from './series';
+import { serviceErrors, services, serviceRequests } from './services';
 
 const errors = {
   ...commonErrors,
@@ -28,6 +29,7 @@ const errors = {
   ...mediaErrors,
   ...deletionErrors,
   ...chatErrors,
+  ...serviceErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -56,4 +58,6 @@ export const en = {
   waitlist,
   series,
   calendars,
+  services,
+  serviceRequests,
 };

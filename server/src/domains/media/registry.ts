@@ -1,5 +1,10 @@
 import { profilePhotoAttachment } from '../accounts/attachments';
 import { messagePhotoAttachment } from '../chat/attachments';
+import { newsImageAttachment } from '../news/attachments';
 import type { AttachmentType } from './attachment-type';
 
-export const attachmentTypes: AttachmentType[] = [profilePhotoAttachment, messagePhotoAttachment];
+export const attachmentTypes: AttachmentType[] = [
+  profilePhotoAttachment,
+  messagePhotoAttachment,
+  newsImageAttachment,
+];
