@@ -5,7 +5,7 @@ import { createFakeDevice } from '../fakes/device';
 import { getUser } from '../fakes/domains/accounts';
 import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
 import { createBuilding, createUser } from '../support/factories';
-import { advanceTime, openTab, pressButton } from './support/actions';
+import { advanceTime, openTab, pressButton, setOnline } from './support/actions';
 import { renderApp, renderAppAs, signIn } from './support/render-app';
 
 async function confirmDeletion() {
@@ -78,8 +78,8 @@ test('shows the date at the next connection when every response was lost', async
   device.network.interceptCalls('requestDeletion', dropResponse);
   await confirmDeletion();
 
-  device.network.setSocketReachable(true);
-  await advanceTime();
+  await setOnline(device, false);
+  await setOnline(device, true);
 
   expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
 });

@@ -1,4 +1,8 @@
-import type { DeletionPreview, Successor } from '@lintel/core/contract/deletion';
+import {
+  ERASURE_DELAY_DAYS,
+  type DeletionPreview,
+  type Successor,
+} from '@lintel/core/contract/deletion';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,11 +10,13 @@ import { useAction } from '../../hooks/useAction';
 import { downloadPersonalData, requestDeletion } from '../../services/deletion';
 import { spacing } from '../../theme/metrics';
 import { formatDeviceDate } from '../../utils/format-device-time';
-import { ScreenActions } from '../layout/StandaloneScreen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Section } from '../ui/Section';
+import { SplitColumns } from '../ui/SplitColumns';
+import { Text } from '../ui/Text';
 import { DeletionSummary } from './DeletionSummary';
 import { SuccessorSection, type Promotion } from './SuccessorSection';
 
@@ -41,38 +47,49 @@ export function DeletionForm({ email, preview }: DeletionFormProps): ReactNode {
 
   return (
     <>
-      <DeletionSummary preview={preview} eraseMessages={eraseMessages} />
-      {preview.counts.messages !== undefined && (
-        <Card style={styles.option}>
-          <Checkbox
-            label={t('deletion.eraseMessages')}
-            isChecked={eraseMessages}
-            onChange={setEraseMessages}
+      <SplitColumns>
+        <>
+          <DeletionSummary preview={preview} eraseMessages={eraseMessages} />
+          {preview.counts.messages !== undefined && (
+            <Card style={styles.option}>
+              <Checkbox
+                label={t('deletion.eraseMessages')}
+                isChecked={eraseMessages}
+                onChange={setEraseMessages}
+              />
+            </Card>
+          )}
+        </>
+        <>
+          <SuccessorSection
+            promotions={promotions}
+            onChange={(buildingId, successor) =>
+              setChosenSuccessors({ ...chosenSuccessors, [buildingId]: successor })
+            }
           />
-        </Card>
-      )}
-      <SuccessorSection
-        promotions={promotions}
-        onChange={(buildingId, successor) =>
-          setChosenSuccessors({ ...chosenSuccessors, [buildingId]: successor })
-        }
-      />
-      <ScreenActions>
-        <Button
-          variant="outline"
-          icon="download-outline"
-          label={t('deletion.download.first')}
-          isBusy={download.isPending}
-          onPress={download.run}
-        />
-        <Button
-          variant="danger"
-          label={t('deletion.title')}
-          // The request wipes the device, which would discard a download in progress.
-          disabled={download.isPending}
-          onPress={() => setIsConfirming(true)}
-        />
-      </ScreenActions>
+          <Section title={t('deletion.sections.actions')}>
+            <Card>
+              <Text color="secondary">
+                {t('deletion.gracePeriod', { dayCount: ERASURE_DELAY_DAYS })}
+              </Text>
+              <Button
+                variant="outline"
+                icon="download-outline"
+                label={t('deletion.download.first')}
+                isBusy={download.isPending}
+                onPress={download.run}
+              />
+              <Button
+                variant="danger"
+                label={t('deletion.title')}
+                // The request wipes the device, which would discard a download in progress.
+                disabled={download.isPending}
+                onPress={() => setIsConfirming(true)}
+              />
+            </Card>
+          </Section>
+        </>
+      </SplitColumns>
       {isConfirming && (
         <ConfirmSheet
           title={t('deletion.confirm.title')}

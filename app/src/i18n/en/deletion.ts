@@ -8,7 +8,10 @@ export const deletion = {
     endedAtRequest: 'Right away',
     erased: 'Erased on {{date}}',
     kept: 'Kept, shown as “Deleted user”',
+    actions: 'Before you go',
   },
+  gracePeriod:
+    'Take a copy of your records and photos if you want one. After the request you have {{dayCount}} days to change your mind.',
   signedOut: 'You are signed out',
   deviceCount_one: '{{count}} device',
   deviceCount_other: '{{count}} devices',
@@ -34,7 +37,7 @@ export const deletion = {
   eraseMessages: 'Also erase the text of my messages',
   successor: {
     title: 'Who takes over from you',
-    role: 'Becomes manager of {{name}} right away',
+    role: 'Becomes manager of {{name}}',
     change: 'Change',
     choose: 'Choose the new manager',
     search: 'Search members',

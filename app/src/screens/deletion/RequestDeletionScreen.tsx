@@ -19,7 +19,7 @@ function DeletionPreviewPage({ email }: { email: string }): ReactNode {
   const preview = useDeletionPreview();
   const parent = useAccountScreenName();
   return (
-    <StandaloneScreen>
+    <StandaloneScreen isWide>
       <ScreenHeader
         title={t('deletion.title')}
         subtitle={t('deletion.subtitle')}
