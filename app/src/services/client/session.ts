@@ -75,8 +75,12 @@ export async function signOut(): Promise<void> {
 
 /** Signs out after the server has ended the session. */
 export async function clearSession(): Promise<void> {
-  await updateSessionState({ user: null, passwordRemoved: false });
-  await Promise.all([deleteUserData(), getPorts().tokenStore.clear()]);
+  const { tokenStore } = getPorts();
+  // Only a response of the server can delete the HttpOnly cookie.
+  const hasPendingSignOut = tokenStore.usesRefreshCookie;
+  await updateSessionState({ user: null, hasPendingSignOut, passwordRemoved: false });
+  await Promise.all([deleteUserData(), tokenStore.clear()]);
+  void sendPendingSignOut();
 }
 
 /** Like `clearSession`, and tells the user unless their own deletion request is the cause. */
