@@ -15,9 +15,12 @@ export type RouteAccess =
   | 'member'
   | 'manager';
 
-export interface MenuItem {
+export interface RouteLabel {
   labelKey: ParseKeys;
   icon: IconName;
+}
+
+export interface MenuItem extends RouteLabel {
   activeIcon: IconName;
   useBadgeCount?(building: Building): number | undefined;
 }
@@ -29,6 +32,8 @@ export interface RouteDefinition<Props = object> {
   access: RouteAccess;
   /** Lists a tab in the tab bar and sidebar, or a manager's route in the sidebar's Admin group. */
   menuItem?: MenuItem;
+  /** Lists a route that has no `menuItem` in the search palette. It must need no parameters. */
+  paletteItem?: RouteLabel;
   /** The route under which this one is highlighted. Without one, there is no tab bar or sidebar. */
   parent?: ScreenName;
   /** For a screen that has its own control at the bottom edge. */
