@@ -65,9 +65,12 @@ export function startOutboxWorker(): Unsubscribe {
     isSending = true;
     clearTimeout(retryTimer);
     for (let item = findNextItem(); item; item = findNextItem()) {
+      const wasConnected = useSocketStore.getState().isConnected;
       const isSettled = await attemptDelivery(item);
       if (!isSettled) {
-        retryTimer = setTimeout(sendQueuedItems, retryDelayMs);
+        // A connection that came up during the attempt could not start a new one.
+        const hasReconnected = !wasConnected && useSocketStore.getState().isConnected;
+        retryTimer = setTimeout(sendQueuedItems, hasReconnected ? 0 : retryDelayMs);
         retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
         break;
       }
