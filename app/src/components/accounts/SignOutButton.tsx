@@ -1,12 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../services/client/session';
+import { useOutboxStore } from '../../services/outbox/queue';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function SignOutButton({ isPlain }: { isPlain?: boolean }): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const unsentCount = useOutboxStore(({ items }) => items.length);
+  const warning = unsentCount > 0 ? `${t('outbox.signOutWarning', { count: unsentCount })} ` : '';
   return (
     <>
       <Button
@@ -19,7 +22,7 @@ export function SignOutButton({ isPlain }: { isPlain?: boolean }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={t('accounts.signOut.title')}
-          message={t('accounts.signOut.message')}
+          message={warning + t('accounts.signOut.message')}
           confirmLabel={t('accounts.signOut.label')}
           onConfirm={() => void signOut()}
           onClose={() => setIsConfirming(false)}
