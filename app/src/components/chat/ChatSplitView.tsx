@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ export function ChatSplitView({ conversationId }: { conversationId?: string }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const screenStyles = useScreenStyles();
+  const isFocused = useIsFocused();
   const building = useBuilding();
   const query = useConversations(building.id);
   const conversations = useListedConversations(conversationId);
@@ -68,7 +70,8 @@ export function ChatSplitView({ conversationId }: { conversationId?: string }): 
                       trailing={<ConversationAction conversation={selected} />}
                     />
                   </View>
-                  <Thread key={selected.id} conversation={selected} />
+                  {/* A hidden list cannot follow new messages, so it starts afresh on return. */}
+                  {isFocused && <Thread key={selected.id} conversation={selected} />}
                 </>
               ) : (
                 <ConversationPlaceholder />

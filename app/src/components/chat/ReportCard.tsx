@@ -30,7 +30,7 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
   const closeOverlay = (): void => setOverlay(undefined);
   const dismissal = useAction(async () => {
     await dismissMessageReports(message);
-    showToast(t('moderation.dismiss.done'));
+    showToast(t('moderation.dismissed'));
   });
 
   return (

@@ -94,14 +94,14 @@ export const chat = {
 
 export const moderation = {
   title: 'Chat reports',
-  subtitle: 'Reported messages and muted members',
+  subtitle: 'Review, delete or mute',
   adminRow: 'Reported messages',
   view: 'Show',
   reports: 'Reports',
   muted: 'Muted',
   reportedBy: 'Reported by {{name}}',
   source: { building: 'Building chat', direct: 'Direct conversation' },
-  dismiss: { label: 'Dismiss report', done: 'Report dismissed' },
+  dismissed: 'Report dismissed',
   mute: {
     label: 'Mute sender',
     title: 'Mute {{name}}?',

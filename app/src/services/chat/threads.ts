@@ -55,7 +55,12 @@ async function fetchThread(scope: ConversationScope): Promise<Message[]> {
 
   const deletedIds = new Set(messages.filter(({ deleted }) => deleted).map(({ id }) => id));
   loadedMessages.filter(({ id }) => deletedIds.has(id)).forEach(deleteCachedPhoto);
-  return messages.reverse();
+
+  // An older page can have been loaded during this reload.
+  const olderMessages = page.nextCursor
+    ? []
+    : getCachedThread(scope).filter(({ sequence }) => sequence < oldestMessage.sequence);
+  return [...olderMessages, ...messages.reverse()];
 }
 
 export function useThread(scope: ConversationScope): UseQueryResult<Message[]> {
