@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { getListedConversation, listMessageTexts } from '../support/chat';
 import { createChat, sendMessage } from '../support/chat-server';
+import { runErasure } from '../support/deletion';
 import { downloadMedia, uploadPhoto } from '../support/media';
 import { setUpServer } from '../support/set-up-server';
 
@@ -112,6 +113,27 @@ describe('a report', () => {
     const deletion = manager.call('deleteMessage', { ...messageKey, buildingId });
 
     await expect(deletion).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('a partner who asked for deletion', () => {
+  test('loses name and photo at the request, and keeps the text', async () => {
+    const { mira, ines, direct } = await createDirectMessage();
+
+    await mira.call('requestDeletion', {});
+
+    expect((await ines.call('listMessages', direct)).items).toMatchObject([
+      { senderId: null, senderName: 'Deleted user', text: 'Private', photoUrl: null },
+    ]);
+  });
+
+  test('loses the text too at erasure, if they chose that', async () => {
+    const { mira, ines, direct } = await createDirectMessage();
+    await mira.call('requestDeletion', { eraseMessages: true });
+
+    await runErasure(server);
+
+    expect(await listMessageTexts(ines, direct)).toEqual([null]);
   });
 });
 

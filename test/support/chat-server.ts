@@ -1,19 +1,35 @@
-import { createSocketTransport } from '@lintel/app/src/adapters/socket-io';
+import { randomUUID } from 'node:crypto';
 import type { RequestInput } from '@lintel/core/contract/api';
-import type { ConversationScope } from '@lintel/core/contract/chat';
-import type { ApiClient } from './api-client';
-import { getChannelScope, openDirectScope, sendOverTransport } from './chat';
+import type { ConversationScope, Message } from '@lintel/core/contract/chat';
+import { ApiError } from '@lintel/core/contract/errors';
+import { io } from 'socket.io-client';
+import type { ApiClient, Backend } from './api-client';
+import { getChannelScope, openDirectScope } from './chat';
 import { insertTestMember, insertTestUser } from './stored-users';
 import type { TestServer } from './test-server';
 import { DEFAULT_TIME_ZONE } from './time';
 
-export function sendMessage(
-  server: { url: string },
+const ACK_TIMEOUT_MS = 15_000;
+
+/** Sends one message over a socket of its own. Returns the message or throws `ApiError`. */
+export async function sendMessage(
+  server: Backend & { url: string },
   user: Pick<ApiClient, 'tokens'>,
-  scope: ConversationScope,
-  fields?: Partial<RequestInput<'message:send'>>,
-) {
-  return sendOverTransport(createSocketTransport(server.url), user, scope, fields);
+  { conversationId }: ConversationScope,
+  fields: Partial<RequestInput<'message:send'>> = { text: 'Hello' },
+): Promise<Message> {
+  const socket = io(server.url, {
+    transports: ['websocket'],
+    forceNew: true,
+    auth: { token: user.tokens.accessToken },
+    ca: server.axiosConfig.httpsAgent?.options.ca,
+  });
+  const result = await socket
+    .timeout(ACK_TIMEOUT_MS)
+    .emitWithAck('message:send', { id: randomUUID(), conversationId, ...fields })
+    .finally(() => socket.disconnect());
+  if (result.code) throw new ApiError(result.code, result.message);
+  return result;
 }
 
 /** A building with its channel, and a direct conversation between two of its three employees. */
