@@ -112,7 +112,9 @@ test('shows 120 missed messages once each, in order', async ({ server, openAppAs
       .evaluate((element) => element.scrollIntoView({ block: 'end' }));
     const expectedRun = expectedNumbers.slice(endIndex - 10, endIndex);
     await expect
-      .poll(async () => (await listRenderedNumbers(page)).filter((number) => expectedRun.includes(number)))
+      .poll(async () =>
+        (await listRenderedNumbers(page)).filter((number) => expectedRun.includes(number)),
+      )
       .toEqual(expectedRun);
   }
 });

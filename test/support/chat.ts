@@ -21,4 +21,3 @@ export async function listMessageTexts(user: ApiClient, scope: ConversationScope
   const { items } = await user.call('listMessages', { ...scope, limit: 1000 });
   return items.map(({ text }) => text).reverse();
 }
-
