@@ -1,7 +1,5 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { Agent } from 'node:https';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createAdjustableClock } from '@lintel/dev/server/adjustable-clock';
@@ -10,6 +8,7 @@ import { buildServer, type ServerOptions } from '@lintel/server/build-server';
 import { jobHandlers } from '@lintel/server/jobs';
 import { createLogger } from '@lintel/server/logging';
 import { createTestDatabase } from './database';
+import { findFreePort } from './free-port';
 import { startMailbox } from './mailbox';
 import { DEFAULT_NOW } from './time';
 import { waitUntil } from './wait';
@@ -17,14 +16,6 @@ import { waitUntil } from './wait';
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 const PINO_ERROR_LEVEL = 50;
-
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** The real server, in this process, with its own database, mailbox, files and a stopped clock. */
 export async function startTestServer(
