@@ -8,4 +8,3 @@ export async function findFreePort() {
   await once(server.close(), 'close');
   return port;
 }
-

@@ -1,5 +1,5 @@
+import { eq, not, sql } from 'drizzle-orm';
 import {
-  ALL_ROWS,
   declareAnonymizedRows,
   declareDeletedRows,
   declareUnownedTable,
@@ -15,7 +15,8 @@ export const chatPersonalData: PersonalData = {
       erased: { senderId: null, photoUrl: null },
       erasedWithMessages: { text: null, deleted: true },
       kept: ['id', 'conversationId', 'sequence', 'text', 'sentAt', 'deleted'],
-      counts: { messages: ALL_ROWS },
+      counts: { messages: not(messages.deleted) },
+      buildingId: sql`(select ${conversations.buildingId} from ${conversations} where ${eq(conversations.id, messages.conversationId)})`,
     }),
     declareAnonymizedRows(messageReports, {
       owner: messageReports.reporterId,
