@@ -4,10 +4,12 @@ import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
+import { seedNews } from './news';
 import { seedNotifications } from './notifications';
 import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
+import { seedServices } from './services';
 
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedResources,
@@ -15,6 +17,8 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedProfilePhotos,
   seedChat,
   seedNotifications,
+  seedNews,
+  seedServices,
 ];
 
 export async function seedDatabaseIfEmpty(

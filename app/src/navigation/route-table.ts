@@ -7,7 +7,9 @@ import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
 import { homeRoutes } from './routes/home';
+import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
+import { serviceRoutes } from './routes/services';
 
 /** The first route of each access level is the screen on which that level opens. */
 const typedRoutes = {
@@ -19,6 +21,8 @@ const typedRoutes = {
   ...notificationRoutes,
   ...deletionRoutes,
   ...chatRoutes,
+  ...newsRoutes,
+  ...serviceRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

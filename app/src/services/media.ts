@@ -5,7 +5,7 @@ import {
   type MediaPurpose,
   type MediaVariant,
 } from '@lintel/core/contract/media';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { LocalFile, TransferOptions } from '../file-store';
 import { getPorts } from '../ports';
@@ -88,12 +88,12 @@ async function loadImage(
   return requireUri(file);
 }
 
-/** Resolves to a local URI. A media URL is downloaded once, into the open building's cache. */
-export function useImageUri(source: ImageSource, variant: MediaVariant): UseQueryResult<string> {
-  const buildingId = useBuildingStore(({ building }) =>
-    building?.status === 'active' ? building.id : null,
-  );
-  return useQuery({
+function defineImageQuery(
+  source: ImageSource,
+  variant: MediaVariant,
+  buildingId: string | null,
+): UseQueryOptions<string> {
+  return {
     queryKey: [IMAGE_KEY, buildingId, source, variant],
     queryFn: () =>
       typeof source === 'string' ? loadImage(source, variant, buildingId) : requireUri(source),
@@ -101,7 +101,24 @@ export function useImageUri(source: ImageSource, variant: MediaVariant): UseQuer
     // The system can evict the file, and a URI is not valid after a restart.
     staleTime: 0,
     meta: { maxStoredAgeMs: 0 },
-  });
+  };
+}
+
+/** Resolves to a local URI. A media URL is downloaded once, into the open building's cache. */
+export function useImageUri(source: ImageSource, variant: MediaVariant): UseQueryResult<string> {
+  const buildingId = useBuildingStore(({ building }) =>
+    building?.status === 'active' ? building.id : null,
+  );
+  return useQuery(defineImageQuery(source, variant, buildingId));
+}
+
+/** Caches an image before it is shown. Never rejects: showing the image tries again. */
+export function prefetchImage(
+  url: string,
+  variant: MediaVariant,
+  buildingId: string,
+): Promise<void> {
+  return queryClient.prefetchQuery(defineImageQuery(url, variant, buildingId));
 }
 
 /** Drops every cached photo, because the cache does not record whose each one is. */

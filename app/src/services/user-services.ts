@@ -13,12 +13,15 @@ import { openSocket, type EventHandlers } from './client/socket';
 import { startFileCleanupService } from './files';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { memberEventHandlers } from './members';
+import { startNewsDraftService } from './news/drafts';
+import { newsEventHandlers } from './news/posts';
 import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers } from './notifications';
 import { startOutboxService } from './outbox/service';
 import { parkingEventHandlers } from './parking';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
+import { serviceEventHandlers } from './services';
 
 const EVENT_HANDLERS: EventHandlers[] = [
   accountEventHandlers,
@@ -34,6 +37,8 @@ const EVENT_HANDLERS: EventHandlers[] = [
   moderationEventHandlers,
   availabilityEventHandlers,
   parkingEventHandlers,
+  newsEventHandlers,
+  serviceEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -45,6 +50,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startHiddenPeopleService,
   startDraftService,
   startOutboxService,
+  startNewsDraftService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo, type StaticScreenName } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { NEWS_ICON } from '../news/NewsIcon';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -20,6 +21,14 @@ const WORKPLACE_LINKS: WorkplaceLink[] = [
     icon: 'calendar-outline',
     titleKey: 'bookings.mine.title',
     detailKey: 'more.bookingsDetail',
+  },
+  { screen: 'NewsList', ...NEWS_ICON, titleKey: 'news.title', detailKey: 'news.moreDetail' },
+  {
+    screen: 'MyServiceRequests',
+    icon: 'cafe-outline',
+    tone: 'success',
+    titleKey: 'serviceRequests.mine.title',
+    detailKey: 'serviceRequests.mine.moreDetail',
   },
   {
     screen: 'Admin',

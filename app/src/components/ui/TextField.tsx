@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   error?: string;
   hint?: string;
+  /** The height of an empty multiline field. */
+  minLineCount?: number;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -31,6 +33,7 @@ export function TextField({
   icon,
   error,
   hint,
+  minLineCount,
   trailing,
   secureTextEntry,
   onFocus,
@@ -60,7 +63,13 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           keyboardAppearance={scheme}
           secureTextEntry={secureTextEntry && !isRevealed}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            minLineCount !== undefined && {
+              minHeight: minLineCount * typography.body.lineHeight + 2 * spacing.md,
+            },
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -11,6 +11,7 @@ import { home } from './home';
 import { mediaErrors, media } from './media';
 import { memberErrors, members } from './members';
 import { more } from './more';
+import { news } from './news';
 import { notifications } from './notifications';
 import { outbox } from './outbox';
 import { parking, waitlist } from './parking';
@@ -60,4 +61,5 @@ export const en = {
   calendars,
   services,
   serviceRequests,
+  news,
 };

@@ -22,13 +22,10 @@ export const services = {
     manager: 'Add the canteen, the concierge or anything else that the building offers.',
     employee: 'Once a manager adds them, you will find their hours and menus here.',
   },
-  deactivate: {
-    label: 'Deactivate',
-    title: 'Deactivate {{name}}?',
-    message: 'It leaves the Services tab until you reactivate it. Open requests stay in the queue.',
-    done: '{{name}} was deactivated',
-  },
-  reactivate: { label: 'Reactivate', done: '{{name}} is available again' },
+  deactivationMessage:
+    'It leaves the Services tab until you reactivate it. Open requests stay in the queue.',
+  deactivated: '{{name}} was deactivated',
+  reactivated: '{{name}} is available again',
 };
 
 export const serviceRequests = {
@@ -47,6 +44,7 @@ export const serviceRequests = {
   replyHint: '{{name}} is notified and can read your reply.',
   mine: {
     title: 'My requests',
+    moreDetail: 'To the concierge and other services',
     emptyTitle: 'No requests yet',
     emptyMessage: 'Choose Request on a service, then follow it here.',
   },

@@ -4,6 +4,8 @@ import { InviteCodeCard } from '../../components/buildings/InviteCodeCard';
 import { ReportedMessagesRow } from '../../components/chat/ReportedMessagesRow';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
+import { NEWS_ICON } from '../../components/news/NewsIcon';
+import { ServiceQueueRow } from '../../components/services/ServiceQueueRow';
 import { ActionTile } from '../../components/ui/ActionTile';
 import { Badge } from '../../components/ui/Badge';
 import { Grid } from '../../components/ui/Grid';
@@ -34,6 +36,7 @@ export function AdminScreen(): ReactNode {
                   trailing={<Badge count={pending} />}
                   onPress={() => navigateTo('Members', { status: 'pending' })}
                 />
+                <ServiceQueueRow />
                 <ReportedMessagesRow />
               </RowGroup>
             )}
@@ -55,6 +58,17 @@ export function AdminScreen(): ReactNode {
             tone="success"
             label={t('members.title')}
             onPress={() => navigateTo('Members')}
+          />
+          <ActionTile
+            icon="cafe-outline"
+            tone="peach"
+            label={t('services.title')}
+            onPress={() => navigateTo('ManageServices')}
+          />
+          <ActionTile
+            {...NEWS_ICON}
+            label={t('news.title')}
+            onPress={() => navigateTo('NewsList')}
           />
         </Grid>
       </Section>

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { replaceScreen } from '../../services/navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { NEWS_ICON } from './NewsIcon';
+
+export function MissingPost(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState {...NEWS_ICON} title={t('news.missing.title')} message={t('news.missing.message')}>
+      <Button
+        isSmall
+        variant="soft"
+        label={t('news.missing.action')}
+        onPress={() => replaceScreen('NewsList')}
+      />
+    </EmptyState>
+  );
+}

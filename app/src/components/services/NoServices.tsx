@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBuilding } from '../../stores/building';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+export function NoServices({ onAdd }: { onAdd?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useBuilding();
+  return (
+    <EmptyState
+      icon="cafe-outline"
+      tone="success"
+      title={t('services.none.title')}
+      message={t(`services.none.${role}`)}
+    >
+      {role === 'manager' && onAdd && (
+        <Button isSmall icon="add" label={t('services.add')} onPress={onAdd} />
+      )}
+    </EmptyState>
+  );
+}

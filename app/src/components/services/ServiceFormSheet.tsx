@@ -1,0 +1,126 @@
+import {
+  SERVICE_KINDS,
+  serviceFieldsSchema,
+  type Service,
+  type ServiceKind,
+} from '@lintel/core/contract/services';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createService, updateService } from '../../services/services';
+import { useBuilding } from '../../stores/building';
+import { showToast } from '../../stores/toast';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { ActivationButton } from '../admin/ActivationButton';
+import { ServiceIcon } from './ServiceIcon';
+import { getInfoTitleKey } from './ServiceInfo';
+
+const serviceFormSchema = serviceFieldsSchema.omit({ active: true });
+
+interface ServiceFormSheetProps {
+  /** The service to edit; without it, the form adds one. */
+  service?: Service;
+  onClose(): void;
+}
+
+export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: buildingId } = useBuilding();
+  const form = useSchemaForm({
+    schema: serviceFormSchema,
+    defaultValues: service ?? {
+      kind: 'canteen',
+      name: t('services.kinds.canteen'),
+      hours: '',
+      description: '',
+      info: '',
+      acceptsRequests: false,
+    },
+    onSubmit: async (values) => {
+      if (service) await updateService({ ...values, buildingId, serviceId: service.id });
+      else await createService({ ...values, buildingId });
+      showToast(t(service ? 'services.saved' : 'services.added', { name: values.name }));
+      onClose();
+    },
+  });
+  const [kind, acceptsRequests] = useWatch({
+    control: form.control,
+    name: ['kind', 'acceptsRequests'],
+  });
+
+  function suggestName(serviceKind: ServiceKind): string {
+    return serviceKind === 'other' ? '' : t(`services.kinds.${serviceKind}`);
+  }
+
+  function changeKind(nextKind: ServiceKind): void {
+    if (form.getValues('name') === suggestName(kind)) form.setValue('name', suggestName(nextKind));
+    form.setValue('kind', nextKind, { shouldDirty: true });
+  }
+
+  async function setActive({ id: serviceId, name }: Service, active: boolean): Promise<void> {
+    await updateService({ buildingId, serviceId, active });
+    showToast(t(active ? 'services.reactivated' : 'services.deactivated', { name }));
+    if (!form.isDirty) onClose();
+  }
+
+  return (
+    <Sheet
+      leading={<ServiceIcon kind={kind} />}
+      title={t(service ? 'services.edit' : 'services.add')}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+    >
+      <ChipGroup
+        label={t('services.kind')}
+        options={SERVICE_KINDS.map((value) => ({ value, label: t(`services.kinds.${value}`) }))}
+        value={kind}
+        onChange={changeKind}
+      />
+      <FormTextField form={form} name="name" label={t('services.name')} />
+      <FormTextField
+        form={form}
+        name="hours"
+        label={t('services.hours')}
+        placeholder={t('services.hoursExample')}
+      />
+      <FormTextField
+        form={form}
+        name="description"
+        multiline
+        minLineCount={2}
+        label={t('services.description')}
+      />
+      <FormTextField
+        form={form}
+        name="info"
+        multiline
+        label={t(getInfoTitleKey(kind))}
+        hint={t('services.infoHint')}
+      />
+      <Checkbox
+        label={t('services.acceptsRequests')}
+        isChecked={acceptsRequests}
+        onChange={(isChecked) => form.setValue('acceptsRequests', isChecked, { shouldDirty: true })}
+      />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Column gap="sm">
+        <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+        {service && (
+          <ActivationButton
+            name={service.name}
+            isActive={service.active}
+            consequence={t('services.deactivationMessage')}
+            onChange={(active) => setActive(service, active)}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}

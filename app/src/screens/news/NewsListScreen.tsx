@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { NewsCard } from '../../components/news/NewsCard';
+import { NEWS_ICON } from '../../components/news/NewsIcon';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { navigateTo } from '../../services/navigation';
+import { listStoredNewsPosts, useNewsPosts } from '../../services/news/posts';
+import { useBuilding } from '../../stores/building';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
+
+export function NewsListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const query = useNewsPosts(building.id);
+  const columnCount = useCardColumnCount();
+
+  return (
+    <ListScreen
+      title={t('news.title')}
+      subtitle={building.name}
+      parent="Home"
+      actions={
+        building.role === 'manager' && (
+          <Button
+            isSmall
+            icon="add"
+            label={t('news.write')}
+            onPress={() => navigateTo('NewsEditor')}
+          />
+        )
+      }
+      query={query}
+      items={query.data ?? (query.isPaused ? listStoredNewsPosts(building.id) : undefined)}
+      getKey={(post) => post.id}
+      cardColumnCount={columnCount}
+      renderCard={(post) => <NewsCard post={post} />}
+      emptyState={
+        <EmptyState
+          {...NEWS_ICON}
+          title={t('news.none.title')}
+          message={t(`news.none.${building.role}`)}
+        />
+      }
+    />
+  );
+}
