@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { dumpDatabase } from '../../support/deletion';
 import { createBuilding } from '../../support/factories';
 import { listStoredFiles } from '../../support/media';
@@ -52,7 +52,8 @@ export async function createMarkedPerson(server: TestServer) {
 
 /** Everything that the server has written: a pg_dump, DATA_DIR's paths and contents, and the log. */
 export async function readStoredData(server: TestServer) {
-  const paths = await listStoredFiles(server);
-  const contents = await Promise.all(paths.map((path) => readFile(path, 'latin1')));
+  const paths = await readdir(server.context.config.dataDirectory, { recursive: true });
+  const filePaths = await listStoredFiles(server);
+  const contents = await Promise.all(filePaths.map((path) => readFile(path, 'latin1')));
   return [await dumpDatabase(server), ...paths, ...contents, ...server.logLines].join('\n');
 }
