@@ -2,40 +2,54 @@ import { ApiError } from '@lintel/core/contract/errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../../support/set-up-server';
+import { DEFAULT_NOW } from '../../support/time';
 import { listViolations, readState } from './invariants';
 import { createWorld, OPERATION_NAMES, runOperation, stepArbitrary } from './operations';
 
 const server = setUpServer();
 
-const SEEDS = [1, 2];
-const BATCH_COUNT = 50;
+const SEEDS = [1, 2, 3];
+const BATCH_COUNT = 35;
 const BATCH_SIZE = 8;
 const CLOCK_STEP_MS = 11 * 60_000;
+const TIMEOUT_MS = 120_000;
+
+const batchArbitrary = fc.array(stepArbitrary, { minLength: BATCH_SIZE, maxLength: BATCH_SIZE });
 
 /** A deadlock or a violated constraint surfaces as `internal_error`, which is rethrown. */
 function ignoreRuleViolation(error: unknown) {
   if (!(error instanceof ApiError && [403, 409].includes(error.status))) throw error;
 }
 
-test.each(SEEDS)('concurrent operations keep every invariant, with seed %i', async (seed) => {
+/** Checks the invariants after each batch, and returns the name of each operation that succeeded. */
+async function runBatches(seed: number) {
+  server.clock.set(DEFAULT_NOW);
   const world = await createWorld(server);
-  const batchArbitrary = fc.array(stepArbitrary, { minLength: BATCH_SIZE, maxLength: BATCH_SIZE });
-  const succeededNames = new Set<string>();
+  const succeededNames: string[] = [];
 
   for (const batch of fc.sample(batchArbitrary, { seed, numRuns: BATCH_COUNT, unbiased: true })) {
+    const state = await readState(server, world.buildingId);
     await Promise.all(
       batch.map(async ({ name, parameters }) => {
-        const result = await runOperation(world, name, parameters).catch(ignoreRuleViolation);
-        if (result) succeededNames.add(name);
+        const result = await runOperation(world, state, name, parameters).catch(
+          ignoreRuleViolation,
+        );
+        if (result) succeededNames.push(name);
       }),
     );
     const violations = listViolations(await readState(server, world.buildingId));
-    expect(violations, JSON.stringify(batch)).toEqual([]);
+    expect(violations, `seed ${seed}, batch ${JSON.stringify(batch)}`).toEqual([]);
 
     server.clock.set(new Date(server.clock.now().getTime() + CLOCK_STEP_MS));
     await server.runPeriodicJob('serve_waitlists');
   }
+  return succeededNames;
+}
+
+test('concurrent operations keep every invariant', { timeout: TIMEOUT_MS }, async () => {
+  const succeededNames: string[] = [];
+  for (const seed of SEEDS) succeededNames.push(...(await runBatches(seed)));
 
   // Guards against a run that passes because an operation never took effect.
-  expect(succeededNames).toEqual(new Set(OPERATION_NAMES));
+  expect(new Set(succeededNames)).toEqual(new Set(OPERATION_NAMES));
 });

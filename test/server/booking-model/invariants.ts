@@ -32,7 +32,7 @@ export async function readState({ context: { db }, clock }: TestServer, building
     members: await db.select().from(memberships).where(eq(memberships.buildingId, buildingId)),
   };
 }
-type State = Awaited<ReturnType<typeof readState>>;
+export type State = Awaited<ReturnType<typeof readState>>;
 
 function hasOverlap(a: Range, b: Range) {
   return a.start < b.end && b.start < a.end;

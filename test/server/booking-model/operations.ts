@@ -1,12 +1,14 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
 import fc from 'fast-check';
 import { createBookingScenario } from '../../support/booking-scenario';
+import type { TestUser } from '../../support/factories';
 import { setMembership } from '../../support/stored-users';
 import type { TestServer } from '../../support/test-server';
 import { getParisInstant } from '../../support/time';
+import type { State } from './invariants';
 
-const DATES = ['2027-06-08', '2027-06-09'];
-const USER_COUNT = 7;
+const DATES = ['2027-06-08', '2027-06-09', '2027-06-10'];
+const USER_COUNT = 14;
 const HOUR_MS = 3_600_000;
 
 const RESOURCES: { name: string; type: ResourceType; equipment: string[] }[] = [
@@ -26,13 +28,13 @@ export async function createWorld(server: TestServer) {
     resources: await Promise.all(RESOURCES.map((fields) => scenario.addRoom(fields.name, fields))),
   };
 }
-export type World = Awaited<ReturnType<typeof createWorld>>;
+type World = Awaited<ReturnType<typeof createWorld>>;
 
 const parametersArbitrary = fc.record({
   userIndex: fc.nat(USER_COUNT - 1),
   resourceIndex: fc.nat(RESOURCES.length - 1),
-  /** Selects one of the user's own bookings or waitlist entries. */
-  recordIndex: fc.nat(5),
+  /** Selects an existing booking or waitlist entry. */
+  recordIndex: fc.nat(100),
   date: fc.constantFrom(...DATES),
   startTime: fc.constantFrom('05:00', '08:00', '09:30', '13:00', '22:00'),
   durationHours: fc.constantFrom(1, 4, 9, 10),
@@ -40,16 +42,34 @@ const parametersArbitrary = fc.record({
 });
 type StepParameters = typeof parametersArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function resolveParameters(world: World, parameters: StepParameters) {
+function resolveParameters(world: World, state: State, parameters: StepParameters) {
   const start = getParisInstant(parameters.startTime, parameters.date);
   const end = new Date(Date.parse(start) + parameters.durationHours * HOUR_MS).toISOString();
+
+  /** Calls `operation` with one of `records` and its owner, unless there are none. */
+  async function applyToRecord<Item extends { userId: string | null }>(
+    records: Item[],
+    operation: (owner: TestUser, record: Item) => Promise<unknown>,
+  ) {
+    const record = records[parameters.recordIndex % records.length];
+    return (
+      record &&
+      operation(
+        world.users.find(({ id }) => id === record.userId)!,
+        record,
+      )
+    );
+  }
+
   return {
     ...world,
     user: world.users[parameters.userIndex]!,
     resource: world.resources[parameters.resourceIndex]!,
     range: { start, end },
     feature: parameters.feature,
-    pickRecord: <Item>(records: Item[]) => records[parameters.recordIndex % records.length],
+    futureBookings: state.bookings.filter((booking) => booking.start > state.now),
+    entries: state.entries,
+    applyToRecord,
   };
 }
 
@@ -57,7 +77,7 @@ type Operation = (input: ReturnType<typeof resolveParameters>) => Promise<unknow
 
 const RECURRENCE = { weekdays: [2, 3, 4], intervalWeeks: 1 as const, lastDate: '2027-06-10' };
 
-/** Each resolves to undefined if the user has no record to apply it to. */
+/** Each resolves to undefined if there is no record to apply it to. */
 const OPERATIONS = {
   createBooking: ({ user, resource, range }) =>
     user.call('createBooking', { resourceId: resource.id, ...range }),
@@ -65,12 +85,10 @@ const OPERATIONS = {
   bookAnySpace: ({ user, buildingId, feature, range }) =>
     user.call('bookAnySpace', { buildingId, feature, ...range }),
 
-  changeBooking: async ({ user, resource, range, pickRecord, listBookings }) => {
-    const bookingId = pickRecord(await listBookings(user))?.id;
-    return (
-      bookingId && user.call('changeBooking', { bookingId, resourceId: resource.id, ...range })
-    );
-  },
+  changeBooking: ({ futureBookings, resource, range, applyToRecord }) =>
+    applyToRecord(futureBookings, (owner, { id: bookingId }) =>
+      owner.call('changeBooking', { bookingId, resourceId: resource.id, ...range }),
+    ),
 
   createSeries: ({ user, buildingId, resource, range }) =>
     user.call('createSeries', { buildingId, resourceId: resource.id, ...range, ...RECURRENCE }),
@@ -78,23 +96,24 @@ const OPERATIONS = {
   createAnySpaceSeries: ({ user, buildingId, feature, range }) =>
     user.call('createSeries', { buildingId, feature, ...range, ...RECURRENCE }),
 
-  cancelBooking: async ({ user, pickRecord, listBookings }) => {
-    const bookingId = pickRecord(await listBookings(user))?.id;
-    return bookingId && user.call('cancelBooking', { bookingId });
-  },
+  cancelBooking: ({ futureBookings, applyToRecord }) =>
+    applyToRecord(futureBookings, (owner, { id: bookingId }) =>
+      owner.call('cancelBooking', { bookingId }),
+    ),
 
-  cancelFollowing: async ({ user, pickRecord, listBookings }) => {
-    const bookingId = pickRecord((await listBookings(user)).filter(({ series }) => series))?.id;
-    return bookingId && user.call('cancelBooking', { bookingId, scope: 'following' });
-  },
+  cancelFollowing: ({ futureBookings, applyToRecord }) =>
+    applyToRecord(
+      futureBookings.filter(({ seriesId }) => seriesId),
+      (owner, { id: bookingId }) => owner.call('cancelBooking', { bookingId, scope: 'following' }),
+    ),
 
   joinWaitlist: ({ user, buildingId, feature, range }) =>
     user.call('joinWaitlist', { buildingId, feature, ...range }),
 
-  leaveWaitlist: async ({ user, buildingId, pickRecord, listWaitlistEntries }) => {
-    const entryId = pickRecord(await listWaitlistEntries(user))?.id;
-    return entryId && user.call('leaveWaitlist', { buildingId, entryId });
-  },
+  leaveWaitlist: ({ buildingId, entries, applyToRecord }) =>
+    applyToRecord(entries, (owner, { id: entryId }) =>
+      owner.call('leaveWaitlist', { buildingId, entryId }),
+    ),
 
   deactivateResource: ({ resource, setResourceActive }) => setResourceActive(resource, false),
 
@@ -107,16 +126,25 @@ const OPERATIONS = {
 
 export const OPERATION_NAMES = Object.keys(OPERATIONS) as (keyof typeof OPERATIONS)[];
 
+// These are drawn more often, so that most resources are active and the waitlist is rarely empty.
+const FREQUENT_NAMES = [
+  'joinWaitlist',
+  'joinWaitlist',
+  'createSeries',
+  'reactivateResource',
+] as const;
+
 export const stepArbitrary = fc.record({
-  // Joining is listed again, so that the waitlist is rarely empty.
-  name: fc.constantFrom(...OPERATION_NAMES, 'joinWaitlist', 'joinWaitlist'),
+  name: fc.constantFrom(...OPERATION_NAMES, ...FREQUENT_NAMES),
   parameters: parametersArbitrary,
 });
 
+/** `state` is from before the batch, so operations of one batch can race for the same record. */
 export function runOperation(
   world: World,
+  state: State,
   name: keyof typeof OPERATIONS,
   parameters: StepParameters,
 ): Promise<unknown> {
-  return OPERATIONS[name](resolveParameters(world, parameters));
+  return OPERATIONS[name](resolveParameters(world, state, parameters));
 }
