@@ -4,6 +4,8 @@ import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
+import { seedFeedback } from './feedback';
+import { seedHelpRequests } from './help';
 import { seedNews } from './news';
 import { seedNotifications } from './notifications';
 import { seedProfilePhotos } from './profile-photos';
@@ -19,6 +21,8 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedNotifications,
   seedNews,
   seedServices,
+  seedFeedback,
+  seedHelpRequests,
 ];
 
 export async function seedDatabaseIfEmpty(

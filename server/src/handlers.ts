@@ -12,13 +12,16 @@ import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/h
 import { calendarHandlers } from './domains/calendars/handlers';
 import { chatHandlers, chatModerationHandlers, chatCommandHandlers } from './domains/chat/handlers';
 import { deletionHandlers } from './domains/deletion/handlers';
+import { feedbackHandlers } from './domains/feedback/handlers';
 import { healthHandlers } from './domains/health/handlers';
+import { helpHandlers } from './domains/help/handlers';
 import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
 import { newsHandlers } from './domains/news/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers } from './domains/resources/handlers';
 import { serviceHandlers, serviceRequestHandlers } from './domains/services/handlers';
+import { zoneHandlers } from './domains/zones/handlers';
 import type { SocketContext } from './socket/types';
 
 export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
@@ -40,6 +43,9 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...newsHandlers,
   ...serviceHandlers,
   ...serviceRequestHandlers,
+  ...feedbackHandlers,
+  ...helpHandlers,
+  ...zoneHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -1,6 +1,7 @@
 import { accountJobs } from './domains/accounts/jobs';
 import { bookingJobs } from './domains/bookings/jobs';
 import { deletionJobs } from './domains/deletion/jobs';
+import { helpJobs } from './domains/help/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
@@ -13,4 +14,5 @@ export const jobHandlers: JobHandler[] = [
   ...mediaJobs,
   ...bookingJobs,
   ...deletionJobs,
+  ...helpJobs,
 ];

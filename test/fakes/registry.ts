@@ -19,11 +19,14 @@ import {
   fakeChatScopes,
 } from './domains/chat';
 import { fakeDeletionHandlers } from './domains/deletion';
+import { fakeFeedbackHandlers } from './domains/feedback';
+import { fakeHelpHandlers } from './domains/help';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
 import { fakeParkingHandlers } from './domains/parking';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
+import { fakeZoneHandlers } from './domains/zones';
 
 export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeAccountHandlers,
@@ -38,6 +41,9 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeParkingHandlers,
   ...fakeAccountSecurityHandlers,
   ...fakeDeletionHandlers,
+  ...fakeFeedbackHandlers,
+  ...fakeHelpHandlers,
+  ...fakeZoneHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

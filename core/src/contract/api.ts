@@ -10,7 +10,9 @@ import { chatEndpoints, chatCommands, type ChatEvents } from './chat';
 import { chatModerationEndpoints, type ChatModerationEvents } from './chat-moderation';
 import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
+import { feedbackEndpoints, type FeedbackEvents } from './feedback';
 import { healthEndpoints } from './health';
+import { helpEndpoints, type HelpEvents } from './help';
 import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
 import { newsEndpoints, type NewsEvents } from './news';
@@ -19,6 +21,7 @@ import { parkingEndpoints, type ParkingEvents } from './parking';
 import { resourceEndpoints, type ResourceEvents } from './resources';
 import { serviceRequestEndpoints } from './service-requests';
 import { serviceEndpoints, type ServiceEvents } from './services';
+import { zoneEndpoints, type ZoneEvents } from './zones';
 
 export const endpoints = {
   ...accountEndpoints,
@@ -39,6 +42,9 @@ export const endpoints = {
   ...newsEndpoints,
   ...serviceRequestEndpoints,
   ...serviceEndpoints,
+  ...feedbackEndpoints,
+  ...helpEndpoints,
+  ...zoneEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -61,7 +67,10 @@ export type SocketEvents = AccountEvents &
   ChatModerationEvents &
   ChatEvents &
   NewsEvents &
-  ServiceEvents;
+  ServiceEvents &
+  FeedbackEvents &
+  HelpEvents &
+  ZoneEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

@@ -1,5 +1,6 @@
 import { bookingNotificationKinds } from './kinds/bookings';
 import { chatNotificationKinds } from './kinds/chat';
+import { helpNotificationKinds } from './kinds/help';
 import { memberNotificationKinds } from './kinds/members';
 import { newsNotificationKinds } from './kinds/news';
 import { serviceNotificationKinds } from './kinds/services';
@@ -11,6 +12,7 @@ export const notificationKinds = {
   ...chatNotificationKinds,
   ...newsNotificationKinds,
   ...serviceNotificationKinds,
+  ...helpNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

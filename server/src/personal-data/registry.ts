@@ -5,12 +5,15 @@ import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { calendarPersonalData } from '../domains/calendars/personal-data';
 import { chatPersonalData } from '../domains/chat/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
+import { feedbackPersonalData } from '../domains/feedback/personal-data';
+import { helpPersonalData } from '../domains/help/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
 import { newsPersonalData } from '../domains/news/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
 import { resourcePersonalData } from '../domains/resources/personal-data';
 import { servicePersonalData } from '../domains/services/personal-data';
+import { zonePersonalData } from '../domains/zones/personal-data';
 import { queuePersonalData } from '../queue/personal-data';
 import type { PersonalData } from './declaration';
 
@@ -30,4 +33,7 @@ export const personalDataMap: PersonalData[] = [
   chatPersonalData,
   newsPersonalData,
   servicePersonalData,
+  feedbackPersonalData,
+  helpPersonalData,
+  zonePersonalData,
 ];

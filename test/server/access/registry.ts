@@ -6,7 +6,9 @@ import { buildingSamples } from './samples/buildings';
 import { calendarSamples } from './samples/calendars';
 import { chatSamples } from './samples/chat';
 import { deletionSamples } from './samples/deletion';
+import { feedbackSamples } from './samples/feedback';
 import { healthSamples } from './samples/health';
+import { helpSamples } from './samples/help';
 import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
 import { newsSamples } from './samples/news';
@@ -29,4 +31,6 @@ export const accessSamples: AccessSamples = {
   ...chatSamples,
   ...newsSamples,
   ...serviceSamples,
+  ...feedbackSamples,
+  ...helpSamples,
 };

@@ -4,6 +4,8 @@ import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
 import { chatMarkers } from './chat';
+import { feedbackMarkers } from './feedback';
+import { helpMarkers } from './help';
 import type { MarkerSource } from './marker-source';
 import { mediaMarkers } from './media';
 import { newsMarkers } from './news';
@@ -21,4 +23,6 @@ export const markerSources: MarkerSource[] = [
   chatMarkers,
   newsMarkers,
   serviceMarkers,
+  feedbackMarkers,
+  helpMarkers,
 ];

@@ -7,6 +7,8 @@ import { calendars } from './calendars';
 import { chatErrors, chat, moderation } from './chat';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { deletionErrors, deletion } from './deletion';
+import { feedbackErrors, feedback } from './feedback';
+import { helpErrors, help } from './help';
 import { home } from './home';
 import { mediaErrors, media } from './media';
 import { memberErrors, members } from './members';
@@ -20,6 +22,7 @@ import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
 import { series } from './series';
 import { serviceErrors, services, serviceRequests } from './services';
+import { zoneErrors, zones } from './zones';
 
 const errors = {
   ...commonErrors,
@@ -31,6 +34,9 @@ const errors = {
   ...deletionErrors,
   ...chatErrors,
   ...serviceErrors,
+  ...feedbackErrors,
+  ...helpErrors,
+  ...zoneErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -62,4 +68,7 @@ export const en = {
   services,
   serviceRequests,
   news,
+  feedback,
+  help,
+  zones,
 };

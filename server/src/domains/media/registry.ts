@@ -1,5 +1,6 @@
 import { profilePhotoAttachment } from '../accounts/attachments';
 import { messagePhotoAttachment } from '../chat/attachments';
+import { helpPhotoAttachment } from '../help/attachments';
 import { newsImageAttachment } from '../news/attachments';
 import type { AttachmentType } from './attachment-type';
 
@@ -7,4 +8,5 @@ export const attachmentTypes: AttachmentType[] = [
   profilePhotoAttachment,
   messagePhotoAttachment,
   newsImageAttachment,
+  helpPhotoAttachment,
 ];

@@ -1,0 +1,55 @@
+export const feedback = {
+  title: 'Feedback',
+  moreDetail: 'Temperature, cleanliness, noise and light',
+  offline: "You're offline. Feedback needs a connection.",
+  views: { label: 'View', form: 'Give feedback', results: 'Results' },
+  topics: {
+    temperature: 'Temperature',
+    cleanliness: 'Cleanliness',
+    noise: 'Noise',
+    light: 'Light',
+    other: 'Other',
+  },
+  ratings: { 1: 'Bad', 2: 'Poor', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  form: {
+    subtitle: 'Managers never see your name',
+    zone: 'Zone',
+    chooseZone: 'Choose a zone',
+    zoneRequired: 'Choose a zone.',
+    topic: 'Topic',
+    topicRequired: 'Choose a topic.',
+    rating: 'Rating',
+    ratingRequired: 'Choose a rating.',
+    comment: 'Comment (optional)',
+    commentExample: 'What would make it better?',
+    send: 'Send feedback',
+    sent: 'Thanks for your feedback',
+    limit: '{{retryMessage}} You can rate a topic in a zone once an hour.',
+  },
+  results: {
+    subtitle: 'Averages of the last {{count}} days',
+    lowest: 'Lowest: {{topic}} in {{zone}}',
+    notEnoughData: 'Not enough data',
+    outOf: '{{rating}} out of {{maxRating}}',
+    ratingCount_one: '{{count}} rating',
+    ratingCount_other: '{{count}} ratings',
+    commentCount_one: '{{count}} comment',
+    commentCount_other: '{{count}} comments',
+  },
+  zone: {
+    averages: 'Last {{count}} days',
+    allTopics: 'All topics',
+    trend: 'Weekly trend',
+    week: 'Week from {{date}}',
+    trendHint: 'A dash marks a week with fewer than {{count}} ratings.',
+    comments: 'Comments',
+    noComments: {
+      title: 'No comments',
+      message: 'Comments of the last {{count}} days appear here, without names.',
+    },
+  },
+};
+
+export const feedbackErrors = {
+  zone_inactive: 'This zone no longer takes feedback. Choose another.',
+};

@@ -1,0 +1,29 @@
+export const zones = {
+  title: 'Zones',
+  subtitle: 'The areas that people rate',
+  name: 'Name',
+  nameExample: 'North open space',
+  floor: 'Floor',
+  inactive: 'Deactivated',
+  add: 'Add a zone',
+  edit: 'Edit zone',
+  added: '{{name}} added',
+  saved: '{{name}} saved',
+  none: {
+    title: 'No zones set up yet',
+    manager: 'Add the areas that people can rate, such as an open space or a kitchen.',
+    employee: 'Feedback opens once a manager has added the areas of this building.',
+  },
+  deactivate: {
+    label: 'Deactivate',
+    title: 'Deactivate {{name}}?',
+    message:
+      'People can no longer rate it. Its feedback stays, and you can reactivate it at any time.',
+    done: '{{name}} deactivated',
+  },
+  reactivate: { label: 'Reactivate', done: '{{name}} reactivated' },
+};
+
+export const zoneErrors = {
+  duplicate_zone: 'This floor already has a zone with that name.',
+};

@@ -1,0 +1,38 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+/** In the order in which a request passes through them. */
+export const HELP_STATUSES = ['open', 'in_progress', 'resolved', 'closed'] as const;
+export type HelpStatus = (typeof HELP_STATUSES)[number];
+
+export const REOPEN_WINDOW_DAYS = 7;
+export const REOPEN_WINDOW_MS = REOPEN_WINDOW_DAYS * millisecondsInDay;
+
+interface RequestState {
+  userId: string | null;
+  status: HelpStatus;
+  resolvedAt: Date | string | null;
+}
+
+export function getNextStatus(status: HelpStatus): HelpStatus | undefined {
+  return HELP_STATUSES[HELP_STATUSES.indexOf(status) + 1];
+}
+
+export function getReopenDeadline(resolvedAt: Date | string): Date {
+  return new Date(new Date(resolvedAt).getTime() + REOPEN_WINDOW_MS);
+}
+
+/** Managers move a request one status forward. Only its requester reopens it. */
+export function listAllowedStatuses(
+  { userId, status, resolvedAt }: RequestState,
+  actor: { userId: string; isManager: boolean },
+  now: Date,
+): HelpStatus[] {
+  const allowedStatuses: HelpStatus[] = [];
+  const nextStatus = getNextStatus(status);
+  if (actor.isManager && nextStatus) allowedStatuses.push(nextStatus);
+
+  const isInReopenWindow =
+    status === 'resolved' && resolvedAt !== null && now < getReopenDeadline(resolvedAt);
+  if (actor.userId === userId && isInReopenWindow) allowedStatuses.push('open');
+  return allowedStatuses;
+}
