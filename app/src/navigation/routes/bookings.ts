@@ -18,7 +18,13 @@ export const bookingRoutes = {
     access: 'member',
     menuItem: { labelKey: 'bookings.book.title', icon: 'calendar-outline', activeIcon: 'calendar' },
   },
-  MyBookings: { path: 'bookings', component: MyBookingsScreen, access: 'member', parent: 'Book' },
+  MyBookings: {
+    path: 'bookings',
+    component: MyBookingsScreen,
+    access: 'member',
+    parent: 'Book',
+    paletteItem: { labelKey: 'bookings.mine.title', icon: 'list-outline' },
+  },
   Booking: {
     path: 'bookings/:bookingId',
     component: BookingScreen,
