@@ -174,3 +174,18 @@ test('two erased partners leave two readable threads', async ({ server, openAppA
 
   await expect(page.getByRole('link', { name: 'Chat', exact: true })).toBeVisible();
 });
+
+test('an open thread drops the name of a sender who asks for deletion', async ({
+  server,
+  openAppAs,
+}) => {
+  const { tomas, mira, direct, path } = await createDirectChat(server);
+  await sendMessage(server, mira, direct);
+  const page = await openAppAs(tomas, path);
+  await expect(getThread(page)).toContainText('Mira Holt');
+
+  await mira.call('requestDeletion', {});
+
+  await expect(getThread(page)).toContainText('Deleted user');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Mira');
+});
