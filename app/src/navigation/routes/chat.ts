@@ -27,7 +27,13 @@ export const chatRoutes = {
       useBadgeCount: useUnreadMessageCount,
     },
   },
-  Directory: { path: 'chat/new', component: DirectoryScreen, access: 'member', parent: 'Chat' },
+  Directory: {
+    path: 'chat/new',
+    component: DirectoryScreen,
+    access: 'member',
+    parent: 'Chat',
+    paletteItem: { labelKey: 'chat.directory.title', icon: 'create-outline' },
+  },
   Conversation: {
     path: 'chat/:conversationId',
     component: ConversationScreen,
