@@ -4,6 +4,7 @@ import type { AdjustableClock } from '../server/adjustable-clock';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
+import { seedDocuments } from './documents';
 import { seedFeedback } from './feedback';
 import { seedHelpRequests } from './help';
 import { seedNews } from './news';
@@ -23,6 +24,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedServices,
   seedFeedback,
   seedHelpRequests,
+  seedDocuments,
 ];
 
 export async function seedDatabaseIfEmpty(

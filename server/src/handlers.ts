@@ -12,6 +12,7 @@ import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/h
 import { calendarHandlers } from './domains/calendars/handlers';
 import { chatHandlers, chatModerationHandlers, chatCommandHandlers } from './domains/chat/handlers';
 import { deletionHandlers } from './domains/deletion/handlers';
+import { documentHandlers } from './domains/documents/handlers';
 import { feedbackHandlers } from './domains/feedback/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { helpHandlers } from './domains/help/handlers';
@@ -46,6 +47,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...feedbackHandlers,
   ...helpHandlers,
   ...zoneHandlers,
+  ...documentHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -19,6 +19,7 @@ import {
   fakeChatScopes,
 } from './domains/chat';
 import { fakeDeletionHandlers } from './domains/deletion';
+import { fakeDocumentHandlers } from './domains/documents';
 import { fakeFeedbackHandlers } from './domains/feedback';
 import { fakeHelpHandlers } from './domains/help';
 import { fakeMediaHandlers } from './domains/media';
@@ -44,6 +45,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeFeedbackHandlers,
   ...fakeHelpHandlers,
   ...fakeZoneHandlers,
+  ...fakeDocumentHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

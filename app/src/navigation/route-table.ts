@@ -6,6 +6,7 @@ import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
+import { documentRoutes } from './routes/documents';
 import { homeRoutes } from './routes/home';
 import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
@@ -23,6 +24,7 @@ const typedRoutes = {
   ...chatRoutes,
   ...newsRoutes,
   ...serviceRoutes,
+  ...documentRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

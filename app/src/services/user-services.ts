@@ -10,6 +10,8 @@ import { startDraftService } from './chat/drafts';
 import { chatEventHandlers } from './chat/messages';
 import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
+import { offlineCopyEventHandlers, startOfflineCopyService } from './documents/offline-copies';
+import { documentEventHandlers } from './documents/records';
 import { startFileCleanupService } from './files';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { memberEventHandlers } from './members';
@@ -39,6 +41,8 @@ const EVENT_HANDLERS: EventHandlers[] = [
   parkingEventHandlers,
   newsEventHandlers,
   serviceEventHandlers,
+  offlineCopyEventHandlers,
+  documentEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -51,6 +55,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startDraftService,
   startOutboxService,
   startNewsDraftService,
+  startOfflineCopyService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -10,6 +10,7 @@ import { chatEndpoints, chatCommands, type ChatEvents } from './chat';
 import { chatModerationEndpoints, type ChatModerationEvents } from './chat-moderation';
 import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
+import { documentEndpoints, type DocumentEvents } from './documents';
 import { feedbackEndpoints, type FeedbackEvents } from './feedback';
 import { healthEndpoints } from './health';
 import { helpEndpoints, type HelpEvents } from './help';
@@ -45,6 +46,7 @@ export const endpoints = {
   ...feedbackEndpoints,
   ...helpEndpoints,
   ...zoneEndpoints,
+  ...documentEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -70,7 +72,8 @@ export type SocketEvents = AccountEvents &
   ServiceEvents &
   FeedbackEvents &
   HelpEvents &
-  ZoneEvents;
+  ZoneEvents &
+  DocumentEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

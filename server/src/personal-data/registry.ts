@@ -5,6 +5,7 @@ import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { calendarPersonalData } from '../domains/calendars/personal-data';
 import { chatPersonalData } from '../domains/chat/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
+import { documentPersonalData } from '../domains/documents/personal-data';
 import { feedbackPersonalData } from '../domains/feedback/personal-data';
 import { helpPersonalData } from '../domains/help/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
@@ -36,4 +37,5 @@ export const personalDataMap: PersonalData[] = [
   feedbackPersonalData,
   helpPersonalData,
   zonePersonalData,
+  documentPersonalData,
 ];

@@ -6,6 +6,7 @@ import { buildingSamples } from './samples/buildings';
 import { calendarSamples } from './samples/calendars';
 import { chatSamples } from './samples/chat';
 import { deletionSamples } from './samples/deletion';
+import { documentSamples } from './samples/documents';
 import { feedbackSamples } from './samples/feedback';
 import { healthSamples } from './samples/health';
 import { helpSamples } from './samples/help';
@@ -33,4 +34,5 @@ export const accessSamples: AccessSamples = {
   ...serviceSamples,
   ...feedbackSamples,
   ...helpSamples,
+  ...documentSamples,
 };

@@ -4,6 +4,7 @@ import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
 import { chatMarkers } from './chat';
+import { documentMarkers } from './documents';
 import { feedbackMarkers } from './feedback';
 import { helpMarkers } from './help';
 import type { MarkerSource } from './marker-source';
@@ -25,4 +26,5 @@ export const markerSources: MarkerSource[] = [
   serviceMarkers,
   feedbackMarkers,
   helpMarkers,
+  documentMarkers,
 ];

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { navigateTo, type StaticScreenName } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { NEWS_ICON } from '../news/NewsIcon';
+import { subjectTones } from '../../theme/colors';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -29,6 +30,13 @@ const WORKPLACE_LINKS: WorkplaceLink[] = [
     tone: 'success',
     titleKey: 'serviceRequests.mine.title',
     detailKey: 'serviceRequests.mine.moreDetail',
+  },
+  {
+    screen: 'Documents',
+    icon: 'folder-open-outline',
+    tone: subjectTones.documents,
+    titleKey: 'documents.title',
+    detailKey: 'documents.summary',
   },
   {
     screen: 'Admin',

@@ -8,11 +8,12 @@ import { Text } from './Text';
 interface ActionTileProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   label: string;
   onPress(): void;
+  isHighlighted?: boolean;
 }
 
-export function ActionTile({ label, onPress, icon, tone }: ActionTileProps): ReactNode {
+export function ActionTile({ label, icon, tone, ...cardProps }: ActionTileProps): ReactNode {
   return (
-    <Card onPress={onPress} accessibilityLabel={label} style={styles.tile}>
+    <Card {...cardProps} accessibilityLabel={label} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
       <Text variant="label" isCentered>
         {label}

@@ -7,6 +7,7 @@ import { calendars } from './calendars';
 import { chatErrors, chat, moderation } from './chat';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { deletionErrors, deletion } from './deletion';
+import { documents } from './documents';
 import { feedbackErrors, feedback } from './feedback';
 import { helpErrors, help } from './help';
 import { home } from './home';
@@ -71,4 +72,5 @@ export const en = {
   feedback,
   help,
   zones,
+  documents,
 };

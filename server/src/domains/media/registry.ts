@@ -1,5 +1,6 @@
 import { profilePhotoAttachment } from '../accounts/attachments';
 import { messagePhotoAttachment } from '../chat/attachments';
+import { documentFileAttachment } from '../documents/attachments';
 import { helpPhotoAttachment } from '../help/attachments';
 import { newsImageAttachment } from '../news/attachments';
 import type { AttachmentType } from './attachment-type';
@@ -9,4 +10,5 @@ export const attachmentTypes: AttachmentType[] = [
   messagePhotoAttachment,
   newsImageAttachment,
   helpPhotoAttachment,
+  documentFileAttachment,
 ];

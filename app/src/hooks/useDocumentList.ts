@@ -1,0 +1,40 @@
+import type { BuildingDocument, DocumentFolder } from '@lintel/core/contract/documents';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import type { PagedQuery } from '../services/client/pagination';
+import { useOfflineCopies } from '../services/documents/offline-copies';
+import { useDocuments, type DocumentFilter } from '../services/documents/records';
+import { useBuilding } from '../stores/building';
+import { compareNames } from '../utils/text';
+import { useDebouncedValue } from './useDebouncedValue';
+
+export type DocumentView = DocumentFolder | 'saved';
+
+type DocumentList = Omit<PagedQuery<BuildingDocument>, 'data'> & {
+  data: BuildingDocument[] | undefined;
+};
+
+function matchesFilter({ folder, title }: BuildingDocument, filter: DocumentFilter): boolean {
+  if (filter.folder && filter.folder !== folder) return false;
+  return normalizeSearchText(title).includes(normalizeSearchText(filter.search));
+}
+
+/** The server's list or, if that is neither cached nor reachable, the matching offline copies. */
+export function useDocumentList(view: DocumentView | undefined, search: string): DocumentList {
+  const { id: buildingId } = useBuilding();
+  const isSavedView = view === 'saved';
+  const filter = {
+    folder: isSavedView ? undefined : view,
+    search: useDebouncedValue(search.trim()),
+  };
+  const query = useDocuments(buildingId, filter, !isSavedView);
+  const savedDocuments = useOfflineCopies()
+    .map(({ document }) => document)
+    .filter((document) => document.buildingId === buildingId && matchesFilter(document, filter))
+    .sort((a, b) => compareNames(a.title, b.title));
+
+  if (isSavedView) return { ...query, data: savedDocuments, error: null, hasNextPage: false };
+  const isUnreachable = query.isPaused || query.isError;
+  const hasOwnData = query.data !== undefined && !query.isPlaceholderData;
+  if (hasOwnData || !isUnreachable) return query;
+  return { ...query, data: savedDocuments.length > 0 ? savedDocuments : undefined };
+}

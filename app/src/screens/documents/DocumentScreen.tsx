@@ -1,0 +1,98 @@
+import type { BuildingDocument } from '@lintel/core/contract/documents';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentFormSheet } from '../../components/documents/DocumentFormSheet';
+import { DocumentViewer } from '../../components/documents/DocumentViewer';
+import { DownloadButton } from '../../components/documents/DownloadButton';
+import { DownloadStatus } from '../../components/documents/DownloadStatus';
+import { QueryPlaceholder } from '../../components/layout/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Stack';
+import { useOfflineCopy } from '../../services/documents/offline-copies';
+import { useDocument } from '../../services/documents/records';
+import { goBack, type ScreenProps } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { useLayout } from '../../theme/useLayout';
+import { formatFileDetails, formatUploadDate } from '../../utils/document-text';
+import { joinDetails } from '../../utils/text';
+
+function DocumentPage({ document }: { document: BuildingDocument }): ReactNode {
+  const { t } = useTranslation();
+  const { role, timezone } = useBuilding();
+  const { isCompact } = useLayout();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Screen
+      title={document.title}
+      subtitle={joinDetails(formatFileDetails(document), formatUploadDate(document, timezone))}
+      parent="Documents"
+      offlineMessage={t('documents.offline')}
+      actions={
+        <>
+          {!isCompact && <DownloadStatus document={document} />}
+          {!isCompact && <DownloadButton document={document} />}
+          {role === 'manager' && (
+            <IconButton
+              icon="create-outline"
+              label={t('documents.form.editTitle')}
+              onPress={() => setIsEditing(true)}
+            />
+          )}
+        </>
+      }
+    >
+      {isCompact && (
+        <Row>
+          <DownloadButton document={document} />
+          <Column fills>
+            <DownloadStatus document={document} />
+          </Column>
+        </Row>
+      )}
+      <DocumentViewer document={document} />
+      {isEditing && <DocumentFormSheet document={document} onClose={() => setIsEditing(false)} />}
+    </Screen>
+  );
+}
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const { id: buildingId } = useBuilding();
+  const query = useDocument(buildingId, documentId);
+  const copy = useOfflineCopy(documentId);
+  // An offline copy's record is kept current, whereas a cached response can be older.
+  const document =
+    query.isFetchedAfterMount && query.isSuccess ? query.data : (copy?.document ?? query.data);
+
+  if (document) return <DocumentPage key={document.id} document={document} />;
+  return (
+    <Screen
+      title={t('documents.viewer.title')}
+      parent="Documents"
+      offlineMessage={t('documents.offline')}
+    >
+      {document === null ? (
+        <EmptyState
+          icon="trash-outline"
+          tone="neutral"
+          title={t('documents.viewer.deletedTitle')}
+          message={t('documents.viewer.deletedMessage')}
+        >
+          <Button
+            isSmall
+            variant="soft"
+            label={t('documents.all')}
+            onPress={() => goBack('Documents')}
+          />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </Screen>
+  );
+}

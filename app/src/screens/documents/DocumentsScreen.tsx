@@ -1,0 +1,98 @@
+import type { BuildingDocument } from '@lintel/core/contract/documents';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentCard } from '../../components/documents/DocumentCard';
+import { DocumentFormSheet } from '../../components/documents/DocumentFormSheet';
+import { VIEW_ICONS } from '../../components/documents/DocumentIcon';
+import { FolderTiles, parseViewParameter } from '../../components/documents/FolderTiles';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
+import { SearchField } from '../../components/ui/SearchField';
+import { SectionHeader } from '../../components/ui/Section';
+import { useDocumentList, type DocumentView } from '../../hooks/useDocumentList';
+import type { ScreenProps } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { subjectTones } from '../../theme/colors';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
+
+function NoDocuments({ view }: { view: DocumentView | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useBuilding();
+  if (view === 'saved') {
+    return (
+      <EmptyState
+        {...VIEW_ICONS.saved}
+        title={t('documents.empty.savedTitle')}
+        message={t('documents.empty.saved')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="folder-open-outline"
+      tone={subjectTones.documents}
+      title={t('documents.empty.title')}
+      message={t(`documents.empty.${role}`)}
+    />
+  );
+}
+
+export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const cardColumnCount = useCardColumnCount();
+  const view = parseViewParameter(route.params?.folder);
+  const [search, setSearch] = useState('');
+  const [form, setForm] = useState<{ document?: BuildingDocument } | null>(null);
+  const query = useDocumentList(view, search);
+  const isManager = building.role === 'manager';
+
+  function showView(folder: DocumentView | undefined): void {
+    navigation.setParams({ folder });
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('documents.title')}
+        subtitle={building.name}
+        parent="More"
+        offlineMessage={t('documents.offline')}
+        actions={
+          isManager && (
+            <Button isSmall label={t('documents.form.upload')} onPress={() => setForm({})} />
+          )
+        }
+        controls={
+          <>
+            <FolderTiles value={view} onChange={showView} />
+            <SearchField label={t('documents.search')} value={search} onChange={setSearch} />
+            <SectionHeader
+              title={t(view ? `documents.views.${view}` : 'documents.all')}
+              action={view && { label: t('documents.showAll'), onPress: () => showView(undefined) }}
+            />
+          </>
+        }
+        query={query}
+        items={query.data}
+        getKey={(document) => document.id}
+        cardColumnCount={cardColumnCount}
+        renderCard={(document) => (
+          <DocumentCard
+            document={document}
+            onEdit={isManager ? () => setForm({ document }) : undefined}
+          />
+        )}
+        emptyState={search ? <NoSearchResults /> : <NoDocuments view={view} />}
+      />
+      {form && (
+        <DocumentFormSheet
+          document={form.document}
+          defaultFolder={view === 'saved' ? undefined : view}
+          onClose={() => setForm(null)}
+        />
+      )}
+    </>
+  );
+}

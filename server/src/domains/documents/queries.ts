@@ -1,0 +1,82 @@
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { DocumentRecord } from '@lintel/core/contract/documents';
+import { ApiError } from '@lintel/core/contract/errors';
+import { getMediaUrl } from '@lintel/core/contract/media';
+import type { Page } from '@lintel/core/contract/schemas';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../context';
+import {
+  buildAfterCondition,
+  createPage,
+  decodeCursor,
+  textCursorSchema,
+} from '../../db/pagination';
+import { mediaFiles } from '../media/tables';
+import { documentFileAttachment } from './attachments';
+import { documents } from './tables';
+
+const SORT_COLUMNS = [documents.searchTitle, documents.id];
+
+async function selectDocuments(
+  db: Database,
+  buildingId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<DocumentRecord[]> {
+  const rows = await db
+    .select({
+      id: documents.id,
+      folder: documents.folder,
+      title: documents.title,
+      uploadedAt: documents.uploadedAt,
+      mediaId: mediaFiles.id,
+      mimeType: mediaFiles.mimeType,
+      sizeBytes: mediaFiles.sizeBytes,
+    })
+    .from(documents)
+    .innerJoin(
+      mediaFiles,
+      and(
+        eq(mediaFiles.recordId, documents.id),
+        eq(mediaFiles.attachmentType, documentFileAttachment.name),
+        eq(mediaFiles.status, 'stored'),
+      ),
+    )
+    .where(and(eq(documents.buildingId, buildingId), condition))
+    .orderBy(...SORT_COLUMNS)
+    .limit(limit);
+  return rows.map(({ mediaId, ...row }) => ({ ...row, buildingId, fileUrl: getMediaUrl(mediaId) }));
+}
+
+export async function getDocument(
+  db: Database,
+  { buildingId, documentId }: ParsedInput<'getDocument'>,
+): Promise<DocumentRecord> {
+  const [document] = await selectDocuments(db, buildingId, eq(documents.id, documentId), 1);
+  if (!document)
+    throw new ApiError('not_found', `Building ${buildingId} has no document ${documentId}`);
+  return document;
+}
+
+export async function findDocuments(
+  db: Database,
+  { buildingId, documentIds }: ParsedInput<'findDocuments'>,
+): Promise<Page<DocumentRecord>> {
+  const condition = inArray(documents.id, documentIds);
+  const items = await selectDocuments(db, buildingId, condition, documentIds.length);
+  return { items, nextCursor: null };
+}
+
+export async function listDocuments(
+  db: Database,
+  { buildingId, folder, search, cursor, limit }: ParsedInput<'listDocuments'>,
+): Promise<Page<DocumentRecord>> {
+  const condition = and(
+    folder && eq(documents.folder, folder),
+    search ? sql`strpos(${documents.searchTitle}, ${normalizeSearchText(search)}) > 0` : undefined,
+    buildAfterCondition(SORT_COLUMNS, decodeCursor(cursor, textCursorSchema)),
+  );
+  const rows = await selectDocuments(db, buildingId, condition, limit + 1);
+  return createPage(rows, limit, ({ title, id }) => [normalizeSearchText(title), id]);
+}
