@@ -14,6 +14,7 @@ import { chatHandlers, chatModerationHandlers, chatCommandHandlers } from './dom
 import { deletionHandlers } from './domains/deletion/handlers';
 import { documentHandlers } from './domains/documents/handlers';
 import { feedbackHandlers } from './domains/feedback/handlers';
+import { floorPlanHandlers } from './domains/floor-plans/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { helpHandlers } from './domains/help/handlers';
 import { mediaHandlers } from './domains/media/handlers';
@@ -22,6 +23,7 @@ import { newsHandlers } from './domains/news/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers } from './domains/resources/handlers';
 import { serviceHandlers, serviceRequestHandlers } from './domains/services/handlers';
+import { usageHandlers } from './domains/usage/handlers';
 import { zoneHandlers } from './domains/zones/handlers';
 import type { SocketContext } from './socket/types';
 
@@ -48,6 +50,8 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...helpHandlers,
   ...zoneHandlers,
   ...documentHandlers,
+  ...floorPlanHandlers,
+  ...usageHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -21,12 +21,14 @@ import {
 import { fakeDeletionHandlers } from './domains/deletion';
 import { fakeDocumentHandlers } from './domains/documents';
 import { fakeFeedbackHandlers } from './domains/feedback';
+import { fakeFloorPlanHandlers } from './domains/floor-plans';
 import { fakeHelpHandlers } from './domains/help';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
 import { fakeParkingHandlers } from './domains/parking';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
+import { fakeUsageHandlers } from './domains/usage';
 import { fakeZoneHandlers } from './domains/zones';
 
 export const endpointHandlers: FakeHandlers<Endpoints> = {
@@ -46,6 +48,8 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeHelpHandlers,
   ...fakeZoneHandlers,
   ...fakeDocumentHandlers,
+  ...fakeFloorPlanHandlers,
+  ...fakeUsageHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

@@ -12,6 +12,7 @@ import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
 import { documentEndpoints, type DocumentEvents } from './documents';
 import { feedbackEndpoints, type FeedbackEvents } from './feedback';
+import { floorPlanEndpoints, type FloorPlanEvents } from './floor-plans';
 import { healthEndpoints } from './health';
 import { helpEndpoints, type HelpEvents } from './help';
 import { mediaEndpoints } from './media';
@@ -22,6 +23,7 @@ import { parkingEndpoints, type ParkingEvents } from './parking';
 import { resourceEndpoints, type ResourceEvents } from './resources';
 import { serviceRequestEndpoints } from './service-requests';
 import { serviceEndpoints, type ServiceEvents } from './services';
+import { usageEndpoints } from './usage';
 import { zoneEndpoints, type ZoneEvents } from './zones';
 
 export const endpoints = {
@@ -47,6 +49,8 @@ export const endpoints = {
   ...helpEndpoints,
   ...zoneEndpoints,
   ...documentEndpoints,
+  ...floorPlanEndpoints,
+  ...usageEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -73,7 +77,8 @@ export type SocketEvents = AccountEvents &
   FeedbackEvents &
   HelpEvents &
   ZoneEvents &
-  DocumentEvents;
+  DocumentEvents &
+  FloorPlanEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

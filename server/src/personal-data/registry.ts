@@ -7,6 +7,7 @@ import { chatPersonalData } from '../domains/chat/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { documentPersonalData } from '../domains/documents/personal-data';
 import { feedbackPersonalData } from '../domains/feedback/personal-data';
+import { floorPlanPersonalData } from '../domains/floor-plans/personal-data';
 import { helpPersonalData } from '../domains/help/personal-data';
 import { mediaPersonalData } from '../domains/media/personal-data';
 import { memberPersonalData } from '../domains/members/personal-data';
@@ -14,6 +15,7 @@ import { newsPersonalData } from '../domains/news/personal-data';
 import { notificationPersonalData } from '../domains/notifications/personal-data';
 import { resourcePersonalData } from '../domains/resources/personal-data';
 import { servicePersonalData } from '../domains/services/personal-data';
+import { usagePersonalData } from '../domains/usage/personal-data';
 import { zonePersonalData } from '../domains/zones/personal-data';
 import { queuePersonalData } from '../queue/personal-data';
 import type { PersonalData } from './declaration';
@@ -38,4 +40,6 @@ export const personalDataMap: PersonalData[] = [
   helpPersonalData,
   zonePersonalData,
   documentPersonalData,
+  floorPlanPersonalData,
+  usagePersonalData,
 ];

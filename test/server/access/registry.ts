@@ -8,6 +8,7 @@ import { chatSamples } from './samples/chat';
 import { deletionSamples } from './samples/deletion';
 import { documentSamples } from './samples/documents';
 import { feedbackSamples } from './samples/feedback';
+import { floorPlanSamples } from './samples/floor-plans';
 import { healthSamples } from './samples/health';
 import { helpSamples } from './samples/help';
 import { mediaSamples } from './samples/media';
@@ -16,6 +17,7 @@ import { newsSamples } from './samples/news';
 import { notificationSamples } from './samples/notifications';
 import { resourceSamples } from './samples/resources';
 import { serviceSamples } from './samples/services';
+import { usageSamples } from './samples/usage';
 
 export const accessSamples: AccessSamples = {
   ...accountSamples,
@@ -35,4 +37,6 @@ export const accessSamples: AccessSamples = {
   ...feedbackSamples,
   ...helpSamples,
   ...documentSamples,
+  ...floorPlanSamples,
+  ...usageSamples,
 };

@@ -6,12 +6,14 @@ import { calendarMarkers } from './calendars';
 import { chatMarkers } from './chat';
 import { documentMarkers } from './documents';
 import { feedbackMarkers } from './feedback';
+import { floorPlanMarkers } from './floor-plans';
 import { helpMarkers } from './help';
 import type { MarkerSource } from './marker-source';
 import { mediaMarkers } from './media';
 import { newsMarkers } from './news';
 import { notificationMarkers } from './notifications';
 import { serviceMarkers } from './services';
+import { usageMarkers } from './usage';
 
 export const markerSources: MarkerSource[] = [
   accountMarkers,
@@ -27,4 +29,6 @@ export const markerSources: MarkerSource[] = [
   feedbackMarkers,
   helpMarkers,
   documentMarkers,
+  floorPlanMarkers,
+  usageMarkers,
 ];

@@ -9,6 +9,7 @@ import { common, commonErrors, fieldErrors, time } from './common';
 import { deletionErrors, deletion } from './deletion';
 import { documents } from './documents';
 import { feedbackErrors, feedback } from './feedback';
+import { floorPlanErrors, floorPlans } from './floor-plans';
 import { helpErrors, help } from './help';
 import { home } from './home';
 import { mediaErrors, media } from './media';
@@ -23,6 +24,7 @@ import { profile, devices } from './profile';
 import { resourceErrors, resources } from './resources';
 import { series } from './series';
 import { serviceErrors, services, serviceRequests } from './services';
+import { usage } from './usage';
 import { zoneErrors, zones } from './zones';
 
 const errors = {
@@ -38,6 +40,7 @@ const errors = {
   ...feedbackErrors,
   ...helpErrors,
   ...zoneErrors,
+  ...floorPlanErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -73,4 +76,6 @@ export const en = {
   help,
   zones,
   documents,
+  floorPlans,
+  usage,
 };

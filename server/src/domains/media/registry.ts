@@ -1,6 +1,7 @@
 import { profilePhotoAttachment } from '../accounts/attachments';
 import { messagePhotoAttachment } from '../chat/attachments';
 import { documentFileAttachment } from '../documents/attachments';
+import { floorPlanAttachment } from '../floor-plans/attachments';
 import { helpPhotoAttachment } from '../help/attachments';
 import { newsImageAttachment } from '../news/attachments';
 import type { AttachmentType } from './attachment-type';
@@ -11,4 +12,5 @@ export const attachmentTypes: AttachmentType[] = [
   newsImageAttachment,
   helpPhotoAttachment,
   documentFileAttachment,
+  floorPlanAttachment,
 ];

@@ -1,0 +1,36 @@
+export const usage = {
+  title: 'Usage',
+  period: 'Period',
+  dayCount: '{{count}} days',
+  percent: '{{percent}}%',
+  underOnePercent: '<1%',
+  basis:
+    'Share booked is measured against {{days}}, {{hours}}, building time, for the resources now in use.',
+  bookedShare: {
+    room: 'of room hours booked',
+    office: 'of office hours booked',
+    parking: 'of parking hours booked',
+  },
+  byResource: 'Share booked',
+  leastUsed: 'Least used',
+  neverBooked: 'Not booked',
+  bookedTime: '{{duration}} booked',
+  showAll: 'Show all {{count}}',
+  showFewer: 'Show fewer',
+  heatMap: {
+    title: 'By weekday and hour',
+    peak: 'Busiest: {{day}} at {{time}}, {{share}} booked',
+    none: 'Nothing was booked in this period.',
+    row: '{{day}}: {{hours}}',
+    emptyRow: '{{day}}: nothing booked',
+  },
+  unmet: {
+    title: 'Unmet parking demand',
+    figure_one: 'parking request unmet',
+    figure_other: 'parking requests unmet',
+    summary_one: '{{count}} request got no space',
+    summary_other: '{{count}} requests got no space',
+    none: 'Nobody was left waiting for a space',
+    explanation: 'Waiting list requests that ran out, by the day they were for.',
+  },
+};

@@ -1,0 +1,108 @@
+import { daysInWeek, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import type { MeasuredHours, ResourceUsage, TypeUsage, UsagePeriod } from '../contract/usage';
+import { STEP_MINUTES } from './booking-rules';
+import { formatUtcDate, getDayRange, getWallClock } from './building-time';
+import { getIsoWeekday } from './recurrence';
+import { listSteps } from './slots';
+import { formatUnixRange, getDurationMinutes, type TimeRange, type UnixRange } from './time-ranges';
+
+// Bookings and UTC offsets are multiples of STEP_MINUTES, so counting elapsed steps is exact,
+// also on the day of a clock change.
+
+const HOURS_IN_DAY = 24;
+const STEP_SECONDS = STEP_MINUTES * secondsInMinute;
+
+export const DEFAULT_MEASURED_HOURS: MeasuredHours = {
+  weekdays: [1, 2, 3, 4, 5],
+  startMinute: 8 * minutesInHour,
+  endMinute: 18 * minutesInHour,
+};
+
+interface Step {
+  /** 0 is Monday from 00:00, and 167 is Sunday from 23:00. */
+  hourOfWeek: number;
+  isMeasured: boolean;
+}
+
+interface UsageTimeline {
+  range: TimeRange;
+  steps: Step[];
+}
+
+export interface BookedResource extends Omit<ResourceUsage, 'bookedMinutes' | 'share'> {
+  /** Each range overlaps the timeline's, and may extend beyond it. */
+  bookedRanges: UnixRange[];
+}
+
+function createStep(wallClock: Date, { weekdays, startMinute, endMinute }: MeasuredHours): Step {
+  const weekday = getIsoWeekday(formatUtcDate(wallClock));
+  const hour = wallClock.getUTCHours();
+  const minuteOfDay = hour * minutesInHour + wallClock.getUTCMinutes();
+  return {
+    hourOfWeek: (weekday - 1) * HOURS_IN_DAY + hour,
+    isMeasured: weekdays.includes(weekday) && minuteOfDay >= startMinute && minuteOfDay < endMinute,
+  };
+}
+
+export function createUsageTimeline(
+  { from, to }: UsagePeriod,
+  timeZone: string,
+  measuredHours: MeasuredHours,
+): UsageTimeline {
+  const range = { start: getDayRange(from, timeZone).start, end: getDayRange(to, timeZone).end };
+  const steps = listSteps(range.start, getDurationMinutes(range) / STEP_MINUTES).map((instant) =>
+    createStep(getWallClock(instant, timeZone), measuredHours),
+  );
+  return { range, steps };
+}
+
+function sliceSteps({ range, steps }: UsageTimeline, [start, end]: UnixRange): Step[] {
+  const [origin] = formatUnixRange(range);
+  return steps.slice(Math.max(0, (start - origin) / STEP_SECONDS), (end - origin) / STEP_SECONDS);
+}
+
+/** Adds `steps` to `countByHour`, and returns the minutes of those that are measured. */
+function accumulateSteps(steps: Step[], countByHour: number[]): number {
+  let measuredMinutes = 0;
+  for (const { hourOfWeek, isMeasured } of steps) {
+    countByHour[hourOfWeek] = (countByHour[hourOfWeek] ?? 0) + 1;
+    if (isMeasured) measuredMinutes += STEP_MINUTES;
+  }
+  return measuredMinutes;
+}
+
+function computeShare(booked: number, available: number): number | null {
+  return available === 0 ? null : booked / available;
+}
+
+export function computeUsage(
+  timeline: UsageTimeline,
+  bookedResources: BookedResource[],
+): TypeUsage {
+  const stepCountByHour: number[] = [];
+  const measuredMinutes = accumulateSteps(timeline.steps, stepCountByHour);
+
+  const bookedCountByHour: number[] = [];
+  const resources: ResourceUsage[] = [];
+  for (const { bookedRanges, ...resource } of bookedResources) {
+    let bookedMinutes = 0;
+    for (const range of bookedRanges)
+      bookedMinutes += accumulateSteps(sliceSteps(timeline, range), bookedCountByHour);
+    resources.push({
+      ...resource,
+      bookedMinutes,
+      share: computeShare(bookedMinutes, measuredMinutes),
+    });
+  }
+
+  const heatMap = Array.from({ length: daysInWeek }, (_row, dayIndex) =>
+    Array.from({ length: HOURS_IN_DAY }, (_cell, hour) => {
+      const hourOfWeek = dayIndex * HOURS_IN_DAY + hour;
+      const availableCount = (stepCountByHour[hourOfWeek] ?? 0) * resources.length;
+      return computeShare(bookedCountByHour[hourOfWeek] ?? 0, availableCount);
+    }),
+  );
+  const bookedMinutes = resources.reduce((sum, resource) => sum + resource.bookedMinutes, 0);
+  const share = computeShare(bookedMinutes, measuredMinutes * resources.length);
+  return { bookedMinutes, share, resources, heatMap };
+}

@@ -1,0 +1,57 @@
+import type { Usage, UsagePeriod } from '@lintel/core/contract/usage';
+import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
+import type { TimeRange, UnixRange } from '@lintel/core/rules/time-ranges';
+import type { BookedResource } from '@lintel/core/rules/usage';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, between, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Database } from '../../context';
+import { bookings, isConfirmed } from '../bookings/tables';
+import { resources } from '../resources/tables';
+import { unmetParkingDemand } from './tables';
+
+/** Every active resource, with its confirmed bookings that overlap `range`. */
+export function listBookedResources(
+  db: Database,
+  buildingId: string,
+  range: TimeRange,
+): Promise<BookedResource[]> {
+  const bookedRanges = db
+    .select({
+      range: sql`array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[]`,
+    })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.resourceId, resources.id),
+        isConfirmed,
+        gt(bookings.start, subMinutes(range.start, MAX_BOOKING_MINUTES)),
+        lt(bookings.start, range.end),
+        gt(bookings.end, range.start),
+      ),
+    );
+  const { id, type, name, floor } = resources;
+  return db
+    .select({
+      id,
+      type,
+      name,
+      floor,
+      bookedRanges: sql<UnixRange[]>`to_json(array${bookedRanges})`,
+    })
+    .from(resources)
+    .where(and(eq(resources.buildingId, buildingId), eq(resources.active, true)))
+    .orderBy(type, name, id);
+}
+
+export function listUnmetParking(
+  db: Database,
+  buildingId: string,
+  { from, to }: UsagePeriod,
+): Promise<Usage['unmetParking']> {
+  const { date, requestCount } = unmetParkingDemand;
+  return db
+    .select({ date, requestCount })
+    .from(unmetParkingDemand)
+    .where(and(eq(unmetParkingDemand.buildingId, buildingId), between(date, from, to)))
+    .orderBy(date);
+}

@@ -1,0 +1,31 @@
+import type { ResourceType } from '@lintel/core/contract/resources';
+import type { usageEndpoints } from '@lintel/core/contract/usage';
+import {
+  computeUsage,
+  createUsageTimeline,
+  DEFAULT_MEASURED_HOURS,
+} from '@lintel/core/rules/usage';
+import type { FakeHandlers } from '../context';
+import { listBusyTimes } from './bookings';
+
+/** Only the server expires waitlist entries, so `unmetParking` is empty. */
+export const fakeUsageHandlers: FakeHandlers<typeof usageEndpoints> = {
+  getUsage: (context, { buildingId, timezone }, period) => {
+    const measuredHours = DEFAULT_MEASURED_HOURS;
+    const timeline = createUsageTimeline(period, timezone, measuredHours);
+
+    function computeTypeUsage(type: ResourceType) {
+      const resources = listBusyTimes(context, buildingId, type, timeline.range).map(
+        ({ id, name, floor, busy }) => ({ id, type, name, floor, bookedRanges: busy }),
+      );
+      return computeUsage(timeline, resources);
+    }
+
+    const types = {
+      room: computeTypeUsage('room'),
+      office: computeTypeUsage('office'),
+      parking: computeTypeUsage('parking'),
+    };
+    return { measuredHours, types, unmetParking: [] };
+  },
+};
