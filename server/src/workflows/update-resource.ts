@@ -20,6 +20,7 @@ export async function updateResource(
       `type cannot change, because resource ${resourceId} has bookings`,
     );
   }
-  if (current.active && !next.active) await notifyOfDeactivation(transaction, resourceId);
+  if (current.active && !next.active)
+    await notifyOfDeactivation(transaction, buildingId, [resourceId]);
   return saveResource(transaction, next);
 }

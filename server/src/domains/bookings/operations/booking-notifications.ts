@@ -1,39 +1,58 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
+import type { FactsOf } from '@lintel/core/notifications/registry';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
 import { sendNotification } from '../../notifications/operations/send-notification';
+import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
 import { listBookings, matchNonExtensions } from '../queries/bookings';
 import { bookings, bookingSeries, isConfirmed } from '../tables';
 
 type BookingNotificationKind =
   'space_granted' | 'series_ending' | 'booking_reminder' | 'resource_deactivated';
 
+function getBookingFacts(booking: BookingRecord): FactsOf<BookingNotificationKind> {
+  return { bookingId: booking.id, resourceName: booking.resource.name, ...formatIsoRange(booking) };
+}
+
 export async function notifyOwner(
   transaction: Transaction,
   kind: BookingNotificationKind,
   booking: BookingRecord,
 ): Promise<void> {
-  const { id: bookingId, buildingId, userId, resource } = booking;
+  const { buildingId, userId } = booking;
   if (!userId) return;
-  const facts = { bookingId, resourceName: resource.name, ...formatIsoRange(booking) };
+  const facts = getBookingFacts(booking);
   await sendNotification(transaction, { kind, facts, buildingId, to: [userId] });
 }
 
-/** Notifies each owner of future bookings of the resource once, about their next one. */
+/** Notifies the owners of future bookings once per resource, about their next booking of it. */
 export async function notifyOfDeactivation(
   transaction: Transaction,
-  resourceId: string,
+  buildingId: string,
+  resourceIds: string[],
 ): Promise<void> {
+  if (resourceIds.length === 0) return;
   const { db, clock } = transaction;
   const latestFirst = await listBookings(
     db,
-    and(eq(bookings.resourceId, resourceId), isConfirmed, gt(bookings.start, clock.now())),
+    and(inArray(bookings.resourceId, resourceIds), isConfirmed, gt(bookings.start, clock.now())),
   );
-  const nextBookingByUserId = new Map(latestFirst.map((booking) => [booking.userId, booking]));
-  for (const booking of nextBookingByUserId.values())
-    await notifyOwner(transaction, 'resource_deactivated', booking);
+  const nextBookingByKey = new Map(
+    latestFirst.map((booking) => [`${booking.userId}:${booking.resourceId}`, booking]),
+  );
+  const factsByUserId = new Map<string, FactsOf<'resource_deactivated'>[]>();
+  for (const booking of nextBookingByKey.values()) {
+    if (!booking.userId) continue;
+    const otherFacts = factsByUserId.get(booking.userId) ?? [];
+    factsByUserId.set(booking.userId, [...otherFacts, getBookingFacts(booking)]);
+  }
+  await sendNotificationBatch(transaction, {
+    kind: 'resource_deactivated',
+    buildingId,
+    factsByUserId,
+  });
 }
 
 export function sendDueReminders(context: ServerContext): Promise<void> {

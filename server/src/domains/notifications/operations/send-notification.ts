@@ -27,7 +27,7 @@ export const mailNotificationJob: JobType<NotificationKey> = {
   payloadSchema: z.object({ userId: idSchema, notificationId: idSchema }),
 };
 
-function publishNotification(
+export function publishNotification(
   { publishEvent }: Transaction,
   id: string,
   recipients: Recipient[],

@@ -57,6 +57,19 @@ export function upsertNotifications(
     .returning({ userId: notifications.userId, count: notifications.count });
 }
 
+/** Inserts new notifications of one kind, each with its own id, user and facts. */
+export async function insertNotifications(
+  db: Database,
+  entries: Pick<typeof notifications.$inferSelect, 'id' | 'userId' | 'facts'>[],
+  { buildingId, kind, actorId, createdAt }: Omit<NotificationValues, 'id' | 'facts'>,
+): Promise<void> {
+  await db.insert(notifications).select(
+    sql`select id, "userId", ${buildingId}, ${kind}, ${actorId}, facts,
+      1 as count, ${createdAt}, null as read_at
+      from jsonb_to_recordset(${JSON.stringify(entries)}) as (id uuid, "userId" uuid, facts jsonb)`,
+  );
+}
+
 async function selectNotifications(
   db: Database,
   userId: string,
