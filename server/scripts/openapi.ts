@@ -49,13 +49,17 @@ function describeInput(endpoint: Endpoint): object {
   for (const [name, schema] of Object.entries(properties)) {
     if (pathSegments.includes(`:${name}`))
       parameters.push({ name, in: 'path', required: true, schema });
-    else if (hasRequestBody(endpoint)) bodyProperties[name] = schema;
+    else if (endpoint.bodyType === 'text/csv' ? name === 'csv' : hasRequestBody(endpoint))
+      bodyProperties[name] = schema;
     else parameters.push({ name, in: 'query', required: required.includes(name), schema });
   }
   if (Object.keys(bodyProperties).length === 0) return { parameters };
 
   const requiredFields = required.filter((name) => name in bodyProperties);
-  const schema = { type: 'object', properties: bodyProperties, required: requiredFields };
+  const schema =
+    endpoint.bodyType === 'text/csv'
+      ? bodyProperties.csv
+      : { type: 'object', properties: bodyProperties, required: requiredFields };
   const content = { [endpoint.bodyType ?? JSON_TYPE]: { schema } };
   return { parameters, requestBody: { required: requiredFields.length > 0, content } };
 }

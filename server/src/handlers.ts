@@ -2,6 +2,7 @@ import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from './context';
 import { accountHandlers, accountSecurityHandlers } from './domains/accounts/handlers';
+import { bookingExportHandlers } from './domains/booking-export/handlers';
 import {
   bookingHandlers,
   seriesHandlers,
@@ -21,7 +22,7 @@ import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
 import { newsHandlers } from './domains/news/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
-import { resourceHandlers } from './domains/resources/handlers';
+import { resourceHandlers, resourceImportHandlers } from './domains/resources/handlers';
 import { serviceHandlers, serviceRequestHandlers } from './domains/services/handlers';
 import { usageHandlers } from './domains/usage/handlers';
 import { zoneHandlers } from './domains/zones/handlers';

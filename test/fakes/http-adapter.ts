@@ -39,6 +39,7 @@ export function parseRequest({ method, url, params, data, headers }: InternalAxi
     accessToken: /^Bearer (\S+)$/.exec(String(headers.Authorization))?.[1],
     rawInput: {
       ...(hasJsonBody ? JSON.parse(data) : {}),
+      ...(headers.hasContentType('text/csv') && { csv: Buffer.from(data).toString() }),
       ...(data instanceof FormData && {
         purpose: data.getAll('purpose')[0],
         file: readFileParts(data),

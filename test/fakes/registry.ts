@@ -27,6 +27,7 @@ import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNotificationHandlers } from './domains/notifications';
 import { fakeParkingHandlers } from './domains/parking';
+import { fakeResourceImportHandlers } from './domains/resource-import';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
 import { fakeUsageHandlers } from './domains/usage';
 import { fakeZoneHandlers } from './domains/zones';

@@ -30,14 +30,22 @@ export interface Endpoint extends Procedure {
   path: string;
   /** Defaults to 200. */
   status?: 201 | 202;
-  /** Defaults to JSON. */
-  bodyType?: 'multipart/form-data';
+  /** Defaults to JSON. With `text/csv`, the body is the field `csv`, and the others are the query. */
+  bodyType?: 'multipart/form-data' | 'text/csv';
   /** The input or output has a `refreshToken`, which browsers exchange in a cookie instead. */
   carriesRefreshToken?: true;
 }
 
 export type EndpointTable = Record<string, Endpoint>;
 export type ProcedureTable = Record<string, Procedure>;
+
+export const MAX_CSV_BYTES = 2_000_000;
+
+interface RequestParts {
+  params?: Record<string, unknown>;
+  data?: unknown;
+  contentType?: string;
+}
 
 const PATH_PARAMETER = /:(\w+)/g;
 
@@ -56,4 +64,13 @@ export function splitInput(
     return encodeURIComponent(String(input[name]));
   });
   return { url, fields };
+}
+
+/** Puts the fields that `splitInput` returns in the query (`params`) or the body (`data`). */
+export function getRequestParts(endpoint: Endpoint, fields: Record<string, unknown>): RequestParts {
+  if (endpoint.bodyType === 'text/csv') {
+    const { csv, ...params } = fields;
+    return { params, data: csv, contentType: endpoint.bodyType };
+  }
+  return hasRequestBody(endpoint) ? { data: fields } : { params: fields };
 }

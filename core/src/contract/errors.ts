@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { DeclaredErrorCode } from './api';
+import type { ImportRow } from './resource-import';
 
 /** Every code that is not listed here is a violated business rule, with status 409. */
 const STATUS_BY_CODE = {
@@ -26,6 +27,8 @@ export type FieldErrorCode = 'required' | 'too_small' | 'too_big' | 'too_common'
 interface ErrorDetails {
   /** For `invalid_input`: the fault in each field, by field path. */
   fields?: Record<string, FieldErrorCode>;
+  /** For `invalid_input` from an import: the rows that have problems. */
+  rows?: ImportRow[];
   /** For `parking_limit`: the booking that the user already holds. */
   bookingId?: string;
   /** For `try_later`. */

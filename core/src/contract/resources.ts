@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expandNumberedRun, MAX_RUN_LENGTH } from '../rules/numbered-run';
 import type { EndpointTable } from './endpoint';
 import {
   buildingScopeSchema,
@@ -49,6 +50,27 @@ export const resourceEndpoints = {
       .partial({ equipment: true, active: true })
       .extend({ buildingId: idSchema }),
     output: resourceSchema,
+    errors: ['duplicate_resource'],
+  },
+  createNumberedResources: {
+    summary: 'Adds a numbered run, such as P01 to P80. Names that the floor has are skipped.',
+    method: 'POST',
+    path: '/buildings/:buildingId/resources/numbered',
+    status: 201,
+    access: 'manager',
+    input: resourceFieldsSchema
+      .omit({ name: true, active: true })
+      .partial({ equipment: true })
+      .extend({
+        buildingId: idSchema,
+        firstName: resourceFieldsSchema.shape.name,
+        lastName: resourceFieldsSchema.shape.name,
+      })
+      .refine(({ firstName, lastName }) => !expandNumberedRun(firstName, lastName).problem, {
+        path: ['lastName'],
+        error: `Expected firstName with one number raised by less than ${MAX_RUN_LENGTH}`,
+      }),
+    output: z.object({ createdCount: z.int(), skippedCount: z.int() }),
     errors: ['duplicate_resource'],
   },
   updateResource: {

@@ -9,17 +9,25 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { authorizeCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
+import { decodeCsvBody, registerCsvParser } from './csv-body';
 import { discardUnreadBody, readMultipartFields } from './multipart';
 import { moveRefreshTokenToCookie, readRefreshCookie, usesRefreshCookie } from './refresh-cookie';
 
 type UntypedHandler = (context: ServerContext, caller: unknown, input: unknown) => Promise<object>;
 
 function readRawInput(endpoint: Endpoint, request: FastifyRequest): Record<string, unknown> {
-  const fields = (hasRequestBody(endpoint) ? request.body : request.query) ?? {};
+  const hasFieldsInBody = hasRequestBody(endpoint) && endpoint.bodyType !== 'text/csv';
+  const fields = (hasFieldsInBody ? request.body : request.query) ?? {};
   if (typeof fields !== 'object' || Array.isArray(fields)) {
     throw new ApiError('invalid_input', 'The request body must be a JSON object');
   }
   return { ...fields, ...(request.params as object) };
+}
+
+/** The fields of a body that is not JSON. */
+async function readUploadFields(endpoint: Endpoint, request: FastifyRequest): Promise<object> {
+  if (endpoint.bodyType === 'multipart/form-data') return readMultipartFields(request);
+  return { csv: decodeCsvBody(request.body) };
 }
 
 function sendFile(
@@ -56,9 +64,9 @@ function createRoute(
               parseBearerToken(request.headers.authorization),
               rawInput,
             );
-      // A multipart body is read only after authorization.
-      const multipartFields = endpoint.bodyType && (await readMultipartFields(request));
-      const input = parseInput(endpoint.input, { ...multipartFields, ...rawInput });
+      // An upload is parsed only after authorization.
+      const uploadFields = endpoint.bodyType && (await readUploadFields(endpoint, request));
+      const input = parseInput(endpoint.input, { ...uploadFields, ...rawInput });
       const output = await handler(context, caller, input);
 
       reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
@@ -81,6 +89,11 @@ export function registerRoutes(
       http.register(async (scope) => {
         await scope.register(multipart);
         scope.route({ ...route, onResponse: discardUnreadBody });
+      });
+    } else if (endpoint.bodyType === 'text/csv') {
+      http.register(async (scope) => {
+        registerCsvParser(scope);
+        scope.route(route);
       });
     } else {
       http.route(route);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource, resourceEndpoints } from '@lintel/core/contract/resources';
+import { expandNumberedRun } from '@lintel/core/rules/numbered-run';
+import { getResourceKey } from '@lintel/core/rules/resource-key';
 import { defineState, type FakeContext, type FakeHandlers, type ScopeResolvers } from '../context';
 import { createPage } from '../pagination';
 
@@ -16,7 +18,7 @@ function getUniqueKey({ type, floor, name }: Resource) {
   return JSON.stringify([type, floor, name]).toLowerCase();
 }
 
-function saveResource(context: FakeContext, resource: Resource) {
+export function saveResource(context: FakeContext, resource: Resource) {
   const { id, buildingId, type } = resource;
   const hasDuplicate = listResources(context, buildingId).some(
     (other) => other.id !== id && getUniqueKey(other) === getUniqueKey(resource),
@@ -38,6 +40,18 @@ export const fakeResourceHandlers: FakeHandlers<typeof resourceEndpoints> = {
 
   createResource: (context, _caller, { equipment = [], active = true, ...fields }) =>
     saveResource(context, { ...fields, id: randomUUID(), equipment, active }),
+
+  createNumberedResources: (context, { buildingId }, input) => {
+    const { firstName, lastName, equipment = [], ...fields } = input;
+    const existingKeys = listResources(context, buildingId).map(getResourceKey);
+    const { names = [] } = expandNumberedRun(firstName, lastName);
+    const newNames = names.filter(
+      (name) => !existingKeys.includes(getResourceKey({ ...fields, name })),
+    );
+    for (const name of newNames)
+      saveResource(context, { ...fields, id: randomUUID(), name, equipment, active: true });
+    return { createdCount: newNames.length, skippedCount: names.length - newNames.length };
+  },
 
   updateResource: (context, _caller, { buildingId, resourceId, ...changes }) => {
     const resource = getResources(context).get(resourceId);

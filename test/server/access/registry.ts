@@ -1,6 +1,7 @@
 import type { AccessSamples } from './sample';
 import { accountSecuritySamples } from './samples/account-security';
 import { accountSamples } from './samples/accounts';
+import { bookingExportSamples } from './samples/booking-export';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
 import { calendarSamples } from './samples/calendars';
@@ -15,6 +16,7 @@ import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
 import { newsSamples } from './samples/news';
 import { notificationSamples } from './samples/notifications';
+import { resourceImportSamples } from './samples/resource-import';
 import { resourceSamples } from './samples/resources';
 import { serviceSamples } from './samples/services';
 import { usageSamples } from './samples/usage';

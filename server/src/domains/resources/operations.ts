@@ -1,31 +1,44 @@
 import { randomUUID } from 'node:crypto';
-import type { ParsedInput } from '@lintel/core/contract/api';
+import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource } from '@lintel/core/contract/resources';
+import { expandNumberedRun } from '@lintel/core/rules/numbered-run';
+import { getResourceKey } from '@lintel/core/rules/resource-key';
+import { sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../context';
 import { isConstraintViolation } from '../../db/errors';
 import { targetMembers } from '../../socket/audience';
+import { listAllResources } from './queries';
 import { RESOURCE_NAME_CONSTRAINT, resources } from './tables';
 
-/** Inserts `resource`, or replaces the row that has its id. */
-export async function saveResource(
+/** Inserts each record, or replaces the row that has its id, all in one statement. */
+export async function saveResources(
   { db, publishEvent }: BuildingTransaction,
-  resource: Resource,
-): Promise<Resource> {
+  buildingId: string,
+  records: Omit<Resource, 'buildingId'>[],
+): Promise<void> {
+  if (records.length === 0) return;
   try {
-    await db
-      .insert(resources)
-      .values(resource)
-      .onConflictDoUpdate({ target: resources.id, set: resource });
+    // One JSON parameter, because building and planning a VALUES list of 5,000 rows is slow.
+    await db.execute(sql`
+      insert into ${resources} (id, building_id, type, name, floor, capacity, equipment, active)
+      select id, ${buildingId}, type, name, floor, capacity, equipment, active
+      from jsonb_populate_recordset(null::${resources}, ${JSON.stringify(records)})
+      on conflict (id) do update set type = excluded.type, name = excluded.name,
+        floor = excluded.floor, capacity = excluded.capacity, equipment = excluded.equipment,
+        active = excluded.active`);
   } catch (error) {
     if (!isConstraintViolation(error, RESOURCE_NAME_CONSTRAINT)) throw error;
-    throw new ApiError(
-      'duplicate_resource',
-      `Another ${resource.type} has the same floor and name`,
-    );
+    throw new ApiError('duplicate_resource', 'Another resource has the same type, floor and name');
   }
-  const { buildingId } = resource;
   publishEvent(targetMembers(buildingId), 'resources:changed', { buildingId });
+}
+
+export async function saveResource(
+  transaction: BuildingTransaction,
+  resource: Resource,
+): Promise<Resource> {
+  await saveResources(transaction, resource.buildingId, [resource]);
   return resource;
 }
 
@@ -34,4 +47,19 @@ export function createResource(
   { equipment = [], active = true, ...fields }: ParsedInput<'createResource'>,
 ): Promise<Resource> {
   return saveResource(transaction, { id: randomUUID(), ...fields, equipment, active });
+}
+
+export async function createNumberedResources(
+  transaction: BuildingTransaction,
+  input: ParsedInput<'createNumberedResources'>,
+): Promise<HandlerResult<'createNumberedResources'>> {
+  const { buildingId, firstName, lastName, equipment = [], ...fields } = input;
+  const { names = [] } = expandNumberedRun(firstName, lastName);
+  const existingResources = await listAllResources(transaction.db, buildingId);
+  const existingKeys = new Set(existingResources.map(getResourceKey));
+  const newRecords = names
+    .map((name) => ({ ...fields, id: randomUUID(), name, equipment, active: true }))
+    .filter((record) => !existingKeys.has(getResourceKey(record)));
+  await saveResources(transaction, buildingId, newRecords);
+  return { createdCount: newRecords.length, skippedCount: names.length - newRecords.length };
 }

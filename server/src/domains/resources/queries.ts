@@ -37,6 +37,10 @@ export async function getResource(
   return row;
 }
 
+export function listAllResources(db: Database, buildingId: string): Promise<Resource[]> {
+  return db.select().from(resources).where(eq(resources.buildingId, buildingId));
+}
+
 export async function listResources(
   db: Database,
   viewerRole: Role,

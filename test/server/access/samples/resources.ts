@@ -12,6 +12,17 @@ export const resourceSamples: AccessSamples = {
       capacity: 6,
     }),
   },
+  createNumberedResources: {
+    allowed: 'managers',
+    createInput: ({ buildingId }) => ({
+      buildingId,
+      type: 'parking',
+      firstName: 'P01',
+      lastName: 'P03',
+      floor: '-1',
+      capacity: 1,
+    }),
+  },
   updateResource: {
     allowed: 'managers',
     createInput: async ({ buildingId, addRoom }) => {

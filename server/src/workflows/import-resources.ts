@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { ImportResult } from '@lintel/core/contract/resource-import';
+import { readResourceCsv } from '@lintel/core/csv/resource-csv';
+import {
+  assertValidRows,
+  planImport,
+  type ResourceChange,
+} from '@lintel/core/rules/resource-import';
+import type { BuildingTransaction, ServerContext } from '../context';
+import { notifyOfDeactivation } from '../domains/bookings/operations/booking-notifications';
+import { runBuildingTransaction } from '../domains/bookings/operations/building-transaction';
+import { saveResources } from '../domains/resources/operations';
+import { listAllResources } from '../domains/resources/queries';
+
+async function applyChanges(
+  transaction: BuildingTransaction,
+  buildingId: string,
+  changes: ResourceChange[],
+): Promise<void> {
+  const deactivatedIds = changes.flatMap(({ current, fields }) =>
+    current?.active && !fields.active ? [current.id] : [],
+  );
+  await notifyOfDeactivation(transaction, buildingId, deactivatedIds);
+  await saveResources(
+    transaction,
+    buildingId,
+    changes.map(({ current, fields }) => ({ ...fields, id: current?.id ?? randomUUID() })),
+  );
+}
+
+export async function importResources(
+  context: ServerContext,
+  { buildingId, csv, preview }: ParsedInput<'importResources'>,
+): Promise<ImportResult> {
+  const { records, ignoredColumns } = readResourceCsv(csv);
+  if (preview) {
+    const { rows } = planImport(records, await listAllResources(context.db, buildingId));
+    return { rows, ignoredColumns };
+  }
+  return runBuildingTransaction(context, buildingId, async (transaction) => {
+    const resources = await listAllResources(transaction.db, buildingId);
+    const { rows, changes } = planImport(records, resources);
+    assertValidRows(rows);
+    await applyChanges(transaction, buildingId, changes);
+    return { rows, ignoredColumns };
+  });
+}
