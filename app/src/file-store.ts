@@ -28,6 +28,7 @@ export interface FileStore {
   download(file: LocalFile, request: DownloadRequest): Promise<number>;
   /** Moves the output of a picker or an image editor into the store. Returns its size in bytes. */
   importTemporaryFile(uri: string, file: LocalFile): Promise<number>;
+  readTemporaryFile(uri: string): Promise<ArrayBuffer>;
   deleteTemporaryFile(uri: string): void;
   /** Returns a URI from which the file can be displayed, or null if it is not stored. */
   getUri(file: LocalFile): Promise<string | null>;

@@ -10,6 +10,7 @@ import { documentRoutes } from './routes/documents';
 import { homeRoutes } from './routes/home';
 import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
+import { resourceImportRoutes } from './routes/resource-import';
 import { serviceRoutes } from './routes/services';
 
 /** The first route of each access level is the screen on which that level opens. */
@@ -25,6 +26,7 @@ const typedRoutes = {
   ...newsRoutes,
   ...serviceRoutes,
   ...documentRoutes,
+  ...resourceImportRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -1,4 +1,4 @@
-import type { RequestInput } from '@lintel/core/contract/api';
+import type { RequestInput, ResponseBody } from '@lintel/core/contract/api';
 import type { Resource } from '@lintel/core/contract/resources';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { compareNames } from '../utils/text';
@@ -9,7 +9,7 @@ import { invalidateQueries } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
-async function reloadResources({ buildingId }: { buildingId: string }): Promise<void> {
+export async function reloadResources({ buildingId }: { buildingId: string }): Promise<void> {
   await Promise.all([
     invalidateQueries(getBuildingKey(buildingId, 'resources')),
     reloadBookings({ buildingId }),
@@ -32,6 +32,14 @@ export async function createResource(input: RequestInput<'createResource'>): Pro
   const resource = await callApi('createResource', input);
   await reloadResources(resource);
   return resource;
+}
+
+export async function createNumberedResources(
+  input: RequestInput<'createNumberedResources'>,
+): Promise<ResponseBody<'createNumberedResources'>> {
+  const counts = await callApi('createNumberedResources', input);
+  await reloadResources(input);
+  return counts;
 }
 
 export async function updateResource(input: RequestInput<'updateResource'>): Promise<Resource> {

@@ -82,6 +82,7 @@ export const browserFileStore: FileStore = {
     URL.revokeObjectURL(uri);
     return blob.size;
   },
+  readTemporaryFile: async (uri) => (await fetch(uri)).arrayBuffer(),
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   appendToForm: async (form, fieldName, { path }) => {
     const response = await readResponse(path);

@@ -82,6 +82,7 @@ async function open(file: LocalFile): Promise<void> {
 export const phoneFileStore: FileStore = {
   download,
   importTemporaryFile,
+  readTemporaryFile: (uri) => new File(uri).arrayBuffer(),
   deleteTemporaryFile: deleteEntry,
   share,
   open,

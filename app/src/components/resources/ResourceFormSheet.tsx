@@ -4,32 +4,25 @@ import {
   type ResourceType,
 } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createResource, updateResource } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
+import { ActivationButton } from '../admin/ActivationButton';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
-import { Column, Row } from '../ui/Stack';
-import { EquipmentField, listEquipment, type EquipmentValue } from './EquipmentField';
-import { ResourceActivationButton } from './ResourceActivationButton';
+import { Column } from '../ui/Stack';
+import {
+  getDefaultDetails,
+  ResourceDetailFields,
+  resourceDetailsSchema,
+} from './ResourceDetailFields';
 import { ResourceIcon } from './ResourceIcon';
 
-const { name, floor, capacity, equipment } = resourceFieldsSchema.shape;
-
-const resourceFormSchema = z.object({
-  name,
-  floor,
-  capacity: z.string().min(1).transform(Number).pipe(capacity),
-  equipment: z.custom<EquipmentValue>().transform(listEquipment).pipe(equipment),
-});
-
-const DEFAULT_CAPACITY: Record<ResourceType, number> = { room: 6, office: 1, parking: 1 };
+const resourceFormSchema = resourceDetailsSchema.extend({ name: resourceFieldsSchema.shape.name });
 
 interface ResourceFormSheetProps {
   type: ResourceType;
@@ -43,12 +36,7 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
   const { id: buildingId } = useBuilding();
   const form = useSchemaForm({
     schema: resourceFormSchema,
-    defaultValues: {
-      name: resource?.name ?? '',
-      floor: resource?.floor ?? '',
-      capacity: String(resource?.capacity ?? DEFAULT_CAPACITY[type]),
-      equipment: { items: resource?.equipment ?? [], draft: '' },
-    },
+    defaultValues: { name: resource?.name ?? '', ...getDefaultDetails(type, resource) },
     fieldErrors: { duplicate_resource: { field: 'name' } },
     onSubmit: async (values) => {
       if (resource) await updateResource({ ...values, buildingId, resourceId: resource.id });
@@ -58,7 +46,9 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
     },
   });
 
-  function closeUnlessEdited(): void {
+  async function setActive({ id: resourceId, name }: Resource, active: boolean): Promise<void> {
+    await updateResource({ buildingId, resourceId, active });
+    showToast(t(active ? 'resources.reactivate.done' : 'resources.deactivate.done', { name }));
     if (!form.isDirty) onClose();
   }
 
@@ -75,37 +65,18 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
         label={t('resources.name')}
         placeholder={t(`resources.nameExample.${type}`)}
       />
-      <Row align="flex-start">
-        <Column fills>
-          <FormTextField form={form} name="floor" label={t('resources.floor')} />
-        </Column>
-        {type !== 'parking' && (
-          <Column fills>
-            <FormTextField
-              form={form}
-              name="capacity"
-              label={t('resources.seats')}
-              inputMode="numeric"
-            />
-          </Column>
-        )}
-      </Row>
-      <Controller
-        control={form.control}
-        name="equipment"
-        render={({ field, fieldState }) => (
-          <EquipmentField
-            type={type}
-            value={field.value}
-            onChange={field.onChange}
-            isInvalid={fieldState.invalid}
-          />
-        )}
-      />
+      <ResourceDetailFields form={form} type={type} />
       <Banner tone="danger" text={form.errorMessage} />
       <Column gap="sm">
         <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {resource && <ResourceActivationButton resource={resource} onDone={closeUnlessEdited} />}
+        {resource && (
+          <ActivationButton
+            name={resource.name}
+            isActive={resource.active}
+            consequence={t('resources.deactivate.message')}
+            onChange={(active) => setActive(resource, active)}
+          />
+        )}
       </Column>
     </Sheet>
   );

@@ -2,7 +2,10 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExportSheet } from '../../components/csv-export/ExportSheet';
 import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
+import { BulkActions } from '../../components/resources/BulkActions';
+import { NumberedRunSheet } from '../../components/resources/NumberedRunSheet';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { RESOURCE_ICONS, ResourceIcon } from '../../components/resources/ResourceIcon';
 import {
@@ -23,6 +26,7 @@ import type { ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 import { subjectTones } from '../../theme/colors';
+import { useLayout } from '../../theme/useLayout';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 
 function matchesSearch(resource: Resource, search: string): boolean {
@@ -47,6 +51,14 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
   const type = parseTypeParameter(route.params?.type);
   const [search, setSearch] = useState('');
   const [form, setForm] = useState<{ resourceId?: string } | null>(null);
+  const [bulkSheet, setBulkSheet] = useState<'numberedRun' | 'export' | null>(null);
+  const hasWideHeader = useLayout().navigation === 'sidebar';
+  const bulkActions = (
+    <BulkActions
+      onAddSeveral={() => setBulkSheet('numberedRun')}
+      onExport={() => setBulkSheet('export')}
+    />
+  );
 
   const tableColumns: ListColumn<Resource>[] = [
     {
@@ -107,22 +119,28 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         subtitle={building.name}
         parent="Admin"
         actions={
-          <Button
-            isSmall
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={t(`resources.add.${type}`)}
-            onPress={() => setForm({})}
-          />
+          <>
+            {hasWideHeader && bulkActions}
+            <Button
+              isSmall
+              icon="add"
+              label={t('common.add')}
+              accessibilityLabel={t(`resources.add.${type}`)}
+              onPress={() => setForm({})}
+            />
+          </>
         }
         controls={
-          <SplitColumns>
-            <ResourceTypeSwitch
-              value={type}
-              onChange={(nextType) => navigation.setParams({ type: nextType })}
-            />
-            <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
-          </SplitColumns>
+          <>
+            {!hasWideHeader && bulkActions}
+            <SplitColumns>
+              <ResourceTypeSwitch
+                value={type}
+                onChange={(nextType) => navigation.setParams({ type: nextType })}
+              />
+              <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
+            </SplitColumns>
+          </>
         }
         query={query}
         items={query.data?.filter(
@@ -159,6 +177,10 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
           )
         }
       />
+      {bulkSheet === 'numberedRun' && (
+        <NumberedRunSheet type={type} onClose={() => setBulkSheet(null)} />
+      )}
+      {bulkSheet === 'export' && <ExportSheet onClose={() => setBulkSheet(null)} />}
       {form && (
         <ResourceFormSheet
           type={type}
