@@ -53,6 +53,8 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...documentHandlers,
   ...floorPlanHandlers,
   ...usageHandlers,
+  ...bookingExportHandlers,
+  ...resourceImportHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -51,6 +51,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeDocumentHandlers,
   ...fakeFloorPlanHandlers,
   ...fakeUsageHandlers,
+  ...fakeResourceImportHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

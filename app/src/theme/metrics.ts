@@ -18,6 +18,7 @@ export const sizes = {
   sidebar: 260,
   cardScreen: 440,
   dialog: 480,
+  palette: 580,
   narrowContent: 720,
   content: 1240,
 };

@@ -53,6 +53,8 @@ export const endpoints = {
   ...documentEndpoints,
   ...floorPlanEndpoints,
   ...usageEndpoints,
+  ...bookingExportEndpoints,
+  ...resourceImportEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

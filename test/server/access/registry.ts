@@ -41,4 +41,6 @@ export const accessSamples: AccessSamples = {
   ...documentSamples,
   ...floorPlanSamples,
   ...usageSamples,
+  ...bookingExportSamples,
+  ...resourceImportSamples,
 };

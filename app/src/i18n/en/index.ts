@@ -81,4 +81,8 @@ export const en = {
   documents,
   floorPlans,
   usage,
+  csvExport,
+  palette,
+  resourceImport,
+  numberedRun,
 };

@@ -26,5 +26,11 @@ export const accountRoutes = {
   ResetPassword: { path: 'reset-password', component: ResetPasswordScreen, access: 'signedOut' },
   Name: { path: 'welcome', component: NameScreen, access: 'unnamed' },
   ConfirmEmail: { path: 'confirm-email', component: ConfirmEmailScreen, access: 'user' },
-  Devices: { path: 'more/devices', component: DevicesScreen, access: 'member', parent: 'More' },
+  Devices: {
+    path: 'more/devices',
+    component: DevicesScreen,
+    access: 'member',
+    parent: 'More',
+    paletteItem: { labelKey: 'devices.title', icon: 'phone-portrait-outline' },
+  },
 } satisfies RouteTable;

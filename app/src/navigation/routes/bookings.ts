@@ -5,7 +5,7 @@ import type { RouteTable } from '../route';
 
 declare global {
   interface ScreenParams {
-    Book: { type?: string; start?: string; end?: string } | undefined;
+    Book: { type?: string; resourceId?: string; start?: string; end?: string } | undefined;
     MyBookings: { period?: string } | undefined;
     Booking: { bookingId: string };
   }

@@ -14,7 +14,12 @@ declare global {
 }
 
 export const buildingRoutes = {
-  BuildingChoice: { path: 'buildings', component: BuildingChoiceScreen, access: 'user' },
+  BuildingChoice: {
+    path: 'buildings',
+    component: BuildingChoiceScreen,
+    access: 'user',
+    paletteItem: { labelKey: 'buildings.choice.title', icon: 'swap-horizontal-outline' },
+  },
   CreateBuilding: { path: 'buildings/new', component: CreateBuildingScreen, access: 'user' },
   JoinBuilding: { path: 'join/:code?', component: JoinBuildingScreen, access: 'user' },
   Waiting: { path: 'waiting', component: WaitingScreen, access: 'pending' },

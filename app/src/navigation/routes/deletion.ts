@@ -12,11 +12,21 @@ declare global {
 }
 
 export const deletionRoutes = {
-  RequestDeletion: { path: 'delete-account', component: RequestDeletionScreen, access: 'public' },
+  RequestDeletion: {
+    path: 'delete-account',
+    component: RequestDeletionScreen,
+    access: 'public',
+    paletteItem: { labelKey: 'deletion.title', icon: 'trash-outline' },
+  },
   PendingDeletion: {
     path: 'deletion-pending',
     component: PendingDeletionScreen,
     access: 'deletionPending',
   },
-  Privacy: { path: 'privacy', component: PrivacyScreen, access: 'public' },
+  Privacy: {
+    path: 'privacy',
+    component: PrivacyScreen,
+    access: 'public',
+    paletteItem: { labelKey: 'privacy.title', icon: 'shield-checkmark-outline' },
+  },
 } satisfies RouteTable;

@@ -17,6 +17,7 @@ export const notificationRoutes = {
     component: NotificationsScreen,
     access: 'member',
     parent: 'Home',
+    paletteItem: { labelKey: 'notifications.title', icon: 'notifications-outline' },
   },
   NotificationLink: {
     path: 'notifications/:notificationId',
@@ -28,5 +29,6 @@ export const notificationRoutes = {
     component: NotificationSettingsScreen,
     access: 'member',
     parent: 'More',
+    paletteItem: { labelKey: 'notifications.settings.title', icon: 'options-outline' },
   },
 } satisfies RouteTable;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UserAvatar } from '../../components/accounts/UserAvatar';
 import { Icon } from '../../components/ui/Icon';
@@ -14,6 +14,7 @@ import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { PaletteButton } from '../palette/PaletteButton';
 import { adminEntries, tabEntries, type MenuEntry } from './menu';
 import { MenuLink } from './MenuLink';
 
@@ -76,6 +77,7 @@ export function Sidebar({
             />
           </Touchable>
         )}
+        {Platform.OS === 'web' && <PaletteButton isRail={isRail} />}
         {renderLinks(tabEntries)}
         {building.role === 'manager' && (
           <Column gap="none">

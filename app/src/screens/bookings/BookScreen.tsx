@@ -9,6 +9,7 @@ import { SearchControls } from '../../components/bookings/SearchControls';
 import { SearchSummary } from '../../components/bookings/SearchSummary';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SpaceTile } from '../../components/parking/SpaceTile';
+import { LinkedResourceBanner } from '../../components/resources/LinkedResourceBanner';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { parseTypeParameter } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
@@ -34,6 +35,9 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const [draft, setDraft] = useState<BookingDraft>();
   const [isAddingResource, setIsAddingResource] = useState(false);
 
+  const linkedSchedule = search.schedules.find(
+    ({ resource }) => resource.id === route.params?.resourceId,
+  );
   const scale = createDayScale(slot, timezone);
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
   const minItemWidth = type === 'parking' ? minTileWidth : MIN_CARD_WIDTH;
@@ -91,13 +95,22 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
           <>
             <SearchControls
               search={search}
-              onChangeType={(nextType) => navigation.setParams({ type: nextType })}
+              onChangeType={(nextType) =>
+                navigation.setParams({ type: nextType, resourceId: undefined })
+              }
             />
-            <SearchSummary search={search} onPick={setDraft} />
+            {linkedSchedule ? (
+              <LinkedResourceBanner
+                name={linkedSchedule.resource.name}
+                onShowAll={() => navigation.setParams({ resourceId: undefined })}
+              />
+            ) : (
+              <SearchSummary search={search} onPick={setDraft} />
+            )}
           </>
         }
         query={search.query}
-        items={search.matches}
+        items={linkedSchedule ? [linkedSchedule] : search.matches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={Math.max(1, Math.floor(contentWidth / minItemWidth))}
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}

@@ -4,7 +4,7 @@ import { defineStyles } from '../../../theme/define-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 
 export function DialogFrame({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
+  const styles = useDialogStyles();
   return (
     <View style={styles.container}>
       <View style={styles.dialog}>
@@ -16,7 +16,7 @@ export function DialogFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const useStyles = defineStyles(({ colors, shadows }) => ({
+export const useDialogStyles = defineStyles(({ colors, shadows }) => ({
   container: {
     flex: 1,
     alignItems: 'center',

@@ -1,18 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { defineStyles } from '../../../theme/define-styles';
 import { useLayout } from '../../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { ToastRegion } from '../ToastHost';
 import { BottomSheetFrame } from './BottomSheetFrame';
 import { DialogFrame } from './DialogFrame';
-import { useIsCovered } from './useIsCovered';
+import { ModalLayer } from './ModalLayer';
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -22,7 +17,6 @@ export interface OverlayProps extends PropsWithChildren {
   canSwipeToClose?: boolean;
 }
 
-/** `Modal` provides the focus trap, Escape and Android's Back button for both frames. */
 export function Overlay({
   title,
   subtitle,
@@ -32,9 +26,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = use(NavigationContext);
-  const isCovered = useIsCovered();
   // Fixed while open: another frame would remount the content, which loses its state and focus.
   const [isBottomSheet] = useState(useLayout().isCompact);
 
@@ -58,46 +50,14 @@ export function Overlay({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      // Phones hide a covered modal from screen readers by themselves.
-      aria-hidden={Platform.OS === 'web' && isCovered}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        {/* Takes the first focus: focusing a control of the sliding sheet would scroll the page. */}
-        <View
-          tabIndex={-1}
-          style={styles.backdrop}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          {isBottomSheet ? (
-            <BottomSheetFrame canSwipeToClose={canSwipeToClose} onClose={onClose}>
-              {content}
-            </BottomSheetFrame>
-          ) : (
-            <DialogFrame>{content}</DialogFrame>
-          )}
-        </KeyboardAvoidingView>
-        <ToastRegion isCovered={isCovered} />
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalLayer label={title} onClose={onClose}>
+      {isBottomSheet ? (
+        <BottomSheetFrame canSwipeToClose={canSwipeToClose} onClose={onClose}>
+          {content}
+        </BottomSheetFrame>
+      ) : (
+        <DialogFrame>{content}</DialogFrame>
+      )}
+    </ModalLayer>
   );
 }
-
-const useStyles = defineStyles(({ colors }) => ({
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: colors.backdrop,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  container: { flex: 1 },
-}));

@@ -4,6 +4,10 @@ import { create } from 'zustand';
 /** The root and the open overlays, from the lowest to the topmost. */
 const useLayerStore = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+export function hasOpenOverlay(): boolean {
+  return useLayerStore.getState().ids.length > 1;
+}
+
 /** Registers the caller as a layer, and returns whether another has opened above it. */
 export function useIsCovered(): boolean {
   const layerId = useId();

@@ -1,0 +1,64 @@
+import type { Member } from '@lintel/core/contract/members';
+import type { Resource } from '@lintel/core/contract/resources';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { UserAvatar } from '../../components/accounts/UserAvatar';
+import { ResourceIcon } from '../../components/resources/ResourceIcon';
+import { IconTile } from '../../components/ui/IconTile';
+import { openConversation } from '../../services/chat/conversations';
+import { navigateTo, type StaticScreenName } from '../../services/navigation';
+import { formatResourceDetails } from '../../utils/resource-text';
+import { joinDetails } from '../../utils/text';
+import type { RouteAccess } from '../route';
+import { routeNames, routes } from '../route-table';
+
+export interface PaletteOption {
+  /** Also the id of the option's element. */
+  id: string;
+  title: string;
+  detail?: string;
+  leading: ReactNode;
+  open(): void | Promise<void>;
+}
+
+/** Every accessible route that has a `menuItem` or a `paletteItem`; those of the menus first. */
+export function listScreenOptions(levels: RouteAccess[]): PaletteOption[] {
+  return (['menuItem', 'paletteItem'] as const).flatMap((labelField) =>
+    routeNames.flatMap((name) => {
+      const { access, [labelField]: label } = routes[name];
+      if (!label || !levels.includes(access)) return [];
+      return {
+        id: `palette-${name}`,
+        title: t(label.labelKey),
+        detail: access === 'manager' ? t('admin.title') : undefined,
+        leading: <IconTile icon={label.icon} tone="neutral" />,
+        open: () => navigateTo(name as StaticScreenName),
+      };
+    }),
+  );
+}
+
+export function createResourceOption(resource: Resource): PaletteOption {
+  const { id: resourceId, type, name } = resource;
+  return {
+    id: `palette-${resourceId}`,
+    title: name,
+    detail: joinDetails(t(`resources.types.${type}`), formatResourceDetails(resource)),
+    leading: <ResourceIcon type={type} />,
+    open: () => navigateTo('Book', { type, resourceId }),
+  };
+}
+
+export function createPersonOption(buildingId: string, member: Member): PaletteOption {
+  const { userId, displayName, role } = member;
+  return {
+    id: `palette-${userId}`,
+    title: displayName,
+    detail: t(`members.roles.${role}`),
+    leading: <UserAvatar user={member} />,
+    open: async () => {
+      const { id: conversationId } = await openConversation({ buildingId, userId });
+      navigateTo('Conversation', { conversationId });
+    },
+  };
+}
