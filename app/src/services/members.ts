@@ -36,6 +36,10 @@ export function useMemberCounts(building: Building): UseQueryResult<ResponseBody
   });
 }
 
+export function usePendingMemberCount(building: Building): number | undefined {
+  return useMemberCounts(building).data?.pending;
+}
+
 export async function updateMember(input: RequestInput<'updateMember'>): Promise<void> {
   await callApi('updateMember', input);
   // The caller may have changed their own role.

@@ -1,8 +1,7 @@
-import type { Building } from '@lintel/core/contract/buildings';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { MembersScreen } from '../../screens/members/MembersScreen';
 import { ResourcesScreen } from '../../screens/resources/ResourcesScreen';
-import { useMemberCounts } from '../../services/members';
+import { usePendingMemberCount } from '../../services/members';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -11,10 +10,6 @@ declare global {
     Members: { status?: string } | undefined;
     Resources: { type?: string } | undefined;
   }
-}
-
-function usePendingMemberCount(building: Building): number | undefined {
-  return useMemberCounts(building).data?.pending;
 }
 
 export const adminRoutes = {

@@ -1,0 +1,58 @@
+import type { Building } from '@lintel/core/contract/buildings';
+import type { ParseKeys } from 'i18next';
+import { useReportCount } from '../../services/chat/moderation';
+import { usePendingMemberCount } from '../../services/members';
+import type { Destination, StaticScreenName } from '../../services/navigation';
+import { useOpenServiceRequestCount } from '../../services/service-requests';
+import { NEWS_ICON } from '../news/NewsIcon';
+import type { IconTileProps } from '../ui/IconTile';
+
+interface AdminEntry extends Pick<IconTileProps, 'icon' | 'tone'> {
+  labelKey: ParseKeys;
+}
+
+export interface AdminQueue extends AdminEntry {
+  /** Shown while the count is 0. */
+  emptyKey: ParseKeys;
+  destination: Destination;
+  useCount(building: Building): number | undefined;
+}
+
+export interface AdminLink extends AdminEntry {
+  screen: StaticScreenName;
+}
+
+/** The rows under "Needs you". */
+export const ADMIN_QUEUES: AdminQueue[] = [
+  {
+    destination: ['Members', { status: 'pending' }],
+    labelKey: 'admin.waitingForApproval',
+    emptyKey: 'members.noRequests.title',
+    icon: 'person-add-outline',
+    tone: 'success',
+    useCount: usePendingMemberCount,
+  },
+  {
+    destination: ['ServiceQueue'],
+    labelKey: 'serviceRequests.queue.title',
+    emptyKey: 'serviceRequests.queue.empty.open.title',
+    icon: 'file-tray-outline',
+    useCount: useOpenServiceRequestCount,
+  },
+  {
+    destination: ['ChatReports'],
+    labelKey: 'moderation.adminRow',
+    emptyKey: 'moderation.noReports.title',
+    icon: 'flag-outline',
+    tone: 'warning',
+    useCount: useReportCount,
+  },
+];
+
+/** The tiles under "Set up". */
+export const SET_UP_LINKS: AdminLink[] = [
+  { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },
+  { screen: 'ManageServices', labelKey: 'services.title', icon: 'cafe-outline', tone: 'peach' },
+  { screen: 'Members', labelKey: 'members.title', icon: 'people-outline', tone: 'success' },
+  { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
+];
