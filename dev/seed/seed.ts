@@ -6,6 +6,7 @@ import { seedBuilding } from './building';
 import { seedChat } from './chat';
 import { seedDocuments } from './documents';
 import { seedFeedback } from './feedback';
+import { seedFloorPlans } from './floor-plans';
 import { seedHelpRequests } from './help';
 import { seedNews } from './news';
 import { seedNotifications } from './notifications';
@@ -13,6 +14,7 @@ import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
 import { seedServices } from './services';
+import { seedUsage } from './usage';
 
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedResources,
@@ -25,6 +27,8 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedFeedback,
   seedHelpRequests,
   seedDocuments,
+  seedFloorPlans,
+  seedUsage,
 ];
 
 export async function seedDatabaseIfEmpty(

@@ -7,11 +7,13 @@ import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
 import { documentRoutes } from './routes/documents';
+import { floorPlanRoutes } from './routes/floor-plans';
 import { homeRoutes } from './routes/home';
 import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
 import { resourceImportRoutes } from './routes/resource-import';
 import { serviceRoutes } from './routes/services';
+import { usageRoutes } from './routes/usage';
 
 /** The first route of each access level is the screen on which that level opens. */
 const typedRoutes = {
@@ -27,6 +29,8 @@ const typedRoutes = {
   ...serviceRoutes,
   ...documentRoutes,
   ...resourceImportRoutes,
+  ...floorPlanRoutes,
+  ...usageRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -13,6 +13,7 @@ import { openSocket, type EventHandlers } from './client/socket';
 import { offlineCopyEventHandlers, startOfflineCopyService } from './documents/offline-copies';
 import { documentEventHandlers } from './documents/records';
 import { startFileCleanupService } from './files';
+import { floorPlanEventHandlers } from './floor-plans';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { memberEventHandlers } from './members';
 import { startNewsDraftService } from './news/drafts';
@@ -43,6 +44,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   serviceEventHandlers,
   offlineCopyEventHandlers,
   documentEventHandlers,
+  floorPlanEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */

@@ -11,10 +11,13 @@ export function formatWeekday(isoWeekday: number): string {
 }
 
 /** `weekdays` must be sorted. */
+export function formatWeekdays(weekdays: number[]): string {
+  return weekdays.join() === MONDAY_TO_FRIDAY.join()
+    ? `${formatWeekday(1)}–${formatWeekday(5)}`
+    : weekdays.map(formatWeekday).join(', ');
+}
+
 export function formatRecurrence({ weekdays, intervalWeeks }: Recurrence): string {
-  const days =
-    weekdays.join() === MONDAY_TO_FRIDAY.join()
-      ? `${formatWeekday(1)}–${formatWeekday(5)}`
-      : weekdays.map(formatWeekday).join(', ');
+  const days = formatWeekdays(weekdays);
   return t(intervalWeeks === 1 ? 'series.summary.weekly' : 'series.summary.biweekly', { days });
 }

@@ -19,12 +19,14 @@ function hasValidLength({ from, to }: UsagePeriod): boolean {
   return dayCount >= 1 && dayCount <= MAX_USAGE_DAYS;
 }
 
-const measuredHoursSchema = z.object({
-  /** ISO weekdays: 1 is Monday. */
-  weekdays: z.array(z.int()),
-  startMinute: z.int(),
-  endMinute: z.int(),
-});
+const measuredHoursSchema = z.array(
+  z.object({
+    /** An ISO weekday: 1 is Monday. */
+    weekday: z.int(),
+    startMinute: z.int(),
+    endMinute: z.int(),
+  }),
+);
 /** The weekly wall-clock hours against which a `share` is measured. */
 export type MeasuredHours = z.infer<typeof measuredHoursSchema>;
 

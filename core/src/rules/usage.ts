@@ -12,11 +12,11 @@ import { formatUnixRange, getDurationMinutes, type TimeRange, type UnixRange } f
 const HOURS_IN_DAY = 24;
 const STEP_SECONDS = STEP_MINUTES * secondsInMinute;
 
-export const DEFAULT_MEASURED_HOURS: MeasuredHours = {
-  weekdays: [1, 2, 3, 4, 5],
+export const DEFAULT_MEASURED_HOURS: MeasuredHours = [1, 2, 3, 4, 5].map((weekday) => ({
+  weekday,
   startMinute: 8 * minutesInHour,
   endMinute: 18 * minutesInHour,
-};
+}));
 
 interface Step {
   /** 0 is Monday from 00:00, and 167 is Sunday from 23:00. */
@@ -34,13 +34,16 @@ export interface BookedResource extends Omit<ResourceUsage, 'bookedMinutes' | 's
   bookedRanges: UnixRange[];
 }
 
-function createStep(wallClock: Date, { weekdays, startMinute, endMinute }: MeasuredHours): Step {
+function createStep(wallClock: Date, measuredHours: MeasuredHours): Step {
   const weekday = getIsoWeekday(formatUtcDate(wallClock));
   const hour = wallClock.getUTCHours();
   const minuteOfDay = hour * minutesInHour + wallClock.getUTCMinutes();
   return {
     hourOfWeek: (weekday - 1) * HOURS_IN_DAY + hour,
-    isMeasured: weekdays.includes(weekday) && minuteOfDay >= startMinute && minuteOfDay < endMinute,
+    isMeasured: measuredHours.some(
+      (day) =>
+        day.weekday === weekday && minuteOfDay >= day.startMinute && minuteOfDay < day.endMinute,
+    ),
   };
 }
 

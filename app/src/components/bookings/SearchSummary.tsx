@@ -12,10 +12,14 @@ import { SearchAlternatives } from './SearchAlternatives';
 interface SearchSummaryProps {
   search: ResourceSearch;
   onPick(draft: BookingDraft): void;
+  /** Replaces the list's heading. */
+  plan?: ReactNode;
+  /** Omit it if no floor plan shows a match. */
+  onShowPlan?(): void;
 }
 
 /** Between the controls and the results: the quickest way to a booking, and the free count. */
-export function SearchSummary({ search, onPick }: SearchSummaryProps): ReactNode {
+export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { type, schedules, matches, freeCount } = search;
   if (schedules.length === 0) return null;
@@ -43,8 +47,10 @@ export function SearchSummary({ search, onPick }: SearchSummaryProps): ReactNode
           <SearchAlternatives search={search} onPick={onPick} />
         </>
       )}
-      {matches.length > 0 && (
+      {plan}
+      {!plan && matches.length > 0 && (
         <SectionHeader
+          action={onShowPlan && { label: t('floorPlans.book.showPlan'), onPress: onShowPlan }}
           title={t(`bookings.book.freeCount.${type}`, { freeCount, count: matches.length })}
         />
       )}

@@ -4,8 +4,7 @@ export const usage = {
   dayCount: '{{count}} days',
   percent: '{{percent}}%',
   underOnePercent: '<1%',
-  basis:
-    'Share booked is measured against {{days}}, {{hours}}, building time, for the resources now in use.',
+  basis: 'Share booked is measured against {{hours}}, building time, for the resources now in use.',
   bookedShare: {
     room: 'of room hours booked',
     office: 'of office hours booked',

@@ -1,0 +1,108 @@
+import type { Resource } from '@lintel/core/contract/resources';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FloorAvailability, PinnedResource } from '../../hooks/usePlanAvailability';
+import { formatPinLabel } from '../../utils/floor-plans';
+import { Card } from '../ui/Card';
+import { ChipGroup } from '../ui/ChipGroup';
+import { SectionHeader } from '../ui/Section';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { PinMarker } from './PinMarker';
+import { PinnedResourceCard } from './PinnedResourceCard';
+import { PlanColumns } from './PlanColumns';
+import type { PinDescription } from './PlanPin';
+import { PlanViewer } from './PlanViewer';
+
+const STATUSES = ['free', 'taken', 'own'] as const;
+
+interface BookingPlanProps {
+  floors: FloorAvailability[];
+  onBook(resource: Resource): void;
+  onShowList(): void;
+}
+
+function PinLegend(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wraps>
+      {STATUSES.map((status) => (
+        <Row key={status} gap="xs">
+          <PinMarker variant={status} />
+          <Text variant="caption">{t(`floorPlans.book.status.${status}`)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** The Book screen's results as pins, one floor at a time. */
+export function BookingPlan({ floors, onBook, onShowList }: BookingPlanProps): ReactNode {
+  const { t } = useTranslation();
+  const [planId, setPlanId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string>();
+  const floor = floors.find(({ plan }) => plan.id === planId) ?? floors[0];
+  if (!floor) return null;
+
+  const { plan, label, pinnedResources } = floor;
+  const selection = pinnedResources.find(({ resource }) => resource.id === selectedId);
+  const freeCount = pinnedResources.filter(({ status }) => status === 'free').length;
+
+  function describePin({ resource, point, status, statusText }: PinnedResource): PinDescription {
+    return {
+      id: resource.id,
+      point,
+      variant: status,
+      label: formatPinLabel(resource),
+      accessibilityLabel: `${resource.name}, ${statusText}`,
+      isSelected: resource.id === selectedId,
+      onPress: () => setSelectedId(resource.id),
+    };
+  }
+
+  return (
+    <Column gap="sm">
+      <SectionHeader
+        title={t('floorPlans.book.freeCount', {
+          floor: label,
+          freeCount,
+          total: pinnedResources.length,
+        })}
+        action={{ label: t('floorPlans.book.showList'), onPress: onShowList }}
+      />
+      {floors.length > 1 && (
+        <ChipGroup
+          label={t('floorPlans.title')}
+          options={floors.map((item) => ({ value: item.plan.id, label: item.label }))}
+          value={plan.id}
+          onChange={setPlanId}
+        />
+      )}
+      <PlanColumns
+        renderPlan={(width) => (
+          <PlanViewer
+            key={plan.id}
+            plan={plan}
+            floorLabel={label}
+            width={width}
+            pins={pinnedResources.map(describePin)}
+            footer={<PinLegend />}
+          />
+        )}
+      >
+        <Column aria-live="polite">
+          {selection ? (
+            <PinnedResourceCard
+              pinnedResource={selection}
+              onBook={() => onBook(selection.resource)}
+            />
+          ) : (
+            <Card>
+              <Text variant="detail">{t('floorPlans.book.hint')}</Text>
+            </Card>
+          )}
+        </Column>
+      </PlanColumns>
+    </Column>
+  );
+}

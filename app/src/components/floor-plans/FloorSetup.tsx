@@ -1,0 +1,101 @@
+import type { FloorPlan } from '@lintel/core/contract/floor-plans';
+import type { Resource } from '@lintel/core/contract/resources';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { MAX_PLAN_MEGABYTES, usePlanUpload } from '../../hooks/usePlanUpload';
+import { deleteFloorPlan } from '../../services/floor-plans';
+import { showToast } from '../../stores/toast';
+import { formatPlanFloor } from '../../utils/floor-plans';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Row } from '../ui/Stack';
+import { PlanEditor } from './PlanEditor';
+
+interface FloorSetupProps {
+  floor: string;
+  plan: FloorPlan | undefined;
+  /** Those on `floor`. */
+  resources: Resource[];
+}
+
+function DeletePlanButton({
+  plan,
+  floorLabel,
+}: {
+  plan: FloorPlan;
+  floorLabel: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAction(async () => {
+    await deleteFloorPlan(plan);
+    showToast(t('floorPlans.deletion.done'));
+  });
+  return (
+    <>
+      <Button
+        isSmall
+        variant="dangerOutline"
+        icon="trash-outline"
+        label={t('floorPlans.deletion.label')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('floorPlans.deletion.title', { floor: floorLabel })}
+          message={t('floorPlans.deletion.message')}
+          confirmLabel={t('floorPlans.deletion.label')}
+          isBusy={deletion.isPending}
+          onConfirm={deletion.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One floor's image and pins. */
+export function FloorSetup({ floor, plan, resources }: FloorSetupProps): ReactNode {
+  const { t } = useTranslation();
+  const { progress, errorMessage, pickImage } = usePlanUpload(floor);
+  const floorLabel = formatPlanFloor(floor, resources);
+  const uploadProps = {
+    icon: 'cloud-upload-outline',
+    isBusy: progress !== null,
+    onPress: pickImage,
+  } as const;
+
+  return (
+    <>
+      <Banner tone="danger" text={errorMessage} />
+      {progress !== null && <ProgressBar value={progress} label={t('media.uploading')} />}
+      {plan ? (
+        <>
+          <Row gap="sm" wraps>
+            <Button
+              isSmall
+              variant="outline"
+              label={t('floorPlans.image.replace')}
+              {...uploadProps}
+            />
+            <DeletePlanButton plan={plan} floorLabel={floorLabel} />
+          </Row>
+          <PlanEditor plan={plan} resources={resources} />
+        </>
+      ) : (
+        <EmptyState
+          icon="map-outline"
+          tone="info"
+          title={t('floorPlans.image.none', { floor: floorLabel })}
+          message={t('floorPlans.image.hint', { megabytes: MAX_PLAN_MEGABYTES })}
+        >
+          <Button isSmall label={t('floorPlans.image.upload')} {...uploadProps} />
+        </EmptyState>
+      )}
+    </>
+  );
+}

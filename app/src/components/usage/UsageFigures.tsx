@@ -1,0 +1,42 @@
+import { RESOURCE_TYPES } from '@lintel/core/contract/resources';
+import type { Usage } from '@lintel/core/contract/usage';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { subjectTones } from '../../theme/colors';
+import { useLayout } from '../../theme/useLayout';
+import { describeMeasuredHours, formatShare } from '../../utils/usage-text';
+import { RESOURCE_ICONS } from '../resources/ResourceIcon';
+import { FigureCard } from '../ui/FigureCard';
+import { Grid } from '../ui/Grid';
+import { Text } from '../ui/Text';
+import { countUnmetRequests } from './UnmetParkingChart';
+
+const MIN_SINGLE_ROW_WIDTH = 840;
+
+export function UsageFigures({ usage }: { usage: Usage }): ReactNode {
+  const { t } = useTranslation();
+  const { contentWidth } = useLayout();
+  const unmetCount = countUnmetRequests(usage.unmetParking);
+  return (
+    <>
+      <Grid columnCount={contentWidth < MIN_SINGLE_ROW_WIDTH ? 2 : 4}>
+        {RESOURCE_TYPES.map((type) => (
+          <FigureCard
+            key={type}
+            icon={RESOURCE_ICONS[type]}
+            tone={subjectTones[type]}
+            value={formatShare(usage.types[type].share)}
+            label={t(`usage.bookedShare.${type}`)}
+          />
+        ))}
+        <FigureCard
+          icon="hourglass-outline"
+          tone="warning"
+          value={String(unmetCount)}
+          label={t('usage.unmet.figure', { count: unmetCount })}
+        />
+      </Grid>
+      <Text variant="detail">{describeMeasuredHours(usage.measuredHours)}</Text>
+    </>
+  );
+}

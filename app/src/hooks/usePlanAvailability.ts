@@ -1,0 +1,80 @@
+import type { FloorPlan, PlanPoint } from '@lintel/core/contract/floor-plans';
+import type { Resource } from '@lintel/core/contract/resources';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { findBusyUntil, hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
+import { useTranslation } from 'react-i18next';
+import { useMyBookings } from '../services/bookings';
+import { useFloorPlans } from '../services/floor-plans';
+import { useBuilding } from '../stores/building';
+import { formatPlanFloor, indexPins } from '../utils/floor-plans';
+import { formatLaterTime } from '../utils/format-time';
+import { matchesFilters } from '../utils/resource-filters';
+import type { ResourceSearch } from './useResourceSearch';
+
+interface SlotStatus {
+  status: 'free' | 'taken' | 'own';
+  statusText: string;
+  ownBookingId?: string;
+}
+
+export interface PinnedResource extends SlotStatus {
+  resource: Resource;
+  point: PlanPoint;
+}
+
+export interface FloorAvailability {
+  plan: FloorPlan;
+  label: string;
+  pinnedResources: PinnedResource[];
+}
+
+interface PlanAvailability {
+  /** The plans that show at least one match of the search. */
+  floors: FloorAvailability[];
+  unplacedMatches: ResourceSchedule[];
+}
+
+/** Distributes the matches of a search over the floor plans. */
+export function usePlanAvailability({
+  schedules,
+  matches,
+  filters,
+  slot,
+}: ResourceSearch): PlanAvailability {
+  const { t } = useTranslation();
+  const { id: buildingId, timezone } = useBuilding();
+  const { data: plans = [] } = useFloorPlans(buildingId);
+  const { data: ownBookings = [] } = useMyBookings(buildingId);
+  const slotBookings = ownBookings.filter((booking) => hasOverlap(parseIsoRange(booking), slot));
+  // Unlike `matches`, this order is independent of availability, so the tab order is stable.
+  const orderedMatches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
+
+  function getSlotStatus({ resource, busyRanges }: ResourceSchedule): SlotStatus {
+    const busyUntil = findBusyUntil(busyRanges, slot);
+    if (!busyUntil) return { status: 'free', statusText: t('floorPlans.book.status.free') };
+    const ownBookingId = slotBookings.find(({ resourceId }) => resourceId === resource.id)?.id;
+    if (ownBookingId)
+      return { status: 'own', statusText: t('floorPlans.book.status.own'), ownBookingId };
+    const time = formatLaterTime(busyUntil, slot.start, timezone);
+    return { status: 'taken', statusText: t('bookings.book.takenUntil', { time }) };
+  }
+
+  function getFloorAvailability(plan: FloorPlan): FloorAvailability {
+    const pointByResourceId = indexPins(plan);
+    const pinnedResources = orderedMatches.flatMap((schedule) => {
+      const point = pointByResourceId.get(schedule.resource.id);
+      return point ? [{ resource: schedule.resource, point, ...getSlotStatus(schedule) }] : [];
+    });
+    const label = formatPlanFloor(
+      plan.floor,
+      pinnedResources.map(({ resource }) => resource),
+    );
+    return { plan, label, pinnedResources };
+  }
+
+  const placedIds = new Set(plans.flatMap(({ pins }) => pins.map(({ resourceId }) => resourceId)));
+  return {
+    floors: plans.map(getFloorAvailability).filter((floor) => floor.pinnedResources.length > 0),
+    unplacedMatches: matches.filter(({ resource }) => !placedIds.has(resource.id)),
+  };
+}

@@ -1,0 +1,18 @@
+import { FloorPlansScreen } from '../../screens/floor-plans/FloorPlansScreen';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    FloorPlans: { floor?: string } | undefined;
+  }
+}
+
+export const floorPlanRoutes = {
+  FloorPlans: {
+    path: 'admin/floor-plans',
+    component: FloorPlansScreen,
+    access: 'manager',
+    parent: 'Admin',
+    paletteItem: { labelKey: 'floorPlans.title', icon: 'location-outline' },
+  },
+} satisfies RouteTable;

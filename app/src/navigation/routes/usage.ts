@@ -1,0 +1,18 @@
+import { UsageScreen } from '../../screens/usage/UsageScreen';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    Usage: { type?: string; days?: string } | undefined;
+  }
+}
+
+export const usageRoutes = {
+  Usage: {
+    path: 'admin/usage',
+    component: UsageScreen,
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: { labelKey: 'usage.title', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+  },
+} satisfies RouteTable;

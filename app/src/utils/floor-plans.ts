@@ -1,0 +1,59 @@
+import type { FloorPlan, PinChange, PlanPoint } from '@lintel/core/contract/floor-plans';
+import type { Resource } from '@lintel/core/contract/resources';
+import { t } from 'i18next';
+import { clampPoint } from './plan-geometry';
+import { formatFloor } from './resource-text';
+import { compareNames } from './text';
+
+/** A fraction of the plan's width or height. */
+const MOVE_STEP = 0.01;
+
+const VECTOR_BY_DIRECTION = {
+  left: { x: -1, y: 0 },
+  up: { x: 0, y: -1 },
+  down: { x: 0, y: 1 },
+  right: { x: 1, y: 0 },
+};
+export type Direction = keyof typeof VECTOR_BY_DIRECTION;
+
+export function movePoint({ x, y }: PlanPoint, direction: Direction, stepCount = 1): PlanPoint {
+  const vector = VECTOR_BY_DIRECTION[direction];
+  const distance = stepCount * MOVE_STEP;
+  return clampPoint({ x: x + vector.x * distance, y: y + vector.y * distance });
+}
+
+export function applyPinChange(
+  plan: FloorPlan,
+  { planId, resourceId, point }: PinChange,
+): FloorPlan {
+  if (plan.id !== planId) return plan;
+  const otherPins = plan.pins.filter((pin) => pin.resourceId !== resourceId);
+  return { ...plan, pins: point ? [...otherPins, { ...point, resourceId }] : otherPins };
+}
+
+/** Maps each resource id to its point. */
+export function indexPins(plan: FloorPlan): Map<string, PlanPoint> {
+  return new Map(plan.pins.map(({ resourceId, x, y }) => [resourceId, { x, y }]));
+}
+
+export function isSameFloor(a: string, b: string | undefined): boolean {
+  return a.toLowerCase() === b?.toLowerCase();
+}
+
+export function listFloors(items: { floor: string }[]): string[] {
+  const floorByKey = new Map(items.map(({ floor }) => [floor.toLowerCase(), floor]));
+  return [...floorByKey.values()].sort(compareNames);
+}
+
+/** A floor is a "Level" if all of its `resources` are parking spaces. */
+export function formatPlanFloor(floor: string, resources: Resource[]): string {
+  if (floor === '') return t('floorPlans.noFloor');
+  const types = resources.filter((item) => isSameFloor(item.floor, floor)).map(({ type }) => type);
+  return formatFloor({ floor, type: types.find((type) => type !== 'parking') ?? types[0] });
+}
+
+/** "Desk 22" becomes "22". A room keeps its name. */
+export function formatPinLabel({ type, name }: Resource): string {
+  const lastWord = name.split(/\s+/).at(-1) ?? name;
+  return type !== 'room' && /\d/.test(lastWord) ? lastWord : name;
+}
