@@ -7,7 +7,9 @@ import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
 import { documentRoutes } from './routes/documents';
+import { feedbackRoutes } from './routes/feedback';
 import { floorPlanRoutes } from './routes/floor-plans';
+import { helpRoutes } from './routes/help';
 import { homeRoutes } from './routes/home';
 import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
@@ -31,6 +33,8 @@ const typedRoutes = {
   ...resourceImportRoutes,
   ...floorPlanRoutes,
   ...usageRoutes,
+  ...feedbackRoutes,
+  ...helpRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -12,8 +12,10 @@ import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
 import { offlineCopyEventHandlers, startOfflineCopyService } from './documents/offline-copies';
 import { documentEventHandlers } from './documents/records';
+import { feedbackEventHandlers } from './feedback';
 import { startFileCleanupService } from './files';
 import { floorPlanEventHandlers } from './floor-plans';
+import { helpEventHandlers } from './help';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { memberEventHandlers } from './members';
 import { startNewsDraftService } from './news/drafts';
@@ -25,6 +27,7 @@ import { parkingEventHandlers } from './parking';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
 import { serviceEventHandlers } from './services';
+import { zoneEventHandlers } from './zones';
 
 const EVENT_HANDLERS: EventHandlers[] = [
   accountEventHandlers,
@@ -45,6 +48,9 @@ const EVENT_HANDLERS: EventHandlers[] = [
   offlineCopyEventHandlers,
   documentEventHandlers,
   floorPlanEventHandlers,
+  feedbackEventHandlers,
+  helpEventHandlers,
+  zoneEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */

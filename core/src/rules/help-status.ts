@@ -13,7 +13,7 @@ interface RequestState {
   resolvedAt: Date | string | null;
 }
 
-export function getNextStatus(status: HelpStatus): HelpStatus | undefined {
+function getNextStatus(status: HelpStatus): HelpStatus | undefined {
   return HELP_STATUSES[HELP_STATUSES.indexOf(status) + 1];
 }
 

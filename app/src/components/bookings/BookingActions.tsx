@@ -11,6 +11,7 @@ import {
 } from '../../utils/booking-draft';
 import { getBookingState } from '../../utils/booking-state';
 import { AddToCalendarButton } from '../calendars/AddToCalendarButton';
+import { BookingHelpLinks } from '../help/BookingHelpLinks';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
@@ -66,6 +67,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
           />
         )}
       </Column>
+      <BookingHelpLinks booking={booking} />
       {draft && <ConfirmBookingSheet initialDraft={draft} onClose={() => setDraft(undefined)} />}
       {openSheet === 'change' && (
         <ChangeBookingSheet booking={booking} onClose={() => setOpenSheet(undefined)} />

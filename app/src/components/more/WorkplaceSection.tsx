@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo, type StaticScreenName } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
+import { HELP_ICON } from '../help/help-summary';
 import { NEWS_ICON } from '../news/NewsIcon';
 import { subjectTones } from '../../theme/colors';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
@@ -24,6 +26,13 @@ const WORKPLACE_LINKS: WorkplaceLink[] = [
     detailKey: 'more.bookingsDetail',
   },
   { screen: 'NewsList', ...NEWS_ICON, titleKey: 'news.title', detailKey: 'news.moreDetail' },
+  { screen: 'HelpRequests', ...HELP_ICON, titleKey: 'help.title', detailKey: 'help.moreDetail' },
+  {
+    screen: 'Feedback',
+    ...FEEDBACK_ICON,
+    titleKey: 'feedback.title',
+    detailKey: 'feedback.moreDetail',
+  },
   {
     screen: 'MyServiceRequests',
     icon: 'cafe-outline',

@@ -1,7 +1,6 @@
 import { NavigationContext, type NavigationAction } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Overlay, type OverlayProps } from './overlay/Overlay';
 
 interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
@@ -16,7 +15,6 @@ interface DiscardRequest {
 
 /** A bottom sheet on phones and a dialog on wider screens. It is open while it is mounted. */
 export function Sheet({ hasUnsavedChanges, onClose, children, ...header }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(null);
 
@@ -41,14 +39,7 @@ export function Sheet({ hasUnsavedChanges, onClose, children, ...header }: Sheet
     >
       {children}
       {discardRequest && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={discardChanges}
-          onClose={() => setDiscardRequest(null)}
-        />
+        <DiscardChangesSheet onConfirm={discardChanges} onClose={() => setDiscardRequest(null)} />
       )}
     </Overlay>
   );

@@ -7,7 +7,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface TimelineProps {
-  steps: { title: string; detail?: string }[];
+  steps: { title: string; detail?: string; note?: string | null }[];
   /** The steps before it are shown as completed. */
   currentIndex: number;
 }
@@ -16,7 +16,7 @@ export function Timeline({ steps, currentIndex }: TimelineProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="list">
-      {steps.map(({ title, detail }, index) => {
+      {steps.map(({ title, detail, note }, index) => {
         const isCompleted = index < currentIndex;
         const isCurrent = index === currentIndex;
         const hasNextStep = index < steps.length - 1;
@@ -33,6 +33,13 @@ export function Timeline({ steps, currentIndex }: TimelineProps): ReactNode {
             <Column gap="none" fills style={hasNextStep && styles.spaced}>
               <Text variant="strong">{title}</Text>
               {Boolean(detail) && <Text variant="detail">{detail}</Text>}
+              {Boolean(note) && (
+                <View style={styles.note}>
+                  <Text selectable color="accent">
+                    {note}
+                  </Text>
+                </View>
+              )}
             </Column>
           </Row>
         );
@@ -54,5 +61,11 @@ const useStyles = defineStyles(({ colors }) => ({
   completed: { borderColor: colors.success, backgroundColor: colors.success },
   current: { borderWidth: 6, borderColor: colors.accent },
   line: { flex: 1, width: 2, backgroundColor: colors.hairline },
+  note: {
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentWash,
+  },
   spaced: { paddingBottom: spacing.lg },
 }));

@@ -4,13 +4,14 @@ export const feedback = {
   offline: "You're offline. Feedback needs a connection.",
   views: { label: 'View', form: 'Give feedback', results: 'Results' },
   topics: {
+    all: 'All topics',
     temperature: 'Temperature',
     cleanliness: 'Cleanliness',
     noise: 'Noise',
     light: 'Light',
     other: 'Other',
   },
-  ratings: { 1: 'Bad', 2: 'Poor', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  ratings: { bad: 'Bad', poor: 'Poor', okay: 'Okay', good: 'Good', great: 'Great' },
   form: {
     subtitle: 'Managers never see your name',
     zone: 'Zone',
@@ -24,9 +25,10 @@ export const feedback = {
     commentExample: 'What would make it better?',
     send: 'Send feedback',
     sent: 'Thanks for your feedback',
-    limit: '{{retryMessage}} You can rate a topic in a zone once an hour.',
+    limit: 'You can rate a topic in a zone once an hour.',
   },
   results: {
+    title: 'Feedback results',
     subtitle: 'Averages of the last {{count}} days',
     lowest: 'Lowest: {{topic}} in {{zone}}',
     notEnoughData: 'Not enough data',
@@ -38,7 +40,7 @@ export const feedback = {
   },
   zone: {
     averages: 'Last {{count}} days',
-    allTopics: 'All topics',
+    trendStart: '{{count}} weeks ago',
     trend: 'Weekly trend',
     week: 'Week from {{date}}',
     trendHint: 'A dash marks a week with fewer than {{count}} ratings.',

@@ -3,7 +3,13 @@ export const help = {
   moreDetail: 'Report a problem and follow it',
   offline: "You're offline. New requests will send later.",
   erasedText: 'Text erased with its sender’s account',
-  categories: { it: 'IT', maintenance: 'Maintenance', cleaning: 'Cleaning', other: 'Other' },
+  categories: {
+    all: 'All',
+    it: 'IT',
+    maintenance: 'Maintenance',
+    cleaning: 'Cleaning',
+    other: 'Other',
+  },
   statuses: { open: 'Open', in_progress: 'In progress', resolved: 'Resolved', closed: 'Closed' },
   form: {
     title: 'Get help',
@@ -19,6 +25,7 @@ export const help = {
     send: 'Send request',
   },
   mine: {
+    subtitle: 'Sent by you',
     add: 'New',
     addLabel: 'New help request',
     none: {
@@ -29,6 +36,8 @@ export const help = {
   detail: {
     title: 'Help request',
     progress: 'Progress',
+    reopened: 'Reopened',
+    nobody: 'Nobody',
     assignee: 'Assigned to',
     assigned: 'Assigned to {{name}}',
     reopenWindow: 'You can reopen it for {{count}} days',
@@ -60,10 +69,9 @@ export const help = {
   queue: {
     title: 'Help queue',
     status: 'Status',
-    statusWithCount: '{{status}} · {{count}}',
-    allCategories: 'All',
-    assignees: { any: 'Anyone', me: 'Me', none: 'Nobody' },
-    nothingNew: 'No new requests',
+    statusWithCount: '{{status}} {{count}}',
+    assignee: 'Assignee',
+    assignees: { all: 'All', me: 'Me', none: 'Unassigned' },
     requests: 'Requests',
     selectedRequest: 'Selected request',
     clearFilters: 'Clear filters',

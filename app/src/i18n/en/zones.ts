@@ -11,17 +11,14 @@ export const zones = {
   saved: '{{name}} saved',
   none: {
     title: 'No zones set up yet',
+    action: 'Set up zones',
     manager: 'Add the areas that people can rate, such as an open space or a kitchen.',
     employee: 'Feedback opens once a manager has added the areas of this building.',
   },
-  deactivate: {
-    label: 'Deactivate',
-    title: 'Deactivate {{name}}?',
-    message:
-      'People can no longer rate it. Its feedback stays, and you can reactivate it at any time.',
-    done: '{{name}} deactivated',
-  },
-  reactivate: { label: 'Reactivate', done: '{{name}} reactivated' },
+  deactivationConsequence:
+    'People can no longer rate it. Its feedback stays, and you can reactivate it at any time.',
+  deactivated: '{{name}} deactivated',
+  reactivated: '{{name}} reactivated',
 };
 
 export const zoneErrors = {

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { HELP_ICON } from './help-summary';
+import type { HelpQueueFilterProps } from './HelpQueueFilters';
+
+export function EmptyHelpQueue({ filter, onChange }: HelpQueueFilterProps): ReactNode {
+  const { t } = useTranslation();
+  if (!filter.category && !filter.assignee) {
+    return (
+      <EmptyState
+        {...HELP_ICON}
+        title={t(`help.queue.none.${filter.status}.title`)}
+        message={t(`help.queue.none.${filter.status}.message`)}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="funnel-outline"
+      tone="neutral"
+      title={t('common.noResults.title')}
+      message={t('help.queue.noMatches')}
+    >
+      <Button
+        isSmall
+        variant="soft"
+        label={t('help.queue.clearFilters')}
+        onPress={() => onChange({ category: undefined, assignee: undefined })}
+      />
+    </EmptyState>
+  );
+}

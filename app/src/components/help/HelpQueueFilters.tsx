@@ -1,0 +1,67 @@
+import { assigneeFilterSchema, HELP_CATEGORIES } from '@lintel/core/contract/help';
+import { HELP_STATUSES, type HelpStatus } from '@lintel/core/rules/help-status';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useHelpRequestCounts, type HelpQueueFilter } from '../../services/help';
+import { useBuilding } from '../../stores/building';
+import { ChipGroup } from '../ui/ChipGroup';
+import { SelectField } from '../ui/SelectField';
+import { Column, Row } from '../ui/Stack';
+
+export interface HelpQueueFilterProps {
+  filter: HelpQueueFilter;
+  onChange(changes: Partial<HelpQueueFilter>): void;
+}
+
+const CATEGORY_VALUES = ['all', ...HELP_CATEGORIES] as const;
+const ASSIGNEE_VALUES = ['all', ...assigneeFilterSchema.options] as const;
+
+export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const { category, assignee } = filter;
+  const counts = useHelpRequestCounts(useBuilding(), { category, assignee }).data;
+
+  function getStatusLabel(status: HelpStatus): string {
+    const label = t(`help.statuses.${status}`);
+    const count = status !== 'closed' && counts?.[status];
+    return count ? t('help.queue.statusWithCount', { status: label, count }) : label;
+  }
+
+  return (
+    <Column gap="sm">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ChipGroup
+          label={t('help.queue.status')}
+          options={HELP_STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
+          value={filter.status}
+          onChange={(status) => onChange({ status })}
+        />
+      </ScrollView>
+      <Row gap="sm" align="stretch">
+        <Column fills>
+          <SelectField
+            label={t('help.form.category')}
+            options={CATEGORY_VALUES.map((value) => ({
+              value,
+              label: t(`help.categories.${value}`),
+            }))}
+            value={category ?? 'all'}
+            onChange={(value) => onChange({ category: value === 'all' ? undefined : value })}
+          />
+        </Column>
+        <Column fills>
+          <SelectField
+            label={t('help.queue.assignee')}
+            options={ASSIGNEE_VALUES.map((value) => ({
+              value,
+              label: t(`help.queue.assignees.${value}`),
+            }))}
+            value={assignee ?? 'all'}
+            onChange={(value) => onChange({ assignee: value === 'all' ? undefined : value })}
+          />
+        </Column>
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+
+/** For a form that is a whole screen: asks before the screen is left, also by the iOS swipe. */
+export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <DiscardChangesSheet
+      onConfirm={() => {
+        setBlockedAction(undefined);
+        navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

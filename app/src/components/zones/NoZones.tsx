@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ZONE_ICON } from './ZoneSummary';
+
+export function NoZones({ onSetUp = () => navigateTo('Zones') }: { onSetUp?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useBuilding();
+  return (
+    <EmptyState {...ZONE_ICON} title={t('zones.none.title')} message={t(`zones.none.${role}`)}>
+      {role === 'manager' && (
+        <Button isSmall variant="soft" label={t('zones.none.action')} onPress={onSetUp} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,72 @@
+import { zoneFieldsSchema, type Zone } from '@lintel/core/contract/zones';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createZone, updateZone } from '../../services/zones';
+import { useBuilding } from '../../stores/building';
+import { showToast } from '../../stores/toast';
+import { ActivationButton } from '../admin/ActivationButton';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { IconTile } from '../ui/IconTile';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { ZONE_ICON } from './ZoneSummary';
+
+interface ZoneFormSheetProps {
+  /** The zone to edit; without it, the form adds one. */
+  zone?: Zone;
+  onClose(): void;
+}
+
+export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: buildingId } = useBuilding();
+  const form = useSchemaForm({
+    schema: zoneFieldsSchema,
+    defaultValues: { name: zone?.name ?? '', floor: zone?.floor ?? '' },
+    fieldErrors: { duplicate_zone: { field: 'name' } },
+    onSubmit: async (values) => {
+      if (zone) await updateZone({ ...values, buildingId, zoneId: zone.id });
+      else await createZone({ ...values, buildingId });
+      showToast(t(zone ? 'zones.saved' : 'zones.added', { name: values.name }));
+      onClose();
+    },
+  });
+
+  async function setActive({ id, name }: Zone, active: boolean): Promise<void> {
+    await updateZone({ buildingId, zoneId: id, active });
+    showToast(t(active ? 'zones.reactivated' : 'zones.deactivated', { name }));
+    if (!form.isDirty) onClose();
+  }
+
+  return (
+    <Sheet
+      leading={<IconTile {...ZONE_ICON} />}
+      title={t(zone ? 'zones.edit' : 'zones.add')}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('zones.name')}
+        placeholder={t('zones.nameExample')}
+      />
+      <FormTextField form={form} name="floor" label={t('zones.floor')} />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Column gap="sm">
+        <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+        {zone && (
+          <ActivationButton
+            name={zone.name}
+            isActive={zone.active}
+            consequence={t('zones.deactivationConsequence')}
+            onChange={(active) => setActive(zone, active)}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}

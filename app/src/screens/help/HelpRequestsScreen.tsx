@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HELP_ICON } from '../../components/help/help-summary';
+import { HelpRequestCard } from '../../components/help/HelpRequestCard';
+import { HelpQueueRow } from '../../components/help/HelpQueueRow';
+import { QueuedHelpRequestCard } from '../../components/help/QueuedHelpRequestCard';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { useMyHelpRequests, useQueuedHelpRequests } from '../../services/help';
+import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+
+function openForm(): void {
+  navigateTo('NewHelpRequest');
+}
+
+export function HelpRequestsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const query = useMyHelpRequests(building.id);
+  const queuedRequests = useQueuedHelpRequests(building.id, query.data);
+
+  return (
+    <ListScreen
+      isNarrow
+      title={t('help.title')}
+      subtitle={t('help.mine.subtitle')}
+      parent="More"
+      offlineMessage={t('help.offline')}
+      actions={
+        <Button
+          isSmall
+          icon="add"
+          label={t('help.mine.add')}
+          accessibilityLabel={t('help.mine.addLabel')}
+          onPress={openForm}
+        />
+      }
+      controls={
+        building.role === 'manager' && (
+          <RowGroup>
+            <HelpQueueRow />
+          </RowGroup>
+        )
+      }
+      query={query}
+      items={[...queuedRequests, ...(query.data ?? [])]}
+      getKey={(item) => item.id}
+      renderCard={(item) =>
+        'payload' in item ? (
+          <QueuedHelpRequestCard key={item.id} item={item} />
+        ) : (
+          <HelpRequestCard request={item} />
+        )
+      }
+      emptyState={
+        <EmptyState
+          {...HELP_ICON}
+          title={t('help.mine.none.title')}
+          message={t('help.mine.none.message')}
+        >
+          <Button isSmall variant="soft" label={t('help.form.title')} onPress={openForm} />
+        </EmptyState>
+      }
+    />
+  );
+}
