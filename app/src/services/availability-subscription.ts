@@ -49,23 +49,31 @@ async function startTopic(topic: Topic): Promise<void> {
   await invalidateQueries(queryKey);
 }
 
-function addSubscription(topic: Topic): Unsubscribe {
+function addSubscription(topic: Topic, onSubscribed?: (topic: Topic) => void): Unsubscribe {
   const wasSubscribed = isSubscribed(topic);
   subscriptions.add(topic);
   if (!wasSubscribed) void startTopic(topic);
+  void lastCommand.then(() => onSubscribed?.(topic));
   return () => {
     subscriptions.delete(topic);
     if (!isSubscribed(topic)) void sendSubscribedTypes(topic.buildingId);
   };
 }
 
-/** Receives the type's availability events while the calling screen is focused. */
-export function useAvailabilitySubscription(buildingId: string, type: ResourceType): void {
+/**
+ * Receives the type's availability events while the calling screen is focused. `onSubscribed`
+ * reloads other data that these events keep current, and must be a stable function.
+ */
+export function useAvailabilitySubscription(
+  buildingId: string,
+  type: ResourceType,
+  onSubscribed?: (topic: Topic) => void,
+): void {
   const isConnected = useSocketStore((state) => state.isConnected);
   useFocusEffect(
     useCallback(
-      () => (isConnected ? addSubscription({ buildingId, type }) : undefined),
-      [isConnected, buildingId, type],
+      () => (isConnected ? addSubscription({ buildingId, type }, onSubscribed) : undefined),
+      [isConnected, buildingId, type, onSubscribed],
     ),
   );
 }

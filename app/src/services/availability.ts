@@ -78,7 +78,7 @@ export function useSchedules(
 ): UseQueryResult<ResourceSchedule[]> {
   const today = useClockStore(({ now }) => getLocalDate(now, building.timezone));
   const request =
-    type === 'parking'
+    type === 'parking' && date >= today
       ? createParkingRequest(building, today)
       : createDayRequest(building, type, date);
   useAvailabilitySubscription(building.id, type);
