@@ -2,6 +2,7 @@ import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from './context';
 import { accountHandlers, accountSecurityHandlers } from './domains/accounts/handlers';
+import { activityHandlers } from './domains/activity/handlers';
 import { bookingExportHandlers } from './domains/booking-export/handlers';
 import {
   bookingHandlers,
@@ -55,6 +56,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...usageHandlers,
   ...bookingExportHandlers,
   ...resourceImportHandlers,
+  ...activityHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -1,6 +1,7 @@
 import type { ScreenName } from '../services/navigation';
 import type { RouteDefinition, RouteTable } from './route';
 import { accountRoutes } from './routes/accounts';
+import { activityRoutes } from './routes/activity';
 import { adminRoutes } from './routes/admin';
 import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
@@ -35,6 +36,7 @@ const typedRoutes = {
   ...usageRoutes,
   ...feedbackRoutes,
   ...helpRoutes,
+  ...activityRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -2,6 +2,7 @@ import type { User } from '@lintel/core/contract/accounts';
 import type { Unsubscribe } from '../ports';
 import { accountSecurityEventHandlers, startDeviceDescriptionService } from './account-security';
 import { accountEventHandlers } from './accounts';
+import { activityEventHandlers } from './activity';
 import { availabilityEventHandlers } from './availability';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
@@ -51,6 +52,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   feedbackEventHandlers,
   helpEventHandlers,
   zoneEventHandlers,
+  activityEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */

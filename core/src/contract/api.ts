@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountSecurityEndpoints } from './account-security';
 import { accountEndpoints, type AccountEvents } from './accounts';
+import { activityEndpoints, type ActivityEvents } from './activity';
 import { availabilityCommands, type AvailabilityEvents } from './availability';
 import { bookingExportEndpoints } from './booking-export';
 import { seriesEndpoints } from './booking-series';
@@ -55,6 +56,7 @@ export const endpoints = {
   ...usageEndpoints,
   ...bookingExportEndpoints,
   ...resourceImportEndpoints,
+  ...activityEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -82,7 +84,8 @@ export type SocketEvents = AccountEvents &
   HelpEvents &
   ZoneEvents &
   DocumentEvents &
-  FloorPlanEvents;
+  FloorPlanEvents &
+  ActivityEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

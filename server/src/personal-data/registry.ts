@@ -1,5 +1,6 @@
 import { libraryPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
+import { activityPersonalData } from '../domains/activity/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { calendarPersonalData } from '../domains/calendars/personal-data';
@@ -42,4 +43,5 @@ export const personalDataMap: PersonalData[] = [
   documentPersonalData,
   floorPlanPersonalData,
   usagePersonalData,
+  activityPersonalData,
 ];

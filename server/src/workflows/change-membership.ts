@@ -1,3 +1,4 @@
+import type { ActivityAction } from '@lintel/core/contract/activity';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MembershipRecord } from '@lintel/core/contract/members';
 import {
@@ -6,6 +7,7 @@ import {
   type MembershipState,
 } from '@lintel/core/rules/membership-rules';
 import type { BuildingTransaction } from '../context';
+import { recordActivity } from '../domains/activity/operations';
 import { cancelFutureBookings } from '../domains/bookings/operations/cancel-booking';
 import { propagateMembershipChange } from '../domains/members/operations';
 import {
@@ -15,11 +17,27 @@ import {
   type MembershipKey,
 } from '../domains/members/queries';
 
-/** Approves, rejects, removes, promotes or demotes a member. Leaving is a removal too. */
+function listActions(current: MembershipState, next: MembershipState): ActivityAction[] {
+  if (current.status === 'removed') return [];
+  if (next.status === 'removed')
+    return [current.status === 'pending' ? 'member_rejected' : 'member_removed'];
+
+  const actions: ActivityAction[] = [];
+  if (current.status !== next.status) actions.push('member_approved');
+  if (current.role !== next.role)
+    actions.push(next.role === 'manager' ? 'member_promoted' : 'member_demoted');
+  return actions;
+}
+
+/**
+ * Approves, rejects, removes, promotes or demotes a member. Leaving is a removal too.
+ * With `manager`, the change is recorded in the activity log as theirs.
+ */
 export async function changeMembership(
   transaction: BuildingTransaction,
   key: MembershipKey,
   change: Partial<MembershipState>,
+  manager?: MembershipKey,
 ): Promise<MembershipRecord> {
   const { db, clock } = transaction;
   const current = await findMembership(db, key);
@@ -48,5 +66,12 @@ export async function changeMembership(
   });
   if (next.status === 'removed') await cancelFutureBookings(transaction, key);
   await propagateMembershipChange(transaction, current, membership);
+  if (manager) {
+    const activities = listActions(current, next).map((action) => ({
+      action,
+      memberId: key.userId,
+    }));
+    await recordActivity(transaction, manager, activities);
+  }
   return membership;
 }

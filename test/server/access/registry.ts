@@ -1,6 +1,7 @@
 import type { AccessSamples } from './sample';
 import { accountSecuritySamples } from './samples/account-security';
 import { accountSamples } from './samples/accounts';
+import { activitySamples } from './samples/activity';
 import { bookingExportSamples } from './samples/booking-export';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
@@ -43,4 +44,5 @@ export const accessSamples: AccessSamples = {
   ...usageSamples,
   ...bookingExportSamples,
   ...resourceImportSamples,
+  ...activitySamples,
 };

@@ -1,5 +1,6 @@
 import { accountSecurityMarkers } from './account-security';
 import { accountMarkers } from './accounts';
+import { activityMarkers } from './activity';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
@@ -31,4 +32,5 @@ export const markerSources: MarkerSource[] = [
   documentMarkers,
   floorPlanMarkers,
   usageMarkers,
+  activityMarkers,
 ];

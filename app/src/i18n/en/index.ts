@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@lintel/core/contract/errors';
 import { accountErrors, accounts } from './accounts';
+import { activity } from './activity';
 import { admin } from './admin';
 import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
@@ -85,4 +86,5 @@ export const en = {
   palette,
   resourceImport,
   numberedRun,
+  activity,
 };

@@ -24,12 +24,12 @@ export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
       const callerMembership = await findMembership(transaction.db, caller);
       if (!callerMembership || !isActiveManager(callerMembership))
         throw new ApiError('manager_only', 'The caller lost the manager role during the request');
-      return changeMembership(transaction, { buildingId, userId }, { status, role });
+      return changeMembership(transaction, { buildingId, userId }, { status, role }, caller);
     }),
 
-  reviewJoinRequests: (context, { buildingId }, input) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
-      reviewJoinRequests(transaction, input),
+  reviewJoinRequests: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      reviewJoinRequests(transaction, caller, input),
     ),
 
   leaveBuilding: (context, { userId }, { buildingId }) =>

@@ -3,6 +3,7 @@ import type { MembershipRecord } from '@lintel/core/contract/members';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { BuildingTransaction, Transaction } from '../../context';
 import { targetManagers, targetUsers } from '../../socket/audience';
+import { recordActivity } from '../activity/operations';
 import { deleteMemberFeed } from '../calendars/queries/feeds';
 import {
   deleteManagerNotifications,
@@ -80,6 +81,7 @@ export async function requestMembership(
 /** Skips users who are no longer pending, since another manager may have decided first. */
 export async function reviewJoinRequests(
   transaction: BuildingTransaction,
+  manager: MembershipKey,
   { buildingId, userIds, status }: ParsedInput<'reviewJoinRequests'>,
 ): Promise<{ userIds: string[] }> {
   const reviewed = await transaction.db
@@ -104,5 +106,11 @@ export async function reviewJoinRequests(
       facts: {},
     });
   }
+  const action = status === 'active' ? 'member_approved' : 'member_rejected';
+  await recordActivity(
+    transaction,
+    manager,
+    reviewedUserIds.map((memberId) => ({ action, memberId })),
+  );
   return { userIds: reviewedUserIds };
 }

@@ -1,0 +1,18 @@
+import { ActivityScreen } from '../../screens/activity/ActivityScreen';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    Activity: { subject?: string } | undefined;
+  }
+}
+
+export const activityRoutes = {
+  Activity: {
+    path: 'admin/activity',
+    component: ActivityScreen,
+    access: 'manager',
+    parent: 'Admin',
+    paletteItem: { labelKey: 'activity.title', icon: 'time-outline' },
+  },
+} satisfies RouteTable;
