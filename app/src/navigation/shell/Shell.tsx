@@ -1,4 +1,8 @@
-import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getFocusedRouteNameFromRoute,
+  type NavigationState,
+} from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +14,10 @@ import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
 function getFocusedScreenName(state: NavigationState): ScreenName {
-  const name = findFocusedRoute(state)?.name;
+  const route = findFocusedRoute(state);
   // The tab navigator has no state of its own until its first change.
-  return name === 'Tabs' ? 'Home' : (name as ScreenName);
+  const name = route?.name === 'Tabs' ? getFocusedRouteNameFromRoute(route) : route?.name;
+  return (name ?? 'Home') as ScreenName;
 }
 
 /** Puts the tab bar, rail or sidebar around the screens of a building. */
