@@ -12,11 +12,18 @@ declare global {
 }
 
 export const newsRoutes = {
-  NewsList: { path: 'news', component: NewsListScreen, access: 'member', parent: 'Home' },
+  NewsList: {
+    path: 'news',
+    component: NewsListScreen,
+    access: 'member',
+    parent: 'Home',
+    paletteItem: { labelKey: 'news.title', icon: 'megaphone-outline' },
+  },
   NewsEditor: {
     path: 'news/write',
     component: NewsEditorScreen,
     access: 'manager',
+    paletteItem: { labelKey: 'news.write', icon: 'create-outline' },
     parent: 'NewsList',
   },
   NewsPost: {

@@ -26,6 +26,7 @@ export const serviceRoutes = {
     component: MyServiceRequestsScreen,
     access: 'member',
     parent: 'Services',
+    paletteItem: { labelKey: 'serviceRequests.mine.title', icon: 'file-tray-outline' },
   },
   ServiceQueue: {
     path: 'admin/service-requests',
@@ -44,5 +45,6 @@ export const serviceRoutes = {
     component: ManageServicesScreen,
     access: 'manager',
     parent: 'Admin',
+    paletteItem: { labelKey: 'services.manage', icon: 'cafe-outline' },
   },
 } satisfies RouteTable;

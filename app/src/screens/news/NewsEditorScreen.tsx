@@ -1,4 +1,5 @@
 import type { NewsPost } from '@lintel/core/contract/news';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,10 +46,12 @@ function PostEditor({ post }: { post?: NewsPost }): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { isCompact } = useLayout();
+  const navigation = useNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
   const editor = useNewsEditor(post, ({ id }) => {
     showToast(t(post ? 'news.editor.saved' : 'news.editor.published'));
-    replaceScreen('NewsPost', { postId: id });
+    // The manager can have left during a slow upload.
+    if (navigation.isFocused()) replaceScreen('NewsPost', { postId: id });
   });
   const preview = <DraftPreview draft={editor.draft} post={post} />;
   const hidesFields = isCompact && view === 'preview';
