@@ -9,16 +9,10 @@ import { createBuilding } from '../support/factories';
 import { startTestServer } from '../support/test-server';
 import { getParisRange } from '../support/time';
 import { expect, test } from './support/fixtures';
+import { waitForServiceWorker, WITH_SERVICE_WORKER } from './support/service-worker';
 
 const WEB_APP_DIRECTORY = resolveProjectPath('app/dist');
-const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' } as const;
 const DARK_PAGE_COLOR = 'rgb(11, 13, 18)';
-
-async function waitForServiceWorker(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
 
 function isCached(page: Page, url: string) {
   return page.evaluate(async (cachedUrl) => (await caches.match(cachedUrl)) !== undefined, url);

@@ -25,10 +25,12 @@ import { fakeFloorPlanHandlers } from './domains/floor-plans';
 import { fakeHelpHandlers } from './domains/help';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
+import { fakeNewsHandlers } from './domains/news';
 import { fakeNotificationHandlers } from './domains/notifications';
 import { fakeParkingHandlers } from './domains/parking';
 import { fakeResourceImportHandlers } from './domains/resource-import';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
+import { fakeServiceHandlers, fakeServiceRequestHandlers } from './domains/services';
 import { fakeUsageHandlers } from './domains/usage';
 import { fakeZoneHandlers } from './domains/zones';
 
@@ -52,6 +54,9 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeFloorPlanHandlers,
   ...fakeUsageHandlers,
   ...fakeResourceImportHandlers,
+  ...fakeNewsHandlers,
+  ...fakeServiceHandlers,
+  ...fakeServiceRequestHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

@@ -1,0 +1,92 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { createFakeBackend } from '../fakes/backend';
+import { dropResponse } from '../fakes/network';
+import { createBuilding } from '../support/factories';
+import { POST_FIELDS, publishPost } from '../support/news';
+import { addService } from '../support/services';
+import { advanceTime, fillField, openTab, pressButton, setOnline } from './support/actions';
+import { mockPhotoPicker } from './support/photos';
+import { renderAppAs, restartApp } from './support/render-app';
+
+async function renderManagerApp() {
+  const backend = createFakeBackend();
+  const building = await createBuilding(backend);
+  return { building, device: await renderAppAs(backend, building.manager) };
+}
+
+async function openNews() {
+  await openTab('More');
+  await pressButton(/^News/);
+}
+
+async function writeDraftWithPhoto() {
+  mockPhotoPicker();
+  await openNews();
+  await pressButton('New post');
+  await fillField('Title', POST_FIELDS.title);
+  await fillField('Text', POST_FIELDS.body);
+  await pressButton(/Add.* photo/);
+  await pressButton('Choose from library');
+}
+
+test('a request that fails offline keeps its text and can be sent afterwards', async () => {
+  const backend = createFakeBackend();
+  const building = await createBuilding(backend);
+  await addService(building);
+  const device = await renderAppAs(backend, await building.addEmployee());
+  await openTab('Services');
+  await pressButton('Request from Concierge');
+  await fillField('What do you need?', 'A taxi at five');
+  await setOnline(device, false);
+  await pressButton('Send request');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+
+  await setOnline(device, true);
+  await pressButton('Send request');
+
+  expect(await screen.findByText('1 open request')).toBeOnTheScreen();
+});
+
+test('a draft and its photo survive a restart', async () => {
+  const { building, device } = await renderManagerApp();
+  await writeDraftWithPhoto();
+
+  await restartApp(device);
+  await openNews();
+  await pressButton('New post');
+  await pressButton('Publish');
+
+  const { items } = await building.manager.call('listNewsPosts', { buildingId: building.id });
+  expect(items).toMatchObject([{ ...POST_FIELDS, imageUrl: expect.any(String) }]);
+});
+
+test('publishing again after a lost response gives one post', async () => {
+  const { building, device } = await renderManagerApp();
+  await writeDraftWithPhoto();
+  const stopIntercepting = device.network.interceptCalls('createNewsPost', dropResponse);
+  await pressButton('Publish');
+  stopIntercepting();
+
+  await pressButton('Publish');
+
+  const { items } = await building.manager.call('listNewsPosts', { buildingId: building.id });
+  expect(device.network.listCalls('createNewsPost')).toHaveLength(2);
+  expect(items).toHaveLength(1);
+});
+
+test('a post that was never opened is readable after an offline restart', async () => {
+  const backend = createFakeBackend();
+  const building = await createBuilding(backend);
+  await publishPost(building);
+  const device = await renderAppAs(backend, await building.addEmployee());
+  await openNews();
+  await advanceTime(2000);
+  await setOnline(device, false);
+
+  await restartApp(device);
+  await openNews();
+  await pressButton(/^Fire drill/);
+
+  expect(await screen.findByRole('heading', { name: POST_FIELDS.title })).toBeOnTheScreen();
+});
