@@ -10,7 +10,11 @@ describeBackends((backend) => {
     const room = await addRoom('Birch');
     await bookResource(manager, room, getParisRange('09:00', '12:00'));
 
-    const { types } = await manager.call('getUsage', { buildingId, from: '2027-06-08', to: '2027-06-08' });
+    const { types } = await manager.call('getUsage', {
+      buildingId,
+      from: '2027-06-08',
+      to: '2027-06-08',
+    });
 
     expect(types.room.resources).toEqual([
       { id: room.id, type: 'room', name: 'Birch', floor: '2', bookedMinutes: 180, share: 0.3 },

@@ -34,18 +34,30 @@ async function dragMouse(page: Page, from: [number, number], to: [number, number
 }
 
 async function chooseFile(page: Page, buttonName: string, buffer: Buffer, mimeType = 'image/jpeg') {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, buttonName).click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, buttonName).click(),
+  ]);
   await chooser.setFiles({ name: 'plan', mimeType, buffer });
 }
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
-  test(`a resource is placed on a new plan and booked there, on a ${deviceName}`, async ({ server, openAppAs }) => {
+  test(`a resource is placed on a new plan and booked there, on a ${deviceName}`, async ({
+    server,
+    openAppAs,
+  }) => {
     const { manager, addEmployee, addRoom } = await createBuilding(server);
     await addRoom('Birch');
     const managerPage = await openAppAs(manager, 'admin/floor-plans', device);
-    await chooseFile(managerPage, 'Upload a picture', await createJpeg({ width: 800, height: 600 }));
+    await chooseFile(
+      managerPage,
+      'Upload a picture',
+      await createJpeg({ width: 800, height: 600 }),
+    );
     const point = await getPagePoint(managerPage, 0.3, 0.6);
-    await (device.hasTouch ? managerPage.touchscreen.tap(...point) : managerPage.mouse.click(...point));
+    await (device.hasTouch
+      ? managerPage.touchscreen.tap(...point)
+      : managerPage.mouse.click(...point));
     await expect(getPin(managerPage, 'Birch, 30% from the left, 60% from the top')).toBeVisible();
     await expectNoAxeViolations(managerPage);
 
@@ -63,7 +75,10 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
   });
 }
 
-test('a wrong picture is refused with the reason, and a replacement keeps the pins', async ({ server, openAppAs }) => {
+test('a wrong picture is refused with the reason, and a replacement keeps the pins', async ({
+  server,
+  openAppAs,
+}) => {
   const building = await createBuilding(server);
   await addPinnedRoom(building);
   const page = await openAppAs(building.manager, 'admin/floor-plans');
@@ -123,6 +138,9 @@ test('each usage chart has a text equivalent', async ({ server, openAppAs }) => 
   const page = await openAppAs(manager, 'admin/usage?days=7', DESKTOP);
 
   await expect(page.getByRole('img', { name: 'Tue: 09:00 50%, 10:00 50%' })).toBeVisible();
-  await expect(page.getByRole('list', { name: 'Share booked' }).getByRole('listitem')).toHaveText([/^Birch.*4%$/, /^Linden.*0%$/]);
+  await expect(page.getByRole('list', { name: 'Share booked' }).getByRole('listitem')).toHaveText([
+    /^Birch.*4%$/,
+    /^Linden.*0%$/,
+  ]);
   await expectNoAxeViolations(page);
 });

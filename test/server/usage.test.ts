@@ -84,7 +84,10 @@ describe('heat map', () => {
 
   test('includes the end of a booking that began before the period', async () => {
     const { mira, birch, getUsage } = await setUpUsage();
-    await bookResource(mira, birch, { start: getParisInstant('22:00'), end: getParisInstant('01:30', '2027-06-09') });
+    await bookResource(mira, birch, {
+      start: getParisInstant('22:00'),
+      end: getParisInstant('01:30', '2027-06-09'),
+    });
 
     const { heatMap } = (await getUsage('2027-06-09', '2027-06-09')).types.room;
 
@@ -94,7 +97,10 @@ describe('heat map', () => {
   test('has no value for the hour that a clock change skips', async () => {
     server.clock.set('2027-03-26T12:00+01:00');
     const { mira, birch, getUsage } = await setUpUsage();
-    await bookResource(mira, birch, { start: '2027-03-28T01:30+01:00', end: '2027-03-28T03:45+02:00' });
+    await bookResource(mira, birch, {
+      start: '2027-03-28T01:30+01:00',
+      end: '2027-03-28T03:45+02:00',
+    });
 
     const { heatMap } = (await getUsage('2027-03-28', '2027-03-28')).types.room;
 
@@ -104,7 +110,10 @@ describe('heat map', () => {
   test('gives 120 minutes to the hour that a clock change repeats', async () => {
     server.clock.set('2027-10-29T12:00+02:00');
     const { mira, birch, getUsage } = await setUpUsage();
-    await bookResource(mira, birch, { start: '2027-10-31T01:00+02:00', end: '2027-10-31T02:30+01:00' });
+    await bookResource(mira, birch, {
+      start: '2027-10-31T01:00+02:00',
+      end: '2027-10-31T02:30+01:00',
+    });
 
     const { heatMap } = (await getUsage('2027-10-31', '2027-10-31')).types.room;
 
@@ -115,10 +124,19 @@ describe('heat map', () => {
 test('the measured hours follow the wall clock across a clock change', async () => {
   server.clock.set('2027-10-29T07:00+02:00');
   const { mira, birch, getUsage } = await setUpUsage();
-  await bookResource(mira, birch, { start: '2027-10-29T08:00+02:00', end: '2027-10-29T18:00+02:00' });
-  await bookResource(mira, birch, { start: '2027-11-01T08:00+01:00', end: '2027-11-01T18:00+01:00' });
+  await bookResource(mira, birch, {
+    start: '2027-10-29T08:00+02:00',
+    end: '2027-10-29T18:00+02:00',
+  });
+  await bookResource(mira, birch, {
+    start: '2027-11-01T08:00+01:00',
+    end: '2027-11-01T18:00+01:00',
+  });
 
-  expect((await getUsage('2027-10-29', '2027-11-01')).types.room).toMatchObject({ bookedMinutes: 1200, share: 1 });
+  expect((await getUsage('2027-10-29', '2027-11-01')).types.room).toMatchObject({
+    bookedMinutes: 1200,
+    share: 1,
+  });
 });
 
 test.each([

@@ -54,5 +54,7 @@ export const SET_UP_LINKS: AdminLink[] = [
   { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },
   { screen: 'ManageServices', labelKey: 'services.title', icon: 'cafe-outline', tone: 'peach' },
   { screen: 'Members', labelKey: 'members.title', icon: 'people-outline', tone: 'success' },
+  { screen: 'FloorPlans', labelKey: 'floorPlans.title', icon: 'location-outline', tone: 'info' },
+  { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
   { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
 ];

@@ -18,6 +18,8 @@ const STATUSES = ['free', 'taken', 'own'] as const;
 
 interface BookingPlanProps {
   floors: FloorAvailability[];
+  /** Adds the heading of the list that follows the plan. */
+  hasUnplacedMatches: boolean;
   onBook(resource: Resource): void;
   onShowList(): void;
 }
@@ -37,7 +39,12 @@ function PinLegend(): ReactNode {
 }
 
 /** The Book screen's results as pins, one floor at a time. */
-export function BookingPlan({ floors, onBook, onShowList }: BookingPlanProps): ReactNode {
+export function BookingPlan({
+  floors,
+  hasUnplacedMatches,
+  onBook,
+  onShowList,
+}: BookingPlanProps): ReactNode {
   const { t } = useTranslation();
   const [planId, setPlanId] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
@@ -103,6 +110,7 @@ export function BookingPlan({ floors, onBook, onShowList }: BookingPlanProps): R
           )}
         </Column>
       </PlanColumns>
+      {hasUnplacedMatches && <SectionHeader title={t('floorPlans.book.notPlaced')} />}
     </Column>
   );
 }

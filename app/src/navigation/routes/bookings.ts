@@ -5,7 +5,9 @@ import type { RouteTable } from '../route';
 
 declare global {
   interface ScreenParams {
-    Book: { type?: string; resourceId?: string; start?: string; end?: string } | undefined;
+    Book:
+      | { type?: string; view?: string; resourceId?: string; start?: string; end?: string }
+      | undefined;
     MyBookings: { period?: string } | undefined;
     Booking: { bookingId: string };
   }

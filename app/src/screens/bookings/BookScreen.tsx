@@ -7,6 +7,7 @@ import { ConfirmBookingSheet } from '../../components/bookings/ConfirmBookingShe
 import { NoResources } from '../../components/bookings/NoResources';
 import { SearchControls } from '../../components/bookings/SearchControls';
 import { SearchSummary } from '../../components/bookings/SearchSummary';
+import { BookingPlan } from '../../components/floor-plans/BookingPlan';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SpaceTile } from '../../components/parking/SpaceTile';
 import { LinkedResourceBanner } from '../../components/resources/LinkedResourceBanner';
@@ -14,6 +15,7 @@ import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet'
 import { parseTypeParameter } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
 import { useOwnParking } from '../../hooks/useOwnParking';
+import { usePlanAvailability } from '../../hooks/usePlanAvailability';
 import { useResourceSearch } from '../../hooks/useResourceSearch';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
@@ -32,12 +34,16 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const search = useResourceSearch(type, route.params);
   const { slot, filters } = search;
   const ownParking = useOwnParking().bookingByDate.get(search.date);
+  const { floors, unplacedMatches } = usePlanAvailability(search);
   const [draft, setDraft] = useState<BookingDraft>();
   const [isAddingResource, setIsAddingResource] = useState(false);
 
   const linkedSchedule = search.schedules.find(
     ({ resource }) => resource.id === route.params?.resourceId,
   );
+  const hasPlan = floors.length > 0;
+  const showsPlan = hasPlan && route.params?.view === 'plan';
+  const listedMatches = showsPlan ? unplacedMatches : search.matches;
   const scale = createDayScale(slot, timezone);
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
   const minItemWidth = type === 'parking' ? minTileWidth : MIN_CARD_WIDTH;
@@ -77,6 +83,17 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
     );
   }
 
+  function renderPlan(): ReactNode {
+    return (
+      <BookingPlan
+        floors={floors}
+        hasUnplacedMatches={unplacedMatches.length > 0}
+        onBook={(resource) => setDraft({ resource, slot, feature: filters.feature })}
+        onShowList={() => navigation.setParams({ view: undefined })}
+      />
+    );
+  }
+
   return (
     <>
       <ListScreen
@@ -105,12 +122,17 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
                 onShowAll={() => navigation.setParams({ resourceId: undefined })}
               />
             ) : (
-              <SearchSummary search={search} onPick={setDraft} />
+              <SearchSummary
+                search={search}
+                onPick={setDraft}
+                plan={showsPlan && renderPlan()}
+                onShowPlan={hasPlan ? () => navigation.setParams({ view: 'plan' }) : undefined}
+              />
             )}
           </>
         }
         query={search.query}
-        items={linkedSchedule ? [linkedSchedule] : search.matches}
+        items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={Math.max(1, Math.floor(contentWidth / minItemWidth))}
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}
