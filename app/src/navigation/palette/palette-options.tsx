@@ -11,6 +11,7 @@ import { formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
 import type { RouteAccess } from '../route';
 import { routeNames, routes } from '../route-table';
+import { adminEntries, tabEntries } from '../shell/menu';
 
 export interface PaletteOption {
   /** Also the id of the option's element. */
@@ -23,19 +24,19 @@ export interface PaletteOption {
 
 /** Every accessible route that has a `menuItem` or a `paletteItem`; those of the menus first. */
 export function listScreenOptions(levels: RouteAccess[]): PaletteOption[] {
-  return (['menuItem', 'paletteItem'] as const).flatMap((labelField) =>
-    routeNames.flatMap((name) => {
-      const { access, [labelField]: label } = routes[name];
-      if (!label || !levels.includes(access)) return [];
-      return {
-        id: `palette-${name}`,
-        title: t(label.labelKey),
-        detail: access === 'manager' ? t('admin.title') : undefined,
-        leading: <IconTile icon={label.icon} tone="neutral" />,
-        open: () => navigateTo(name as StaticScreenName),
-      };
-    }),
-  );
+  const menuNames = [...tabEntries, ...adminEntries].map(({ name }) => name);
+  return [...new Set([...menuNames, ...routeNames])].flatMap((name) => {
+    const { access, menuItem, paletteItem } = routes[name];
+    const label = paletteItem ?? menuItem;
+    if (!label || !levels.includes(access)) return [];
+    return {
+      id: `palette-${name}`,
+      title: t(label.labelKey),
+      detail: access === 'manager' ? t('admin.title') : undefined,
+      leading: <IconTile icon={label.icon} tone="neutral" />,
+      open: () => navigateTo(name as StaticScreenName),
+    };
+  });
 }
 
 export function createResourceOption(resource: Resource): PaletteOption {
