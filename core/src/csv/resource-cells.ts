@@ -17,12 +17,18 @@ const WHOLE_NUMBER = /^\+?(\d+)(?:[.,]0{1,2})?$/;
 const SEMICOLON_LIST_ITEM = / ?"((?:[^"]|""){0,200})" ?(?=[;|]|$)|[^;|]+/g;
 const COMMA_LIST_ITEM = / ?"((?:[^"]|""){0,200})" ?(?=,|$)|[^,]+/g;
 
+/** For cells that hold no free text: folds full-width characters and drops a final period. */
+function normalizeKeyword(cell: string): string {
+  return normalizeLabel(cell.normalize('NFKC')).replace(/\.$/, '');
+}
+
 function parseType(cell: string): ResourceType | undefined {
-  return RESOURCE_TYPES.find((type) => TYPE_PATTERNS[type].test(normalizeLabel(cell)));
+  const keyword = normalizeKeyword(cell);
+  return RESOURCE_TYPES.find((type) => TYPE_PATTERNS[type].test(keyword));
 }
 
 function parseCapacity(cell: string): number | undefined {
-  const digits = WHOLE_NUMBER.exec(cell)?.[1];
+  const digits = WHOLE_NUMBER.exec(normalizeKeyword(cell))?.[1];
   return digits === undefined ? undefined : Number(digits);
 }
 
@@ -42,8 +48,9 @@ function formatEquipment(items: string[]): string {
 }
 
 function parseActive(cell: string): boolean | undefined {
-  if (ACTIVE_PATTERN.test(cell)) return true;
-  return INACTIVE_PATTERN.test(cell) ? false : undefined;
+  const keyword = normalizeKeyword(cell);
+  if (ACTIVE_PATTERN.test(keyword)) return true;
+  return INACTIVE_PATTERN.test(keyword) ? false : undefined;
 }
 
 /** Each returns undefined for text that it cannot read. The contract's schemas check the limits. */

@@ -1,5 +1,7 @@
 import type { ResourceFields } from '../contract/resources';
 
+type ResourceIdentity = Pick<ResourceFields, 'type' | 'floor' | 'name'>;
+
 const NUMERIC_FLOOR = /^(?:([-−–])|\+)?(\d+)(?:[.,]0{1,2})?$/;
 
 /** Removes the differences that a reader cannot see: Unicode composition and kinds of space. */
@@ -10,18 +12,31 @@ export function normalizeLabel(text: string): string {
 /** Spreadsheets reformat numbers, so "2.0" becomes "2", and "−1" becomes "-1". */
 export function normalizeFloor(text: string): string {
   const label = normalizeLabel(text);
-  const [, minusSign, digits] = NUMERIC_FLOOR.exec(label) ?? [];
+  const [, minusSign, digits] = NUMERIC_FLOOR.exec(label.normalize('NFKC')) ?? [];
   if (digits === undefined) return label;
   return minusSign ? `-${digits}` : digits;
 }
 
-/** Equal for a row of a file, or a name of a numbered run, and the resource that it stands for. */
-export function getResourceKey({
-  type,
-  floor,
-  name,
-}: Pick<ResourceFields, 'type' | 'floor' | 'name'>): string {
-  // A spreadsheet that opens and saves an export turns the floor "02" into "2".
-  const unpaddedFloor = normalizeFloor(floor).replace(/^(-?)0+(?=\d)/, '$1');
-  return [type, unpaddedFloor, normalizeLabel(name)].join('\n').toLowerCase();
+/**
+ * Equal for a row of a file and the resource that it stands for. It ignores case, and what a
+ * spreadsheet changes by itself: a floor's leading zeros, and the style of quotes and dashes.
+ */
+export function getResourceKey({ type, floor, name }: ResourceIdentity): string {
+  const unpaddedFloor = normalizeFloor(floor).replace(/^(-?)0+(?=\d+$)/, '$1');
+  return [type, unpaddedFloor, normalizeLabel(name)]
+    .join('\n')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—−]/g, '-');
+}
+
+/** The elements of `names` that no resource of that type and floor has. */
+export function listUnusedNames(
+  names: string[],
+  { type, floor }: Omit<ResourceIdentity, 'name'>,
+  resources: ResourceIdentity[],
+): string[] {
+  const usedKeys = new Set(resources.map(getResourceKey));
+  return names.filter((name) => !usedKeys.has(getResourceKey({ type, floor, name })));
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource, resourceEndpoints } from '@lintel/core/contract/resources';
 import { expandNumberedRun } from '@lintel/core/rules/numbered-run';
-import { getResourceKey } from '@lintel/core/rules/resource-key';
+import { listUnusedNames } from '@lintel/core/rules/resource-key';
 import { defineState, type FakeContext, type FakeHandlers, type ScopeResolvers } from '../context';
 import { createPage } from '../pagination';
 
@@ -43,11 +43,8 @@ export const fakeResourceHandlers: FakeHandlers<typeof resourceEndpoints> = {
 
   createNumberedResources: (context, { buildingId }, input) => {
     const { firstName, lastName, equipment = [], ...fields } = input;
-    const existingKeys = listResources(context, buildingId).map(getResourceKey);
     const { names = [] } = expandNumberedRun(firstName, lastName);
-    const newNames = names.filter(
-      (name) => !existingKeys.includes(getResourceKey({ ...fields, name })),
-    );
+    const newNames = listUnusedNames(names, fields, listResources(context, buildingId));
     for (const name of newNames)
       saveResource(context, { ...fields, id: randomUUID(), name, equipment, active: true });
     return { createdCount: newNames.length, skippedCount: names.length - newNames.length };

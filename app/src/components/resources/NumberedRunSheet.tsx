@@ -1,5 +1,10 @@
-import { resourceFieldsSchema, type ResourceType } from '@lintel/core/contract/resources';
+import {
+  resourceFieldsSchema,
+  type Resource,
+  type ResourceType,
+} from '@lintel/core/contract/resources';
 import { expandNumberedRun, MAX_RUN_LENGTH } from '@lintel/core/rules/numbered-run';
+import { listUnusedNames } from '@lintel/core/rules/resource-key';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,6 +14,7 @@ import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
@@ -36,27 +42,42 @@ function abbreviateNames(names: string[]): string {
   return `${names.slice(0, LEADING_NAME_COUNT).join(', ')} … ${names.at(-1)}`;
 }
 
+/** The floor on which all resources of `type` are, if there is one. */
+function getCommonFloor(resources: Resource[], type: ResourceType): string | undefined {
+  const floors = resources.filter((resource) => resource.type === type).map(({ floor }) => floor);
+  return new Set(floors).size === 1 ? floors[0] : undefined;
+}
+
 interface NumberedRunSheetProps {
   type: ResourceType;
+  /** The building's resources. */
+  resources: Resource[];
   onClose(): void;
 }
 
-export function NumberedRunSheet({ type, onClose }: NumberedRunSheetProps): ReactNode {
+export function NumberedRunSheet({ type, resources, onClose }: NumberedRunSheetProps): ReactNode {
   const { id: buildingId } = useBuilding();
   const form = useSchemaForm({
     schema: runFormSchema,
-    defaultValues: { firstName: '', lastName: '', ...getDefaultDetails(type) },
+    defaultValues: {
+      firstName: '',
+      lastName: '',
+      ...getDefaultDetails(type),
+      floor: getCommonFloor(resources, type) ?? '',
+    },
     onSubmit: async (values) => {
-      const input = { ...values, buildingId, type };
-      const { createdCount, skippedCount } = await createNumberedResources(input);
-      showToast(t('numberedRun.done', { count: createdCount }), {
-        detail: skippedCount > 0 ? t('numberedRun.skipped', { count: skippedCount }) : undefined,
-      });
+      const { createdCount } = await createNumberedResources({ ...values, buildingId, type });
+      showToast(t('numberedRun.done', { count: createdCount }));
       onClose();
     },
   });
-  const [firstName, lastName] = useWatch({ control: form.control, name: NAME_FIELDS });
-  const { names } = expandNumberedRun(firstName.trim(), lastName.trim());
+  const [firstName, lastName, floor] = useWatch({
+    control: form.control,
+    name: ['firstName', 'lastName', 'floor'],
+  });
+  const { names = [] } = expandNumberedRun(firstName.trim(), lastName.trim());
+  const newNames = listUnusedNames(names, { type, floor }, resources);
+  const skippedCount = names.length - newNames.length;
 
   return (
     <Sheet
@@ -75,21 +96,31 @@ export function NumberedRunSheet({ type, onClose }: NumberedRunSheetProps): Reac
               label={t(`numberedRun.${name}.label`)}
               placeholder={t(`numberedRun.${name}.${type}`)}
               autoCorrect={false}
+              // Resources cannot be deleted, so Enter must not submit before the floor is seen.
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus(name === 'firstName' ? 'lastName' : 'floor')}
             />
           </Column>
         ))}
       </Row>
-      {names && (
+      <ResourceDetailFields form={form} type={type} />
+      {newNames.length > 0 && (
         <Banner
           tone="accent"
           icon="list-outline"
-          text={t('numberedRun.preview', { count: names.length, names: abbreviateNames(names) })}
+          text={t('numberedRun.preview', { names: abbreviateNames(newNames) })}
         />
       )}
-      <ResourceDetailFields form={form} type={type} />
+      {skippedCount > 0 && (
+        <FieldMessage hint={t('numberedRun.skipped', { count: skippedCount })} />
+      )}
       <Banner tone="danger" text={form.errorMessage} />
       <Button
-        label={names ? t('numberedRun.confirm', { count: names.length }) : t('common.add')}
+        label={
+          newNames.length > 0
+            ? t('numberedRun.confirm', { count: newNames.length })
+            : t('common.add')
+        }
         isBusy={form.isSubmitting}
         onPress={form.submit}
       />

@@ -28,6 +28,7 @@ export const resourceImport = {
   resource: 'Resource',
   notes: 'Notes',
   result: 'Result',
+  unnamed: 'Needs a name',
   actions: { create: 'New', update: 'Changed', unchanged: 'Unchanged', invalid: 'Problem' },
   counts: {
     create: '{{count, number}} new',
@@ -80,7 +81,7 @@ export const numberedRun = {
     office: 'Add several offices',
     parking: 'Add several spaces',
   },
-  subtitle: 'Name the first and the last. Lintel numbers the rest.',
+  subtitle: 'Name the first and the last of the run',
   firstName: { label: 'From', room: 'Room 1', office: 'Desk 1', parking: 'P01' },
   lastName: { label: 'To', room: 'Room 12', office: 'Desk 120', parking: 'P80' },
   problems: {
@@ -88,11 +89,11 @@ export const numberedRun = {
     reversed: 'Use a higher number than the first.',
     too_long: 'Add at most {{limit, number}} at a time.',
   },
-  preview: '{{count, number}} in all: {{names}}',
+  preview: 'Adds {{names}}',
   confirm: 'Add {{count, number}}',
   done_zero: 'Nothing was added',
   done_one: '{{count}} was added',
   done_other: '{{count, number}} were added',
-  skipped_one: '{{count}} was already on that floor.',
-  skipped_other: '{{count, number}} were already on that floor.',
+  skipped_one: '{{count}} is already on that floor, and stays as it is.',
+  skipped_other: '{{count, number}} are already on that floor, and stay as they are.',
 };

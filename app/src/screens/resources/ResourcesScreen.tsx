@@ -178,7 +178,11 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         }
       />
       {bulkSheet === 'numberedRun' && (
-        <NumberedRunSheet type={type} onClose={() => setBulkSheet(null)} />
+        <NumberedRunSheet
+          type={type}
+          resources={query.data ?? []}
+          onClose={() => setBulkSheet(null)}
+        />
       )}
       {bulkSheet === 'export' && <ExportSheet onClose={() => setBulkSheet(null)} />}
       {form && (

@@ -3,7 +3,7 @@ import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource } from '@lintel/core/contract/resources';
 import { expandNumberedRun } from '@lintel/core/rules/numbered-run';
-import { getResourceKey } from '@lintel/core/rules/resource-key';
+import { listUnusedNames } from '@lintel/core/rules/resource-key';
 import { sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../context';
 import { isConstraintViolation } from '../../db/errors';
@@ -56,10 +56,13 @@ export async function createNumberedResources(
   const { buildingId, firstName, lastName, equipment = [], ...fields } = input;
   const { names = [] } = expandNumberedRun(firstName, lastName);
   const existingResources = await listAllResources(transaction.db, buildingId);
-  const existingKeys = new Set(existingResources.map(getResourceKey));
-  const newRecords = names
-    .map((name) => ({ ...fields, id: randomUUID(), name, equipment, active: true }))
-    .filter((record) => !existingKeys.has(getResourceKey(record)));
+  const newRecords = listUnusedNames(names, fields, existingResources).map((name) => ({
+    ...fields,
+    id: randomUUID(),
+    name,
+    equipment,
+    active: true,
+  }));
   await saveResources(transaction, buildingId, newRecords);
   return { createdCount: newRecords.length, skippedCount: names.length - newRecords.length };
 }

@@ -39,7 +39,7 @@ export function ImportRowSummary({
           <IconTile icon="help-outline" tone="neutral" />
         )
       }
-      title={row.name ?? t('resourceImport.lineNumber', { line: row.line })}
+      title={row.name ?? t('resourceImport.unnamed')}
       detail={formatRowDetails(row)}
       trailing={trailing}
     />
