@@ -25,9 +25,6 @@ import { advanceTime, fillField, openTab, pressButton, setOnline } from './suppo
 import { listDeviceFiles, mockPhotoPicker } from './support/photos';
 import { renderAppAs, restartApp } from './support/render-app';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
-
 beforeEach(() => void jest.clearAllMocks());
 
 /** For tests that need the ports but no screen. */

@@ -21,7 +21,7 @@ type ButtonState = 'download' | 'update' | 'saved';
 const ICON_BY_STATE: Record<ButtonState, IconName> = {
   download: 'download-outline',
   update: 'refresh-outline',
-  saved: 'checkmark-circle',
+  saved: 'remove-circle-outline',
 };
 
 function getButtonState(document: BuildingDocument, copy: OfflineCopy | undefined): ButtonState {

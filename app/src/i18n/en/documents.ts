@@ -21,10 +21,10 @@ export const documents = {
   copy: {
     download: 'Download',
     update: 'Update',
-    saved: 'Saved',
+    saved: 'Remove download',
     downloadItem: 'Download {{title}}',
     updateItem: 'Update your copy of {{title}}',
-    savedItem: 'Saved. Remove your copy of {{title}}',
+    savedItem: 'Remove download of {{title}}',
     downloading: 'Downloading {{title}}',
     savedStatus: 'Saved on this device',
     outdatedStatus: 'Newer version available',

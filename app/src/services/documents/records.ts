@@ -45,7 +45,7 @@ export function useDocument(
     queryKey: getDocumentsKey(buildingId, 'detail', documentId),
     queryFn: () =>
       callApi('getDocument', { buildingId, documentId }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found')) return null;
+        if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) return null;
         throw error;
       }),
   });

@@ -1,6 +1,5 @@
-import { getPorts, type Unsubscribe } from '../../ports';
-import { readStoredState } from '../../stores/persistence';
-import { getCurrentUserId } from '../../stores/session';
+import type { Unsubscribe } from '../../ports';
+import { syncStoreAcrossTabs } from '../../stores/tab-sync';
 import { watchActiveBuildingIds } from '../buildings';
 import { OUTBOX_STORE_KEY, removeOutboxItem, useOutboxStore } from './queue';
 import { startOutboxWorker } from './worker';
@@ -11,19 +10,10 @@ function retainItems(buildingIds: string[]): void {
   }
 }
 
-/** Browser tabs share the stored queue; without this, each would overwrite the others' items. */
-function watchStoredQueue(): Unsubscribe | undefined {
-  const { storage } = getPorts();
-  return storage.onExternalChange?.(async (key) => {
-    if (key?.endsWith(`${getCurrentUserId()}:${OUTBOX_STORE_KEY}`))
-      useOutboxStore.setState(await readStoredState(useOutboxStore, storage, key));
-  });
-}
-
 export function startOutboxService(): Unsubscribe {
   const subscriptions = [
     startOutboxWorker(),
-    watchStoredQueue(),
+    syncStoreAcrossTabs(useOutboxStore, OUTBOX_STORE_KEY),
     watchActiveBuildingIds(retainItems),
   ];
   return () => {
