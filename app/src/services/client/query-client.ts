@@ -19,7 +19,8 @@ export const queryClient = new QueryClient({
     queries: {
       // Socket events invalidate what changes, so results need no eager refetch.
       staleTime: millisecondsInMinute,
-      gcTime: millisecondsInDay,
+      // A collected query is no longer stored for offline use. A timer overflows after 24.8 days.
+      gcTime: 24 * millisecondsInDay,
       retry: (failureCount, error) =>
         failureCount === 0 && !(error instanceof ApiError && error.status < 500),
     },
