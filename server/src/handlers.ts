@@ -19,6 +19,7 @@ import { feedbackHandlers } from './domains/feedback/handlers';
 import { floorPlanHandlers } from './domains/floor-plans/handlers';
 import { healthHandlers } from './domains/health/handlers';
 import { helpHandlers } from './domains/help/handlers';
+import { homeHandlers } from './domains/home/handlers';
 import { mediaHandlers } from './domains/media/handlers';
 import { memberHandlers } from './domains/members/handlers';
 import { newsHandlers } from './domains/news/handlers';
@@ -57,6 +58,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...bookingExportHandlers,
   ...resourceImportHandlers,
   ...activityHandlers,
+  ...homeHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

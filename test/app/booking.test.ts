@@ -156,7 +156,8 @@ test('changes the time and the room of a booking', async () => {
 test('books any free space and shows it on its day', async () => {
   const { addParkingSpace } = await setUpRooms();
   await act(() => addParkingSpace('P01'));
-  await pressButton('Parking');
+  await openTab('Book');
+  await pressControl('radio', 'Parking');
 
   await pressControl('radio', 'Wednesday 9 June · 1 free');
   await pressButton('Book any free space');

@@ -87,7 +87,7 @@ describe('after sign-out', () => {
     const { manager, device, network } = await renderHome();
     const { delayResponse, releaseResponse } = createResponseDelay();
     const stopFunctions = [
-      network.interceptCalls('listMyBookings', delayResponse),
+      network.interceptCalls('getHome', delayResponse),
       network.interceptCalls('getProfile', delayResponse),
     ];
     // Reconnecting reloads both.

@@ -23,6 +23,7 @@ import { fakeDocumentHandlers } from './domains/documents';
 import { fakeFeedbackHandlers } from './domains/feedback';
 import { fakeFloorPlanHandlers } from './domains/floor-plans';
 import { fakeHelpHandlers } from './domains/help';
+import { fakeHomeHandlers } from './domains/home';
 import { fakeMediaHandlers } from './domains/media';
 import { fakeMemberHandlers } from './domains/members';
 import { fakeNewsHandlers } from './domains/news';
@@ -57,6 +58,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeNewsHandlers,
   ...fakeServiceHandlers,
   ...fakeServiceRequestHandlers,
+  ...fakeHomeHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

@@ -11,12 +11,13 @@ interface OwnParking {
   waitlistEntryByDate: Map<LocalDate, WaitlistEntry>;
 }
 
-/** The user's upcoming parking bookings and unexpired waitlist entries, in order of date. */
-export function useOwnParking(): OwnParking {
-  const { id: buildingId, timezone } = useBuilding();
+/** The parking bookings among `bookings` and the unexpired `entries`, in order of date. */
+export function useParkingByDate(
+  bookings: Booking[] = [],
+  entries: WaitlistEntry[] = [],
+): OwnParking {
+  const { timezone } = useBuilding();
   const now = useNow();
-  const { data: bookings = [] } = useMyBookings(buildingId);
-  const { data: entries = [] } = useMyWaitlistEntries(buildingId);
   const parkingBookings = bookings.filter(({ resource }) => resource.type === 'parking');
   const activeEntries = entries.filter(({ expiresAt }) => new Date(expiresAt) > now);
   return {
@@ -25,4 +26,9 @@ export function useOwnParking(): OwnParking {
     ),
     waitlistEntryByDate: new Map(activeEntries.map((entry) => [entry.date, entry])),
   };
+}
+
+export function useOwnParking(): OwnParking {
+  const { id: buildingId } = useBuilding();
+  return useParkingByDate(useMyBookings(buildingId).data, useMyWaitlistEntries(buildingId).data);
 }

@@ -1,12 +1,17 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { Booking, BookingDetail } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
-import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { MAX_PAGE_SIZE, type Page } from '@lintel/core/contract/schemas';
+import {
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { callApi } from './client/api';
 import { sendIdempotently } from './client/idempotency';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries } from './client/query-client';
+import { invalidateQueries, queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -43,6 +48,12 @@ export function useMyBookings(buildingId: string): PagedQuery<Booking> {
     queryKey: getOwnBookingsKey(buildingId, 'upcoming'),
     fetchPage: (cursor) => callApi('listMyBookings', { buildingId, cursor, limit: MAX_PAGE_SIZE }),
   });
+}
+
+/** Gives `useMyBookings` a first page that another request has loaded. */
+export function storeMyBookings(buildingId: string, page: Page<Booking>): void {
+  const data: InfiniteData<Page<Booking>> = { pages: [page], pageParams: [null] };
+  queryClient.setQueryData(getOwnBookingsKey(buildingId, 'upcoming'), data);
 }
 
 export function useMyPastBookings(buildingId: string, enabled: boolean): PagedQuery<Booking> {

@@ -10,12 +10,14 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { getCurrentUserId } from '../stores/session';
 import { callApi } from './client/api';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
 import { invalidateQueries, queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 import type { LocalFile } from './files';
+import { reloadHome } from './home-cache';
 import { defineOutboxKind, useOutboxItems, type OutboxItem } from './outbox/queue';
 
 /** A request that the server has not acknowledged yet. */
@@ -54,6 +56,8 @@ const helpOutbox = defineOutboxKind<HelpRequestFields>(
       prependRequest(pages, request),
     );
     void reloadHelpRequests(request);
+    // Otherwise the request would be missing from Home between the outbox and the next reload.
+    await reloadHome(request);
   },
 );
 
@@ -92,10 +96,13 @@ export function useHelpQueue(buildingId: string, filter: HelpQueueFilter): Paged
 }
 
 export function useHelpRequest(building: Building, requestId: string): UseQueryResult<HelpRequest> {
+  const queryKey = getHelpKey(building.id, 'detail', requestId);
+  const isOwnRequest =
+    queryClient.getQueryData<HelpRequest>(queryKey)?.userId === getCurrentUserId();
   return useQuery({
-    queryKey: getHelpKey(building.id, 'detail', requestId),
+    queryKey,
     queryFn: () => callApi('getHelpRequest', { buildingId: building.id, requestId }),
-    meta: isActiveManager(building) ? { maxStoredAgeMs: 0 } : undefined,
+    meta: isActiveManager(building) && !isOwnRequest ? { maxStoredAgeMs: 0 } : undefined,
   });
 }
 

@@ -18,6 +18,7 @@ import { startFileCleanupService } from './files';
 import { floorPlanEventHandlers } from './floor-plans';
 import { helpEventHandlers } from './help';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
+import { homeEventHandlers, startHiddenSetupService } from './home';
 import { memberEventHandlers } from './members';
 import { startNewsDraftService } from './news/drafts';
 import { newsEventHandlers } from './news/posts';
@@ -53,6 +54,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   helpEventHandlers,
   zoneEventHandlers,
   activityEventHandlers,
+  homeEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -66,6 +68,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startOutboxService,
   startNewsDraftService,
   startOfflineCopyService,
+  startHiddenSetupService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

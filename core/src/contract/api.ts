@@ -17,6 +17,7 @@ import { feedbackEndpoints, type FeedbackEvents } from './feedback';
 import { floorPlanEndpoints, type FloorPlanEvents } from './floor-plans';
 import { healthEndpoints } from './health';
 import { helpEndpoints, type HelpEvents } from './help';
+import { homeEndpoints } from './home';
 import { mediaEndpoints } from './media';
 import { memberEndpoints, type MemberEvents } from './members';
 import { newsEndpoints, type NewsEvents } from './news';
@@ -57,6 +58,7 @@ export const endpoints = {
   ...bookingExportEndpoints,
   ...resourceImportEndpoints,
   ...activityEndpoints,
+  ...homeEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

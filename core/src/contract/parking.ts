@@ -17,7 +17,7 @@ import {
   instantSchema,
 } from './schemas';
 
-const usualParkingSchema = z.object({
+export const usualParkingSchema = z.object({
   resource: resourceSchema,
   /** The wall-clock start, in minutes after 00:00. */
   startMinute: z.int(),
@@ -31,7 +31,7 @@ const spaceRequestSchema = buildingScopeSchema.extend({
   feature: parkingFeatureSchema.default(null),
 });
 
-const waitlistEntrySchema = z.object({
+export const waitlistEntrySchema = z.object({
   id: idSchema,
   buildingId: idSchema,
   date: z.iso.date(),

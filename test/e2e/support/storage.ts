@@ -6,3 +6,11 @@ export function dumpWebStorage(page: Page) {
     JSON.stringify([{ ...localStorage }, { ...sessionStorage }, document.cookie]),
   );
 }
+
+/** The keys of the photos and documents in the app's file store. */
+export function listStoredFileUrls(page: Page) {
+  return page.evaluate(async () => {
+    const requests = await (await caches.open('lintel-files')).keys();
+    return requests.map(({ url }) => url);
+  });
+}

@@ -13,6 +13,7 @@ import { feedbackSamples } from './samples/feedback';
 import { floorPlanSamples } from './samples/floor-plans';
 import { healthSamples } from './samples/health';
 import { helpSamples } from './samples/help';
+import { homeSamples } from './samples/home';
 import { mediaSamples } from './samples/media';
 import { memberSamples } from './samples/members';
 import { newsSamples } from './samples/news';
@@ -45,4 +46,5 @@ export const accessSamples: AccessSamples = {
   ...bookingExportSamples,
   ...resourceImportSamples,
   ...activitySamples,
+  ...homeSamples,
 };

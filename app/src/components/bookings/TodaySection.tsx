@@ -1,3 +1,4 @@
+import type { Home } from '@lintel/core/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
@@ -5,17 +6,17 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { formatDate } from '../../utils/format-time';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
-import { QueryContent } from '../layout/QueryContent';
+import { QueryContent, type QueryState } from '../layout/QueryContent';
 import { ParkTomorrowCard } from '../parking/ParkTomorrowCard';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { createBookingSummary } from './booking-summary';
 
-export function TodaySection(): ReactNode {
+export function TodaySection({ query }: { query: QueryState<Home> }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const { query, today, entries } = useUpcomingBookings();
+  const { today, entries } = useUpcomingBookings(query.data?.bookings.items);
   const bookings = entries.filter(({ date }) => date === today).map(({ booking }) => booking);
   const [nextEntry] = entries;
 
@@ -52,7 +53,7 @@ export function TodaySection(): ReactNode {
           </RowGroup>
         )}
       </QueryContent>
-      <ParkTomorrowCard />
+      {query.data && <ParkTomorrowCard home={query.data} />}
       <TimeZoneNote instants={bookings.map(({ start }) => new Date(start))} />
     </Section>
   );

@@ -1,11 +1,11 @@
-import { addLocalDays } from '@lintel/core/rules/building-time';
+import type { Home } from '@lintel/core/contract/home';
+import { addLocalDays, getLocalDate } from '@lintel/core/rules/building-time';
 import { getPrimaryFeature } from '@lintel/core/rules/parking';
 import { getOccurrenceRange } from '@lintel/core/rules/recurrence';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOwnParking } from '../../hooks/useOwnParking';
-import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
-import { useUsualParking } from '../../services/parking';
+import { useNow } from '../../hooks/useNow';
+import { useParkingByDate } from '../../hooks/useOwnParking';
 import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { formatTimeRange } from '../../utils/format-time';
@@ -15,15 +15,20 @@ import { ResourceIcon } from '../resources/ResourceIcon';
 import { Button } from '../ui/Button';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 
-function UsualSpaceRow({ onPick }: { onPick(draft: BookingDraft): void }): ReactNode {
+function UsualSpaceRow({
+  home,
+  onPick,
+}: {
+  home: Home;
+  onPick(draft: BookingDraft): void;
+}): ReactNode {
   const { t } = useTranslation();
-  const { id: buildingId, timezone } = useBuilding();
-  const { data: usual } = useUsualParking(buildingId);
-  const { query, today } = useUpcomingBookings();
-  const { bookingByDate, waitlistEntryByDate } = useOwnParking();
-  const tomorrow = addLocalDays(today, 1);
+  const { timezone } = useBuilding();
+  const { usualParking: usual, bookings, waitlistEntries } = home;
+  const { bookingByDate, waitlistEntryByDate } = useParkingByDate(bookings.items, waitlistEntries);
+  const tomorrow = addLocalDays(getLocalDate(useNow(), timezone), 1);
   const isArranged = bookingByDate.has(tomorrow) || waitlistEntryByDate.has(tomorrow);
-  if (!usual || !query.data || isArranged) return null;
+  if (!usual || isArranged) return null;
 
   const slot = getOccurrenceRange(usual, tomorrow, timezone);
   // "Any free space" prefers the usual one, and still succeeds if that is taken.
@@ -52,11 +57,11 @@ function UsualSpaceRow({ onPick }: { onPick(draft: BookingDraft): void }): React
 }
 
 /** Offers tomorrow's parking to a user who has a usual space and nothing arranged yet. */
-export function ParkTomorrowCard(): ReactNode {
+export function ParkTomorrowCard({ home }: { home: Home }): ReactNode {
   const [draft, setDraft] = useState<BookingDraft>();
   return (
     <>
-      <UsualSpaceRow onPick={setDraft} />
+      <UsualSpaceRow home={home} onPick={setDraft} />
       {draft && <ConfirmBookingSheet initialDraft={draft} onClose={() => setDraft(undefined)} />}
     </>
   );

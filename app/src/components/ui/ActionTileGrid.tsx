@@ -1,15 +1,24 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useLayout } from '../../theme/useLayout';
 import { Grid } from './Grid';
 
 /** The width at which four one-word labels fit side by side, at the default text size. */
-const MIN_FOUR_COLUMN_WIDTH = 328;
+const MIN_FOUR_COLUMN_WIDTH = 342;
 
-/** Four `ActionTile`s in a row, or two by two on a narrow screen and with large text. */
+/** Four `ActionTile`s in a row, or two by two where the width or the text size requires it. */
 export function ActionTileGrid({ children }: PropsWithChildren): ReactNode {
-  const { contentWidth } = useLayout();
   const { fontScale } = useWindowDimensions();
-  const columnCount = contentWidth / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2;
-  return <Grid columnCount={columnCount}>{children}</Grid>;
+  const [width, setWidth] = useState(useLayout().contentWidth);
+
+  function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // In a browser, a screen that is covered by another has no size.
+    if (layout.width > 0) setWidth(layout.width);
+  }
+
+  return (
+    <View onLayout={updateWidth}>
+      <Grid columnCount={width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2}>{children}</Grid>
+    </View>
+  );
 }

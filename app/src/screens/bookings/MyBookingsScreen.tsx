@@ -16,7 +16,7 @@ import { SectionHeader } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
-import { useMyPastBookings } from '../../services/bookings';
+import { useMyBookings, useMyPastBookings } from '../../services/bookings';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { formatRelativeDate } from '../../utils/format-time';
@@ -27,7 +27,8 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
   const { t } = useTranslation();
   const { id: buildingId, timezone } = useBuilding();
   const period = route.params?.period === 'past' ? 'past' : 'upcoming';
-  const upcoming = useUpcomingBookings();
+  const upcomingQuery = useMyBookings(buildingId);
+  const upcoming = useUpcomingBookings(upcomingQuery.data);
   const pastQuery = useMyPastBookings(buildingId, period === 'past');
   const [isFeedOpen, setIsFeedOpen] = useState(false);
   const [bookingToChange, setBookingToChange] = useState<Booking>();
@@ -38,7 +39,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
     date: getLocalDate(new Date(booking.start), timezone),
   }));
   const entries = period === 'past' ? pastEntries : upcoming.entries;
-  const isCountKnown = upcoming.query.data !== undefined && !upcoming.query.hasNextPage;
+  const isCountKnown = upcomingQuery.data !== undefined && !upcomingQuery.hasNextPage;
 
   return (
     <>
@@ -73,7 +74,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
             {period === 'upcoming' && <WaitlistSection />}
           </>
         }
-        query={period === 'past' ? pastQuery : upcoming.query}
+        query={period === 'past' ? pastQuery : upcomingQuery}
         items={entries}
         getKey={({ booking }) => booking.id}
         renderCard={({ booking, date }, index) => (

@@ -1,31 +1,28 @@
-import { RESOURCE_TYPES } from '@lintel/core/contract/resources';
 import { getWallClock } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../components/accounts/UserAvatar';
-import { RoomNowTile } from '../../components/bookings/RoomNowTile';
 import { TodaySection } from '../../components/bookings/TodaySection';
+import { HelpSection } from '../../components/home/HelpSection';
+import { NeedsYouSection } from '../../components/home/NeedsYouSection';
+import { NewsSection } from '../../components/home/NewsSection';
+import { QuickTiles } from '../../components/home/QuickTiles';
+import { SetupSection } from '../../components/home/SetupSection';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { PushDeniedBanner } from '../../components/notifications/PushDeniedBanner';
-import { RESOURCE_ICONS } from '../../components/resources/ResourceIcon';
-import { ActionTile } from '../../components/ui/ActionTile';
-import { Grid } from '../../components/ui/Grid';
 import { Logo } from '../../components/ui/Logo';
-import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useNow } from '../../hooks/useNow';
+import { useHome } from '../../services/home';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
-import { subjectTones } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { getFirstName } from '../../utils/text';
-
-const TILES_PER_ROW = 4;
 
 function getPartOfDay(now: Date, timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const hour = getWallClock(now, timeZone).getUTCHours();
@@ -38,6 +35,10 @@ export function HomeScreen(): ReactNode {
   const user = useUser();
   const building = useBuilding();
   const now = useNow();
+  const query = useHome(building.id);
+  const home = query.data;
+  // A demotion can be known before Home has reloaded.
+  const managerTasks = building.role === 'manager' ? home?.managerTasks : null;
 
   return (
     <Screen
@@ -64,22 +65,17 @@ export function HomeScreen(): ReactNode {
     >
       <PushDeniedBanner />
       <SplitColumns>
-        <TodaySection />
-        <Section title={t('home.quickActions')}>
-          <Grid columnCount={TILES_PER_ROW}>
-            <RoomNowTile />
-            {RESOURCE_TYPES.map((type) => (
-              <ActionTile
-                key={type}
-                icon={RESOURCE_ICONS[type]}
-                tone={subjectTones[type]}
-                label={t(`home.book.${type}`)}
-                onPress={() => navigateTo('Book', { type })}
-              />
-            ))}
-          </Grid>
-        </Section>
+        <>
+          {managerTasks && <SetupSection completedSteps={managerTasks.completedSteps} />}
+          <TodaySection query={query} />
+        </>
+        <>
+          <QuickTiles />
+          <HelpSection requests={home?.helpRequests} />
+        </>
       </SplitColumns>
+      {managerTasks && <NeedsYouSection queueCounts={managerTasks.queueCounts} />}
+      {home && <NewsSection posts={home.news} />}
     </Screen>
   );
 }
