@@ -1,9 +1,15 @@
 import { sql } from 'drizzle-orm';
-import type { PersonalData } from '../personal-data/declaration';
+import { declareUnownedTable, type PersonalData } from '../personal-data/declaration';
+import { workerHeartbeats } from './tables';
 
-/** The queue's tables are in the library's own schema. Only a payload can refer to a person. */
+/** The jobs are in the library's own schema. Only a payload can refer to a person. */
 export const queuePersonalData: PersonalData = {
-  tables: [],
+  tables: [
+    declareUnownedTable(workerHeartbeats, {
+      reason: 'Describes server processes.',
+      columns: ['workerId', 'seenAt'],
+    }),
+  ],
   onErasure: async ({ db }, { userId }) => {
     // The library's public view of jobs omits the payload.
     await db.execute(sql`

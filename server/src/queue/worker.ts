@@ -1,8 +1,15 @@
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { Logger, parseCronItems, run, type Task, type WorkerEvents } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { startJobRecovery } from './abandoned-jobs';
 import type { JobHandler } from './job';
 
 const CONCURRENCY = 3;
+
+interface Worker {
+  /** Finishes the jobs in progress. */
+  stop(): Promise<void>;
+}
 
 function createTask(context: ServerContext, handler: JobHandler): Task {
   return async (payload) => {
@@ -16,10 +23,13 @@ function createTask(context: ServerContext, handler: JobHandler): Task {
   };
 }
 
-export async function startWorker(context: ServerContext, handlers: JobHandler[]): Promise<Runner> {
+export async function startWorker(context: ServerContext, handlers: JobHandler[]): Promise<Worker> {
+  const events: WorkerEvents = new EventEmitter();
+  const stopJobRecovery = startJobRecovery(context, events);
   const periodicJobs = handlers.filter((handler) => handler.intervalMinutes !== undefined);
   const runner = await run({
     pgPool: context.pool,
+    events,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
@@ -37,5 +47,5 @@ export async function startWorker(context: ServerContext, handlers: JobHandler[]
     ),
   });
   for (const { name } of periodicJobs) await runner.addJob(name, {}, { jobKey: name });
-  return runner;
+  return { stop: () => runner.stop().finally(stopJobRecovery) };
 }
