@@ -13,6 +13,7 @@ import {
 import { buildingCommandHandlers, buildingHandlers } from './domains/buildings/handlers';
 import { calendarHandlers } from './domains/calendars/handlers';
 import { chatHandlers, chatModerationHandlers, chatCommandHandlers } from './domains/chat/handlers';
+import { closureHandlers } from './domains/closures/handlers';
 import { deletionHandlers } from './domains/deletion/handlers';
 import { documentHandlers } from './domains/documents/handlers';
 import { feedbackHandlers } from './domains/feedback/handlers';
@@ -59,6 +60,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...resourceImportHandlers,
   ...activityHandlers,
   ...homeHandlers,
+  ...closureHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

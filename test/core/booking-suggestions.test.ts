@@ -24,7 +24,8 @@ function createSchedule(
   busyRanges: TimeRange[] = [],
 ) {
   const defaults = { buildingId: '', type: 'room', floor: '2', capacity: 6, active: true } as const;
-  return { resource: { id: name, name, equipment: [], ...defaults, ...fields }, busyRanges };
+  const resource = { id: name, name, equipment: [], ...defaults, ...fields };
+  return { resource, busyRanges, closedRanges: [], heldRanges: [] };
 }
 
 const SLOT = getRange('10:00', '11:00');

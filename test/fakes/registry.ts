@@ -18,6 +18,7 @@ import {
   fakeChatCommandHandlers,
   fakeChatScopes,
 } from './domains/chat';
+import { fakeClosureHandlers } from './domains/closures';
 import { fakeDeletionHandlers } from './domains/deletion';
 import { fakeDocumentHandlers } from './domains/documents';
 import { fakeFeedbackHandlers } from './domains/feedback';
@@ -59,6 +60,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeServiceHandlers,
   ...fakeServiceRequestHandlers,
   ...fakeHomeHandlers,
+  ...fakeClosureHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

@@ -10,6 +10,7 @@ import { buildingCommands, buildingEndpoints, type BuildingEvents } from './buil
 import { calendarEndpoints } from './calendars';
 import { chatEndpoints, chatCommands, type ChatEvents } from './chat';
 import { chatModerationEndpoints, type ChatModerationEvents } from './chat-moderation';
+import { closureEndpoints, type ClosureEvents } from './closures';
 import type { DeletionEvents } from './deletion';
 import { deletionEndpoints } from './deletion';
 import { documentEndpoints, type DocumentEvents } from './documents';
@@ -59,6 +60,7 @@ export const endpoints = {
   ...resourceImportEndpoints,
   ...activityEndpoints,
   ...homeEndpoints,
+  ...closureEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -87,7 +89,8 @@ export type SocketEvents = AccountEvents &
   ZoneEvents &
   DocumentEvents &
   FloorPlanEvents &
-  ActivityEvents;
+  ActivityEvents &
+  ClosureEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import { RESERVATION_ERRORS } from '../rules/booking-rules';
+import { CLOSURE_REASONS } from '../rules/closures';
 import { bookingTitleSchema, parkingFeatureSchema, seriesSchema } from './bookings';
 import type { EndpointTable } from './endpoint';
 import { buildingScopeSchema, idSchema, instantSchema } from './schemas';
 
-export const skipReasonSchema = z.enum([...RESERVATION_ERRORS, 'parking_full']);
+/** An error code, except that `resource_closed` is replaced by the closure's reason. */
+export const skipReasonSchema = z
+  .enum([
+    ...RESERVATION_ERRORS,
+    'parking_full',
+    ...CLOSURE_REASONS.map((reason) => `closed_for_${reason}` as const),
+  ])
+  .exclude(['resource_closed']);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 const occurrenceSchema = z.discriminatedUnion('status', [

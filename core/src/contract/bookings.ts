@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { RESERVATION_ERRORS } from '../rules/booking-rules';
 import { PARKING_FEATURES } from '../rules/parking';
 import { getDurationMinutes } from '../rules/time-ranges';
+import { resourceClosureSchema } from './closures';
 import type { EndpointTable } from './endpoint';
 import { MAX_CAPACITY, resourceSchema, resourceTypeSchema } from './resources';
 import {
@@ -72,11 +73,13 @@ export const resourceBusyTimesSchema = resourceSchema.extend({
    * on a requested day. Clients check other times of that day without another request.
    */
   busy: z.array(z.tuple([z.int(), z.int()])),
+  /** The closures of the resource on those days. Absent if it has none. */
+  closures: z.array(resourceClosureSchema).optional(),
 });
 export type ResourceBusyTimes = z.infer<typeof resourceBusyTimesSchema>;
 
 const resourceAvailabilitySchema = resourceBusyTimesSchema.extend({
-  /** Whether the resource is free for the whole requested range. */
+  /** Whether the whole requested range is unbooked, not closed and within the opening hours. */
   free: z.boolean(),
 });
 export type ResourceAvailability = z.infer<typeof resourceAvailabilitySchema>;

@@ -1,4 +1,6 @@
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
+import { STEP_MINUTES } from '../rules/booking-rules';
 import { isValidTimeZone } from '../rules/building-time';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../rules/invite-codes';
 import type { EndpointTable, ProcedureTable } from './endpoint';
@@ -12,11 +14,45 @@ import {
   idSchema,
 } from './schemas';
 
-const buildingSchema = z.object({
+export const MAX_WEEKLY_PARKING_LIMIT = 6;
+
+const minuteOfDaySchema = z.int().min(0).max(minutesInDay).multipleOf(STEP_MINUTES);
+
+const dailyHoursSchema = z
+  .object({
+    /** ISO weekday: 1 is Monday and 7 is Sunday. */
+    weekday: z.int().min(1).max(7),
+    /** Wall-clock times, in minutes after 00:00. */
+    startMinute: minuteOfDaySchema,
+    endMinute: minuteOfDaySchema,
+  })
+  .refine(({ startMinute, endMinute }) => startMinute < endMinute, {
+    path: ['endMinute'],
+    error: 'Expected endMinute after startMinute',
+  });
+
+export const buildingSettingsSchema = z.object({
+  name: createTextSchema(80).min(1),
+  addressLabel: createTextSchema(160),
+  timezone: z.string().max(64).refine(isValidTimeZone, 'Expected an IANA time zone name'),
+  /** Null if the building is always open. It is closed on a weekday that is not listed. */
+  openingHours: z
+    .array(dailyHoursSchema)
+    .min(1)
+    .max(7)
+    .refine(
+      (days) => new Set(days.map(({ weekday }) => weekday)).size === days.length,
+      'Expected each weekday at most once',
+    )
+    .nullable(),
+  /** Per member, from Monday to Sunday. Null for no limit. */
+  maxParkingDaysPerWeek: z.int().min(1).max(MAX_WEEKLY_PARKING_LIMIT).nullable(),
+});
+export type BuildingSettings = z.infer<typeof buildingSettingsSchema>;
+export type BuildingRules = Omit<BuildingSettings, 'name' | 'addressLabel'>;
+
+const buildingSchema = buildingSettingsSchema.extend({
   id: idSchema,
-  name: z.string(),
-  addressLabel: z.string(),
-  timezone: z.string(),
   /** Null once the creator has been erased. */
   createdBy: idSchema.nullable(),
   /** Rises when a member is hidden, shown again or erased; clients then drop their cache. */
@@ -45,13 +81,18 @@ export const buildingEndpoints = {
     path: '/buildings',
     status: 201,
     access: 'user',
-    input: z.object({
-      name: createTextSchema(80).min(1),
-      addressLabel: createTextSchema(160),
-      timezone: z.string().max(64).refine(isValidTimeZone, 'Expected an IANA time zone name'),
-    }),
+    input: buildingSettingsSchema.pick({ name: true, addressLabel: true, timezone: true }),
     output: buildingSchema,
     errors: ['try_later'],
+  },
+  updateBuilding: {
+    summary: "Changes a building's settings. Existing bookings stay, and keep their instants.",
+    method: 'PATCH',
+    path: '/buildings/:buildingId',
+    access: 'manager',
+    input: buildingSettingsSchema.partial().extend({ buildingId: idSchema }),
+    output: buildingSchema,
+    errors: ['time_zone_conflict'],
   },
   joinBuilding: {
     summary: 'Asks to join the building that has this invite code.',

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { ClosureReason } from '../rules/closures';
 import type { DeclaredErrorCode } from './api';
 import type { ImportRow } from './resource-import';
 
@@ -31,6 +32,10 @@ interface ErrorDetails {
   rows?: ImportRow[];
   /** For `parking_limit`: the booking that the user already holds. */
   bookingId?: string;
+  /** For `resource_closed`. */
+  closureReason?: ClosureReason;
+  /** For `time_zone_conflict`: who would have two parking bookings on one date. */
+  memberNames?: string[];
   /** For `try_later`. */
   retryAfterSeconds?: number;
 }

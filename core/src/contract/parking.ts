@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BOOKING_TIME_VIOLATIONS } from '../rules/booking-rules';
+import { BOOKING_TIME_VIOLATIONS, BUILDING_RULE_ERRORS } from '../rules/booking-rules';
 import {
   bookingSchema,
   bookingTitleSchema,
@@ -74,7 +74,14 @@ export const parkingEndpoints = {
       title: bookingTitleSchema.optional(),
     }),
     output: bookingSchema,
-    errors: [...BOOKING_TIME_VIOLATIONS, 'parking_limit', 'parking_full', 'id_conflict'],
+    errors: [
+      ...BOOKING_TIME_VIOLATIONS,
+      ...BUILDING_RULE_ERRORS,
+      'parking_limit',
+      'parking_full',
+      'resource_closed',
+      'id_conflict',
+    ],
   },
   listMyWaitlistEntries: {
     summary: "Lists the caller's waitlist entries, earliest date first, in one page.",
@@ -94,7 +101,7 @@ export const parkingEndpoints = {
     input: spaceRequestSchema.extend({ expiresAt: instantSchema.optional() }),
     /** `entry` is null if a space was free and has been granted at once. */
     output: z.object({ entry: waitlistEntrySchema.nullable() }),
-    errors: [...BOOKING_TIME_VIOLATIONS, 'parking_limit'],
+    errors: [...BOOKING_TIME_VIOLATIONS, ...BUILDING_RULE_ERRORS, 'parking_limit'],
   },
   leaveWaitlist: {
     summary: "Deletes the caller's waitlist entry, if it still exists.",

@@ -1,5 +1,6 @@
 import { bookingNotificationKinds } from './kinds/bookings';
 import { chatNotificationKinds } from './kinds/chat';
+import { closureNotificationKinds } from './kinds/closures';
 import { helpNotificationKinds } from './kinds/help';
 import { memberNotificationKinds } from './kinds/members';
 import { newsNotificationKinds } from './kinds/news';
@@ -13,6 +14,7 @@ export const notificationKinds = {
   ...newsNotificationKinds,
   ...serviceNotificationKinds,
   ...helpNotificationKinds,
+  ...closureNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

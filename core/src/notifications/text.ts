@@ -40,5 +40,7 @@ export function getTemplateValues(
     actor: notification.actorName ?? DELETED_USER_NAME,
     building: notification.buildingName,
     count: notification.count,
+    // i18next appends a context to the key, which selects `body_note`.
+    context: notification.facts.note ? 'note' : '',
   };
 }

@@ -20,15 +20,20 @@ export const BOOKING_TIME_VIOLATIONS = [
 ] as const;
 export type BookingTimeViolation = (typeof BOOKING_TIME_VIOLATIONS)[number];
 
+/** The error codes of the rules that a building can switch on. */
+export const BUILDING_RULE_ERRORS = ['outside_opening_hours', 'weekly_parking_limit'] as const;
+
 /** The error code of every rule that a booking of a given resource can violate. */
 export const RESERVATION_ERRORS = [
   ...BOOKING_TIME_VIOLATIONS,
   'overlap',
   'parking_limit',
   'resource_inactive',
+  'resource_closed',
+  ...BUILDING_RULE_ERRORS,
 ] as const;
 
-function isOnGrid(instant: Date): boolean {
+export function isOnGrid(instant: Date): boolean {
   return instant.getTime() % STEP_MS === 0;
 }
 

@@ -1,6 +1,7 @@
 import type { Resource } from '../contract/resources';
-import { getLocalDate } from './building-time';
-import { listFreeResources, type ResourceSchedule } from './schedules';
+import { getLocalDate, type LocalDate } from './building-time';
+import { getWeekStart } from './recurrence';
+import { isFree, isHeld, listFreeResources, type ResourceSchedule } from './schedules';
 import { hasOverlap, type TimeRange } from './time-ranges';
 
 /**
@@ -16,6 +17,29 @@ export function findParkingConflict<HeldBooking extends TimeRange>(
   return heldBookings.find(
     (held) => getLocalDate(held.start, timeZone) === startDate || hasOverlap(held, range),
   );
+}
+
+export interface ParkingDay {
+  /** The id of the booking; undefined for a request that has none yet. */
+  id: string | undefined;
+  parkingDate: LocalDate;
+}
+
+/**
+ * Whether `request` adds a day to a week, Monday to Sunday, that already has `maxDays`. Moving a
+ * booking within its week adds none, so it stays possible after the limit was lowered.
+ */
+export function exceedsWeeklyLimit(
+  parkingDays: ParkingDay[],
+  request: ParkingDay,
+  maxDays: number,
+): boolean {
+  const weekStart = getWeekStart(request.parkingDate);
+  const sameWeek = parkingDays.filter(({ parkingDate }) => getWeekStart(parkingDate) === weekStart);
+  const addsDay = sameWeek.every(
+    ({ id, parkingDate }) => id !== request.id && parkingDate !== request.parkingDate,
+  );
+  return addsDay && sameWeek.length >= maxDays;
 }
 
 export const PARKING_FEATURES = ['evCharger', 'accessible', 'motorbike'] as const;
@@ -50,12 +74,18 @@ export interface SpaceRequest extends TimeRange {
   feature: ParkingFeature | null;
 }
 
-/** The space that "any free space" assigns: one without a charger first, then the usual one. */
+/**
+ * The space that "any free space" assigns: one that is held for the user first, then one without a
+ * charger, and among those the usual one.
+ */
 export function pickParkingSpace(
   schedules: ResourceSchedule[],
   request: SpaceRequest,
   usualResourceId?: string,
 ): Resource | undefined {
+  const held = schedules.find((schedule) => isHeld(schedule, request) && isFree(schedule, request));
+  if (held) return held.resource;
+
   const freeSpaces = listAssignableSpaces(schedules, request);
   const spacesWithoutCharger = freeSpaces.filter((space) => !hasParkingFeature(space, 'evCharger'));
   const candidates = spacesWithoutCharger.length > 0 ? spacesWithoutCharger : freeSpaces;

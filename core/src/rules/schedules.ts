@@ -1,4 +1,6 @@
 import type { Resource } from '../contract/resources';
+import type { ClosureReason, ResourceClosure } from './closures';
+import { listClosedHours, type BuildingHours } from './opening-hours';
 import {
   hasOverlap,
   isSameRange,
@@ -7,21 +9,88 @@ import {
   type UnixRange,
 } from './time-ranges';
 
-/** A resource with the times at which it is taken, sorted by start. */
+export interface ClosedRange extends TimeRange {
+  reason: ClosureReason | 'outside_hours';
+  note: string;
+}
+
+/** When one member can book a resource. */
 export interface ResourceSchedule {
   resource: Resource;
+  /** The confirmed bookings, sorted by start. */
   busyRanges: TimeRange[];
+  /** In order of precedence. They can overlap bookings and each other. */
+  closedRanges: ClosedRange[];
+  /** The closures that are held for the member, which keep only others out. */
+  heldRanges: TimeRange[];
+}
+
+export function parseClosures(
+  closures: ResourceClosure[],
+): Pick<ResourceSchedule, 'closedRanges' | 'heldRanges'> {
+  return {
+    closedRanges: closures
+      .filter(({ isHeldForCaller }) => !isHeldForCaller)
+      .map(({ range, reason, note }) => ({ ...parseUnixRange(range), reason, note })),
+    heldRanges: closures
+      .filter(({ isHeldForCaller }) => isHeldForCaller)
+      .map(({ range }) => parseUnixRange(range)),
+  };
 }
 
 export function parseSchedule({
   busy,
+  closures = [],
   ...resource
-}: Resource & { busy: UnixRange[] }): ResourceSchedule {
-  return { resource, busyRanges: busy.map(parseUnixRange) };
+}: Resource & { busy: UnixRange[]; closures?: ResourceClosure[] }): ResourceSchedule {
+  return { resource, busyRanges: busy.map(parseUnixRange), ...parseClosures(closures) };
 }
 
-export function isFree({ busyRanges }: ResourceSchedule, range: TimeRange): boolean {
-  return !busyRanges.some((busyRange) => hasOverlap(busyRange, range));
+/** Closes every schedule during the parts of `window` that lie outside the opening hours. */
+export function applyOpeningHours(
+  schedules: ResourceSchedule[],
+  building: BuildingHours,
+  window: TimeRange,
+): ResourceSchedule[] {
+  const closedHours = listClosedHours(building, window).map((range): ClosedRange => ({
+    ...range,
+    reason: 'outside_hours',
+    note: '',
+  }));
+  return schedules.map((schedule) => ({
+    ...schedule,
+    closedRanges: [...closedHours, ...schedule.closedRanges],
+  }));
+}
+
+export function findClosedRange(
+  { closedRanges }: ResourceSchedule,
+  range: TimeRange,
+): ClosedRange | undefined {
+  return closedRanges.find((closedRange) => hasOverlap(closedRange, range));
+}
+
+/** Returns undefined unless all of `schedules` are closed during `range` for one reason. */
+export function findSharedClosedRange(
+  schedules: ResourceSchedule[],
+  range: TimeRange,
+): ClosedRange | undefined {
+  const [firstRanges, ...otherRanges] = schedules.map(({ closedRanges }) =>
+    closedRanges.filter((closedRange) => hasOverlap(closedRange, range)),
+  );
+  return firstRanges?.find(({ reason }) =>
+    otherRanges.every((ranges) => ranges.some((other) => other.reason === reason)),
+  );
+}
+
+export function isHeld({ heldRanges }: ResourceSchedule, range: TimeRange): boolean {
+  return heldRanges.some((heldRange) => hasOverlap(heldRange, range));
+}
+
+/** Neither booked nor closed during any part of `range`. */
+export function isFree(schedule: ResourceSchedule, range: TimeRange): boolean {
+  const isBooked = schedule.busyRanges.some((busyRange) => hasOverlap(busyRange, range));
+  return !isBooked && !findClosedRange(schedule, range);
 }
 
 export function listFreeResources(schedules: ResourceSchedule[], range: TimeRange): Resource[] {
@@ -42,10 +111,10 @@ export function excludeBooking(
   resourceId: string,
   bookedRange: TimeRange,
 ): ResourceSchedule[] {
-  return schedules.map(({ resource, busyRanges }) => ({
-    resource,
-    busyRanges: busyRanges.filter(
-      (range) => resource.id !== resourceId || !isSameRange(range, bookedRange),
+  return schedules.map((schedule) => ({
+    ...schedule,
+    busyRanges: schedule.busyRanges.filter(
+      (range) => schedule.resource.id !== resourceId || !isSameRange(range, bookedRange),
     ),
   }));
 }

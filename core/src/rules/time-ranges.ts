@@ -13,6 +13,10 @@ export function hasOverlap(a: TimeRange, b: TimeRange): boolean {
   return a.start.getTime() < b.end.getTime() && b.start.getTime() < a.end.getTime();
 }
 
+export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
 export function isSameRange(a: TimeRange, b: TimeRange): boolean {
   return a.start.getTime() === b.start.getTime() && a.end.getTime() === b.end.getTime();
 }

@@ -5,6 +5,7 @@ import { bookingPersonalData } from '../domains/bookings/personal-data';
 import { buildingPersonalData } from '../domains/buildings/personal-data';
 import { calendarPersonalData } from '../domains/calendars/personal-data';
 import { chatPersonalData } from '../domains/chat/personal-data';
+import { closurePersonalData } from '../domains/closures/personal-data';
 import { deletionPersonalData } from '../domains/deletion/personal-data';
 import { documentPersonalData } from '../domains/documents/personal-data';
 import { feedbackPersonalData } from '../domains/feedback/personal-data';
@@ -44,4 +45,5 @@ export const personalDataMap: PersonalData[] = [
   floorPlanPersonalData,
   usagePersonalData,
   activityPersonalData,
+  closurePersonalData,
 ];

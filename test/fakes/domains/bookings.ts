@@ -10,7 +10,10 @@ import {
   getAvailabilityWindow,
   hasStarted,
 } from '@lintel/core/rules/booking-rules';
-import { findParkingConflict } from '@lintel/core/rules/parking';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { listResourceClosures } from '@lintel/core/rules/closures';
+import { isWithinOpeningHours } from '@lintel/core/rules/opening-hours';
+import { exceedsWeeklyLimit, findParkingConflict } from '@lintel/core/rules/parking';
 import { isFree, parseSchedule } from '@lintel/core/rules/schedules';
 import { formatUnixRange, hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
 import {
@@ -21,19 +24,21 @@ import {
   type ScopeResolvers,
 } from '../context';
 import { createPage } from '../pagination';
+import { getBuildings } from './buildings';
+import { listClosureRules } from './closure-rules';
 import type { MembershipKey } from './memberships';
 import { getResources, listResources } from './resources';
 
 type StoredBooking = Omit<BookingRecord, 'resource'>;
 
-const getBookings = defineState(() => new Map<string, StoredBooking>());
+export const getBookings = defineState(() => new Map<string, StoredBooking>());
 
 function serializeBooking(context: FakeContext, booking: StoredBooking): BookingRecord {
   return { ...booking, resource: getResources(context).get(booking.resourceId)! };
 }
 
 /** Earliest first. */
-function listConfirmedBookings(context: FakeContext, buildingId: string) {
+export function listConfirmedBookings(context: FakeContext, buildingId: string) {
   return [...getBookings(context).values()]
     .filter((booking) => booking.buildingId === buildingId && booking.status === 'confirmed')
     .map((booking) => serializeBooking(context, booking))
@@ -50,7 +55,7 @@ function publishAvailability(context: FakeContext, booking: StoredBooking, isBus
   context.publishEvent({ buildingId }, 'availability:changed', change);
 }
 
-function saveBooking(context: FakeContext, booking: StoredBooking) {
+export function saveBooking(context: FakeContext, booking: StoredBooking) {
   const { id, userId, buildingId } = booking;
   const previous = getBookings(context).get(id);
   getBookings(context).set(id, booking);
@@ -58,6 +63,34 @@ function saveBooking(context: FakeContext, booking: StoredBooking) {
   if (booking.status === 'confirmed') publishAvailability(context, booking, true);
   context.publishEvent({ userIds: [userId!] }, 'bookings:changed', { buildingId });
   return serializeBooking(context, booking);
+}
+
+function assertBuildingRules(context: FakeContext, caller: MemberCaller, booking: StoredBooking) {
+  const resource = getResources(context).get(booking.resourceId)!;
+  const building = getBuildings(context).get(caller.buildingId)!;
+  if (!isWithinOpeningHours(building, booking))
+    throw new ApiError('outside_opening_hours', 'start to end is not within openingHours');
+
+  const getParkingDay = ({ id, start }: StoredBooking) => ({
+    id,
+    parkingDate: getLocalDate(start, building.timezone),
+  });
+  const parkingDays = listOwnBookings(context, caller)
+    .filter((held) => held.resource.type === 'parking')
+    .map(getParkingDay);
+  const maxDays = building.maxParkingDaysPerWeek ?? Infinity;
+  if (
+    resource.type === 'parking' &&
+    exceedsWeeklyLimit(parkingDays, getParkingDay(booking), maxDays)
+  )
+    throw new ApiError('weekly_parking_limit', `The week would exceed ${maxDays} parking days`);
+
+  const closureRules = listClosureRules(context, building.id, booking);
+  const closureReason = listResourceClosures(closureRules, resource, caller.userId).find(
+    ({ isHeldForCaller }) => !isHeldForCaller,
+  )?.reason;
+  if (closureReason)
+    throw new ApiError('resource_closed', 'A closure overlaps start to end', { closureReason });
 }
 
 function assertBookable(context: FakeContext, caller: MemberCaller, booking: StoredBooking) {
@@ -78,6 +111,8 @@ function assertBookable(context: FakeContext, caller: MemberCaller, booking: Sto
     });
   }
 
+  assertBuildingRules(context, caller, booking);
+
   const isTaken = listConfirmedBookings(context, caller.buildingId).some(
     (other) =>
       other.id !== booking.id && other.resourceId === resource.id && hasOverlap(other, booking),
@@ -94,10 +129,11 @@ export function cancelFutureBookings(context: FakeContext, owner: MembershipKey)
 
 export function listBusyTimes(
   context: FakeContext,
-  buildingId: string,
+  { buildingId, userId }: MembershipKey,
   type: ResourceType,
   window: TimeRange,
 ) {
+  const closureRules = listClosureRules(context, buildingId, window);
   return listResources(context, buildingId)
     .filter((resource) => resource.active && resource.type === type)
     .map((resource) => ({
@@ -105,7 +141,9 @@ export function listBusyTimes(
       busy: listConfirmedBookings(context, buildingId)
         .filter((booking) => booking.resourceId === resource.id && hasOverlap(booking, window))
         .map(formatUnixRange),
-    }));
+      closures: listResourceClosures(closureRules, resource, userId),
+    }))
+    .map(({ closures, ...item }) => (closures.length > 0 ? { ...item, closures } : item));
 }
 
 export function createBooking(
@@ -144,15 +182,16 @@ function getEditableBooking(context: FakeContext, { userId }: MemberCaller, book
 }
 
 export const fakeBookingHandlers: FakeHandlers<typeof bookingEndpoints> = {
-  getAvailability: (context, { buildingId, timezone }, input) => {
+  getAvailability: (context, caller, input) => {
+    const isOpen = isWithinOpeningHours(getBuildings(context).get(caller.buildingId)!, input);
     const items = listBusyTimes(
       context,
-      buildingId,
+      caller,
       input.type,
-      getAvailabilityWindow(input, timezone),
+      getAvailabilityWindow(input, caller.timezone),
     )
       .filter(({ capacity }) => capacity >= input.minCapacity)
-      .map((item) => ({ ...item, free: isFree(parseSchedule(item), input) }));
+      .map((item) => ({ ...item, free: isOpen && isFree(parseSchedule(item), input) }));
     return createPage(items, input);
   },
 

@@ -49,6 +49,8 @@ export const fakeBuildingHandlers: FakeHandlers<typeof buildingEndpoints> = {
       inviteCode,
       createdBy: userId,
       personalDataRevision: 0,
+      openingHours: null,
+      maxParkingDaysPerWeek: null,
     });
     const membership = saveMembership(context, {
       buildingId: id,
@@ -58,6 +60,12 @@ export const fakeBuildingHandlers: FakeHandlers<typeof buildingEndpoints> = {
       joinedAt: context.clock.now(),
     });
     return serializeBuilding(context, membership);
+  },
+
+  updateBuilding: (context, caller, { buildingId, ...changes }) => {
+    Object.assign(getBuildings(context).get(buildingId)!, changes);
+    context.publishEvent({ buildingId }, 'building:changed', { buildingId });
+    return serializeBuilding(context, findMembership(context, caller)!);
   },
 
   joinBuilding: (context, { userId }, { code }) => {

@@ -9,15 +9,14 @@ import { createPage } from '../pagination';
 import { createBooking, listBusyTimes } from './bookings';
 
 export const fakeParkingHandlers: FakeHandlers<typeof parkingEndpoints> = {
-  getParkingAvailability: (context, { buildingId, timezone }, page) => {
+  getParkingAvailability: (context, caller, page) => {
+    const { timezone } = caller;
     const window = getBookingWindow(getLocalDate(context.clock.now(), timezone), timezone);
-    return createPage(listBusyTimes(context, buildingId, 'parking', window), page);
+    return createPage(listBusyTimes(context, caller, 'parking', window), page);
   },
 
   bookAnySpace: (context, caller, input) => {
-    const schedules = listBusyTimes(context, caller.buildingId, 'parking', input).map(
-      parseSchedule,
-    );
+    const schedules = listBusyTimes(context, caller, 'parking', input).map(parseSchedule);
     const space = pickParkingSpace(schedules, input);
     if (!space) throw new ApiError('parking_full', 'No suitable parking space is free');
     return createBooking(context, caller, { ...input, resourceId: space.id });

@@ -7,6 +7,7 @@ import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
 import { calendarSamples } from './samples/calendars';
 import { chatSamples } from './samples/chat';
+import { closureSamples } from './samples/closures';
 import { deletionSamples } from './samples/deletion';
 import { documentSamples } from './samples/documents';
 import { feedbackSamples } from './samples/feedback';
@@ -47,4 +48,5 @@ export const accessSamples: AccessSamples = {
   ...resourceImportSamples,
   ...activitySamples,
   ...homeSamples,
+  ...closureSamples,
 };

@@ -5,6 +5,7 @@ import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
 import { chatMarkers } from './chat';
+import { closureMarkers } from './closures';
 import { documentMarkers } from './documents';
 import { feedbackMarkers } from './feedback';
 import { floorPlanMarkers } from './floor-plans';
@@ -33,4 +34,5 @@ export const markerSources: MarkerSource[] = [
   floorPlanMarkers,
   usageMarkers,
   activityMarkers,
+  closureMarkers,
 ];

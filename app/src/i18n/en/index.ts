@@ -6,6 +6,7 @@ import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
 import { calendars } from './calendars';
 import { chatErrors, chat, moderation } from './chat';
+import { closureErrors, closures } from './closures';
 import { common, commonErrors, fieldErrors, time } from './common';
 import { csvExport } from './csv-export';
 import { deletionErrors, deletion } from './deletion';
@@ -45,6 +46,7 @@ const errors = {
   ...helpErrors,
   ...zoneErrors,
   ...floorPlanErrors,
+  ...closureErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -87,4 +89,5 @@ export const en = {
   resourceImport,
   numberedRun,
   activity,
+  closures,
 };

@@ -26,7 +26,7 @@ import { findUsualParking } from './queries/usual-parking';
 import { listOwnWaitlistEntries } from './queries/waitlist';
 
 export const bookingHandlers: Handlers<ServerContext, typeof bookingEndpoints> = {
-  getAvailability: ({ db }, { timezone }, input) => getAvailability(db, timezone, input),
+  getAvailability: ({ db }, caller, input) => getAvailability(db, caller, input),
 
   listMyBookings: ({ db, clock }, caller, input) =>
     listUpcomingBookings(db, caller, clock.now(), input),
@@ -63,8 +63,8 @@ export const seriesHandlers: Handlers<ServerContext, typeof seriesEndpoints> = {
 };
 
 export const parkingHandlers: Handlers<ServerContext, typeof parkingEndpoints> = {
-  getParkingAvailability: ({ db, clock }, { timezone }, input) =>
-    getParkingAvailability(db, timezone, clock.now(), input),
+  getParkingAvailability: ({ db, clock }, caller, input) =>
+    getParkingAvailability(db, caller, clock.now(), input),
 
   getUsualParking: async ({ db }, caller) => ({ usual: await findUsualParking(db, caller) }),
 

@@ -3,12 +3,18 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
 import { getBuildingRoom } from '../../socket/audience';
 import type { SocketContext } from '../../socket/types';
+import { updateBuilding } from '../../workflows/update-building';
+import { runBuildingTransaction } from '../bookings/operations/building-transaction';
 import { createBuilding, joinBuilding, regenerateInviteCode } from './operations';
 import { listBuildings } from './queries';
 
 export const buildingHandlers: Handlers<ServerContext, typeof buildingEndpoints> = {
   listBuildings: ({ db }, { userId }, input) => listBuildings(db, userId, input),
   createBuilding,
+  updateBuilding: (context, { buildingId }, input) =>
+    runBuildingTransaction(context, buildingId, (transaction) =>
+      updateBuilding(transaction, input),
+    ),
   joinBuilding,
   regenerateInviteCode,
 };

@@ -7,7 +7,16 @@ export const buildingPersonalData: PersonalData = {
       owner: buildings.createdBy,
       exported: ['id', 'name', 'addressLabel', 'timezone'],
       erased: { createdBy: null },
-      kept: ['id', 'name', 'addressLabel', 'inviteCode', 'timezone', 'personalDataRevision'],
+      kept: [
+        'id',
+        'name',
+        'addressLabel',
+        'inviteCode',
+        'timezone',
+        'openingHours',
+        'maxParkingDaysPerWeek',
+        'personalDataRevision',
+      ],
     }),
   ],
 };

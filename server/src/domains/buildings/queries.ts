@@ -1,8 +1,9 @@
-import type { Building } from '@lintel/core/contract/buildings';
+import type { Building, BuildingRules } from '@lintel/core/contract/buildings';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
 import { isActiveManager, type MembershipState } from '@lintel/core/rules/membership-rules';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../context';
+import { requireFirstRow } from '../../db/errors';
 import {
   buildAfterCondition,
   createPage,
@@ -11,6 +12,18 @@ import {
 } from '../../db/pagination';
 import { memberships } from '../members/tables';
 import { buildings, type BuildingRow } from './tables';
+
+export const buildingRuleColumns = {
+  timezone: buildings.timezone,
+  openingHours: buildings.openingHours,
+  maxParkingDaysPerWeek: buildings.maxParkingDaysPerWeek,
+};
+
+export async function getBuildingRules(db: Database, buildingId: string): Promise<BuildingRules> {
+  return requireFirstRow(
+    await db.select(buildingRuleColumns).from(buildings).where(eq(buildings.id, buildingId)),
+  );
+}
 
 /** The building as the holder of `membership` may see it. */
 export function serializeBuilding(row: BuildingRow, membership: MembershipState): Building {

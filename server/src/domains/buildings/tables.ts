@@ -1,4 +1,5 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { DailyHours } from '@lintel/core/rules/opening-hours';
+import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 
 export const buildings = pgTable('buildings', {
@@ -7,6 +8,8 @@ export const buildings = pgTable('buildings', {
   addressLabel: text().notNull(),
   inviteCode: text().notNull().unique('buildings_invite_code_unique'),
   timezone: text().notNull(),
+  openingHours: jsonb().$type<DailyHours[]>(),
+  maxParkingDaysPerWeek: integer(),
   createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
   personalDataRevision: integer().notNull().default(0),
 });

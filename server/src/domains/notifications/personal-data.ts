@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   ALL_ROWS,
   declareAnonymizedRows,
@@ -17,7 +18,7 @@ export const notificationPersonalData: PersonalData = {
     declareAnonymizedRows(notifications, {
       owner: notifications.actorId,
       exported: [],
-      erased: { actorId: null },
+      erased: { actorId: null, facts: sql`${notifications.facts} - 'note'` },
       kept: [],
     }),
     declareDeletedRows(notificationSettings, {

@@ -2,9 +2,10 @@ import type { BookingRecord, CancelCause } from '@lintel/core/contract/bookings'
 import { addLocalDays } from '@lintel/core/rules/building-time';
 import { and, eq, gt, gte, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
+import { endMemberHolds } from '../../closures/operations/end-closure';
 import type { MembershipKey } from '../../members/queries';
 import { matchOwner } from '../queries/bookings';
-import { updateBookings } from '../queries/reservation';
+import { updateBookings, type UpdatedBooking } from '../queries/reservation';
 import { deleteOwnSeries, findOccurrenceDate, truncateSeries } from '../queries/series';
 import { bookings, isConfirmed } from '../tables';
 import { publishBookingChange } from './booking-events';
@@ -18,11 +19,11 @@ interface CancellationFields {
 }
 
 /** Cancels the confirmed bookings that match `condition`. */
-async function cancelMatchingBookings(
+export async function cancelMatchingBookings(
   transaction: BuildingTransaction,
   condition: SQL | undefined,
   cancellation: CancellationFields,
-): Promise<void> {
+): Promise<UpdatedBooking[]> {
   const cancelledBookings = await updateBookings(transaction.db, and(isConfirmed, condition), {
     ...cancellation,
     status: 'cancelled',
@@ -30,6 +31,7 @@ async function cancelMatchingBookings(
     updatedAt: transaction.clock.now(),
   });
   for (const booking of cancelledBookings) publishBookingChange(transaction, booking, 'released');
+  return cancelledBookings;
 }
 
 /** Idempotent: cancelling a cancelled booking returns it unchanged. */
@@ -62,7 +64,7 @@ export async function cancelFollowingOccurrences(
   await cancelMatchingBookings(transaction, isFollowing, cancellation);
 }
 
-/** Cancels the owner's bookings that have not started, their series and their waitlist entries. */
+/** Cancels the owner's bookings that have not started, and their series, waitlist entries and holds. */
 export async function cancelFutureBookings(
   transaction: BuildingTransaction,
   owner: MembershipKey,
@@ -71,4 +73,5 @@ export async function cancelFutureBookings(
   await cancelMatchingBookings(transaction, isOwnFutureBooking, { cancelCause: 'access_ended' });
   await deleteOwnSeries(transaction.db, owner);
   await leaveWaitlist(transaction, owner);
+  await endMemberHolds(transaction, owner);
 }

@@ -1,11 +1,12 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource } from '@lintel/core/contract/resources';
 import { pickParkingSpace, type SpaceRequest } from '@lintel/core/rules/parking';
-import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { findSharedClosedRange, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import type { Database } from '../../../context';
-import { listParkingSchedules } from '../queries/availability';
+import { loadParkingSnapshot } from '../queries/availability';
 import type { BookingOwner } from '../queries/bookings';
 import { findUsualParking } from '../queries/usual-parking';
+import { checkOpeningHours, createClosedError } from './building-rules';
 import { checkParkingLimit, checkTimeRules, type CheckContext } from './reserve-resource';
 
 /** Makes no query when no space is free, which is the common case in a rush and on a waitlist. */
@@ -27,11 +28,16 @@ export async function chooseParkingSpace(
   request: SpaceRequest,
 ): Promise<Resource> {
   checkTimeRules(request, clock.now(), owner.timezone);
-  const schedules = await listParkingSchedules(db, owner.buildingId, request);
+  const parking = await loadParkingSnapshot(db, owner.buildingId, request);
+  checkOpeningHours(request, parking.rules);
+  const schedules = parking.listSchedules(owner.userId);
   const space = await findFreeSpace(db, owner, schedules, request);
   if (space) return space;
 
-  // The limit takes precedence, since the waitlist would not help.
-  await checkParkingLimit(db, { ...owner, ...request }, owner.timezone);
+  // The limits take precedence, since the waitlist would not help.
+  await checkParkingLimit(db, { ...owner, ...request }, parking.rules);
+  const closedRange = findSharedClosedRange(schedules, request);
+  if (closedRange && closedRange.reason !== 'outside_hours')
+    throw createClosedError(closedRange.reason);
   throw new ApiError('parking_full', 'No suitable parking space is free; the waitlist is open');
 }

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { skipReasonSchema, type Occurrence } from '@lintel/core/contract/booking-series';
+import {
+  skipReasonSchema,
+  type Occurrence,
+  type SkipReason,
+} from '@lintel/core/contract/booking-series';
 import { ApiError } from '@lintel/core/contract/errors';
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
 import type { LocalDate } from '@lintel/core/rules/building-time';
+import type { ParkingDay } from '@lintel/core/rules/parking';
 import { getOccurrenceRange, listOccurrenceDates } from '@lintel/core/rules/recurrence';
 import type { BuildingTransaction } from '../../../context';
 import { updateSeries } from '../queries/series';
 import type { SeriesRow } from '../tables';
+import { checkWeeklyLimit } from './building-rules';
 import { chooseParkingSpace } from './choose-parking-space';
 import {
   checkReservation,
@@ -14,6 +20,14 @@ import {
   type CheckContext,
   type Reservation,
 } from './reserve-resource';
+
+function getSkipReason(error: unknown): SkipReason | undefined {
+  if (!(error instanceof ApiError)) return undefined;
+  const { closureReason } = error.details;
+  return closureReason
+    ? `closed_for_${closureReason}`
+    : skipReasonSchema.safeParse(error.code).data;
+}
 
 /**
  * Calls `reserveOccurrence` for each date that has entered the booking window since
@@ -40,7 +54,7 @@ async function processDueOccurrences(
         series.resourceId ?? (await chooseParkingSpace(context, owner, { ...range, feature })).id;
       await reserveOccurrence({ ...owner, ...range, id: randomUUID(), resourceId, title }, date);
     } catch (error) {
-      const reason = error instanceof ApiError && skipReasonSchema.safeParse(error.code).data;
+      const reason = getSkipReason(error);
       if (!reason) throw error;
       skipReasons[date] = reason;
     }
@@ -54,9 +68,14 @@ export function checkDueOccurrences(
   series: SeriesRow,
   timezone: string,
 ): Promise<SeriesRow> {
-  return processDueOccurrences(context, series, timezone, (reservation) =>
-    checkReservation(context, reservation),
-  );
+  // The series' earlier dates are not stored, yet they count towards the weekly limit.
+  const previewedDays: ParkingDay[] = [];
+  return processDueOccurrences(context, series, timezone, async (reservation, date) => {
+    const { resource, rules, parkingDays } = await checkReservation(context, reservation);
+    if (resource.type !== 'parking') return;
+    checkWeeklyLimit([...parkingDays, ...previewedDays], reservation, rules);
+    previewedDays.push({ id: reservation.id, parkingDate: date });
+  });
 }
 
 export async function reserveDueOccurrences(

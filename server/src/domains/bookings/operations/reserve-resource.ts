@@ -1,4 +1,5 @@
 import type { BookingRecord, Series } from '@lintel/core/contract/bookings';
+import type { BuildingRules } from '@lintel/core/contract/buildings';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource } from '@lintel/core/contract/resources';
 import {
@@ -10,18 +11,20 @@ import {
   type BookingTimeViolation,
 } from '@lintel/core/rules/booking-rules';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import { findParkingConflict } from '@lintel/core/rules/parking';
+import { listResourceClosures } from '@lintel/core/rules/closures';
+import { findParkingConflict, type ParkingDay } from '@lintel/core/rules/parking';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction, Database, ServerContext } from '../../../context';
 import type { MembershipKey } from '../../members/queries';
 import {
-  findReservationTarget,
   hasOverlappingBooking,
   insertBooking,
   isBookingIdUsed,
-  listParkingAroundDate,
+  listParkingAroundWeek,
 } from '../queries/reservation';
+import { findReservationTarget } from '../queries/reservation-target';
 import { publishBookingChange } from './booking-events';
+import { checkOpeningHours, checkWeeklyLimit, createClosedError } from './building-rules';
 
 /** Checks only read, so they also run outside a transaction, for a preview. */
 export type CheckContext = Pick<ServerContext, 'db' | 'clock'>;
@@ -35,7 +38,9 @@ export interface Reservation extends MembershipKey, TimeRange {
 
 interface CheckedReservation {
   resource: Resource;
-  timezone: string;
+  rules: BuildingRules;
+  /** The user's other parking in and around that week, if a weekly limit applies. */
+  parkingDays: ParkingDay[];
   /** The columns that are derived from the resource and the time. */
   derivedColumns: { parkingDate: LocalDate | null; remindAt: Date | null };
 }
@@ -65,17 +70,18 @@ export function checkTimeRules(range: TimeRange, now: Date, timezone: string): v
 export async function checkParkingLimit(
   db: Database,
   request: MembershipKey & TimeRange & { id?: string },
-  timezone: string,
+  rules: BuildingRules,
 ): Promise<void> {
-  const date = getLocalDate(request.start, timezone);
-  const nearbyBookings = await listParkingAroundDate(db, request, date);
+  const date = getLocalDate(request.start, rules.timezone);
+  const nearbyBookings = await listParkingAroundWeek(db, request, date);
   const otherBookings = nearbyBookings.filter(({ id }) => id !== request.id);
-  const heldBooking = findParkingConflict(otherBookings, request, timezone);
+  const heldBooking = findParkingConflict(otherBookings, request, rules.timezone);
   if (heldBooking) {
     throw new ApiError('parking_limit', 'You already have a parking space that day', {
       bookingId: heldBooking.id,
     });
   }
+  checkWeeklyLimit(nearbyBookings, request, rules);
 }
 
 /** The rules that no database constraint enforces. Every create, change and preview passes here. */
@@ -84,30 +90,42 @@ async function checkRules(
   reservation: Reservation,
 ): Promise<CheckedReservation> {
   const { resourceId, start } = reservation;
-  // Read under the lock: a removal or deactivation can have committed since authorization.
-  const target = await findReservationTarget(db, reservation, resourceId);
+  // Read under the lock: a removal, closure or new rule can have committed since authorization.
+  const target = await findReservationTarget(db, reservation);
   if (!target) throw createNotMemberError(reservation);
-  const { resource, timezone } = target;
+  const { resource, rules, parkingDays } = target;
+  const isParking = resource.type === 'parking';
   if (!resource.active)
     throw new ApiError('resource_inactive', `Resource ${resourceId} is deactivated`);
 
   const now = clock.now();
-  checkTimeRules(reservation, now, timezone);
+  checkTimeRules(reservation, now, rules.timezone);
+  checkOpeningHours(reservation, rules);
+  if (isParking) checkWeeklyLimit(parkingDays, reservation, rules);
+
+  const closures = listResourceClosures(target.closures, resource, reservation.userId);
+  const closure = closures.find(({ isHeldForCaller }) => !isHeldForCaller);
+  if (closure) {
+    // The parking limit comes before a closure, since another space would not help.
+    if (isParking) await checkParkingLimit(db, reservation, rules);
+    throw createClosedError(closure.reason);
+  }
+
   const derivedColumns = {
-    parkingDate: resource.type === 'parking' ? getLocalDate(start, timezone) : null,
+    parkingDate: isParking ? getLocalDate(start, rules.timezone) : null,
     remindAt: resource.type === 'room' ? getReminderTime(reservation, now) : null,
   };
-  return { resource, timezone, derivedColumns };
+  return { resource, rules, parkingDays, derivedColumns };
 }
 
 /** The rules that the database constraints also enforce. */
 async function checkConflicts(
   db: Database,
   reservation: Reservation,
-  { resource, timezone }: CheckedReservation,
+  { resource, rules }: CheckedReservation,
 ): Promise<void> {
   // The parking limit comes before an overlap, since another space would not help.
-  if (resource.type === 'parking') await checkParkingLimit(db, reservation, timezone);
+  if (resource.type === 'parking') await checkParkingLimit(db, reservation, rules);
   if (await hasOverlappingBooking(db, reservation)) throw new ApiError('overlap', OVERLAP_MESSAGE);
 }
 

@@ -12,10 +12,11 @@ import { min } from 'date-fns/min';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetUsers } from '../../../socket/audience';
+import { getBuildingRules } from '../../buildings/queries';
 import type { MembershipKey } from '../../members/queries';
 import { sendNotification } from '../../notifications/operations/send-notification';
-import { listParkingSchedules } from '../queries/availability';
-import type { BookingOwner } from '../queries/bookings';
+import { recordUnmetParkingRequest } from '../../usage/operations';
+import { loadParkingSnapshot } from '../queries/availability';
 import { isActiveMember } from '../queries/reservation';
 import {
   listBuildingWaitlist,
@@ -26,6 +27,7 @@ import {
 } from '../queries/waitlist';
 import { waitlistEntries } from '../tables';
 import { notifyOwner } from './booking-notifications';
+import { checkOpeningHours } from './building-rules';
 import { findFreeSpace } from './choose-parking-space';
 import {
   checkParkingLimit,
@@ -79,6 +81,7 @@ async function serveEntry(
 ): Promise<boolean> {
   if (entry.heldBookingId) return true;
   if (entry.expiresAt <= transaction.clock.now()) {
+    await recordUnmetParkingRequest(transaction, entry);
     await sendNotification(transaction, {
       kind: 'waitlist_expired',
       facts: formatIsoRange(entry),
@@ -105,38 +108,44 @@ export async function serveWaitlist(
   const { db } = transaction;
   const entries = await listBuildingWaitlist(db, buildingId);
   if (entries.length === 0) return;
-  const schedules = await listParkingSchedules(db, buildingId, {
+  const parking = await loadParkingSnapshot(db, buildingId, {
     start: min(entries.map(({ start }) => start)),
     end: max(entries.map(({ end }) => end)),
   });
 
   const finishedEntryIds: string[] = [];
   for (const entry of entries) {
+    const schedules = parking.listSchedules(entry.userId);
     if (await serveEntry(transaction, entry, schedules)) finishedEntryIds.push(entry.id);
   }
   if (finishedEntryIds.length > 0)
     await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));
 }
 
-/** Returns null if a space was free and has been granted. */
+/**
+ * Returns null if a space was free and has been granted. A closure does not prevent joining,
+ * because it can end early.
+ */
 export async function joinWaitlist(
   transaction: BuildingTransaction,
-  owner: BookingOwner,
+  owner: MembershipKey,
   { start, end, feature, expiresAt: requestedExpiry = end }: ParsedInput<'joinWaitlist'>,
 ): Promise<WaitlistEntryRecord | null> {
   const { db, clock, publishEvent } = transaction;
-  const { buildingId, userId, timezone } = owner;
+  const { buildingId, userId } = owner;
+  const rules = await getBuildingRules(db, buildingId);
   const now = clock.now();
-  const date = getLocalDate(start, timezone);
+  const date = getLocalDate(start, rules.timezone);
   const expiresAt = min([requestedExpiry, getLatestExpiry({ start, end })]);
   const entry = { buildingId, userId, date, start, end, feature, expiresAt };
 
   // Read under the lock: a removal can have committed since authorization.
   if (!(await isActiveMember(db, owner))) throw createNotMemberError(owner);
-  checkTimeRules(entry, now, timezone);
+  checkTimeRules(entry, now, rules.timezone);
+  checkOpeningHours(entry, rules);
   if (expiresAt <= now)
     throw new ApiError('in_the_past', `expiresAt ${expiresAt.toISOString()} has passed`);
-  await checkParkingLimit(db, entry, timezone);
+  await checkParkingLimit(db, entry, rules);
 
   await upsertWaitlistEntry(db, entry);
   publishEvent(targetUsers([userId]), 'waitlist:changed', { buildingId });

@@ -1,44 +1,17 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, type LocalDate } from '@lintel/core/rules/building-time';
+import { getWeekStart } from '@lintel/core/rules/recurrence';
+import { daysInWeek } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, between, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
-import { buildings } from '../../buildings/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resources } from '../../resources/tables';
 import { bookings, isConfirmed, type BookingRow } from '../tables';
-
-const reservationTargetQuery = definePreparedQuery((db) =>
-  db
-    .select({ resource: resources, timezone: buildings.timezone })
-    .from(resources)
-    .innerJoin(buildings, eq(buildings.id, resources.buildingId))
-    .innerJoin(memberships, eq(memberships.buildingId, resources.buildingId))
-    .innerJoin(users, visibleUserJoin)
-    .where(
-      and(
-        eq(resources.id, sql.placeholder('resourceId')),
-        eq(resources.buildingId, sql.placeholder('buildingId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .prepare('find_reservation_target'),
-);
-
-/** Returns undefined unless the user is an active member of the resource's building. */
-export async function findReservationTarget(
-  db: Database,
-  { buildingId, userId }: MembershipKey,
-  resourceId: string,
-): Promise<{ resource: Resource; timezone: string } | undefined> {
-  const [row] = await reservationTargetQuery(db).execute({ buildingId, userId, resourceId });
-  return row;
-}
 
 export async function isActiveMember(
   db: Database,
@@ -117,7 +90,12 @@ export async function hasOverlappingBooking(
 
 const parkingBetweenDatesQuery = definePreparedQuery((db) =>
   db
-    .select({ id: bookings.id, start: bookings.start, end: bookings.end })
+    .select({
+      id: bookings.id,
+      start: bookings.start,
+      end: bookings.end,
+      parkingDate: sql<LocalDate>`${bookings.parkingDate}`,
+    })
     .from(bookings)
     .where(
       and(
@@ -130,18 +108,23 @@ const parkingBetweenDatesQuery = definePreparedQuery((db) =>
     .prepare('list_parking_between_dates'),
 );
 
-/** The user's confirmed parking bookings that start on `date` or on an adjacent day. */
-export function listParkingAroundDate(
+/** The user's confirmed parking bookings in the week of `date` and on the two days next to it. */
+export function listParkingAroundWeek(
   db: Database,
   { buildingId, userId }: MembershipKey,
   date: LocalDate,
-): Promise<Pick<BookingRow, 'id' | 'start' | 'end'>[]> {
+): Promise<(Pick<BookingRow, 'id' | 'start' | 'end'> & { parkingDate: LocalDate })[]> {
+  const weekStart = getWeekStart(date);
   return parkingBetweenDatesQuery(db).execute({
     buildingId,
     userId,
-    firstDate: addLocalDays(date, -1),
-    lastDate: addLocalDays(date, 1),
+    firstDate: addLocalDays(weekStart, -1),
+    lastDate: addLocalDays(weekStart, daysInWeek),
   });
+}
+
+export interface UpdatedBooking extends Pick<BookingRow, 'id' | 'userId' | 'start' | 'end'> {
+  resource: Resource;
 }
 
 /** Updates the bookings that match `condition` and increments their revision. */
@@ -149,7 +132,7 @@ export function updateBookings(
   db: Database,
   condition: SQL | undefined,
   changes: Partial<BookingRow> & { updatedAt: Date },
-): Promise<(Pick<BookingRow, 'id' | 'userId' | 'start' | 'end'> & { resource: Resource })[]> {
+): Promise<UpdatedBooking[]> {
   const { id, userId, start, end, revision } = bookings;
   return db
     .update(bookings)

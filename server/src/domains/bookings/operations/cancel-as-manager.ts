@@ -1,0 +1,86 @@
+import type { FactsOf } from '@lintel/core/notifications/registry';
+import { formatIsoRange } from '@lintel/core/rules/time-ranges';
+import { and, gt, sql } from 'drizzle-orm';
+import type { BuildingTransaction } from '../../../context';
+import { recordActivity } from '../../activity/operations';
+import type { MembershipKey } from '../../members/queries';
+import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
+import type { UpdatedBooking } from '../queries/reservation';
+import { bookings } from '../tables';
+import { cancelMatchingBookings } from './cancel-booking';
+
+function groupByOwner(cancelledBookings: UpdatedBooking[]): Map<string, UpdatedBooking[]> {
+  const bookingsByUserId = new Map<string, UpdatedBooking[]>();
+  for (const booking of cancelledBookings) {
+    const { userId } = booking;
+    if (userId) bookingsByUserId.set(userId, [...(bookingsByUserId.get(userId) ?? []), booking]);
+  }
+  return bookingsByUserId;
+}
+
+/** Sends each owner one notification, however many of their bookings were cancelled. */
+async function notifyOwners(
+  transaction: BuildingTransaction,
+  { buildingId, userId: actorId }: MembershipKey,
+  cancelledBookings: UpdatedBooking[],
+  reason: string,
+): Promise<void> {
+  const singleFacts = new Map<string, FactsOf<'booking_cancelled'>[]>();
+  const multipleFacts = new Map<string, FactsOf<'bookings_cancelled'>[]>();
+  for (const [userId, ownBookings] of groupByOwner(cancelledBookings)) {
+    const earliest = ownBookings.reduce((a, b) => (b.start < a.start ? b : a));
+    const facts = {
+      bookingId: earliest.id,
+      resourceName: earliest.resource.name,
+      ...formatIsoRange(earliest),
+      note: reason,
+    };
+    if (ownBookings.length === 1) singleFacts.set(userId, [facts]);
+    else multipleFacts.set(userId, [{ ...facts, bookingCount: ownBookings.length }]);
+  }
+  await sendNotificationBatch(transaction, {
+    kind: 'booking_cancelled',
+    factsByUserId: singleFacts,
+    buildingId,
+    actorId,
+  });
+  await sendNotificationBatch(transaction, {
+    kind: 'bookings_cancelled',
+    factsByUserId: multipleFacts,
+    buildingId,
+    actorId,
+  });
+}
+
+/**
+ * Cancels those of `bookingIds` that are confirmed and have not started, and tells their owners
+ * `reason`. Returns their number. The caller has checked that they are in the manager's building.
+ */
+export async function cancelBookingsAsManager(
+  transaction: BuildingTransaction,
+  manager: MembershipKey,
+  bookingIds: string[],
+  reason: string,
+): Promise<number> {
+  const cancelledBookings = await cancelMatchingBookings(
+    transaction,
+    and(
+      // One array parameter, since a long closure can exceed the limit on parameters.
+      sql`${bookings.id} = any(${sql.param(bookingIds)})`,
+      gt(bookings.start, transaction.clock.now()),
+    ),
+    { cancelCause: 'manager', cancelledBy: manager.userId, cancelReason: reason || undefined },
+  );
+  await notifyOwners(transaction, manager, cancelledBookings, reason);
+  await recordActivity(
+    transaction,
+    manager,
+    cancelledBookings.map((booking) => ({
+      action: 'booking_cancelled',
+      memberId: booking.userId,
+      resourceId: booking.resource.id,
+      facts: { range: formatIsoRange(booking) },
+    })),
+  );
+  return cancelledBookings.length;
+}

@@ -1,0 +1,118 @@
+import type { ParsedInput } from '@lintel/core/contract/api';
+import type { ClosureRecord } from '@lintel/core/contract/closures';
+import { ApiError } from '@lintel/core/contract/errors';
+import type { MemberCaller } from '@lintel/core/contract/handlers';
+import type { Page } from '@lintel/core/contract/schemas';
+import type { ClosureRule } from '@lintel/core/rules/closures';
+import { and, eq, getTableColumns, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../../../context';
+import {
+  buildAfterCondition,
+  createPage,
+  decodeCursor,
+  instantCursorSchema,
+} from '../../../db/pagination';
+import { selectShownName } from '../../accounts/shown-user';
+import { users } from '../../accounts/tables';
+import { resources } from '../../resources/tables';
+import { closures, type ClosureRow } from '../tables';
+
+const sortColumns = [closures.start, closures.id];
+
+/**
+ * A subquery for a prepared statement, which thereby reads closures in its own round trip.
+ * It uses the placeholders `buildingId`, `windowStart` and `windowEnd`.
+ */
+export function selectClosureRules(db: Database, condition?: SQLWrapper): SQL<ClosureRule[]> {
+  const rules = db
+    .select({
+      items: sql`json_agg(json_build_object(
+        'resourceId', ${closures.resourceId},
+        'floor', ${closures.floor},
+        'range', array[date_part('epoch', ${closures.start}), date_part('epoch', ${closures.end})],
+        'reason', ${closures.reason},
+        'note', ${closures.note},
+        'heldForUserId', ${closures.heldForUserId}
+      ) order by ${closures.start})`,
+    })
+    .from(closures)
+    .where(
+      and(
+        eq(closures.buildingId, sql.placeholder('buildingId')),
+        // The subqueries hide the values from the planner, which would otherwise replan every call.
+        gt(closures.end, sql`(select ${sql.placeholder('windowStart')}::timestamptz)`),
+        lt(closures.start, sql`(select ${sql.placeholder('windowEnd')}::timestamptz)`),
+        condition,
+      ),
+    );
+  return sql`coalesce(${rules}, '[]')`;
+}
+
+async function selectClosures(
+  db: Database,
+  viewer: Pick<MemberCaller, 'buildingId' | 'userId' | 'role'>,
+  condition: SQL | undefined,
+  rowLimit: number,
+): Promise<ClosureRecord[]> {
+  const rows = await db
+    .select({ ...getTableColumns(closures), resource: resources, heldForName: selectShownName() })
+    .from(closures)
+    .leftJoin(resources, eq(resources.id, closures.resourceId))
+    .leftJoin(users, eq(users.id, closures.heldForUserId))
+    .where(and(eq(closures.buildingId, viewer.buildingId), condition))
+    .orderBy(...sortColumns)
+    .limit(rowLimit);
+  return rows.map(({ heldForUserId: id, heldForName: displayName, ...closure }) => {
+    const canSeeMember = viewer.role === 'manager' || viewer.userId === id;
+    return { ...closure, heldFor: id && canSeeMember ? { id, displayName } : null };
+  });
+}
+
+export async function listClosures(
+  db: Database,
+  viewer: MemberCaller,
+  now: Date,
+  { start = now, end, cursor, limit }: ParsedInput<'listClosures'>,
+): Promise<Page<ClosureRecord>> {
+  const condition = and(
+    gt(closures.end, start),
+    end && lt(closures.start, end),
+    buildAfterCondition(sortColumns, decodeCursor(cursor, instantCursorSchema)),
+  );
+  const rows = await selectClosures(db, viewer, condition, limit + 1);
+  return createPage(rows, limit, (row) => [row.start, row.id]);
+}
+
+export async function findClosure(
+  db: Database,
+  viewer: MemberCaller,
+  closureId: string,
+): Promise<ClosureRecord | undefined> {
+  const [closure] = await selectClosures(db, viewer, eq(closures.id, closureId), 1);
+  return closure;
+}
+
+export async function getClosureRow(
+  db: Database,
+  buildingId: string,
+  closureId: string,
+): Promise<ClosureRow> {
+  const [row] = await db
+    .select()
+    .from(closures)
+    .where(and(eq(closures.buildingId, buildingId), eq(closures.id, closureId)));
+  if (!row) throw new ApiError('not_found', `Building ${buildingId} has no closure ${closureId}`);
+  return row;
+}
+
+export function listOverlappingClosures(
+  db: Database,
+  { buildingId, start, end }: Pick<ClosureRow, 'buildingId' | 'start' | 'end'>,
+): Promise<ClosureRow[]> {
+  return db
+    .select()
+    .from(closures)
+    .where(
+      and(eq(closures.buildingId, buildingId), gt(closures.end, start), lt(closures.start, end)),
+    );
+}
