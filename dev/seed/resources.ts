@@ -1,4 +1,5 @@
 import type { ResourceFields } from '@lintel/core/contract/resources';
+import { subDays } from 'date-fns/subDays';
 import { callHandler, pickCyclic, type SeedContext } from './seed-context';
 
 type SeedResource = Omit<ResourceFields, 'active'>;
@@ -52,7 +53,15 @@ const RESOURCES: SeedResource[] = [
   })),
 ];
 
-export async function seedResources({ server, logins, buildingId }: SeedContext): Promise<void> {
+export async function seedResources({
+  server,
+  logins,
+  buildingId,
+  clock,
+  now,
+}: SeedContext): Promise<void> {
+  // The activity log shows when each resource was added.
+  clock.set(subDays(now, 40));
   for (const resource of RESOURCES)
     await callHandler(server, logins.tomas, 'createResource', { buildingId, ...resource });
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from '@lintel/server/context';
 import { users } from '@lintel/server/domains/accounts/tables';
 import type { AdjustableClock } from '../server/adjustable-clock';
+import { seedActivity } from './activity';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
@@ -10,6 +11,7 @@ import { seedFloorPlans } from './floor-plans';
 import { seedHelpRequests } from './help';
 import { seedNews } from './news';
 import { seedNotifications } from './notifications';
+import { seedPlates } from './plates';
 import { seedProfilePhotos } from './profile-photos';
 import { seedResources } from './resources';
 import type { SeedContext } from './seed-context';
@@ -29,6 +31,8 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedDocuments,
   seedFloorPlans,
   seedUsage,
+  seedActivity,
+  seedPlates,
 ];
 
 export async function seedDatabaseIfEmpty(

@@ -3,6 +3,7 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from './context';
 import { accountHandlers, accountSecurityHandlers } from './domains/accounts/handlers';
 import { activityHandlers } from './domains/activity/handlers';
+import { boardHandlers } from './domains/board/handlers';
 import { bookingExportHandlers } from './domains/booking-export/handlers';
 import {
   bookingHandlers,
@@ -61,6 +62,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...activityHandlers,
   ...homeHandlers,
   ...closureHandlers,
+  ...boardHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

@@ -2,6 +2,7 @@ import type { Endpoints, SocketCommands } from '@lintel/core/contract/api';
 import type { FakeCommandHandlers, FakeHandlers, ScopeResolvers } from './context';
 import { fakeAccountSecurityHandlers } from './domains/account-security';
 import { fakeAccountHandlers } from './domains/accounts';
+import { fakeBoardHandlers } from './domains/board';
 import {
   fakeBookingHandlers,
   fakeBookingScopes,
@@ -61,6 +62,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeServiceRequestHandlers,
   ...fakeHomeHandlers,
   ...fakeClosureHandlers,
+  ...fakeBoardHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

@@ -107,7 +107,7 @@ test('mails the owner of a booking on a deactivated resource', async () => {
 
 /** Counts the SQL statements of an import that deactivates `deskCount` booked desks. */
 async function countDeactivationStatements(deskCount: number) {
-  const { buildingId, addMember, importCsv, listResources } = await setUpBuilding();
+  const { buildingId, manager, addMember, importCsv, listResources } = await setUpBuilding();
   await importCsv(createDeskCsv(deskCount));
   for (const desk of await listResources()) await bookResource(await addMember(), desk, WORKDAY);
 
@@ -118,7 +118,11 @@ async function countDeactivationStatements(deskCount: number) {
   const querySpy = vi.spyOn(client, 'query');
   client.release();
   const csv = createDeskCsv(deskCount, 'no');
-  await importResources({ ...server.context, pool }, { buildingId, csv, preview: false });
+  await importResources(
+    { ...server.context, pool },
+    { buildingId, userId: manager.id },
+    { buildingId, csv, preview: false },
+  );
   return querySpy.mock.calls.length;
 }
 

@@ -3,6 +3,7 @@ import type { RouteDefinition, RouteTable } from './route';
 import { accountRoutes } from './routes/accounts';
 import { activityRoutes } from './routes/activity';
 import { adminRoutes } from './routes/admin';
+import { boardRoutes } from './routes/board';
 import { bookingRoutes } from './routes/bookings';
 import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
@@ -37,6 +38,7 @@ const typedRoutes = {
   ...feedbackRoutes,
   ...helpRoutes,
   ...activityRoutes,
+  ...boardRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

@@ -4,6 +4,7 @@ import { accountSecurityEventHandlers, startDeviceDescriptionService } from './a
 import { accountEventHandlers } from './accounts';
 import { activityEventHandlers } from './activity';
 import { availabilityEventHandlers } from './availability';
+import { boardEventHandlers, startBoardService } from './board';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
 import { watchConnection } from './catch-up';
@@ -55,6 +56,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   zoneEventHandlers,
   activityEventHandlers,
   homeEventHandlers,
+  boardEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */
@@ -69,6 +71,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startNewsDraftService,
   startOfflineCopyService,
   startHiddenSetupService,
+  startBoardService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -5,6 +5,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { t } from 'i18next';
 import { formatDateAndTime, formatDateAndTimeRange } from './format-time';
 import { formatFloor } from './resource-text';
+import { joinDetails } from './text';
 
 function formatRange(isoRange: NonNullable<ActivityFacts['range']>, timeZone: string): string {
   const range = parseIsoRange(isoRange);
@@ -28,15 +29,17 @@ export function formatActivityTitle({
 }
 
 export function formatActivityDetail(
-  { facts, previousResourceName }: ActivityEntry,
+  { facts, resourceName, previousResourceName }: ActivityEntry,
   timeZone: string,
 ): string | undefined {
   if (!facts.range) return undefined;
   const range = formatRange(facts.range, timeZone);
   if (!facts.previousRange) return range;
-  return t('activity.move', {
-    range,
-    previousResource: previousResourceName,
-    previousRange: formatRange(facts.previousRange, timeZone),
-  });
+  const previousRange = formatRange(facts.previousRange, timeZone);
+  // Two resources on different floors can share a name, so an unchanged time always names the old one.
+  const previous =
+    previousRange === range
+      ? previousResourceName
+      : joinDetails(previousResourceName !== resourceName && previousResourceName, previousRange);
+  return t('activity.move', { range, previous });
 }

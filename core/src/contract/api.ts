@@ -3,6 +3,7 @@ import { accountSecurityEndpoints } from './account-security';
 import { accountEndpoints, type AccountEvents } from './accounts';
 import { activityEndpoints, type ActivityEvents } from './activity';
 import { availabilityCommands, type AvailabilityEvents } from './availability';
+import { boardEndpoints, type BoardEvents } from './board';
 import { bookingExportEndpoints } from './booking-export';
 import { seriesEndpoints } from './booking-series';
 import { bookingEndpoints, type BookingEvents } from './bookings';
@@ -61,6 +62,7 @@ export const endpoints = {
   ...activityEndpoints,
   ...homeEndpoints,
   ...closureEndpoints,
+  ...boardEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */
@@ -90,7 +92,8 @@ export type SocketEvents = AccountEvents &
   DocumentEvents &
   FloorPlanEvents &
   ActivityEvents &
-  ClosureEvents;
+  ClosureEvents &
+  BoardEvents;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

@@ -1,3 +1,4 @@
+import { boardNotificationKinds } from './kinds/board';
 import { bookingNotificationKinds } from './kinds/bookings';
 import { chatNotificationKinds } from './kinds/chat';
 import { closureNotificationKinds } from './kinds/closures';
@@ -15,6 +16,7 @@ export const notificationKinds = {
   ...serviceNotificationKinds,
   ...helpNotificationKinds,
   ...closureNotificationKinds,
+  ...boardNotificationKinds,
 };
 
 export type NotificationKindName = keyof typeof notificationKinds;

@@ -8,16 +8,20 @@ import {
   type ResourceChange,
 } from '@lintel/core/rules/resource-import';
 import type { BuildingTransaction, ServerContext } from '../context';
+import { recordActivity } from '../domains/activity/operations';
 import { notifyOfDeactivation } from '../domains/bookings/operations/booking-notifications';
 import { runBuildingTransaction } from '../domains/bookings/operations/building-transaction';
+import type { MembershipKey } from '../domains/members/queries';
 import { saveResources } from '../domains/resources/operations';
 import { listAllResources } from '../domains/resources/queries';
 
 async function applyChanges(
   transaction: BuildingTransaction,
-  buildingId: string,
+  manager: MembershipKey,
   changes: ResourceChange[],
 ): Promise<void> {
+  if (changes.length === 0) return;
+  const { buildingId } = manager;
   const deactivatedIds = changes.flatMap(({ current, fields }) =>
     current?.active && !fields.active ? [current.id] : [],
   );
@@ -27,10 +31,14 @@ async function applyChanges(
     buildingId,
     changes.map(({ current, fields }) => ({ ...fields, id: current?.id ?? randomUUID() })),
   );
+  await recordActivity(transaction, manager, [
+    { action: 'resources_imported', facts: { count: changes.length } },
+  ]);
 }
 
 export async function importResources(
   context: ServerContext,
+  manager: MembershipKey,
   { buildingId, csv, preview }: ParsedInput<'importResources'>,
 ): Promise<ImportResult> {
   const { records, ignoredColumns } = readResourceCsv(csv);
@@ -42,7 +50,7 @@ export async function importResources(
     const resources = await listAllResources(transaction.db, buildingId);
     const { rows, changes } = planImport(records, resources);
     assertValidRows(rows);
-    await applyChanges(transaction, buildingId, changes);
+    await applyChanges(transaction, manager, changes);
     return { rows, ignoredColumns };
   });
 }

@@ -2,6 +2,7 @@ import type { AccessSamples } from './sample';
 import { accountSecuritySamples } from './samples/account-security';
 import { accountSamples } from './samples/accounts';
 import { activitySamples } from './samples/activity';
+import { boardSamples } from './samples/board';
 import { bookingExportSamples } from './samples/booking-export';
 import { bookingSamples } from './samples/bookings';
 import { buildingSamples } from './samples/buildings';
@@ -49,4 +50,5 @@ export const accessSamples: AccessSamples = {
   ...activitySamples,
   ...homeSamples,
   ...closureSamples,
+  ...boardSamples,
 };

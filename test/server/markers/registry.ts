@@ -1,6 +1,7 @@
 import { accountSecurityMarkers } from './account-security';
 import { accountMarkers } from './accounts';
 import { activityMarkers } from './activity';
+import { boardMarkers } from './board';
 import { bookingMarkers } from './bookings';
 import { buildingMarkers } from './buildings';
 import { calendarMarkers } from './calendars';
@@ -35,4 +36,5 @@ export const markerSources: MarkerSource[] = [
   usageMarkers,
   activityMarkers,
   closureMarkers,
+  boardMarkers,
 ];

@@ -49,6 +49,13 @@ export const ADMIN_QUEUES: AdminQueue[] = [
   },
 ];
 
+/** The tiles under "Day to day". */
+export const DAILY_LINKS: AdminLink[] = [
+  { screen: 'ManagerBoard', labelKey: 'board.managerTitle', icon: 'calendar-number-outline' },
+  { screen: 'ParkingList', labelKey: 'board.parkingList.title', icon: 'car-outline', tone: 'info' },
+  { screen: 'Activity', labelKey: 'activity.title', icon: 'time-outline', tone: 'warning' },
+];
+
 /** The tiles under "Set up". */
 export const SET_UP_LINKS: AdminLink[] = [
   { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },

@@ -6,10 +6,10 @@ export const activity = {
   subjects: { bookings: 'Bookings', members: 'Members', resources: 'Resources' },
   columns: { change: 'Change', manager: 'Manager', time: 'When' },
   wholeBuilding: 'the building',
-  move: '{{range}}, was {{previousResource}} on {{previousRange}}',
+  move: '{{range}} (was {{previous}})',
   actions: {
     booking_created: 'Booked {{resource}} for {{member}}',
-    booking_moved: 'Moved {{member}} to {{resource}}',
+    booking_moved: "Moved {{member}}'s booking to {{resource}}",
     booking_cancelled: "Cancelled {{member}}'s booking of {{resource}}",
     member_approved: 'Approved {{member}}',
     member_rejected: 'Rejected {{member}}',

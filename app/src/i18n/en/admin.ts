@@ -3,5 +3,6 @@ export const admin = {
   overview: 'Overview',
   needsYou: 'Needs you',
   waitingForApproval: 'Waiting for approval',
+  daily: 'Day to day',
   setUp: 'Set up',
 };

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@lintel/core/contract/errors';
 import { accountErrors, accounts } from './accounts';
 import { activity } from './activity';
 import { admin } from './admin';
+import { boardErrors, board } from './board';
 import { bookingErrors, bookings } from './bookings';
 import { buildings } from './buildings';
 import { calendars } from './calendars';
@@ -47,6 +48,7 @@ const errors = {
   ...zoneErrors,
   ...floorPlanErrors,
   ...closureErrors,
+  ...boardErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -90,4 +92,5 @@ export const en = {
   numberedRun,
   activity,
   closures,
+  board,
 };

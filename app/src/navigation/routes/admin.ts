@@ -1,4 +1,6 @@
+import type { BoardParams } from '../../hooks/useBoardView';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { ManagerBoardScreen } from '../../screens/board/ManagerBoardScreen';
 import { MembersScreen } from '../../screens/members/MembersScreen';
 import { ResourcesScreen } from '../../screens/resources/ResourcesScreen';
 import { usePendingMemberCount } from '../../services/members';
@@ -7,6 +9,7 @@ import type { RouteTable } from '../route';
 declare global {
   interface ScreenParams {
     Admin: undefined;
+    ManagerBoard: BoardParams | undefined;
     Members: { status?: string } | undefined;
     Resources: { type?: string } | undefined;
   }
@@ -22,6 +25,17 @@ export const adminRoutes = {
       labelKey: 'admin.overview',
       icon: 'speedometer-outline',
       activeIcon: 'speedometer',
+    },
+  },
+  ManagerBoard: {
+    path: 'admin/bookings',
+    component: ManagerBoardScreen,
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: {
+      labelKey: 'board.managerTitle',
+      icon: 'calendar-number-outline',
+      activeIcon: 'calendar-number',
     },
   },
   Members: {

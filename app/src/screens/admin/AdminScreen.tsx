@@ -1,24 +1,29 @@
+import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ADMIN_QUEUES, SET_UP_LINKS } from '../../components/admin/admin-entries';
+import { ADMIN_QUEUES, DAILY_LINKS, SET_UP_LINKS } from '../../components/admin/admin-entries';
 import { AdminTiles } from '../../components/admin/AdminTiles';
 import { QueueRow } from '../../components/admin/QueueRow';
+import { DayFigures } from '../../components/board/DayFigures';
 import { InviteCodeCard } from '../../components/buildings/InviteCodeCard';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
+import { useNow } from '../../hooks/useNow';
 import { useMemberCounts } from '../../services/members';
 import { useBuilding } from '../../stores/building';
 
 export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
+  const today = getLocalDate(useNow(), building.timezone);
   const countsQuery = useMemberCounts(building);
 
   return (
     <Screen title={t('admin.title')} subtitle={building.name} parent="More">
+      <DayFigures date={today} />
       <SplitColumns>
         <>
           <Section title={t('admin.needsYou')}>
@@ -36,9 +41,14 @@ export function AdminScreen(): ReactNode {
             <InviteCodeCard />
           </Section>
         </>
-        <Section title={t('admin.setUp')}>
-          <AdminTiles links={SET_UP_LINKS} />
-        </Section>
+        <>
+          <Section title={t('admin.daily')}>
+            <AdminTiles links={DAILY_LINKS} />
+          </Section>
+          <Section title={t('admin.setUp')}>
+            <AdminTiles links={SET_UP_LINKS} />
+          </Section>
+        </>
       </SplitColumns>
     </Screen>
   );

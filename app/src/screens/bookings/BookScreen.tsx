@@ -2,6 +2,7 @@ import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import { hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BoardButton } from '../../components/board/BoardButton';
 import { AvailabilityCard } from '../../components/bookings/AvailabilityCard';
 import { ConfirmBookingSheet } from '../../components/bookings/ConfirmBookingSheet';
 import { NoResources } from '../../components/bookings/NoResources';
@@ -100,13 +101,16 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         title={t('bookings.book.title')}
         offlineMessage={t('bookings.book.offline')}
         actions={
-          <Button
-            variant="outline"
-            isSmall
-            icon="list-outline"
-            label={t('bookings.mine.title')}
-            onPress={() => navigateTo('MyBookings')}
-          />
+          <>
+            <BoardButton type={type} date={search.date} />
+            <Button
+              variant="outline"
+              isSmall
+              icon="list-outline"
+              label={t('bookings.mine.title')}
+              onPress={() => navigateTo('MyBookings')}
+            />
+          </>
         }
         controls={
           <>

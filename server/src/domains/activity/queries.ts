@@ -1,7 +1,7 @@
 import type { ActivityEntryRecord } from '@lintel/core/contract/activity';
 import type { ParsedInput } from '@lintel/core/contract/api';
-import type { Page } from '@lintel/core/contract/schemas';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { instantSchema, type Page } from '@lintel/core/contract/schemas';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../../context';
@@ -11,7 +11,7 @@ import { users } from '../accounts/tables';
 import { resources } from '../resources/tables';
 import { activityEntries } from './tables';
 
-const sequenceCursorSchema = z.tuple([z.int()]);
+const cursorSchema = z.tuple([instantSchema, z.int()]);
 
 const actors = alias(users, 'actors');
 const previousResources = alias(resources, 'previous_resources');
@@ -20,7 +20,7 @@ export async function listActivity(
   db: Database,
   { buildingId, subject, cursor, limit }: ParsedInput<'listActivity'>,
 ): Promise<Page<ActivityEntryRecord>> {
-  const beforeKey = decodeCursor(cursor, sequenceCursorSchema);
+  const beforeKey = decodeCursor(cursor, cursorSchema);
   const { id, sequence, action, facts, createdAt } = activityEntries;
   const rows = await db
     .select({
@@ -45,11 +45,14 @@ export async function listActivity(
       and(
         eq(activityEntries.buildingId, buildingId),
         subject && eq(activityEntries.subject, subject),
-        beforeKey && lt(sequence, beforeKey[0]),
+        beforeKey && sql`${[createdAt, sequence]} < ${beforeKey}`,
       ),
     )
-    .orderBy(desc(sequence))
+    .orderBy(desc(createdAt), desc(sequence))
     .limit(limit + 1);
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.sequence]);
+  const { items, nextCursor } = createPage(rows, limit, (row) => [
+    row.entry.createdAt,
+    row.sequence,
+  ]);
   return { items: items.map(({ entry }) => entry), nextCursor };
 }

@@ -13,7 +13,7 @@ export const activityEntries = pgTable(
   'activity_entries',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** The order of the log, since the entries of one request share `createdAt`. */
+    /** Orders the entries that share `createdAt`, such as those of one request. */
     sequence: bigserial({ mode: 'number' }).notNull(),
     buildingId: uuid()
       .notNull()
@@ -28,8 +28,13 @@ export const activityEntries = pgTable(
     createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
-    index('activity_entries_building_index').on(table.buildingId, table.sequence),
-    index('activity_entries_subject_index').on(table.buildingId, table.subject, table.sequence),
+    index('activity_entries_building_index').on(table.buildingId, table.createdAt, table.sequence),
+    index('activity_entries_subject_index').on(
+      table.buildingId,
+      table.subject,
+      table.createdAt,
+      table.sequence,
+    ),
     index('activity_entries_actor_index').on(table.actorId),
     index('activity_entries_member_index').on(table.memberId),
     index('activity_entries_resource_index').on(table.resourceId),

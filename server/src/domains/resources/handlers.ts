@@ -12,24 +12,24 @@ import { listAllResources, listResources } from './queries';
 export const resourceHandlers: Handlers<ServerContext, typeof resourceEndpoints> = {
   listResources: ({ db }, { role }, input) => listResources(db, role, input),
 
-  createResource: (context, { buildingId }, input) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
-      createResource(transaction, input),
+  createResource: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      createResource(transaction, caller, input),
     ),
 
-  createNumberedResources: (context, { buildingId }, input) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
-      createNumberedResources(transaction, input),
+  createNumberedResources: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      createNumberedResources(transaction, caller, input),
     ),
 
-  updateResource: (context, { buildingId }, input) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
-      updateResource(transaction, input),
+  updateResource: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      updateResource(transaction, caller, input),
     ),
 };
 
 export const resourceImportHandlers: Handlers<ServerContext, typeof resourceImportEndpoints> = {
-  importResources: (context, _caller, input) => importResources(context, input),
+  importResources,
 
   exportResources: async ({ db }, { buildingId }) =>
     createResourceFile(await listAllResources(db, buildingId)),

@@ -8,6 +8,8 @@ import { sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../context';
 import { isConstraintViolation } from '../../db/errors';
 import { targetMembers } from '../../socket/audience';
+import { recordActivity } from '../activity/operations';
+import type { MembershipKey } from '../members/queries';
 import { listAllResources } from './queries';
 import { RESOURCE_NAME_CONSTRAINT, resources } from './tables';
 
@@ -42,15 +44,26 @@ export async function saveResource(
   return resource;
 }
 
-export function createResource(
+export async function createResource(
   transaction: BuildingTransaction,
+  manager: MembershipKey,
   { equipment = [], active = true, ...fields }: ParsedInput<'createResource'>,
 ): Promise<Resource> {
-  return saveResource(transaction, { id: randomUUID(), ...fields, equipment, active });
+  const resource = await saveResource(transaction, {
+    id: randomUUID(),
+    ...fields,
+    equipment,
+    active,
+  });
+  await recordActivity(transaction, manager, [
+    { action: 'resource_created', resourceId: resource.id },
+  ]);
+  return resource;
 }
 
 export async function createNumberedResources(
   transaction: BuildingTransaction,
+  manager: MembershipKey,
   input: ParsedInput<'createNumberedResources'>,
 ): Promise<HandlerResult<'createNumberedResources'>> {
   const { buildingId, firstName, lastName, equipment = [], ...fields } = input;
@@ -64,5 +77,8 @@ export async function createNumberedResources(
     active: true,
   }));
   await saveResources(transaction, buildingId, newRecords);
-  return { createdCount: newRecords.length, skippedCount: names.length - newRecords.length };
+  const count = newRecords.length;
+  if (count > 0)
+    await recordActivity(transaction, manager, [{ action: 'resources_created', facts: { count } }]);
+  return { createdCount: count, skippedCount: names.length - count };
 }

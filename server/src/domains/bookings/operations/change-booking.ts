@@ -5,7 +5,7 @@ import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { isSameRange } from '@lintel/core/rules/time-ranges';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
-import { targetUsers } from '../../../socket/audience';
+import { targetManagers, targetUsers } from '../../../socket/audience';
 import { getResource } from '../../resources/queries';
 import { updateBookings } from '../queries/reservation';
 import { bookings } from '../tables';
@@ -57,6 +57,7 @@ export async function changeBooking(
     publishBookingChange(transaction, changedBooking, 'reserved');
   } else {
     transaction.publishEvent(targetUsers([userId]), 'bookings:changed', { buildingId });
+    transaction.publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });
   }
   return changedBooking;
 }

@@ -27,16 +27,21 @@ async function createIdempotently(
   }
 }
 
+/** `onReserved` runs in the booking's transaction, and not for a retry. */
 export async function createBooking(
   context: ServerContext,
   owner: MembershipKey,
   input: ParsedInput<'createBooking'>,
+  onReserved?: (transaction: BuildingTransaction, booking: BookingRecord) => Promise<void>,
 ): Promise<BookingRecord> {
   const { type } = await getResource(context.db, owner.buildingId, input.resourceId);
   return createIdempotently(context.db, owner, input.id, (id) => {
     const reservation = { ...owner, ...input, id, title: input.title || null };
-    const operation = (transaction: BuildingTransaction): Promise<BookingRecord> =>
-      reserveResource(transaction, reservation);
+    const operation = async (transaction: BuildingTransaction): Promise<BookingRecord> => {
+      const booking = await reserveResource(transaction, reservation);
+      await onReserved?.(transaction, booking);
+      return booking;
+    };
     return type === 'parking'
       ? runReservationTransaction(context, owner.buildingId, operation)
       : runBuildingTransaction(context, owner.buildingId, operation, 'shared');

@@ -1,0 +1,141 @@
+import { createBoardScale, proposeSlot } from '@lintel/core/rules/board-layout';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BoardView } from '../../hooks/useBoardView';
+import { useNow } from '../../hooks/useNow';
+import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
+import { useLayout } from '../../theme/useLayout';
+import type { BoardBlock, BoardRow, MemberBooking } from '../../utils/board-rows';
+import { formatDate } from '../../utils/format-time';
+import { listFilterOptions } from '../../utils/resource-filters';
+import { NoResources } from '../bookings/NoResources';
+import type { BookingTarget } from '../bookings/TargetFields';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { ListScreen } from '../layout/ListScreen';
+import type { QueryState } from '../layout/QueryContent';
+import { ResourceFormSheet } from '../resources/ResourceFormSheet';
+import { Text } from '../ui/Text';
+import { BoardCard, CARD_INSET } from './BoardCard';
+import { BoardControls } from './BoardControls';
+import type { BoardRowProps } from './BoardTrack';
+import { TimelineScreen } from './TimelineScreen';
+
+/** Below this content width, an hour is too narrow for a name and resources become cards. */
+const MIN_TIMELINE_WIDTH = 700;
+const NAME_COLUMN_WIDTH = 164;
+
+interface BoardProps {
+  title: string;
+  parent: 'Admin' | 'Book';
+  view: BoardView;
+  query: QueryState<BoardRow[]>;
+  actions?: ReactNode;
+  /** Shown between the header and the filters. */
+  summary?: ReactNode;
+  onBook(target: BookingTarget): void;
+  onOpenBooking?: (booking: MemberBooking) => void;
+}
+
+/** Resources by hours, for managers and employees alike. The rows decide how much they reveal. */
+export function Board({
+  title,
+  parent,
+  view,
+  query,
+  actions,
+  summary,
+  onBook,
+  onOpenBooking,
+}: BoardProps): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const now = useNow();
+  const { contentWidth } = useLayout();
+  const [isAddingResource, setIsAddingResource] = useState(false);
+  const { date, today, type } = view;
+
+  const allRows = query.data ?? [];
+  const { floors } = listFilterOptions(allRows.map(({ resource }) => resource));
+  const floor = floors.find((option) => option === view.floor);
+  const rows = allRows.filter(
+    ({ resource }) =>
+      floor === undefined || normalizeSearchText(resource.floor) === normalizeSearchText(floor),
+  );
+
+  const isTimeline = contentWidth >= MIN_TIMELINE_WIDTH;
+  const axis = {
+    ...createBoardScale(
+      building,
+      date,
+      rows.flatMap(({ busyRanges }) => busyRanges),
+      now,
+    ),
+    width: contentWidth - (isTimeline ? NAME_COLUMN_WIDTH : CARD_INSET),
+  };
+
+  function getBlockAction({ ownBookingId, booking }: BoardBlock): (() => void) | undefined {
+    if (ownBookingId) return () => navigateTo('Booking', { bookingId: ownBookingId });
+    return booking && onOpenBooking && (() => onOpenBooking(booking));
+  }
+
+  function getRowProps(row: BoardRow): BoardRowProps {
+    const { resource } = row;
+    function bookSlot(slot = proposeSlot(row, date, now, building.timezone)): void {
+      onBook({ resource, slot });
+    }
+    return {
+      row,
+      axis,
+      getBlockAction,
+      onBook: resource.active && date >= today ? bookSlot : undefined,
+    };
+  }
+
+  const isThisYear = date.slice(0, 'YYYY'.length) === today.slice(0, 'YYYY'.length);
+  const dateText = formatDate(date, isThisYear ? 'longDate' : 'dateWithYear');
+  const screenProps = {
+    parent,
+    actions,
+    query,
+    items: rows,
+    controls: (
+      <>
+        {summary}
+        <BoardControls view={{ ...view, floor }} floors={floors} />
+        <TimeZoneNote instants={[axis.start, axis.end]} />
+      </>
+    ),
+    emptyState: <NoResources type={type} onAdd={() => setIsAddingResource(true)} />,
+  };
+  const parentTitle = t(parent === 'Admin' ? 'admin.title' : 'bookings.book.title');
+
+  return (
+    <>
+      {isTimeline ? (
+        <TimelineScreen
+          {...screenProps}
+          title={dateText}
+          pageTitle={title}
+          aboveTitle={
+            <Text variant="detail">{t('board.breadcrumb', { parent: parentTitle, title })}</Text>
+          }
+          axis={axis}
+          getRowProps={getRowProps}
+        />
+      ) : (
+        <ListScreen
+          {...screenProps}
+          title={title}
+          subtitle={dateText}
+          getKey={({ resource }) => resource.id}
+          renderCard={(row) => <BoardCard {...getRowProps(row)} />}
+        />
+      )}
+      {isAddingResource && (
+        <ResourceFormSheet type={type} onClose={() => setIsAddingResource(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { reasonFormSchema } from '@lintel/core/contract/board';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { cancelMemberBooking } from '../../services/board';
+import { useBuilding } from '../../stores/building';
+import { showToast } from '../../stores/toast';
+import type { MemberBooking } from '../../utils/board-rows';
+import { formatDateAndTimeRange } from '../../utils/format-time';
+import { joinDetails } from '../../utils/text';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+
+export function CancelMemberBookingSheet({
+  booking,
+  onClose,
+}: {
+  booking: MemberBooking;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id: buildingId, timezone } = useBuilding();
+  const form = useSchemaForm({
+    schema: reasonFormSchema,
+    defaultValues: { reason: '' },
+    onSubmit: async ({ reason }) => {
+      await cancelMemberBooking(buildingId, { bookingId: booking.id, reason });
+      showToast(t('board.cancel.done'));
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={t('bookings.cancel.title')}
+      subtitle={joinDetails(booking.resource.name, formatDateAndTimeRange(booking, timezone))}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        form={form}
+        name="reason"
+        label={t('board.reason.label')}
+        hint={t('board.reason.hint', { name: booking.ownerName })}
+      />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Column gap="sm">
+        <Button
+          variant="danger"
+          label={t('board.cancel.label')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+        <Button variant="outline" label={t('bookings.cancel.keep')} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { useDaySummary } from '../../services/board';
+import { useBuilding } from '../../stores/building';
+import { subjectTones } from '../../theme/colors';
+import { useLayout } from '../../theme/useLayout';
+import { formatShare } from '../../utils/usage-text';
+import { RESOURCE_ICONS } from '../resources/ResourceIcon';
+import { FigureCard } from '../ui/FigureCard';
+import { Grid } from '../ui/Grid';
+
+const MIN_FOUR_COLUMN_WIDTH = 900;
+
+/** Keeps the cards' size while the figures are loading or cannot be loaded. */
+const NO_VALUE = '–';
+
+/** How full the building is on `date`. Phones show rooms and parking only. */
+export function DayFigures({ date }: { date: LocalDate }): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const { isCompact, contentWidth } = useLayout();
+  const isToday = date === getLocalDate(useNow(), building.timezone);
+  const summary = useDaySummary(building, date).data;
+  const waitingCount = isToday ? summary?.nextDayWaitingCount : summary?.waitingCount;
+  const fractionKey = isCompact ? 'board.figures.shortFraction' : 'board.figures.fraction';
+  const shortLabels = isToday ? 'board.figures.today' : 'board.figures.otherDay';
+
+  return (
+    <Grid columnCount={contentWidth >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2}>
+      <FigureCard
+        icon={RESOURCE_ICONS.room}
+        tone={subjectTones.room}
+        value={summary ? formatShare(summary.roomShare) : NO_VALUE}
+        label={t(isCompact ? `${shortLabels}.room` : 'board.figures.room')}
+      />
+      {!isCompact && (
+        <FigureCard
+          icon={RESOURCE_ICONS.office}
+          tone={subjectTones.office}
+          value={summary ? t(fractionKey, summary.office) : NO_VALUE}
+          label={t('board.figures.office')}
+        />
+      )}
+      <FigureCard
+        icon={RESOURCE_ICONS.parking}
+        tone={subjectTones.parking}
+        value={summary ? t(fractionKey, summary.parking) : NO_VALUE}
+        label={t(isCompact ? `${shortLabels}.parking` : 'board.figures.parking')}
+      />
+      {!isCompact && (
+        <FigureCard
+          icon="hourglass-outline"
+          tone="warning"
+          value={String(waitingCount ?? NO_VALUE)}
+          label={t(isToday ? 'board.figures.waitingTomorrow' : 'board.figures.waiting')}
+        />
+      )}
+    </Grid>
+  );
+}

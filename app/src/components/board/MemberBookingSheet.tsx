@@ -1,0 +1,74 @@
+import { hasStarted } from '@lintel/core/rules/booking-rules';
+import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { useBuilding } from '../../stores/building';
+import type { MemberBooking } from '../../utils/board-rows';
+import { formatDateAndTimeRange, formatDuration } from '../../utils/format-time';
+import { formatResourceDetails } from '../../utils/resource-text';
+import { ResourceIcon } from '../resources/ResourceIcon';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { GroupRow, RowGroup } from '../ui/RowGroup';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { CancelMemberBookingSheet } from './CancelMemberBookingSheet';
+import { MoveMemberBookingSheet } from './MoveMemberBookingSheet';
+
+/** What a manager sees of someone's booking, and can do with it. */
+export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const now = useNow();
+  const [action, setAction] = useState<'move' | 'cancel'>();
+  const { booking, onClose } = props;
+  const { resource, ownerName, title, plate } = booking;
+
+  if (action === 'move') return <MoveMemberBookingSheet {...props} />;
+  if (action === 'cancel') return <CancelMemberBookingSheet {...props} />;
+  return (
+    <Sheet
+      leading={<Avatar name={ownerName} />}
+      title={ownerName}
+      subtitle={title ?? undefined}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <GroupRow
+          leading={<ResourceIcon type={resource.type} />}
+          title={resource.name}
+          detail={formatResourceDetails(resource)}
+        />
+        <GroupRow
+          leading={<IconTile icon="time-outline" tone="neutral" />}
+          title={formatDateAndTimeRange(booking, timezone)}
+          detail={formatDuration(getDurationMinutes(booking))}
+        />
+        {plate !== null && (
+          <GroupRow
+            leading={<IconTile icon="card-outline" tone="neutral" />}
+            title={plate}
+            detail={t('board.parkingList.columns.plate')}
+          />
+        )}
+      </RowGroup>
+      {hasStarted(booking, now) ? (
+        <Text variant="detail" isCentered>
+          {t('board.started')}
+        </Text>
+      ) : (
+        <Column gap="sm">
+          <Button label={t('board.move.label')} onPress={() => setAction('move')} />
+          <Button
+            variant="dangerOutline"
+            label={t('board.cancel.label')}
+            onPress={() => setAction('cancel')}
+          />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

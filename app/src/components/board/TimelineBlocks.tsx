@@ -1,0 +1,152 @@
+import type { TimeRange } from '@lintel/core/rules/time-ranges';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBuilding } from '../../stores/building';
+import type { ColorName } from '../../theme/colors';
+import { defineStyles } from '../../theme/define-styles';
+import { radii, spacing } from '../../theme/metrics';
+import type { BoardBlock } from '../../utils/board-rows';
+import {
+  formatBlockLabel,
+  formatBlockOwner,
+  formatRangeOnDay,
+  type BoardClosure,
+} from '../../utils/board-text';
+import { getFirstName, getInitials, joinDetails } from '../../utils/text';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { getRangeStyle, getWidth, type BoardAxis } from './board-geometry';
+import { Hatching } from './Hatching';
+
+/** The block widths, in points, from which each text fits. */
+const MIN_WIDTHS = { initials: 32, firstName: 60, time: 78, fullName: 116 };
+
+interface BlockTextProps {
+  axis: BoardAxis;
+  range: TimeRange;
+  title: string;
+  detail?: string | null;
+  color: ColorName;
+}
+
+function BlockText({ axis, range, title, detail, color }: BlockTextProps): ReactNode {
+  const styles = useStyles();
+  const { timezone } = useBuilding();
+  const width = getWidth(axis, range);
+  if (width < MIN_WIDTHS.initials) return null;
+  return (
+    <View style={width < MIN_WIDTHS.fullName ? styles.narrowText : styles.text}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        isCentered={width < MIN_WIDTHS.firstName}
+      >
+        {title}
+      </Text>
+      {width >= MIN_WIDTHS.time && (
+        <Text variant="caption" color={color} numberOfLines={1}>
+          {joinDetails(
+            formatRangeOnDay(range, axis.day, timezone),
+            width >= MIN_WIDTHS.fullName && detail,
+          )}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function shortenOwner(block: BoardBlock, width: number): string {
+  const owner = formatBlockOwner(block);
+  if (width >= MIN_WIDTHS.fullName || block.ownBookingId) return owner;
+  if (width >= MIN_WIDTHS.firstName) return getFirstName(owner);
+  return block.booking ? getInitials(owner) : '';
+}
+
+interface BookingBlockProps {
+  axis: BoardAxis;
+  block: BoardBlock;
+  resourceName: string;
+  onPress?: () => void;
+}
+
+export function BookingBlock({ axis, block, resourceName, onPress }: BookingBlockProps): ReactNode {
+  const styles = useStyles();
+  const { timezone } = useBuilding();
+  const { ownBookingId, booking } = block;
+  const label = formatBlockLabel(resourceName, block, axis.day, timezone);
+  const frameStyle = [styles.block, getRangeStyle(axis, block)];
+  const textProps = {
+    axis,
+    range: block,
+    title: shortenOwner(block, getWidth(axis, block)),
+    detail: booking?.plate ?? booking?.title,
+  };
+  if (!onPress) {
+    return (
+      <View accessible role="img" aria-label={label} style={[frameStyle, styles.taken]}>
+        <BlockText {...textProps} color="neutral" />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[frameStyle, ownBookingId ? styles.own : styles.booked]}
+    >
+      <BlockText {...textProps} color={ownBookingId ? 'onAccent' : 'accent'} />
+    </Touchable>
+  );
+}
+
+export function ClosureBlock({
+  axis,
+  closure,
+}: {
+  axis: BoardAxis;
+  closure: BoardClosure;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.block, getRangeStyle(axis, closure), styles.closed]}>
+      <Hatching />
+      <BlockText axis={axis} range={closure} title={closure.label} color="neutral" />
+    </View>
+  );
+}
+
+export function DraftBlock({ axis, slot }: { axis: BoardAxis; slot: TimeRange }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.block, getRangeStyle(axis, slot), styles.draft]}>
+      <BlockText axis={axis} range={slot} title={t('board.newBooking')} color="accent" />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  block: {
+    top: spacing.sm,
+    bottom: spacing.sm,
+    // A block's width is its duration, even where that is below the size of a touch target.
+    minWidth: 0,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.small,
+  },
+  text: { paddingHorizontal: spacing.sm },
+  narrowText: { paddingLeft: spacing.xs, paddingRight: spacing.xxs },
+  booked: { backgroundColor: colors.accentWash },
+  own: { backgroundColor: colors.accent },
+  taken: { backgroundColor: colors.neutralWash },
+  closed: { backgroundColor: colors.inset, pointerEvents: 'none' },
+  draft: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
+  },
+}));

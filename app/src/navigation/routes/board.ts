@@ -1,0 +1,28 @@
+import type { BoardParams } from '../../hooks/useBoardView';
+import { DayBoardScreen } from '../../screens/board/DayBoardScreen';
+import { ParkingListScreen } from '../../screens/board/ParkingListScreen';
+import type { RouteTable } from '../route';
+
+declare global {
+  interface ScreenParams {
+    DayBoard: BoardParams | undefined;
+    ParkingList: undefined;
+  }
+}
+
+export const boardRoutes = {
+  DayBoard: {
+    path: 'board',
+    component: DayBoardScreen,
+    access: 'member',
+    parent: 'Book',
+    paletteItem: { labelKey: 'board.title', icon: 'calendar-number-outline' },
+  },
+  ParkingList: {
+    path: 'admin/parking',
+    component: ParkingListScreen,
+    access: 'manager',
+    parent: 'ManagerBoard',
+    paletteItem: { labelKey: 'board.parkingList.title', icon: 'car-outline' },
+  },
+} satisfies RouteTable;

@@ -1,0 +1,88 @@
+import type { BoardBooking, BoardResource } from '@lintel/core/contract/board';
+import type { Booking } from '@lintel/core/contract/bookings';
+import type { Resource } from '@lintel/core/contract/resources';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import {
+  isSameRange,
+  parseIsoRange,
+  parseUnixRange,
+  type TimeRange,
+} from '@lintel/core/rules/time-ranges';
+import { compareNames } from './text';
+
+/** A booking as a manager sees it. */
+export interface MemberBooking extends BoardBooking, TimeRange {
+  resource: Resource;
+}
+
+export interface BoardBlock extends TimeRange {
+  /** Set if the viewer owns the booking. */
+  ownBookingId?: string;
+  /** Set for managers only. */
+  booking?: MemberBooking;
+}
+
+export interface BoardRow extends ResourceSchedule {
+  busyRanges: BoardBlock[];
+}
+
+function compareRows({ resource: a }: BoardRow, { resource: b }: BoardRow): number {
+  return compareNames(a.floor, b.floor) || compareNames(a.name, b.name);
+}
+
+export function listMemberBookings({ bookings, ...resource }: BoardResource): MemberBooking[] {
+  return bookings.map((booking) => ({ ...booking, ...parseUnixRange(booking.range), resource }));
+}
+
+/** Takes the bookings from `resources`, and the closures from `schedules`. */
+export function createManagerRows(
+  resources: BoardResource[],
+  schedules: ResourceSchedule[],
+  viewerId: string,
+): BoardRow[] {
+  const scheduleById = new Map(schedules.map((schedule) => [schedule.resource.id, schedule]));
+  const rows = resources.map((resource) => {
+    const { closedRanges = [], heldRanges = [] } = scheduleById.get(resource.id) ?? {};
+    const busyRanges = listMemberBookings(resource).map((booking) => ({
+      start: booking.start,
+      end: booking.end,
+      ownBookingId: booking.userId === viewerId ? booking.id : undefined,
+      booking,
+    }));
+    return { resource, busyRanges, closedRanges, heldRanges };
+  });
+  return rows.sort(compareRows);
+}
+
+export function createEmployeeRows(
+  schedules: ResourceSchedule[],
+  ownBookings: Booking[],
+): BoardRow[] {
+  const rows = schedules.map((schedule) => {
+    const candidates = ownBookings.filter(
+      ({ resourceId, status }) => resourceId === schedule.resource.id && status === 'confirmed',
+    );
+    const busyRanges = schedule.busyRanges.map((range) => ({
+      ...range,
+      ownBookingId: candidates.find((booking) => isSameRange(parseIsoRange(booking), range))?.id,
+    }));
+    return { ...schedule, busyRanges };
+  });
+  return rows.sort(compareRows);
+}
+
+/** Also drops spaces, dots and dashes, which people put anywhere in a plate. */
+function normalizePlateText(text: string): string {
+  return normalizeSearchText(text).replace(/[\s.·_\u2010-\u2015-]/g, '');
+}
+
+export function matchesParkingSearch(
+  { plate, ownerName, resource }: MemberBooking,
+  search: string,
+): boolean {
+  const searchText = normalizePlateText(search);
+  return [plate ?? '', ownerName, resource.name].some((text) =>
+    normalizePlateText(text).includes(searchText),
+  );
+}

@@ -1,0 +1,75 @@
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import type { BoardScale } from '@lintel/core/rules/board-layout';
+import { hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
+import { t } from 'i18next';
+import type { BoardBlock, BoardRow } from './board-rows';
+import { describeError } from './errors';
+import { formatTime, formatTimeRange } from './format-time';
+import { formatResourceDetails } from './resource-text';
+import { joinDetails } from './text';
+
+export interface BoardClosure extends TimeRange {
+  label: string;
+}
+
+/** The part of `range` that lies on `day`. An edge on another day is left out. */
+export function formatRangeOnDay(range: TimeRange, day: TimeRange, timeZone: string): string {
+  if (range.start <= day.start && range.end >= day.end) return t('board.allDay');
+  if (range.start < day.start) return t('board.until', { time: formatTime(range.end, timeZone) });
+  if (range.end >= day.end) return t('board.from', { time: formatTime(range.start, timeZone) });
+  return formatTimeRange(range, timeZone);
+}
+
+export function formatBlockOwner({ ownBookingId, booking }: BoardBlock): string {
+  if (ownBookingId) return t('board.you');
+  return booking?.ownerName ?? t('board.taken');
+}
+
+/** The accessible name of a block, which is complete however little of its text fits. */
+export function formatBlockLabel(
+  resourceName: string,
+  block: BoardBlock,
+  day: TimeRange,
+  timeZone: string,
+): string {
+  const { title, plate } = block.booking ?? {};
+  return [
+    formatBlockOwner(block),
+    formatRangeOnDay(block, day, timeZone),
+    title,
+    plate,
+    resourceName,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function formatRowDetails({ resource }: BoardRow): string {
+  return joinDetails(
+    !resource.active && t('board.deactivated'),
+    formatResourceDetails({ ...resource, equipment: [] }),
+  );
+}
+
+/** The closures, holds and closed hours of `row` that are visible on `scale`. */
+export function listBoardClosures(
+  { closedRanges, heldRanges }: BoardRow,
+  scale: BoardScale,
+): BoardClosure[] {
+  const closures = [
+    ...heldRanges.map((range) => ({ ...range, label: t('board.held') })),
+    ...closedRanges.map((range) => ({
+      ...range,
+      label: joinDetails(t(`closures.status.${range.reason}`), range.note),
+    })),
+  ];
+  return closures.filter((closure) => hasOverlap(closure, scale));
+}
+
+/** Like `describeError`, but a parking limit names the member who has reached it. */
+export function describeMemberError(error: unknown, name: string): string {
+  const code = (['parking_limit', 'weekly_parking_limit'] as const).find((limitCode) =>
+    hasErrorCode(error, limitCode),
+  );
+  return code ? t(`board.memberErrors.${code}`, { name }) : describeError(error);
+}
