@@ -56,14 +56,17 @@ export function BookingPlan({
   const freeCount = pinnedResources.filter(({ status }) => status === 'free').length;
 
   function describePin({ resource, point, status, statusText }: PinnedResource): PinDescription {
+    const isSelected = resource.id === selectedId;
     return {
       id: resource.id,
       point,
       variant: status,
       label: formatPinLabel(resource),
       accessibilityLabel: `${resource.name}, ${statusText}`,
-      isSelected: resource.id === selectedId,
-      onPress: () => setSelectedId(resource.id),
+      isSelected,
+      // A second press books, because on a small screen the card can be out of view.
+      onPress: () =>
+        isSelected && status === 'free' ? onBook(resource) : setSelectedId(resource.id),
     };
   }
 

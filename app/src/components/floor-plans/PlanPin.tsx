@@ -10,7 +10,7 @@ import Animated from 'react-native-reanimated';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { movePoint, type Direction } from '../../utils/floor-plans';
 import type { Offset } from '../../utils/plan-geometry';
-import { Touchable } from '../ui/Touchable';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { PinMarker, type PinMarkerProps } from './PinMarker';
 
 const MAX_PIN_WIDTH = 76;
@@ -57,13 +57,19 @@ function PinAnchor({
   );
 }
 
-function PinButton({ pin, onFocus }: Omit<PlanPinProps, 'scaleStyle'>): ReactNode {
+function PinButton({
+  pin,
+  ...handlers
+}: { pin: PinDescription } & Pick<
+  TouchableProps,
+  'onFocus' | 'onHoverIn' | 'onHoverOut'
+>): ReactNode {
   return (
     <Touchable
       aria-label={pin.accessibilityLabel}
       onPress={pin.onPress}
-      onFocus={onFocus}
       style={styles.target}
+      {...handlers}
     >
       <PinMarker label={pin.label} variant={pin.variant} isSelected={pin.isSelected} />
     </Touchable>
@@ -87,12 +93,12 @@ export function MovablePlanPin({
   onMove,
 }: MovablePlanPinProps): ReactNode {
   const [previewPoint, setPreviewPoint] = useState<PlanPoint | null>(null);
+  // A pan's own translation omits the distance that it took to activate.
+  const [dragOrigin, setDragOrigin] = useState({ x: 0, y: 0 });
+  const [isHovered, setIsHovered] = useState(false);
 
-  function getDraggedPoint({
-    translationX,
-    translationY,
-  }: PanGestureHandlerEventPayload): PlanPoint {
-    return translatePoint(pin.point, { x: translationX, y: translationY });
+  function getDraggedPoint({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): PlanPoint {
+    return translatePoint(pin.point, { x: absoluteX - dragOrigin.x, y: absoluteY - dragOrigin.y });
   }
 
   function previewKeyMove(event: KeyboardEvent): void {
@@ -109,10 +115,13 @@ export function MovablePlanPin({
     setPreviewPoint(null);
   }
 
-  // The threshold is below those of the plan's pan and the screen's scroll, so the drag wins.
   const drag = Gesture.Pan()
     .runOnJS(true)
+    // A finger drags only the selected pin, so that a pan or a pinch cannot move another.
+    .enabled(pin.isSelected || isHovered || previewPoint !== null)
+    // Below the thresholds of the plan's pan and the screen's scroll, so the drag wins.
     .minDistance(spacing.xs)
+    .onBegin(({ absoluteX, absoluteY }) => setDragOrigin({ x: absoluteX, y: absoluteY }))
     .onUpdate((event) => setPreviewPoint(getDraggedPoint(event)))
     .onEnd((event, isCompleted) => {
       if (isCompleted) onMove(getDraggedPoint(event));
@@ -127,7 +136,12 @@ export function MovablePlanPin({
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} {...(Platform.OS === 'web' && keyHandlers)}>
-          <PinButton pin={pin} onFocus={onFocus} />
+          <PinButton
+            pin={pin}
+            onFocus={onFocus}
+            onHoverIn={() => setIsHovered(true)}
+            onHoverOut={() => setIsHovered(false)}
+          />
         </View>
       </GestureDetector>
     </PinAnchor>

@@ -34,7 +34,7 @@ export const floorPlans = {
     },
   },
   editor: {
-    hint: 'Drag a pin to move it, or choose a resource to place.',
+    hint: 'Changes are saved as you make them.',
     notPlaced: 'Not placed · {{count}}',
     placed: 'On the plan · {{count}}',
     placeHint: 'Tap or click its spot on the plan.',
