@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { bookResource, createBookingScenario } from '../support/booking-scenario';
+import { addClosure, updateSettings } from '../support/closures';
 import { isUserStored, runErasure, signInAgain } from '../support/deletion';
 import { setUpServer } from '../support/set-up-server';
 import { getParisInstant, getParisRange } from '../support/time';
@@ -55,6 +56,40 @@ describe('share booked', () => {
 
     expect((await getUsage()).types.room).toMatchObject({ share: null, resources: [] });
   });
+
+  test('subtracts overlapping closures once', async () => {
+    const { mira, birch, getUsage, ...building } = await setUpUsage();
+    await bookResource(mira, birch, getParisRange('08:00', '11:00'));
+    await addClosure(building, getParisRange('14:00', '17:00'));
+    await addClosure(building, { resourceId: birch.id, ...getParisRange('16:00', '22:00') });
+
+    expect((await getUsage('2027-06-08', '2027-06-08')).types.room.share).toBe(3 / 6);
+  });
+
+  test('does not subtract closed time that is booked', async () => {
+    const { mira, birch, getUsage, ...building } = await setUpUsage();
+    await bookResource(mira, birch, getParisRange('08:00', '11:00'));
+    await addClosure(building, getParisRange('08:00', '18:00'));
+
+    expect((await getUsage('2027-06-08', '2027-06-08')).types.room.share).toBe(1);
+  });
+
+  test.each([
+    { date: '2027-03-28', start: '00:00+01:00', end: '04:00+02:00', expectedShare: 3 / 23 },
+    { date: '2027-10-31', start: '00:00+02:00', end: '04:00+01:00', expectedShare: 5 / 25 },
+  ])(
+    'uses the elapsed opening hours of $date, a clock change',
+    async ({ date, start, end, expectedShare }) => {
+      server.clock.set(`${date}T00:00+06:00`);
+      const { mira, birch, getUsage, ...building } = await setUpUsage();
+      await updateSettings(building, {
+        openingHours: [{ weekday: 7, startMinute: 0, endMinute: 1440 }],
+      });
+      await bookResource(mira, birch, { start: `${date}T${start}`, end: `${date}T${end}` });
+
+      expect((await getUsage(date, date)).types.room.share).toBe(expectedShare);
+    },
+  );
 
   test('is null for a period without measured hours', async () => {
     const { getUsage } = await setUpUsage();

@@ -1,6 +1,6 @@
 import type { FloorPlan, PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
-import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { findClosedRange, isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import { findBusyUntil, hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useTranslation } from 'react-i18next';
 import { useMyBookings } from '../services/bookings';
@@ -49,14 +49,24 @@ export function usePlanAvailability({
   // Unlike `matches`, this order is independent of availability, so the tab order is stable.
   const orderedMatches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
 
-  function getSlotStatus({ resource, busyRanges }: ResourceSchedule): SlotStatus {
-    const busyUntil = findBusyUntil(busyRanges, slot);
-    if (!busyUntil) return { status: 'free', statusText: t('floorPlans.book.status.free') };
-    const ownBookingId = slotBookings.find(({ resourceId }) => resourceId === resource.id)?.id;
+  function describeUnavailability(schedule: ResourceSchedule): string {
+    const closedRange = findClosedRange(schedule, slot);
+    if (closedRange) return t(`closures.status.${closedRange.reason}`);
+    const busyUntil = findBusyUntil(schedule.busyRanges, slot) ?? slot.end;
+    return t('bookings.book.takenUntil', {
+      time: formatLaterTime(busyUntil, slot.start, timezone),
+    });
+  }
+
+  function getSlotStatus(schedule: ResourceSchedule): SlotStatus {
+    if (isFree(schedule, slot))
+      return { status: 'free', statusText: t('floorPlans.book.status.free') };
+    const ownBookingId = slotBookings.find(
+      ({ resourceId }) => resourceId === schedule.resource.id,
+    )?.id;
     if (ownBookingId)
       return { status: 'own', statusText: t('floorPlans.book.status.own'), ownBookingId };
-    const time = formatLaterTime(busyUntil, slot.start, timezone);
-    return { status: 'taken', statusText: t('bookings.book.takenUntil', { time }) };
+    return { status: 'taken', statusText: describeUnavailability(schedule) };
   }
 
   function getFloorAvailability(plan: FloorPlan): FloorAvailability {

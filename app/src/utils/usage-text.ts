@@ -19,10 +19,10 @@ function formatDayHours({ startMinute, endMinute }: MeasuredHours[number]): stri
 }
 
 /** Weekdays that have the same hours are listed together. */
-export function describeMeasuredHours(measuredHours: MeasuredHours): string {
+export function formatMeasuredHours(measuredHours: MeasuredHours): string {
   const parts = [...new Set(measuredHours.map(formatDayHours))].map((hours) => {
     const days = measuredHours.filter((day) => formatDayHours(day) === hours);
     return `${formatWeekdays(days.map(({ weekday }) => weekday).sort())}, ${hours}`;
   });
-  return t('usage.basis', { hours: parts.join('; ') });
+  return parts.join('; ');
 }

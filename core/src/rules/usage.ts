@@ -32,6 +32,8 @@ interface UsageTimeline {
 export interface BookedResource extends Omit<ResourceUsage, 'bookedMinutes' | 'share'> {
   /** Each range overlaps the timeline's, and may extend beyond it. */
   bookedRanges: UnixRange[];
+  /** The resource's closures, which can overlap its bookings and each other. */
+  closedRanges?: UnixRange[];
 }
 
 function createStep(wallClock: Date, measuredHours: MeasuredHours): Step {
@@ -74,6 +76,22 @@ function accumulateSteps(steps: Step[], countByHour: number[]): number {
   return measuredMinutes;
 }
 
+/** The measured minutes that were closed and not booked. */
+function countClosedMinutes(
+  timeline: UsageTimeline,
+  closedRanges: UnixRange[],
+  bookedRanges: UnixRange[],
+): number {
+  if (closedRanges.length === 0) return 0;
+  const closedSteps = new Set(
+    closedRanges.flatMap((range) => sliceSteps(timeline, range).filter((step) => step.isMeasured)),
+  );
+  for (const range of bookedRanges) {
+    for (const step of sliceSteps(timeline, range)) closedSteps.delete(step);
+  }
+  return closedSteps.size * STEP_MINUTES;
+}
+
 function computeShare(booked: number, available: number): number | null {
   return available === 0 ? null : booked / available;
 }
@@ -87,14 +105,17 @@ export function computeUsage(
 
   const bookedCountByHour: number[] = [];
   const resources: ResourceUsage[] = [];
-  for (const { bookedRanges, ...resource } of bookedResources) {
+  let totalOpenMinutes = 0;
+  for (const { bookedRanges, closedRanges = [], ...resource } of bookedResources) {
+    const openMinutes = measuredMinutes - countClosedMinutes(timeline, closedRanges, bookedRanges);
+    totalOpenMinutes += openMinutes;
     let bookedMinutes = 0;
     for (const range of bookedRanges)
       bookedMinutes += accumulateSteps(sliceSteps(timeline, range), bookedCountByHour);
     resources.push({
       ...resource,
       bookedMinutes,
-      share: computeShare(bookedMinutes, measuredMinutes),
+      share: computeShare(bookedMinutes, openMinutes),
     });
   }
 
@@ -106,6 +127,6 @@ export function computeUsage(
     }),
   );
   const bookedMinutes = resources.reduce((sum, resource) => sum + resource.bookedMinutes, 0);
-  const share = computeShare(bookedMinutes, measuredMinutes * resources.length);
+  const share = computeShare(bookedMinutes, totalOpenMinutes);
   return { bookedMinutes, share, resources, heatMap };
 }

@@ -7,16 +7,25 @@ import {
 } from '@lintel/core/rules/usage';
 import type { FakeHandlers } from '../context';
 import { listBusyTimes } from './bookings';
+import { getBuildings } from './buildings';
 
 /** Only the server expires waitlist entries, so `unmetParking` is empty. */
 export const fakeUsageHandlers: FakeHandlers<typeof usageEndpoints> = {
-  getUsage: (context, { buildingId, timezone }, period) => {
-    const measuredHours = DEFAULT_MEASURED_HOURS;
+  getUsage: (context, caller, period) => {
+    const { timezone, openingHours } = getBuildings(context).get(caller.buildingId)!;
+    const measuredHours = openingHours ?? DEFAULT_MEASURED_HOURS;
     const timeline = createUsageTimeline(period, timezone, measuredHours);
 
     function computeTypeUsage(type: ResourceType) {
-      const resources = listBusyTimes(context, buildingId, type, timeline.range).map(
-        ({ id, name, floor, busy }) => ({ id, type, name, floor, bookedRanges: busy }),
+      const resources = listBusyTimes(context, caller, type, timeline.range).map(
+        ({ id, name, floor, busy, closures }) => ({
+          id,
+          type,
+          name,
+          floor,
+          bookedRanges: busy,
+          closedRanges: closures?.map(({ range }) => range),
+        }),
       );
       return computeUsage(timeline, resources);
     }

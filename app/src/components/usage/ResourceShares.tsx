@@ -49,7 +49,7 @@ export function ResourceShares({ resources }: { resources: ResourceUsage[] }): R
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const sortedResources = [...resources].sort(
-    (a, b) => b.bookedMinutes - a.bookedMinutes || compareNames(a.name, b.name),
+    (a, b) => (b.share ?? 0) - (a.share ?? 0) || compareNames(a.name, b.name),
   );
   const shownResources = isExpanded
     ? sortedResources
@@ -78,9 +78,10 @@ export function ResourceShares({ resources }: { resources: ResourceUsage[] }): R
 /** Lists at most half of the resources, so that the most booked one is never among them. */
 export function LeastUsedResources({ resources }: { resources: ResourceUsage[] }): ReactNode {
   const { t } = useTranslation();
-  const leastUsedResources = [...resources]
-    .sort((a, b) => a.bookedMinutes - b.bookedMinutes || compareNames(a.name, b.name))
-    .slice(0, Math.min(LEAST_USED_COUNT, Math.floor(resources.length / 2)));
+  const openResources = resources.filter(({ share }) => share !== null);
+  const leastUsedResources = openResources
+    .sort((a, b) => (a.share ?? 0) - (b.share ?? 0) || compareNames(a.name, b.name))
+    .slice(0, Math.min(LEAST_USED_COUNT, Math.floor(openResources.length / 2)));
   if (leastUsedResources.length === 0) return null;
 
   function describeBookedTime({ bookedMinutes }: ResourceUsage): string {

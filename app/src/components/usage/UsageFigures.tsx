@@ -2,9 +2,10 @@ import { RESOURCE_TYPES } from '@lintel/core/contract/resources';
 import type { Usage } from '@lintel/core/contract/usage';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBuilding } from '../../stores/building';
 import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
-import { describeMeasuredHours, formatShare } from '../../utils/usage-text';
+import { formatMeasuredHours, formatShare } from '../../utils/usage-text';
 import { RESOURCE_ICONS } from '../resources/ResourceIcon';
 import { FigureCard } from '../ui/FigureCard';
 import { Grid } from '../ui/Grid';
@@ -15,7 +16,8 @@ const MIN_SINGLE_ROW_WIDTH = 840;
 
 export function UsageFigures({ usage }: { usage: Usage }): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth } = useLayout();
+  const { isCompact, contentWidth } = useLayout();
+  const basis = useBuilding().openingHours ? 'openingHours' : 'standardWeek';
   const unmetCount = countUnmetRequests(usage.unmetParking);
   return (
     <>
@@ -26,17 +28,23 @@ export function UsageFigures({ usage }: { usage: Usage }): ReactNode {
             icon={RESOURCE_ICONS[type]}
             tone={subjectTones[type]}
             value={formatShare(usage.types[type].share)}
-            label={t(`usage.bookedShare.${type}`)}
+            label={t(isCompact ? `usage.shortLabels.${type}` : `usage.bookedShare.${type}`)}
           />
         ))}
         <FigureCard
           icon="hourglass-outline"
           tone="warning"
           value={String(unmetCount)}
-          label={t('usage.unmet.figure', { count: unmetCount })}
+          label={
+            isCompact
+              ? t('usage.shortLabels.unmet')
+              : t('usage.unmet.figure', { count: unmetCount })
+          }
         />
       </Grid>
-      <Text variant="detail">{describeMeasuredHours(usage.measuredHours)}</Text>
+      <Text variant="detail">
+        {t(`usage.basis.${basis}`, { hours: formatMeasuredHours(usage.measuredHours) })}
+      </Text>
     </>
   );
 }

@@ -4,12 +4,18 @@ export const usage = {
   dayCount: '{{count}} days',
   percent: '{{percent}}%',
   underOnePercent: '<1%',
-  basis: 'Share booked is measured against {{hours}}, building time, for the resources now in use.',
+  basis: {
+    openingHours:
+      'Share booked is measured against the opening hours ({{hours}}), less any closures.',
+    standardWeek:
+      'Share booked is measured against {{hours}}, less any closures, as no opening hours are set.',
+  },
   bookedShare: {
     room: 'of room hours booked',
     office: 'of office hours booked',
     parking: 'of parking hours booked',
   },
+  shortLabels: { room: 'Rooms', office: 'Offices', parking: 'Parking', unmet: 'No space' },
   byResource: 'Share booked',
   leastUsed: 'Least used',
   neverBooked: 'Not booked',

@@ -1,17 +1,13 @@
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ResourceType } from '@lintel/core/contract/resources';
 import type { TypeUsage, usageEndpoints } from '@lintel/core/contract/usage';
-import {
-  computeUsage,
-  createUsageTimeline,
-  DEFAULT_MEASURED_HOURS,
-} from '@lintel/core/rules/usage';
+import { computeUsage, createUsageTimeline } from '@lintel/core/rules/usage';
 import type { ServerContext } from '../../context';
-import { listBookedResources, listUnmetParking } from './queries';
+import { getMeasuredHours, listBookedResources, listUnmetParking } from './queries';
 
 export const usageHandlers: Handlers<ServerContext, typeof usageEndpoints> = {
   getUsage: async ({ db }, { buildingId, timezone }, period) => {
-    const measuredHours = DEFAULT_MEASURED_HOURS;
+    const measuredHours = await getMeasuredHours(db, buildingId);
     const timeline = createUsageTimeline(period, timezone, measuredHours);
     const resources = await listBookedResources(db, buildingId, timeline.range);
 

@@ -1,16 +1,23 @@
-import type { Usage, UsagePeriod } from '@lintel/core/contract/usage';
+import type { MeasuredHours, Usage, UsagePeriod } from '@lintel/core/contract/usage';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
-import type { TimeRange, UnixRange } from '@lintel/core/rules/time-ranges';
-import type { BookedResource } from '@lintel/core/rules/usage';
+import { coversResource } from '@lintel/core/rules/closures';
+import { formatUnixRange, type TimeRange, type UnixRange } from '@lintel/core/rules/time-ranges';
+import { DEFAULT_MEASURED_HOURS, type BookedResource } from '@lintel/core/rules/usage';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, between, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { bookings, isConfirmed } from '../bookings/tables';
+import { getBuildingRules } from '../buildings/queries';
+import { closures } from '../closures/tables';
 import { resources } from '../resources/tables';
 import { unmetParkingDemand } from './tables';
 
-/** Every active resource, with its confirmed bookings that overlap `range`. */
-export function listBookedResources(
+export async function getMeasuredHours(db: Database, buildingId: string): Promise<MeasuredHours> {
+  const { openingHours } = await getBuildingRules(db, buildingId);
+  return openingHours ?? DEFAULT_MEASURED_HOURS;
+}
+
+function listResourcesWithBookings(
   db: Database,
   buildingId: string,
   range: TimeRange,
@@ -41,6 +48,28 @@ export function listBookedResources(
     .from(resources)
     .where(and(eq(resources.buildingId, buildingId), eq(resources.active, true)))
     .orderBy(type, name, id);
+}
+
+/** Every active resource, with its confirmed bookings and its closures that overlap `range`. */
+export async function listBookedResources(
+  db: Database,
+  buildingId: string,
+  range: TimeRange,
+): Promise<BookedResource[]> {
+  const closureRows = await db
+    .select()
+    .from(closures)
+    .where(
+      and(
+        eq(closures.buildingId, buildingId),
+        gt(closures.end, range.start),
+        lt(closures.start, range.end),
+      ),
+    );
+  return (await listResourcesWithBookings(db, buildingId, range)).map((resource) => ({
+    ...resource,
+    closedRanges: closureRows.filter((row) => coversResource(row, resource)).map(formatUnixRange),
+  }));
 }
 
 export function listUnmetParking(
