@@ -121,7 +121,7 @@ export const helpEndpoints = {
       photoUrls: z.array(mediaUrlSchema).max(MAX_HELP_PHOTOS).default([]),
     }),
     output: helpRequestSchema,
-    errors: ['media_unavailable', 'id_conflict'],
+    errors: ['media_unavailable', 'id_conflict', 'try_later'],
   },
   updateHelpRequest: {
     summary: 'Managers assign a request or move it to its next status. Its requester reopens it.',

@@ -1,5 +1,3 @@
-import type { TopicSummary } from '@lintel/core/contract/feedback';
-import type { Zone } from '@lintel/core/contract/zones';
 import { SUMMARY_WINDOW_DAYS } from '@lintel/core/rules/ratings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +7,7 @@ import { navigateTo } from '../../services/navigation';
 import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
+import { rankZones, type ZoneResult } from '../../utils/zone-results';
 import { ListScreen } from '../layout/ListScreen';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { Banner } from '../ui/Banner';
@@ -18,20 +17,10 @@ import { ZoneSummary } from '../zones/ZoneSummary';
 import { getRatingTone, TOPIC_ICONS } from './feedback-appearance';
 import { TopicAverages } from './TopicAverages';
 
-/** Shown once there are two averages to compare. */
-function LowestAverageBanner({
-  zones,
-  summaries,
-}: {
-  zones: Zone[];
-  summaries: TopicSummary[];
-}): ReactNode {
+function LowestAverageBanner({ zone, summaries, lowestAverage }: ZoneResult): ReactNode {
   const { t } = useTranslation();
-  const averages = summaries.flatMap(({ average }) => average ?? []);
-  const lowestAverage = Math.min(...averages);
   const summary = summaries.find(({ average }) => average === lowestAverage);
-  const zone = zones.find(({ id }) => id === summary?.zoneId);
-  if (averages.length < 2 || !summary || !zone) return null;
+  if (!summary) return null;
 
   const topic = t(`feedback.topics.${summary.topic}`).toLowerCase();
   return (
@@ -43,7 +32,7 @@ function LowestAverageBanner({
   );
 }
 
-function ZoneResultCard({ zone, summaries }: { zone: Zone; summaries: TopicSummary[] }): ReactNode {
+function ZoneResultCard({ zone, summaries }: ZoneResult): ReactNode {
   const { t } = useTranslation();
   const count = summaries.reduce((total, { commentCount }) => total + commentCount, 0);
   return (
@@ -67,11 +56,7 @@ export function FeedbackResults({
   const columnCount = useCardColumnCount();
   const zonesQuery = useZones(building.id);
   const summaryQuery = useFeedbackSummary(building.id);
-  const zones = zonesQuery.data ?? [];
-  const summaries = summaryQuery.data ?? [];
-  const results = zones
-    .map((zone) => ({ zone, summaries: summaries.filter(({ zoneId }) => zoneId === zone.id) }))
-    .filter((result) => result.zone.active || result.summaries.length > 0);
+  const results = rankZones(zonesQuery.data ?? [], summaryQuery.data ?? []);
 
   return (
     <ListScreen
@@ -80,7 +65,7 @@ export function FeedbackResults({
       controls={
         <>
           {controls}
-          <LowestAverageBanner zones={zones} summaries={summaries} />
+          {results[0] && <LowestAverageBanner {...results[0]} />}
         </>
       }
       query={zonesQuery.data ? summaryQuery : zonesQuery}

@@ -112,8 +112,8 @@ export function HelpQueueSplitView({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  list: { flex: 4 },
+  list: { width: '45%' },
   cell: { paddingBottom: spacing.sm },
-  detail: { flex: 5 },
+  detail: { flex: 1 },
   detailContent: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
 });

@@ -68,6 +68,7 @@ export const help = {
   },
   queue: {
     title: 'Help queue',
+    adminRow: 'Open help requests',
     status: 'Status',
     statusWithCount: '{{status}} {{count}}',
     assignee: 'Assignee',
