@@ -1,9 +1,13 @@
 import type { Building } from '@lintel/core/contract/buildings';
 import type { ParseKeys } from 'i18next';
 import { useReportCount } from '../../services/chat/moderation';
+import { useOpenHelpRequestCount } from '../../services/help';
 import { usePendingMemberCount } from '../../services/members';
 import type { Destination, StaticScreenName } from '../../services/navigation';
 import { useOpenServiceRequestCount } from '../../services/service-requests';
+import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
+import { HELP_ICON } from '../help/help-summary';
+import { ZONE_ICON } from '../zones/ZoneSummary';
 import { NEWS_ICON } from '../news/NewsIcon';
 import type { IconTileProps } from '../ui/IconTile';
 
@@ -33,6 +37,13 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     useCount: usePendingMemberCount,
   },
   {
+    destination: ['HelpQueue'],
+    labelKey: 'help.queue.adminRow',
+    emptyKey: 'help.queue.none.open.title',
+    ...HELP_ICON,
+    useCount: useOpenHelpRequestCount,
+  },
+  {
     destination: ['ServiceQueue'],
     labelKey: 'serviceRequests.queue.title',
     emptyKey: 'serviceRequests.queue.empty.open.title',
@@ -60,6 +71,8 @@ export const DAILY_LINKS: AdminLink[] = [
 export const SET_UP_LINKS: AdminLink[] = [
   { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },
   { screen: 'ManageServices', labelKey: 'services.title', icon: 'cafe-outline', tone: 'peach' },
+  { screen: 'Zones', labelKey: 'zones.title', ...ZONE_ICON },
+  { screen: 'FeedbackResults', labelKey: 'feedback.title', ...FEEDBACK_ICON },
   { screen: 'Members', labelKey: 'members.title', icon: 'people-outline', tone: 'success' },
   { screen: 'FloorPlans', labelKey: 'floorPlans.title', icon: 'location-outline', tone: 'info' },
   { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
