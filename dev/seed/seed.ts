@@ -5,6 +5,7 @@ import { seedActivity } from './activity';
 import { seedBookings } from './bookings';
 import { seedBuilding } from './building';
 import { seedChat } from './chat';
+import { seedClosures } from './closures';
 import { seedDocuments } from './documents';
 import { seedFeedback } from './feedback';
 import { seedFloorPlans } from './floor-plans';
@@ -33,6 +34,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedUsage,
   seedActivity,
   seedPlates,
+  seedClosures,
 ];
 
 export async function seedDatabaseIfEmpty(

@@ -28,6 +28,7 @@ import { newsHandlers } from './domains/news/handlers';
 import { notificationHandlers } from './domains/notifications/handlers';
 import { resourceHandlers, resourceImportHandlers } from './domains/resources/handlers';
 import { serviceHandlers, serviceRequestHandlers } from './domains/services/handlers';
+import { timeZoneHandlers } from './domains/time-zones/handlers';
 import { usageHandlers } from './domains/usage/handlers';
 import { zoneHandlers } from './domains/zones/handlers';
 import type { SocketContext } from './socket/types';
@@ -63,6 +64,7 @@ export const endpointHandlers: Handlers<ServerContext, Endpoints> = {
   ...homeHandlers,
   ...closureHandlers,
   ...boardHandlers,
+  ...timeZoneHandlers,
 };
 
 export const commandHandlers: Handlers<SocketContext, SocketCommands> = {

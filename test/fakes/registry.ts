@@ -34,6 +34,7 @@ import { fakeParkingHandlers } from './domains/parking';
 import { fakeResourceImportHandlers } from './domains/resource-import';
 import { fakeResourceHandlers, fakeResourceScopes } from './domains/resources';
 import { fakeServiceHandlers, fakeServiceRequestHandlers } from './domains/services';
+import { fakeTimeZoneHandlers } from './domains/time-zones';
 import { fakeUsageHandlers } from './domains/usage';
 import { fakeZoneHandlers } from './domains/zones';
 
@@ -63,6 +64,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeHomeHandlers,
   ...fakeClosureHandlers,
   ...fakeBoardHandlers,
+  ...fakeTimeZoneHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {

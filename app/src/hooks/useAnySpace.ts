@@ -1,6 +1,6 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { pickParkingSpace, type SpaceRequest } from '@lintel/core/rules/parking';
-import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { isHeld, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import { useTranslation } from 'react-i18next';
 import { useUsualParking } from '../services/parking';
 import { useBuilding } from '../stores/building';
@@ -20,6 +20,8 @@ export function useAnySpace(
   if (!schedules) return {};
   const space = pickParkingSpace(schedules, request, usualResourceId);
   if (!space) return { description: t('errors.parking_full') };
+  if (schedules.some((schedule) => schedule.resource === space && isHeld(schedule, request)))
+    return { space, description: t('closures.hold.title', { name: space.name }) };
   const isUsual = space.id === usualResourceId;
   return {
     space,

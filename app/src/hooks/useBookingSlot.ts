@@ -1,12 +1,8 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
 import { findTimeViolation } from '@lintel/core/rules/booking-rules';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import {
-  getDefaultDate,
-  getDefaultSlot,
-  getUsualHours,
-  moveSlotToDate,
-} from '@lintel/core/rules/slots';
+import { fitSlotToOpeningHours, getDefaultOpenDate } from '@lintel/core/rules/open-slots';
+import { getDefaultSlot, getUsualHours, moveSlotToDate } from '@lintel/core/rules/slots';
 import { parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { useState } from 'react';
 import { saveBookingPreferences, useBookingPreferences } from '../stores/booking-preferences';
@@ -28,12 +24,13 @@ export interface LinkedSlot {
   end?: string;
 }
 
-/** The slot to search for. It is always bookable: a choice that has passed moves forward. */
+/** The slot to search for. A choice that has passed, or is outside the opening hours, moves. */
 export function useBookingSlot(
   type: ResourceType,
   { start = '', end = '' }: LinkedSlot = {},
 ): BookingSlot {
-  const { timezone } = useBuilding();
+  const building = useBuilding();
+  const { timezone } = building;
   const now = useNow();
   const { hours } = useBookingPreferences(type);
   const [chosenDate, setChosenDate] = useState<LocalDate>();
@@ -52,13 +49,17 @@ export function useBookingSlot(
     chooseSlot(parseIsoRange({ start, end }));
   }
 
-  function getSlotOn(date: LocalDate): TimeRange {
+  function getPreferredSlot(date: LocalDate): TimeRange {
     const chosenSlot = chosenSlots[type];
     if (!chosenSlot) return getDefaultSlot(date, hours, now, timezone);
     const isStillValid =
       getLocalDate(chosenSlot.start, timezone) === date &&
       !findTimeViolation(chosenSlot, now, timezone);
     return isStillValid ? chosenSlot : moveSlotToDate(chosenSlot, date, now, timezone);
+  }
+
+  function getSlotOn(date: LocalDate): TimeRange {
+    return fitSlotToOpeningHours(getPreferredSlot(date), building, now);
   }
 
   function rememberHours(slot: TimeRange): void {
@@ -68,7 +69,7 @@ export function useBookingSlot(
     saveBookingPreferences(type, { hours: { ...chosenHours, startMinute } });
   }
 
-  const date = chosenDate && chosenDate >= today ? chosenDate : getDefaultDate(now, timezone);
+  const date = chosenDate && chosenDate >= today ? chosenDate : getDefaultOpenDate(building, now);
   return {
     date,
     slot: getSlotOn(date),

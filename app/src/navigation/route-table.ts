@@ -5,6 +5,7 @@ import { activityRoutes } from './routes/activity';
 import { adminRoutes } from './routes/admin';
 import { boardRoutes } from './routes/board';
 import { bookingRoutes } from './routes/bookings';
+import { buildingRuleRoutes } from './routes/building-rules';
 import { buildingRoutes } from './routes/buildings';
 import { chatRoutes } from './routes/chat';
 import { deletionRoutes } from './routes/deletion';
@@ -39,6 +40,7 @@ const typedRoutes = {
   ...helpRoutes,
   ...activityRoutes,
   ...boardRoutes,
+  ...buildingRuleRoutes,
 } satisfies Required<RouteTable>;
 
 export const routes = typedRoutes as Record<ScreenName, RouteDefinition>;

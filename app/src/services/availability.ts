@@ -5,10 +5,20 @@ import type { ResourceType } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
 import { getAvailabilityWindow, getBookingWindow } from '@lintel/core/rules/booking-rules';
 import { getDayRange, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import { parseSchedule, type ResourceSchedule } from '@lintel/core/rules/schedules';
-import { formatIsoRange, formatUnixRange, type UnixRange } from '@lintel/core/rules/time-ranges';
+import {
+  applyOpeningHours,
+  parseSchedule,
+  type ResourceSchedule,
+} from '@lintel/core/rules/schedules';
+import {
+  formatIsoRange,
+  formatUnixRange,
+  parseUnixRange,
+  type UnixRange,
+} from '@lintel/core/rules/time-ranges';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
+import { useCallback } from 'react';
 import { useClockStore } from '../stores/clock';
 import { applyChange, isConsistentChange, overlapsRange } from '../utils/availability-changes';
 import { compareNames } from '../utils/text';
@@ -63,8 +73,13 @@ async function fetchBusyTimes(request: AvailabilityRequest): Promise<ResourceBus
   return hasRelease ? fetchBusyTimes(request) : changes.reduce(applyChange, items);
 }
 
-function parseSchedules(items: ResourceBusyTimes[]): ResourceSchedule[] {
-  return items.map(parseSchedule).sort((a, b) => compareNames(a.resource.name, b.resource.name));
+function parseSchedules(
+  items: ResourceBusyTimes[],
+  building: Building,
+  window: UnixRange,
+): ResourceSchedule[] {
+  const schedules = applyOpeningHours(items.map(parseSchedule), building, parseUnixRange(window));
+  return schedules.sort((a, b) => compareNames(a.resource.name, b.resource.name));
 }
 
 /**
@@ -81,11 +96,16 @@ export function useSchedules(
     type === 'parking' && date >= today
       ? createParkingRequest(building, today)
       : createDayRequest(building, type, date);
+  const [windowStart, windowEnd] = request.window;
+  const selectSchedules = useCallback(
+    (items: ResourceBusyTimes[]) => parseSchedules(items, building, [windowStart, windowEnd]),
+    [building, windowStart, windowEnd],
+  );
   useAvailabilitySubscription(building.id, type);
   return useQuery({
     queryKey: [...getAvailabilityKey({ buildingId: building.id, type }), request.window],
     queryFn: () => fetchBusyTimes(request),
-    select: parseSchedules,
+    select: selectSchedules,
     meta: { maxStoredAgeMs: millisecondsInDay },
   });
 }
@@ -95,7 +115,8 @@ export async function fetchRoomSchedules(
   building: Building,
   date: LocalDate,
 ): Promise<ResourceSchedule[]> {
-  return parseSchedules(await fetchBusyTimes(createDayRequest(building, 'room', date)));
+  const request = createDayRequest(building, 'room', date);
+  return parseSchedules(await fetchBusyTimes(request), building, request.window);
 }
 
 function handleChange(change: AvailabilityChange): void {

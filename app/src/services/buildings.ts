@@ -32,6 +32,11 @@ export async function createBuilding(input: RequestInput<'createBuilding'>): Pro
   return building;
 }
 
+export async function updateBuilding(input: RequestInput<'updateBuilding'>): Promise<void> {
+  await callApi('updateBuilding', input);
+  await reloadBuildings();
+}
+
 /** Returns undefined if a manager has already rejected the request. */
 export async function joinBuilding(
   input: RequestInput<'joinBuilding'>,

@@ -1,5 +1,7 @@
 import type { RequestInput } from '@lintel/core/contract/api';
+import type { Building } from '@lintel/core/contract/buildings';
 import type { UsualParking, WaitlistEntry } from '@lintel/core/contract/parking';
+import type { ParkingDay } from '@lintel/core/rules/parking';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getOwnBookingsKey, reloadAfterWrite } from './bookings';
 import { callApi } from './client/api';
@@ -10,6 +12,15 @@ export function useUsualParking(buildingId: string): UseQueryResult<UsualParking
   return useQuery({
     queryKey: getOwnBookingsKey(buildingId, 'usual-parking'),
     queryFn: async () => (await callApi('getUsualParking', { buildingId })).usual,
+  });
+}
+
+/** Has no data unless the building has a weekly limit. */
+export function useMyParkingDays(building: Building): UseQueryResult<ParkingDay[]> {
+  return useQuery({
+    queryKey: getOwnBookingsKey(building.id, 'parking-days'),
+    queryFn: async () => (await callApi('listMyParkingDays', { buildingId: building.id })).items,
+    enabled: building.maxParkingDaysPerWeek !== null,
   });
 }
 

@@ -12,6 +12,7 @@ import { startDraftService } from './chat/drafts';
 import { chatEventHandlers } from './chat/messages';
 import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
+import { closureEventHandlers } from './closures';
 import { offlineCopyEventHandlers, startOfflineCopyService } from './documents/offline-copies';
 import { documentEventHandlers } from './documents/records';
 import { feedbackEventHandlers } from './feedback';
@@ -57,6 +58,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   activityEventHandlers,
   homeEventHandlers,
   boardEventHandlers,
+  closureEventHandlers,
 ];
 
 /** Background work for an account that has no pending deletion. */

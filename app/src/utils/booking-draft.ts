@@ -2,7 +2,7 @@ import type { Booking } from '@lintel/core/contract/bookings';
 import type { Resource } from '@lintel/core/contract/resources';
 import { findTimeViolation, getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import { getPrimaryFeature, type ParkingFeature } from '@lintel/core/rules/parking';
+import { getPrimaryFeature, isAssignable, type ParkingFeature } from '@lintel/core/rules/parking';
 import {
   findRenewalDate,
   getMaxLastDate,
@@ -10,6 +10,7 @@ import {
   listOccurrenceDates,
   type Recurrence,
 } from '@lintel/core/rules/recurrence';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
 import { moveSlotToDate } from '@lintel/core/rules/slots';
 import { parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -29,6 +30,16 @@ export interface BookingDraft {
   title?: string;
   recurrence?: DraftRecurrence;
   isEditingTime?: boolean;
+}
+
+/** The schedule of the draft's resource, or those of the spaces that it could be assigned. */
+export function listRequestedSchedules(
+  schedules: ResourceSchedule[],
+  { resource, feature = null }: BookingDraft,
+): ResourceSchedule[] {
+  return schedules.filter((schedule) =>
+    resource ? schedule.resource.id === resource.id : isAssignable(schedule.resource, feature),
+  );
 }
 
 /** The dates on which the series can end: the last occurrence of each week. */

@@ -20,7 +20,10 @@ export function describeError(error: unknown): string {
   if (error instanceof ConnectionError) return t('common.offline');
   if (!(error instanceof ApiError)) return t('errors.internal_error');
 
-  const { retryAfterSeconds } = error.details;
+  const { retryAfterSeconds, closureReason, memberNames } = error.details;
+  if (closureReason) return t([`closures.status.${closureReason}`, 'errors.resource_closed']);
+  if (memberNames)
+    return t('buildingSettings.timeZone.conflict', { names: memberNames.join(', ') });
   if (retryAfterSeconds) {
     return t('common.tryLaterIn', {
       duration: formatDuration(Math.ceil(retryAfterSeconds / secondsInMinute)),

@@ -4,7 +4,8 @@ import { t } from 'i18next';
 import { formatDate } from './format-time';
 
 const REFERENCE_SUNDAY = '2023-12-31';
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export function formatWeekday(isoWeekday: number): string {
   return formatDate(addLocalDays(REFERENCE_SUNDAY, isoWeekday), 'weekday');

@@ -29,6 +29,7 @@ import { resourceImportEndpoints } from './resource-import';
 import { resourceEndpoints, type ResourceEvents } from './resources';
 import { serviceRequestEndpoints } from './service-requests';
 import { serviceEndpoints, type ServiceEvents } from './services';
+import { timeZoneEndpoints } from './time-zones';
 import { usageEndpoints } from './usage';
 import { zoneEndpoints, type ZoneEvents } from './zones';
 
@@ -63,6 +64,7 @@ export const endpoints = {
   ...homeEndpoints,
   ...closureEndpoints,
   ...boardEndpoints,
+  ...timeZoneEndpoints,
 };
 
 /** Socket.IO events from client to server. Each is acknowledged with its output or an error. */

@@ -27,7 +27,7 @@ export const resourceClosureSchema = z.object({
   isHeldForCaller: z.boolean(),
 });
 
-const closureSchema = z.object({
+export const closureSchema = z.object({
   id: idSchema,
   buildingId: idSchema,
   /** With a null `floor`, null stands for the whole building. */

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { bookingSchema } from './bookings';
+import { closureSchema } from './closures';
 import type { EndpointTable } from './endpoint';
 import { helpRequestSchema } from './help';
 import { newsPostSchema } from './news';
-import { usualParkingSchema, waitlistEntrySchema } from './parking';
+import { parkingDaySchema, usualParkingSchema, waitlistEntrySchema } from './parking';
 import { buildingScopeSchema, createPageSchema } from './schemas';
 
 export const HOME_NEWS_COUNT = 3;
@@ -34,6 +35,10 @@ const homeSchema = z.object({
   bookings: createPageSchema(bookingSchema),
   waitlistEntries: z.array(waitlistEntrySchema),
   usualParking: usualParkingSchema.nullable(),
+  /** The dates that count towards the weekly parking limit. */
+  parkingDays: z.array(parkingDaySchema),
+  /** The caller's holds, and the closures of a floor or the building, that have not ended. */
+  closures: z.array(closureSchema),
   /** The caller's newest requests that are open or in progress. */
   helpRequests: z.array(helpRequestSchema),
   news: z.array(newsPostSchema),

@@ -25,6 +25,12 @@ export const usualParkingSchema = z.object({
 });
 export type UsualParking = z.infer<typeof usualParkingSchema>;
 
+export const parkingDaySchema = z.object({
+  /** The id of the booking. */
+  id: idSchema,
+  parkingDate: z.iso.date(),
+});
+
 const spaceRequestSchema = buildingScopeSchema.extend({
   start: instantSchema,
   end: instantSchema,
@@ -62,6 +68,15 @@ export const parkingEndpoints = {
     access: 'member',
     input: buildingScopeSchema,
     output: z.object({ usual: usualParkingSchema.nullable() }),
+  },
+  listMyParkingDays: {
+    summary:
+      "Lists the dates that count towards the caller's weekly limit, from this week on, in one page.",
+    method: 'GET',
+    path: '/buildings/:buildingId/parking/days/mine',
+    access: 'member',
+    input: buildingScopeSchema,
+    output: createPageSchema(parkingDaySchema),
   },
   bookAnySpace: {
     summary: 'Books any free parking space. A repeat with the same `id` returns the first booking.',

@@ -21,7 +21,7 @@ export function findParkingConflict<HeldBooking extends TimeRange>(
 
 export interface ParkingDay {
   /** The id of the booking; undefined for a request that has none yet. */
-  id: string | undefined;
+  id?: string;
   parkingDate: LocalDate;
 }
 
@@ -32,8 +32,9 @@ export interface ParkingDay {
 export function exceedsWeeklyLimit(
   parkingDays: ParkingDay[],
   request: ParkingDay,
-  maxDays: number,
+  maxDays: number | null,
 ): boolean {
+  if (maxDays === null) return false;
   const weekStart = getWeekStart(request.parkingDate);
   const sameWeek = parkingDays.filter(({ parkingDate }) => getWeekStart(parkingDate) === weekStart);
   const addsDay = sameWeek.every(

@@ -97,12 +97,21 @@ export function listFreeResources(schedules: ResourceSchedule[], range: TimeRang
   return schedules.filter((schedule) => isFree(schedule, range)).map(({ resource }) => resource);
 }
 
-/** Empty for a resource that is not among `schedules`, such as a deactivated one. */
+/**
+ * The booked and closed times of one resource, sorted by start. Empty for a resource that is not
+ * among `schedules`, such as a deactivated one.
+ */
 export function getBusyRanges(
   schedules: ResourceSchedule[],
   resourceId: string | undefined,
 ): TimeRange[] {
-  return schedules.find(({ resource }) => resource.id === resourceId)?.busyRanges ?? [];
+  const schedule = schedules.find(({ resource }) => resource.id === resourceId);
+  return schedule ? listUnavailableRanges(schedule) : [];
+}
+
+/** The booked and closed times, sorted by start. */
+export function listUnavailableRanges({ busyRanges, closedRanges }: ResourceSchedule): TimeRange[] {
+  return [...busyRanges, ...closedRanges].sort((a, b) => a.start.getTime() - b.start.getTime());
 }
 
 /** The schedules without one booking, since a booking that is being changed never blocks itself. */

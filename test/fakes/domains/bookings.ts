@@ -14,6 +14,7 @@ import { getLocalDate } from '@lintel/core/rules/building-time';
 import { listResourceClosures } from '@lintel/core/rules/closures';
 import { isWithinOpeningHours } from '@lintel/core/rules/opening-hours';
 import { exceedsWeeklyLimit, findParkingConflict } from '@lintel/core/rules/parking';
+import { getWeekStart } from '@lintel/core/rules/recurrence';
 import { isFree, parseSchedule } from '@lintel/core/rules/schedules';
 import { formatUnixRange, hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
 import {
@@ -65,23 +66,29 @@ export function saveBooking(context: FakeContext, booking: StoredBooking) {
   return serializeBooking(context, booking);
 }
 
+function getParkingDay({ id, start }: StoredBooking, { timezone }: MemberCaller) {
+  return { id, parkingDate: getLocalDate(start, timezone) };
+}
+
+export function listParkingDays(context: FakeContext, caller: MemberCaller) {
+  const weekStart = getWeekStart(getLocalDate(context.clock.now(), caller.timezone));
+  return listOwnBookings(context, caller)
+    .filter(({ resource }) => resource.type === 'parking')
+    .map((booking) => getParkingDay(booking, caller))
+    .filter(({ parkingDate }) => parkingDate >= weekStart);
+}
+
 function assertBuildingRules(context: FakeContext, caller: MemberCaller, booking: StoredBooking) {
   const resource = getResources(context).get(booking.resourceId)!;
   const building = getBuildings(context).get(caller.buildingId)!;
   if (!isWithinOpeningHours(building, booking))
     throw new ApiError('outside_opening_hours', 'start to end is not within openingHours');
 
-  const getParkingDay = ({ id, start }: StoredBooking) => ({
-    id,
-    parkingDate: getLocalDate(start, building.timezone),
-  });
-  const parkingDays = listOwnBookings(context, caller)
-    .filter((held) => held.resource.type === 'parking')
-    .map(getParkingDay);
-  const maxDays = building.maxParkingDaysPerWeek ?? Infinity;
+  const parkingDays = listParkingDays(context, caller);
+  const maxDays = building.maxParkingDaysPerWeek;
   if (
     resource.type === 'parking' &&
-    exceedsWeeklyLimit(parkingDays, getParkingDay(booking), maxDays)
+    exceedsWeeklyLimit(parkingDays, getParkingDay(booking, caller), maxDays)
   )
     throw new ApiError('weekly_parking_limit', `The week would exceed ${maxDays} parking days`);
 

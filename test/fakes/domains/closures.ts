@@ -26,6 +26,13 @@ function serializeClosure(
   };
 }
 
+export function listMemberClosures(context: FakeContext, caller: MemberCaller) {
+  return listClosures(context, caller.buildingId)
+    .filter(({ end }) => end > context.clock.now())
+    .filter(({ resourceId, heldForUserId }) => !resourceId || heldForUserId === caller.userId)
+    .map((closure) => serializeClosure(context, caller, closure));
+}
+
 function listAffectedBookings(context: FakeContext, target: ParsedInput<'previewClosure'>) {
   return listConfirmedBookings(context, target.buildingId)
     .filter((booking) => coversResource(target, booking.resource) && hasOverlap(booking, target))

@@ -2,7 +2,8 @@ import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { HOME_NEWS_COUNT, type homeEndpoints, type ManagerTasks } from '@lintel/core/contract/home';
 import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
 import type { FakeContext, FakeHandlers } from '../context';
-import { fakeBookingHandlers } from './bookings';
+import { fakeBookingHandlers, listParkingDays } from './bookings';
+import { listMemberClosures } from './closures';
 import { listDocuments } from './documents';
 import { fakeHelpHandlers, listHelpRequests } from './help';
 import { fakeMemberHandlers } from './members';
@@ -49,6 +50,8 @@ export const fakeHomeHandlers: FakeHandlers<typeof homeEndpoints> = {
     }),
     waitlistEntries: [],
     usualParking: null,
+    parkingDays: listParkingDays(context, caller),
+    closures: listMemberClosures(context, caller),
     helpRequests: listHelpRequests(context, buildingId).filter(
       ({ userId, status }) => userId === caller.userId && ['open', 'in_progress'].includes(status),
     ),

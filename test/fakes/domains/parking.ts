@@ -6,7 +6,7 @@ import { pickParkingSpace } from '@lintel/core/rules/parking';
 import { parseSchedule } from '@lintel/core/rules/schedules';
 import type { FakeHandlers } from '../context';
 import { createPage } from '../pagination';
-import { createBooking, listBusyTimes } from './bookings';
+import { createBooking, listBusyTimes, listParkingDays } from './bookings';
 
 export const fakeParkingHandlers: FakeHandlers<typeof parkingEndpoints> = {
   getParkingAvailability: (context, caller, page) => {
@@ -14,6 +14,11 @@ export const fakeParkingHandlers: FakeHandlers<typeof parkingEndpoints> = {
     const window = getBookingWindow(getLocalDate(context.clock.now(), timezone), timezone);
     return createPage(listBusyTimes(context, caller, 'parking', window), page);
   },
+
+  listMyParkingDays: (context, caller) => ({
+    items: listParkingDays(context, caller),
+    nextCursor: null,
+  }),
 
   bookAnySpace: (context, caller, input) => {
     const schedules = listBusyTimes(context, caller, 'parking', input).map(parseSchedule);

@@ -23,6 +23,7 @@ import { notificationSamples } from './samples/notifications';
 import { resourceImportSamples } from './samples/resource-import';
 import { resourceSamples } from './samples/resources';
 import { serviceSamples } from './samples/services';
+import { timeZoneSamples } from './samples/time-zones';
 import { usageSamples } from './samples/usage';
 
 export const accessSamples: AccessSamples = {
@@ -51,4 +52,5 @@ export const accessSamples: AccessSamples = {
   ...homeSamples,
   ...closureSamples,
   ...boardSamples,
+  ...timeZoneSamples,
 };

@@ -64,6 +64,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
 export const DAILY_LINKS: AdminLink[] = [
   { screen: 'ManagerBoard', labelKey: 'board.managerTitle', icon: 'calendar-number-outline' },
   { screen: 'ParkingList', labelKey: 'board.parkingList.title', icon: 'car-outline', tone: 'info' },
+  { screen: 'Closures', labelKey: 'closures.title', icon: 'ban-outline', tone: 'danger' },
   { screen: 'Activity', labelKey: 'activity.title', icon: 'time-outline', tone: 'warning' },
 ];
 
@@ -77,4 +78,10 @@ export const SET_UP_LINKS: AdminLink[] = [
   { screen: 'FloorPlans', labelKey: 'floorPlans.title', icon: 'location-outline', tone: 'info' },
   { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
   { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
+  {
+    screen: 'BuildingSettings',
+    labelKey: 'buildingSettings.tile',
+    icon: 'settings-outline',
+    tone: 'warning',
+  },
 ];

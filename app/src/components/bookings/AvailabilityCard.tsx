@@ -1,16 +1,22 @@
-import type { ResourceSchedule } from '@lintel/core/rules/schedules';
-import { findBusyUntil, type TimeRange } from '@lintel/core/rules/time-ranges';
+import {
+  findClosedRange,
+  isHeld,
+  listUnavailableRanges,
+  type ResourceSchedule,
+} from '@lintel/core/rules/schedules';
+import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBuilding } from '../../stores/building';
+import { describeUnavailability } from '../../utils/closure-text';
 import type { DayScale } from '../../utils/day-scale';
-import { formatLaterTime } from '../../utils/format-time';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Card } from '../ui/Card';
 import { CardHeaderButton } from '../ui/CardHeaderButton';
 import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
 import { DayStripPicker } from './DayStripPicker';
 
 interface AvailabilityCardProps {
@@ -22,7 +28,7 @@ interface AvailabilityCardProps {
 }
 
 export function AvailabilityCard({
-  schedule: { resource, busyRanges },
+  schedule,
   slot,
   scale,
   onPress,
@@ -30,11 +36,12 @@ export function AvailabilityCard({
 }: AvailabilityCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const busyUntil = findBusyUntil(busyRanges, slot);
-  const isTaken = busyUntil !== null;
-  const status = isTaken
-    ? t('bookings.book.takenUntil', { time: formatLaterTime(busyUntil, slot.start, timezone) })
-    : t('bookings.book.free');
+  const { resource } = schedule;
+  const unavailability = describeUnavailability(schedule, slot, timezone);
+  const isTaken = unavailability !== undefined;
+  const status =
+    unavailability ?? t(isHeld(schedule, slot) ? 'closures.hold.status' : 'bookings.book.free');
+  const closureNote = findClosedRange(schedule, slot)?.note;
   const details = formatResourceDetails(resource);
 
   return (
@@ -49,7 +56,13 @@ export function AvailabilityCard({
         detail={details}
         trailing={<Pill label={status} tone={isTaken ? 'neutral' : 'success'} />}
       />
-      <DayStripPicker scale={scale} busyRanges={busyRanges} slot={slot} onPick={onPickSlot} />
+      {Boolean(closureNote) && <Text variant="detail">{closureNote}</Text>}
+      <DayStripPicker
+        scale={scale}
+        busyRanges={listUnavailableRanges(schedule)}
+        slot={slot}
+        onPick={onPickSlot}
+      />
     </Card>
   );
 }

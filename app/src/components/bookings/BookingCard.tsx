@@ -3,6 +3,7 @@ import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBookingWarning } from '../../hooks/useBookingWarning';
 import { useNow } from '../../hooks/useNow';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
@@ -26,6 +27,7 @@ export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): 
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const canEdit = isEditable(booking, useNow());
+  const warning = useBookingWarning(booking);
   const { resource } = booking;
   const description = `${resource.name}, ${formatDateAndTimeRange(parseIsoRange(booking), timezone)}`;
 
@@ -36,12 +38,10 @@ export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): 
   return (
     <Card>
       <CardHeaderButton {...createBookingSummary(booking, timezone)} onPress={openDetail} />
-      {canEdit && !resource.active && (
-        <Banner
-          text={t(`bookings.mine.deactivated.${resource.type}`)}
-          action={{ label: t('bookings.move.label'), onPress: openDetail }}
-        />
-      )}
+      <Banner
+        text={warning}
+        action={canEdit ? { label: t('bookings.move.label'), onPress: openDetail } : undefined}
+      />
       {canEdit && (
         <Row gap="sm" wraps style={styles.actions}>
           <Button

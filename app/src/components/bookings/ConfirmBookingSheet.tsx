@@ -8,10 +8,11 @@ import { useBookingForm } from '../../hooks/useBookingForm';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
-import type { BookingDraft } from '../../utils/booking-draft';
+import { listRequestedSchedules, type BookingDraft } from '../../utils/booking-draft';
 import { describeError } from '../../utils/errors';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
+import { ClosedBanner } from '../closures/ClosedBanner';
 import { PlateField } from '../parking/PlateField';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
@@ -49,6 +50,7 @@ export function ConfirmBookingSheet({
     getLocalDate(slot.start, building.timezone),
   );
   const anySpace = useAnySpace(resource ? undefined : schedules, { ...slot, feature });
+  const requestedSchedules = listRequestedSchedules(schedules ?? [], draft);
   const featureLabel = feature && t(`resources.equipmentSuggestions.${feature}`);
   const sheetProps = { onClose, hasUnsavedChanges: title.trim() !== (initialDraft.title ?? '') };
 
@@ -58,8 +60,11 @@ export function ConfirmBookingSheet({
       <Sheet
         {...sheetProps}
         leading={<IconTile icon="time-outline" tone="warning" />}
-        title={t(`errors.${conflictCode}`)}
-        subtitle={t(`bookings.conflict.${conflictCode}`, { name: resource?.name })}
+        title={describeError(error)}
+        subtitle={t(`bookings.conflict.${conflictCode}`, {
+          name: resource?.name ?? t('resources.types.parking'),
+          maxDays: building.maxParkingDaysPerWeek,
+        })}
       >
         <ConflictOptions form={form} schedules={schedules ?? []} onClose={onClose} />
       </Sheet>
@@ -96,7 +101,11 @@ export function ConfirmBookingSheet({
         </Row>
         <RecurrenceFields form={form} />
       </Column>
-      {seriesRequest && <SeriesPreview request={seriesRequest} resourceName={resource?.name} />}
+      {seriesRequest ? (
+        <SeriesPreview request={seriesRequest} resourceName={resource?.name} />
+      ) : (
+        <ClosedBanner schedules={requestedSchedules} slot={slot} />
+      )}
       {error && <Banner tone="danger" text={describeError(error)} />}
       <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
       <Text variant="detail" isCentered>

@@ -1,6 +1,5 @@
 import { hasErrorCode } from '@lintel/core/contract/errors';
 import { listNearestSlots, listSimilarResources } from '@lintel/core/rules/alternatives';
-import { isAssignable } from '@lintel/core/rules/parking';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,22 @@ import { useNow } from '../../hooks/useNow';
 import { navigateTo } from '../../services/navigation';
 import { useBookingPreferences } from '../../stores/booking-preferences';
 import { useBuilding } from '../../stores/building';
+import { listRequestedSchedules } from '../../utils/booking-draft';
 import { WaitlistForm } from '../parking/WaitlistForm';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stack';
 import type { LinkAction } from '../ui/TextLink';
 import { Alternatives } from './Alternatives';
 
-const CONFLICT_CODES = ['overlap', 'resource_inactive', 'parking_limit', 'parking_full'] as const;
+const CONFLICT_CODES = [
+  'overlap',
+  'resource_inactive',
+  'resource_closed',
+  'outside_opening_hours',
+  'parking_limit',
+  'weekly_parking_limit',
+  'parking_full',
+] as const;
 
 export function getConflictCode(error: unknown): (typeof CONFLICT_CODES)[number] | undefined {
   return CONFLICT_CODES.find((code) => hasErrorCode(error, code));
@@ -49,9 +57,8 @@ function DraftAlternatives({ form, schedules, onClose }: ConflictOptionsProps): 
   const type = resource?.type ?? 'parking';
   const { minCapacity } = useBookingPreferences(type).filters;
 
-  const requestedSchedules = schedules.filter((schedule) =>
-    resource ? schedule.resource.id === resource.id : isAssignable(schedule.resource, feature),
-  );
+  const requestedSchedules = listRequestedSchedules(schedules, form.draft);
+  const canWait = type === 'parking' && !hasErrorCode(form.error, 'outside_opening_hours');
   const similarResources = resource
     ? listSimilarResources(schedules, resource, slot).filter(
         ({ id, capacity }) =>
@@ -61,7 +68,7 @@ function DraftAlternatives({ form, schedules, onClose }: ConflictOptionsProps): 
 
   return (
     <>
-      {type === 'parking' && similarResources.length === 0 && (
+      {canWait && similarResources.length === 0 && (
         <WaitlistForm request={{ ...slot, feature }} onDone={onClose} />
       )}
       <Alternatives
@@ -81,9 +88,11 @@ export function ConflictOptions(props: ConflictOptionsProps): ReactNode {
   const { form, onClose } = props;
   const heldBookingAction = useHeldBookingAction(form.error, onClose);
   const type = form.draft.resource?.type ?? 'parking';
+  const isOverLimit =
+    heldBookingAction !== undefined || hasErrorCode(form.error, 'weekly_parking_limit');
   return (
     <>
-      {!heldBookingAction && <DraftAlternatives {...props} />}
+      {!isOverLimit && <DraftAlternatives {...props} />}
       <Column gap="sm">
         {heldBookingAction && <Button {...heldBookingAction} />}
         <Button

@@ -5,11 +5,13 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { useClosures } from '../../services/closures';
 import { useBuilding } from '../../stores/building';
 import type { Tone } from '../../theme/colors';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { isClosedDate } from '../../utils/closure-search';
 import { formatDate } from '../../utils/format-time';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../ui/IconButton';
@@ -36,7 +38,9 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const styles = useStyles();
-  const dates = listBookableDates(useNow(), useBuilding().timezone);
+  const building = useBuilding();
+  const { data: closures = [] } = useClosures(building.id);
+  const dates = listBookableDates(useNow(), building.timezone);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -50,6 +54,11 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
     if (viewportWidth > 0 && (position < 0 || position > viewportWidth))
       scrollViewRef.current?.scrollTo({ x: selectedCenter - viewportWidth / 2, animated: false });
   }, [selectedCenter, viewportWidth]);
+
+  function getDefaultCaption(date: LocalDate): DateCaption | undefined {
+    if (!isClosedDate(building, closures, date)) return undefined;
+    return { text: t('closures.closed'), tone: 'neutral' };
+  }
 
   function scrollByWeeks(weekCount: number): void {
     scrollViewRef.current?.scrollTo({
@@ -77,11 +86,11 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
           scrollOffset.current = nativeEvent.contentOffset.x;
         }}
       >
-        <Row gap="sm" role="radiogroup" aria-label={t('bookings.book.date')}>
+        <Row gap="sm" align="stretch" role="radiogroup" aria-label={t('bookings.book.date')}>
           {dates.map((date, index) => {
             const isSelected = date === value;
             const color = isSelected ? 'onAccent' : undefined;
-            const caption = getCaption?.(date);
+            const caption = getCaption?.(date) ?? getDefaultCaption(date);
             return (
               <Touchable
                 key={date}
@@ -123,6 +132,7 @@ const useStyles = defineStyles(({ colors }) => ({
     minWidth: MIN_DAY_WIDTH,
     maxWidth: MAX_DAY_WIDTH,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm + spacing.xxs,

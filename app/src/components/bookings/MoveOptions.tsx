@@ -1,43 +1,49 @@
 import type { Booking } from '@lintel/core/contract/bookings';
-import { listSimilarResources, type Proposal } from '@lintel/core/rules/alternatives';
+import { listSimilarResources } from '@lintel/core/rules/alternatives';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
+import { useBookingWarning } from '../../hooks/useBookingWarning';
+import { useMoveBooking } from '../../hooks/useMoveBooking';
+import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
-import { changeBooking } from '../../services/bookings';
 import { useBuilding } from '../../stores/building';
-import { showToast } from '../../stores/toast';
+import { isEditable } from '../../utils/booking-state';
 import { Banner } from '../ui/Banner';
 import { Alternatives } from './Alternatives';
 
-/** Moves a booking off its deactivated resource in one step, keeping its time. */
-export function MoveOptions({ booking }: { booking: Booking }): ReactNode {
+function SimilarResources({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
-  const { type } = booking.resource;
   const slot = parseIsoRange(booking);
   const { data: schedules = [] } = useSchedules(
     building,
-    type,
+    booking.resource.type,
     getLocalDate(slot.start, building.timezone),
   );
-  const move = useAction(async ({ resource }: Proposal) => {
-    await changeBooking(booking, { resourceId: resource.id });
-    showToast(t('bookings.move.done', { name: resource.name }));
-  });
+  const move = useMoveBooking();
 
   return (
+    <Alternatives
+      slot={slot}
+      similarResources={listSimilarResources(schedules, booking.resource, slot)}
+      nearestSlots={[]}
+      actionLabel={t('bookings.move.here')}
+      onPick={({ resource }) => move.run({ booking, resource })}
+    />
+  );
+}
+
+/** For a booking whose resource is deactivated or closed: says so, and moves it in one step. */
+export function MoveOptions({ booking }: { booking: Booking }): ReactNode {
+  const warning = useBookingWarning(booking);
+  const canMove = isEditable(booking, useNow());
+  if (!warning) return null;
+  return (
     <>
-      <Banner text={t(`bookings.mine.deactivated.${type}`)} />
-      <Alternatives
-        slot={slot}
-        similarResources={listSimilarResources(schedules, booking.resource, slot)}
-        nearestSlots={[]}
-        actionLabel={t('bookings.move.here')}
-        onPick={move.run}
-      />
+      <Banner text={warning} />
+      {canMove && <SimilarResources booking={booking} />}
     </>
   );
 }

@@ -1,8 +1,12 @@
+import { getDayRange } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { NO_FILTERS } from '../../utils/resource-filters';
+import { ClosedBanner } from '../closures/ClosedBanner';
+import { MyHolds } from '../closures/HoldCards';
 import { ParkingDayCard } from '../parking/ParkingDayCard';
 import { WaitlistSection } from '../parking/WaitlistSection';
 import { Banner } from '../ui/Banner';
@@ -21,6 +25,7 @@ interface SearchSummaryProps {
 /** Between the controls and the results: the quickest way to a booking, and the free count. */
 export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { timezone } = useBuilding();
   const { type, schedules, matches, freeCount } = search;
   if (schedules.length === 0) return null;
   const clearAction = {
@@ -30,6 +35,7 @@ export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummar
 
   return (
     <>
+      <MyHolds filter={{ type, range: getDayRange(search.date, timezone) }} />
       {type === 'parking' && (
         <>
           <ParkingDayCard search={search} onPick={onPick} />
@@ -38,11 +44,17 @@ export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummar
       )}
       {type !== 'parking' && freeCount === 0 && (
         <>
-          <Banner
-            tone="info"
-            icon="search-outline"
-            text={t(matches.length === 0 ? 'bookings.book.noMatch' : 'bookings.book.noneFree')}
-            action={matches.length < schedules.length ? clearAction : undefined}
+          <ClosedBanner
+            schedules={matches}
+            slot={search.slot}
+            fallback={
+              <Banner
+                tone="info"
+                icon="search-outline"
+                text={t(matches.length === 0 ? 'bookings.book.noMatch' : 'bookings.book.noneFree')}
+                action={matches.length < schedules.length ? clearAction : undefined}
+              />
+            }
           />
           <SearchAlternatives search={search} onPick={onPick} />
         </>

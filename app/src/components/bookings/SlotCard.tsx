@@ -1,4 +1,5 @@
 import { getLocalDate } from '@lintel/core/rules/building-time';
+import { fitSlotToOpeningHours } from '@lintel/core/rules/open-slots';
 import { moveSlotToDate } from '@lintel/core/rules/slots';
 import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
@@ -27,8 +28,14 @@ interface SlotCardProps {
 /** The time of a booking that is being made or changed. */
 export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps): ReactNode {
   const { t } = useTranslation();
-  const { timezone } = useBuilding();
+  const building = useBuilding();
+  const { timezone } = building;
   const now = useNow();
+
+  function pickSlot(pickedSlot: TimeRange): void {
+    onChange(fitSlotToOpeningHours(pickedSlot, building, now));
+  }
+
   return (
     <Column gap="sm">
       <Card>
@@ -43,7 +50,7 @@ export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps
           scale={createDayScale(slot, timezone)}
           busyRanges={busyRanges}
           slot={slot}
-          onPick={onChange}
+          onPick={pickSlot}
         />
         <TimeZoneNote instants={[slot.start]} />
       </Card>
@@ -51,7 +58,7 @@ export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps
         <>
           <DateStrip
             value={getLocalDate(slot.start, timezone)}
-            onChange={(date) => onChange(moveSlotToDate(slot, date, now, timezone))}
+            onChange={(date) => pickSlot(moveSlotToDate(slot, date, now, timezone))}
           />
           <Row gap="sm" align="stretch">
             <SlotFields slot={slot} onChange={onChange} />

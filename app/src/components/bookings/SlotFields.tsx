@@ -1,10 +1,5 @@
-import { getLocalDate } from '@lintel/core/rules/building-time';
-import {
-  createSlot,
-  listEndTimes,
-  listStartTimes,
-  moveSlotToStart,
-} from '@lintel/core/rules/slots';
+import { fitSlotToOpeningHours, listOpenTimes } from '@lintel/core/rules/open-slots';
+import { createSlot, moveSlotToStart } from '@lintel/core/rules/slots';
 import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,23 +19,24 @@ interface SlotFieldsProps {
 /** The From and To fields, as two cells for a row. */
 export function SlotFields({ slot, onChange, keepsEnd }: SlotFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { timezone } = useBuilding();
+  const building = useBuilding();
+  const { timezone } = building;
   const now = useNow();
-  const date = getLocalDate(slot.start, timezone);
-  const startOptions = listStartTimes(date, now, timezone).map((start) => ({
+  const { startTimes, endTimes } = listOpenTimes(slot, building, now);
+  const startOptions = startTimes.map((start) => ({
     value: start,
     label: formatTime(start, timezone),
   }));
-  const endOptions = listEndTimes(slot.start).map((end) => ({
+  const endOptions = endTimes.map((end) => ({
     value: end,
     label: formatLaterTime(end, slot.start, timezone),
     detail: formatDuration(getDurationMinutes({ start: slot.start, end })),
   }));
 
   function changeStart(start: Date): void {
-    onChange(
-      keepsEnd && start < slot.end ? createSlot(start, slot.end) : moveSlotToStart(slot, start),
-    );
+    const movedSlot =
+      keepsEnd && start < slot.end ? createSlot(start, slot.end) : moveSlotToStart(slot, start);
+    onChange(fitSlotToOpeningHours(movedSlot, building, now));
   }
 
   return (

@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
 import { formatResourceDetails } from '../../utils/resource-text';
+import { ClosedBanner } from '../closures/ClosedBanner';
 import { Banner } from '../ui/Banner';
 import { SelectField } from '../ui/SelectField';
 import { Column, Row } from '../ui/Stack';
@@ -83,7 +84,11 @@ export function TargetFields({
       </Column>
       {query.data && !isAvailable && (
         <>
-          <Banner text={t('bookings.change.unavailable', { name: resource.name })} />
+          <ClosedBanner
+            schedules={selectedSchedules}
+            slot={slot}
+            fallback={<Banner text={t('bookings.change.unavailable', { name: resource.name })} />}
+          />
           <Alternatives
             slot={slot}
             similarResources={listSimilarResources(schedules, resource, slot)}

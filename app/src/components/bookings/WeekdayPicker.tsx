@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes } from '../../theme/metrics';
-import { formatWeekday } from '../../utils/recurrence-text';
+import { formatWeekday, ISO_WEEKDAYS } from '../../utils/recurrence-text';
 import { toggleItem } from '../../utils/toggle-item';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface WeekdayPickerProps {
   value: number[];

@@ -1,9 +1,11 @@
+import { findSharedClosedRange } from '@lintel/core/rules/schedules';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnySpace } from '../../hooks/useAnySpace';
 import { useOwnParking } from '../../hooks/useOwnParking';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { useWeeklyParkingLimit } from '../../hooks/useWeeklyParkingLimit';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
@@ -23,10 +25,11 @@ interface ParkingDayCardProps {
 /** The main action of the chosen day: see the space that is held, book any, or join the waitlist. */
 export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNode {
   const { t } = useTranslation();
-  const { timezone } = useBuilding();
+  const { timezone, maxParkingDaysPerWeek: maxDays } = useBuilding();
   const { date, slot, schedules } = search;
   const { feature } = search.filters;
   const { bookingByDate, waitlistEntryByDate } = useOwnParking();
+  const isOverWeeklyLimit = useWeeklyParkingLimit();
   const anySpace = useAnySpace(schedules, { ...slot, feature });
   const [isJoining, setIsJoining] = useState(false);
 
@@ -45,6 +48,21 @@ export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNo
             onPress={() => navigateTo('Booking', { bookingId: booking.id })}
           />
         ),
+      };
+    }
+    const closedRange = findSharedClosedRange(schedules, slot);
+    if (closedRange) {
+      return {
+        leading: <IconTile icon="ban-outline" tone="neutral" />,
+        title: t(`closures.status.${closedRange.reason}`),
+        detail: closedRange.note || t('bookings.conflict.editTime'),
+      };
+    }
+    if (isOverWeeklyLimit(date)) {
+      return {
+        leading: <IconTile icon="calendar-outline" tone="neutral" />,
+        title: t('errors.weekly_parking_limit'),
+        detail: t('bookings.conflict.weekly_parking_limit', { maxDays }),
       };
     }
     if (anySpace.space) {
@@ -75,7 +93,7 @@ export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNo
   return (
     <>
       {summary && (
-        <Card isHighlighted>
+        <Card isHighlighted={summary.trailing !== undefined}>
           <ItemSummary {...summary} />
         </Card>
       )}

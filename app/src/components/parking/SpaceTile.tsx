@@ -1,5 +1,10 @@
 import { hasParkingFeature } from '@lintel/core/rules/parking';
-import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
+import {
+  findClosedRange,
+  isFree,
+  isHeld,
+  type ResourceSchedule,
+} from '@lintel/core/rules/schedules';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +14,12 @@ import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-const COLOR_BY_STATUS = { free: 'success', own: 'accent', taken: 'secondary' } as const;
+const COLOR_BY_STATUS = {
+  free: 'success',
+  held: 'accent',
+  own: 'accent',
+  taken: 'secondary',
+} as const;
 
 interface SpaceTileProps {
   schedule: ResourceSchedule;
@@ -31,8 +41,12 @@ export function SpaceTile({
   const { t } = useTranslation();
   const { resource } = schedule;
   const takenStatus = isOwn ? 'own' : 'taken';
-  const status = isFree(schedule, slot) ? 'free' : takenStatus;
-  const statusText = t(`parking.space.${status}`);
+  const freeStatus = isHeld(schedule, slot) ? 'held' : 'free';
+  const status = isFree(schedule, slot) ? freeStatus : takenStatus;
+  const closedRange = status === 'taken' && findClosedRange(schedule, slot);
+  const statusText = t(
+    closedRange ? `closures.status.${closedRange.reason}` : `parking.space.${status}`,
+  );
   const isFreeCharger = status === 'free' && hasParkingFeature(resource, 'evCharger');
 
   return (

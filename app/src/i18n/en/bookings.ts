@@ -48,6 +48,9 @@ export const bookings = {
     parking_limit: 'The limit is one space per person per day.',
     parking_full: 'You can wait for one to free up.',
     resource_inactive: "{{name}} can't be booked for now.",
+    resource_closed: "{{name}} can't be booked at that time.",
+    outside_opening_hours: 'Bookings have to fit within its opening hours.',
+    weekly_parking_limit: 'The limit is {{maxDays}} a week, Monday to Sunday.',
     showBooking: 'Show that booking',
     editTime: 'Try another day or time',
     back: {

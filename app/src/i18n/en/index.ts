@@ -4,6 +4,7 @@ import { activity } from './activity';
 import { admin } from './admin';
 import { boardErrors, board } from './board';
 import { bookingErrors, bookings } from './bookings';
+import { buildingSettingsErrors, buildingSettings } from './building-settings';
 import { buildings } from './buildings';
 import { calendars } from './calendars';
 import { chatErrors, chat, moderation } from './chat';
@@ -24,6 +25,7 @@ import { notifications } from './notifications';
 import { outbox } from './outbox';
 import { palette } from './palette';
 import { parking, waitlist } from './parking';
+import { pickers } from './pickers';
 import { privacy } from './privacy';
 import { profile, devices } from './profile';
 import { resourceImport, numberedRun } from './resource-import';
@@ -49,6 +51,7 @@ const errors = {
   ...floorPlanErrors,
   ...closureErrors,
   ...boardErrors,
+  ...buildingSettingsErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -93,4 +96,6 @@ export const en = {
   activity,
   closures,
   board,
+  buildingSettings,
+  pickers,
 };

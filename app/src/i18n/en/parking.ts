@@ -8,8 +8,14 @@ export const parking = {
   feature: 'Kind of space',
   anyFeature: 'Any',
   full: { title: 'No space is free', detail: 'Get the next one' },
-  day: { free: '{{freeCount}} free', full: 'Full', waiting: 'In line' },
-  space: { free: 'Free', freeWithCharger: 'Free · EV', own: 'Yours', taken: 'Taken' },
+  day: { free: '{{freeCount}} free', full: 'Full', waiting: 'In line', overLimit: 'At limit' },
+  space: {
+    free: 'Free',
+    freeWithCharger: 'Free · EV',
+    own: 'Yours',
+    taken: 'Taken',
+    held: 'Held for you',
+  },
   tomorrow: {
     title: 'Parking tomorrow?',
     usual: '{{name}} as usual',

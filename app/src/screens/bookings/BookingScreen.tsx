@@ -1,24 +1,23 @@
 import { hasErrorCode } from '@lintel/core/contract/errors';
+import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingActions } from '../../components/bookings/BookingActions';
 import { BookingFacts } from '../../components/bookings/BookingFacts';
 import { MoveOptions } from '../../components/bookings/MoveOptions';
+import { MyHolds } from '../../components/closures/HoldCards';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SplitColumns } from '../../components/ui/SplitColumns';
-import { useNow } from '../../hooks/useNow';
 import { useBooking, useMyBookings } from '../../services/bookings';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import { isEditable } from '../../utils/booking-state';
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
-  const now = useNow();
   const { bookingId } = route.params;
   const query = useBooking(building.id, bookingId);
   // The list's copy shows at once, and offline too.
@@ -47,9 +46,8 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
           {(booking) => (
             <SplitColumns>
               <>
-                {isEditable(booking, now) && !booking.resource.active && (
-                  <MoveOptions booking={booking} />
-                )}
+                <MyHolds filter={{ type: booking.resource.type, range: parseIsoRange(booking) }} />
+                <MoveOptions booking={booking} />
                 <BookingFacts booking={booking} />
               </>
               <BookingActions booking={booking} />

@@ -7,6 +7,7 @@ import { CancelBookingSheet } from '../../components/bookings/CancelBookingSheet
 import { ChangeBookingSheet } from '../../components/bookings/ChangeBookingSheet';
 import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
 import { CalendarFeedSheet } from '../../components/calendars/CalendarFeedSheet';
+import { MyHolds } from '../../components/closures/HoldCards';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { WaitlistSection } from '../../components/parking/WaitlistSection';
 import { Button } from '../../components/ui/Button';
@@ -71,6 +72,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
               onChange={(value) => navigation.setParams({ period: value })}
             />
             <TimeZoneNote instants={entries.map(({ booking }) => new Date(booking.start))} />
+            {period === 'upcoming' && <MyHolds />}
             {period === 'upcoming' && <WaitlistSection />}
           </>
         }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../components/accounts/UserAvatar';
 import { TodaySection } from '../../components/bookings/TodaySection';
+import { HoldCards } from '../../components/closures/HoldCards';
 import { HelpSection } from '../../components/home/HelpSection';
 import { NeedsYouSection } from '../../components/home/NeedsYouSection';
 import { NewsSection } from '../../components/home/NewsSection';
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactNode {
       <SplitColumns>
         <>
           {managerTasks && <SetupSection completedSteps={managerTasks.completedSteps} />}
+          {home && <HoldCards closures={home.closures} bookings={home.bookings.items} />}
           <TodaySection query={query} />
         </>
         <>

@@ -22,6 +22,7 @@ import {
   listPastBookings,
   listUpcomingBookings,
 } from './queries/bookings';
+import { listOwnParkingDays } from './queries/parking-dates';
 import { findUsualParking } from './queries/usual-parking';
 import { listOwnWaitlistEntries } from './queries/waitlist';
 
@@ -67,6 +68,11 @@ export const parkingHandlers: Handlers<ServerContext, typeof parkingEndpoints> =
     getParkingAvailability(db, caller, clock.now(), input),
 
   getUsualParking: async ({ db }, caller) => ({ usual: await findUsualParking(db, caller) }),
+
+  listMyParkingDays: async ({ db, clock }, caller) => ({
+    items: await listOwnParkingDays(db, caller, clock.now()),
+    nextCursor: null,
+  }),
 
   bookAnySpace,
 

@@ -52,6 +52,7 @@ export const bookingSamples: AccessSamples = {
   createSeries: seriesSample,
   getParkingAvailability: buildingSample,
   getUsualParking: buildingSample,
+  listMyParkingDays: buildingSample,
   bookAnySpace: {
     allowed: 'members',
     createInput: async ({ buildingId, addParkingSpace }) => {

@@ -27,7 +27,6 @@ export function checkWeeklyLimit(
   request: TimeRange & { id?: string },
   { timezone, maxParkingDaysPerWeek }: BuildingRules,
 ): void {
-  if (maxParkingDaysPerWeek === null) return;
   const parkingDate = getLocalDate(request.start, timezone);
   if (exceedsWeeklyLimit(parkingDays, { id: request.id, parkingDate }, maxParkingDaysPerWeek)) {
     throw new ApiError(

@@ -2,9 +2,21 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import type { ClosureRecord } from '@lintel/core/contract/closures';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
+import type { Resource } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
 import type { ClosureRule } from '@lintel/core/rules/closures';
-import { and, eq, getTableColumns, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  isNull,
+  lt,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
   buildAfterCondition,
@@ -12,12 +24,30 @@ import {
   decodeCursor,
   instantCursorSchema,
 } from '../../../db/pagination';
+import { definePreparedQuery } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { resources } from '../../resources/tables';
 import { closures, type ClosureRow } from '../tables';
 
+interface JoinedClosureRow extends ClosureRow {
+  resource: Resource | null;
+  heldForName: string;
+}
+
+const joinedColumns = {
+  ...getTableColumns(closures),
+  resource: resources,
+  heldForName: selectShownName(),
+};
+const resourceJoin = eq(resources.id, closures.resourceId);
+const heldForJoin = eq(users.id, closures.heldForUserId);
 const sortColumns = [closures.start, closures.id];
+
+/** The subquery hides the value from the planner, which would otherwise replan every call. */
+function createInstantPlaceholder(name: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::timestamptz)`;
+}
 
 /**
  * A subquery for a prepared statement, which thereby reads closures in its own round trip.
@@ -39,33 +69,65 @@ export function selectClosureRules(db: Database, condition?: SQLWrapper): SQL<Cl
     .where(
       and(
         eq(closures.buildingId, sql.placeholder('buildingId')),
-        // The subqueries hide the values from the planner, which would otherwise replan every call.
-        gt(closures.end, sql`(select ${sql.placeholder('windowStart')}::timestamptz)`),
-        lt(closures.start, sql`(select ${sql.placeholder('windowEnd')}::timestamptz)`),
+        gt(closures.end, createInstantPlaceholder('windowStart')),
+        lt(closures.start, createInstantPlaceholder('windowEnd')),
         condition,
       ),
     );
   return sql`coalesce(${rules}, '[]')`;
 }
 
+function serializeClosure(
+  { heldForUserId: id, heldForName: displayName, ...closure }: JoinedClosureRow,
+  viewer: MemberCaller,
+): ClosureRecord {
+  const canSeeMember = viewer.role === 'manager' || viewer.userId === id;
+  return { ...closure, heldFor: id && canSeeMember ? { id, displayName } : null };
+}
+
 async function selectClosures(
   db: Database,
-  viewer: Pick<MemberCaller, 'buildingId' | 'userId' | 'role'>,
+  viewer: MemberCaller,
   condition: SQL | undefined,
   rowLimit: number,
 ): Promise<ClosureRecord[]> {
   const rows = await db
-    .select({ ...getTableColumns(closures), resource: resources, heldForName: selectShownName() })
+    .select(joinedColumns)
     .from(closures)
-    .leftJoin(resources, eq(resources.id, closures.resourceId))
-    .leftJoin(users, eq(users.id, closures.heldForUserId))
+    .leftJoin(resources, resourceJoin)
+    .leftJoin(users, heldForJoin)
     .where(and(eq(closures.buildingId, viewer.buildingId), condition))
     .orderBy(...sortColumns)
     .limit(rowLimit);
-  return rows.map(({ heldForUserId: id, heldForName: displayName, ...closure }) => {
-    const canSeeMember = viewer.role === 'manager' || viewer.userId === id;
-    return { ...closure, heldFor: id && canSeeMember ? { id, displayName } : null };
-  });
+  return rows.map((row) => serializeClosure(row, viewer));
+}
+
+const memberClosuresQuery = definePreparedQuery((db) =>
+  db
+    .select(joinedColumns)
+    .from(closures)
+    .leftJoin(resources, resourceJoin)
+    .leftJoin(users, heldForJoin)
+    .where(
+      and(
+        eq(closures.buildingId, sql.placeholder('buildingId')),
+        gt(closures.end, createInstantPlaceholder('now')),
+        or(isNull(closures.resourceId), eq(closures.heldForUserId, sql.placeholder('userId'))),
+      ),
+    )
+    .orderBy(...sortColumns)
+    .prepare('list_member_closures'),
+);
+
+/** The viewer's holds, and the closures of a floor or the building, that have not ended. */
+export async function listMemberClosures(
+  db: Database,
+  viewer: MemberCaller,
+  now: Date,
+): Promise<ClosureRecord[]> {
+  const { buildingId, userId } = viewer;
+  const rows = await memberClosuresQuery(db).execute({ buildingId, userId, now });
+  return rows.map((row) => serializeClosure(row, viewer));
 }
 
 export async function listClosures(

@@ -1,0 +1,111 @@
+import { STEP_MINUTES } from '@lintel/core/rules/booking-rules';
+import {
+  getDayRange,
+  getLocalDate,
+  resolveWallClock,
+  type LocalDate,
+} from '@lintel/core/rules/building-time';
+import { listSteps } from '@lintel/core/rules/slots';
+import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
+import { addMinutes } from 'date-fns/addMinutes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { useBuilding } from '../../stores/building';
+import {
+  coversWholeDays,
+  createPeriod,
+  expandToWholeDays,
+  getPeriodDates,
+  movePeriodToDates,
+} from '../../utils/closure-period';
+import { formatEndTime } from '../../utils/closure-text';
+import { formatTime } from '../../utils/format-time';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { Checkbox } from '../ui/Checkbox';
+import { DateField } from '../ui/DateField';
+import { Column, Row } from '../ui/Stack';
+import { TimeField } from '../ui/TimeField';
+
+const DEFAULT_START_MINUTE = 8 * 60;
+const DEFAULT_END_MINUTE = 18 * 60;
+
+interface PeriodFieldsProps {
+  period: TimeRange;
+  onChange(period: TimeRange): void;
+}
+
+function listQuarterHours(date: LocalDate, timeZone: string): Date[] {
+  const day = getDayRange(date, timeZone);
+  return listSteps(day.start, getDurationMinutes(day) / STEP_MINUTES);
+}
+
+/** Picks whole days, or a start and an end time. The period always ends after its start. */
+export function PeriodFields({ period, onChange }: PeriodFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useBuilding();
+  const today = getLocalDate(useNow(), timezone);
+  const [isAllDay, setIsAllDay] = useState(coversWholeDays(period, timezone));
+  const { firstDate, lastDate } = getPeriodDates(period, timezone);
+
+  const startOptions = listQuarterHours(firstDate, timezone).map((value) => ({
+    value,
+    label: formatTime(value, timezone),
+  }));
+  const endOptions = listQuarterHours(lastDate, timezone)
+    .map((start) => addMinutes(start, STEP_MINUTES))
+    .filter((end) => end > period.start)
+    .map((value) => ({ value, label: formatEndTime(value, lastDate, timezone) }));
+
+  function changeAllDay(isChecked: boolean): void {
+    setIsAllDay(isChecked);
+    const workingHours = {
+      start: resolveWallClock(firstDate, DEFAULT_START_MINUTE, timezone),
+      end: resolveWallClock(lastDate, DEFAULT_END_MINUTE, timezone),
+    };
+    onChange(isChecked ? expandToWholeDays(period, timezone) : workingHours);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row gap="sm" align="stretch">
+        <Column gap="sm" fills>
+          <DateField
+            label={t('closures.form.firstDay')}
+            value={firstDate}
+            minDate={firstDate < today ? firstDate : today}
+            onChange={(date) => onChange(movePeriodToDates(period, date, lastDate, timezone))}
+          />
+          {!isAllDay && (
+            <TimeField
+              label={t('closures.form.from')}
+              timeZone={timezone}
+              options={startOptions}
+              value={period.start}
+              onChange={(start) => onChange(createPeriod(start, period.end, timezone))}
+            />
+          )}
+        </Column>
+        <Column gap="sm" fills>
+          <DateField
+            label={t('closures.form.lastDay')}
+            value={lastDate}
+            minDate={firstDate}
+            onChange={(date) => onChange(movePeriodToDates(period, firstDate, date, timezone))}
+          />
+          {!isAllDay && (
+            <TimeField
+              label={t('closures.form.until')}
+              timeZone={timezone}
+              options={endOptions}
+              value={period.end}
+              onChange={(end) => onChange({ start: period.start, end })}
+            />
+          )}
+        </Column>
+      </Row>
+      <Checkbox label={t('closures.form.allDay')} isChecked={isAllDay} onChange={changeAllDay} />
+      <TimeZoneNote instants={[period.start, period.end]} />
+    </Column>
+  );
+}

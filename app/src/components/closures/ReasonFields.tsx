@@ -1,0 +1,62 @@
+import { CLOSURE_REASONS } from '@lintel/core/rules/closures';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ClosureForm } from '../../hooks/useClosureForm';
+import { MemberPicker } from '../board/MemberPicker';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormChoiceField } from '../ui/FormChoiceField';
+import { FormTextField } from '../ui/FormTextField';
+import { SheetField } from '../ui/SheetField';
+import { Text } from '../ui/Text';
+
+export function ReasonFields({ form }: { form: ClosureForm }): ReactNode {
+  const { t } = useTranslation();
+  const { scope, reason } = form.values;
+  const reasonOptions = CLOSURE_REASONS.filter(
+    (value) => value !== 'member' || scope === 'resource',
+  ).map((value) => ({ value, label: t(`closures.form.reasons.${value}`) }));
+
+  return (
+    <>
+      <FormChoiceField
+        form={form}
+        name="reason"
+        label={t('closures.form.reason')}
+        requiredMessage={t('closures.form.reasonRequired')}
+      >
+        {(control) => <ChipGroup {...control} options={reasonOptions} />}
+      </FormChoiceField>
+      {reason === 'member' && (
+        <FormChoiceField
+          form={form}
+          name="heldFor"
+          label={t('closures.form.member')}
+          hidesLabel
+          requiredMessage={t('closures.form.memberRequired')}
+        >
+          {({ label, value, onChange }) => (
+            <>
+              <SheetField label={label} valueLabel={value?.displayName}>
+                {(closeSheet) => (
+                  <MemberPicker
+                    onPick={({ userId, displayName }) => {
+                      onChange({ id: userId, displayName });
+                      closeSheet();
+                    }}
+                  />
+                )}
+              </SheetField>
+              <Text variant="detail">{t('closures.form.memberHint')}</Text>
+            </>
+          )}
+        </FormChoiceField>
+      )}
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('closures.form.note')}
+        hint={t('closures.form.noteHint')}
+      />
+    </>
+  );
+}

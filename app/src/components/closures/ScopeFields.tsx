@@ -1,0 +1,130 @@
+import type { Resource } from '@lintel/core/contract/resources';
+import { getLocalDate } from '@lintel/core/rules/building-time';
+import { listFreeResources } from '@lintel/core/rules/schedules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CLOSURE_SCOPES, type ClosureForm } from '../../hooks/useClosureForm';
+import { useSchedules } from '../../services/availability';
+import { useResources } from '../../services/resources';
+import { useBuilding } from '../../stores/building';
+import { listFloors } from '../../utils/floor-plans';
+import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
+import { joinDetails } from '../../utils/text';
+import { QueryContent } from '../layout/QueryContent';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormChoiceField } from '../ui/FormChoiceField';
+import { OptionSearch, type SearchableOption } from '../ui/OptionSearch';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { SheetField } from '../ui/SheetField';
+import { Column } from '../ui/Stack';
+
+interface ResourceSearchProps {
+  values: ClosureForm['values'];
+  onChange(resourceId: string): void;
+}
+
+/** A hold is nearly always for a parking space, so for one the free spaces come first. */
+function ResourceSearch({ values, onChange }: ResourceSearchProps): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const { resourceId, period, reason } = values;
+  const query = useResources(building.id);
+  const firstDate = getLocalDate(period.start, building.timezone);
+  const { data: parkingSchedules = [] } = useSchedules(building, 'parking', firstDate);
+  const isHold = reason === 'member' || reason === 'visitor';
+  const freeSpaces = isHold ? listFreeResources(parkingSchedules, period) : [];
+  const freeSpaceIds = new Set(freeSpaces.map(({ id }) => id));
+
+  function createOption(resource: Resource): SearchableOption {
+    return {
+      value: resource.id,
+      label: resource.name,
+      detail: joinDetails(
+        freeSpaceIds.has(resource.id) && t('closures.form.spaceIsFree'),
+        t(`resources.types.${resource.type}`),
+        formatResourceDetails(resource),
+      ),
+    };
+  }
+
+  return (
+    <QueryContent query={query}>
+      {(resources) => (
+        <OptionSearch
+          label={t('pickers.search')}
+          options={[
+            ...freeSpaces,
+            ...resources.filter(({ id, active }) => active && !freeSpaceIds.has(id)),
+          ].map(createOption)}
+          value={resourceId}
+          onChange={onChange}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+/** Picks what to close: one resource, one floor or the building. */
+export function ScopeFields({ form }: { form: ClosureForm }): ReactNode {
+  const { t } = useTranslation();
+  const { data: resources = [] } = useResources(useBuilding().id);
+  const { scope, reason } = form.values;
+  const floors = listFloors(resources).filter((floor) => floor !== '');
+  const scopes = CLOSURE_SCOPES.filter((value) => value !== 'floor' || floors.length > 0);
+
+  function changeScope(nextScope: typeof scope): void {
+    // Only one resource can be held for a member.
+    if (reason === 'member' && nextScope !== 'resource') form.setValue('reason', 'other');
+    form.setValue('scope', nextScope);
+  }
+
+  return (
+    <Column gap="sm">
+      <SegmentedControl
+        label={t('closures.form.scope')}
+        options={scopes.map((value) => ({ value, label: t(`closures.form.scopes.${value}`) }))}
+        value={scope}
+        onChange={changeScope}
+      />
+      {scope === 'resource' && (
+        <FormChoiceField
+          form={form}
+          name="resourceId"
+          label={t('closures.form.resource')}
+          hidesLabel
+          requiredMessage={t('closures.form.resourceRequired')}
+        >
+          {({ label, value, onChange }) => (
+            <SheetField label={label} valueLabel={resources.find(({ id }) => id === value)?.name}>
+              {(closeSheet) => (
+                <ResourceSearch
+                  values={form.values}
+                  onChange={(resourceId) => {
+                    onChange(resourceId);
+                    closeSheet();
+                  }}
+                />
+              )}
+            </SheetField>
+          )}
+        </FormChoiceField>
+      )}
+      {scope === 'floor' && (
+        <FormChoiceField
+          form={form}
+          name="floor"
+          label={t('closures.form.floor')}
+          hidesLabel
+          requiredMessage={t('closures.form.floorRequired')}
+        >
+          {(control) => (
+            <ChipGroup
+              {...control}
+              options={floors.map((floor) => ({ value: floor, label: formatFloor({ floor }) }))}
+            />
+          )}
+        </FormChoiceField>
+      )}
+    </Column>
+  );
+}

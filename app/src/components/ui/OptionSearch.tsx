@@ -1,0 +1,73 @@
+import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Option } from './choice';
+import { NoSearchResults } from './EmptyState';
+import { Icon } from './Icon';
+import { GroupRow, RowGroup } from './RowGroup';
+import { SearchField } from './SearchField';
+import { Text } from './Text';
+
+const MAX_SHOWN_OPTIONS = 30;
+
+export interface SearchableOption extends Option<string> {
+  /** Further text that a search matches. */
+  keywords?: string;
+}
+
+interface OptionSearchProps {
+  label: string;
+  options: SearchableOption[];
+  value: string | null;
+  onChange(value: string): void;
+}
+
+/** The options that contain every word of `search`, those that match by their label first. */
+function filterOptions(options: SearchableOption[], search: string): SearchableOption[] {
+  const words = normalizeSearchText(search).split(' ');
+  function containsWords(text: string): boolean {
+    const normalizedText = normalizeSearchText(text);
+    return words.every((word) => normalizedText.includes(word));
+  }
+  return options
+    .filter(({ label, detail, keywords }) => containsWords([label, detail, keywords].join(' ')))
+    .sort((a, b) => Number(containsWords(b.label)) - Number(containsWords(a.label)));
+}
+
+/** One choice among too many options to scroll through. */
+export function OptionSearch({ label, options, value, onChange }: OptionSearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const selectedFirst = [
+    ...options.filter((option) => option.value === value),
+    ...options.filter((option) => option.value !== value),
+  ];
+  const matches = filterOptions(selectedFirst, search);
+  const hiddenCount = matches.length - MAX_SHOWN_OPTIONS;
+
+  return (
+    <>
+      <SearchField label={label} value={search} onChange={setSearch} />
+      {matches.length === 0 ? (
+        <NoSearchResults />
+      ) : (
+        <RowGroup>
+          {matches.slice(0, MAX_SHOWN_OPTIONS).map((option) => (
+            <GroupRow
+              key={option.value}
+              title={option.label}
+              detail={option.detail}
+              trailing={option.value === value && <Icon name="checkmark" color="accent" />}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {hiddenCount > 0 && (
+        <Text variant="detail" isCentered>
+          {t('pickers.moreMatches', { count: hiddenCount })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type { RequestInput } from '@lintel/core/contract/api';
+import {
+  closureNoteSchema,
+  type Closure,
+  type ClosureImpact,
+} from '@lintel/core/contract/closures';
+import type { Resource } from '@lintel/core/contract/resources';
+import { getDayRange } from '@lintel/core/rules/building-time';
+import { CLOSURE_REASONS } from '@lintel/core/rules/closures';
+import { getDefaultOpenDate } from '@lintel/core/rules/open-slots';
+import { formatIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createClosure, useClosureImpact } from '../services/closures';
+import { useBuilding } from '../stores/building';
+import { showToast } from '../stores/toast';
+import { joinDetails } from '../utils/text';
+import { useNow } from './useNow';
+import { useSchemaForm, type SchemaForm } from './useSchemaForm';
+
+export const CLOSURE_SCOPES = ['resource', 'floor', 'building'] as const;
+
+const closureFormSchema = z
+  .object({
+    scope: z.enum(CLOSURE_SCOPES),
+    resourceId: z.string().nullable(),
+    floor: z.string().nullable(),
+    period: z.object({ start: z.date(), end: z.date() }),
+    reason: z.enum(CLOSURE_REASONS),
+    heldFor: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+    note: closureNoteSchema,
+    bookingAction: z.enum(['keep', 'cancel']),
+  })
+  .refine(({ scope, resourceId }) => scope !== 'resource' || resourceId, { path: ['resourceId'] })
+  .refine(({ scope, floor }) => scope !== 'floor' || floor, { path: ['floor'] })
+  .refine(({ reason, heldFor }) => reason !== 'member' || heldFor, { path: ['heldFor'] });
+type ClosureFormValues = z.infer<typeof closureFormSchema>;
+
+export interface ClosurePrefill {
+  resource?: Resource;
+  period?: TimeRange;
+  heldFor?: Closure['heldFor'];
+}
+
+export interface ClosureForm extends SchemaForm<ClosureFormValues, ClosureFormValues> {
+  values: ClosureFormValues;
+  /** Undefined until the form says what to close. */
+  impactQuery: UseQueryResult<ClosureImpact> | undefined;
+  /** The number of bookings that submitting would cancel. */
+  cancelCount: number;
+}
+
+/** Ignores the fields that the chosen scope and reason hide. */
+function buildTarget(
+  buildingId: string,
+  { scope, resourceId, floor, period, reason, heldFor }: ClosureFormValues,
+): RequestInput<'previewClosure'> {
+  return {
+    buildingId,
+    resourceId: scope === 'resource' ? resourceId : null,
+    floor: scope === 'floor' ? floor : null,
+    heldForUserId: reason === 'member' ? heldFor?.id : null,
+    ...formatIsoRange(period),
+  };
+}
+
+export function useClosureForm(prefill: ClosurePrefill, onAdded: () => void): ClosureForm {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const now = useNow();
+
+  const form = useSchemaForm({
+    schema: closureFormSchema,
+    defaultValues: {
+      scope: 'resource',
+      resourceId: prefill.resource?.id ?? null,
+      floor: null,
+      period: prefill.period ?? getDayRange(getDefaultOpenDate(building, now), building.timezone),
+      reason: prefill.heldFor ? 'member' : 'repairs',
+      heldFor: prefill.heldFor ?? null,
+      note: '',
+      bookingAction: 'keep',
+    },
+    onSubmit: async (values) => {
+      const { heldFor, cancelledCount, keptCount } = await createClosure({
+        ...buildTarget(building.id, values),
+        reason: values.reason,
+        note: values.note,
+        cancelBookings: values.bookingAction === 'cancel',
+      });
+      showToast(
+        joinDetails(
+          heldFor ? t('closures.heldFor', { name: heldFor.displayName }) : t('closures.form.added'),
+          cancelledCount > 0 && t('closures.impact.cancelled', { count: cancelledCount }),
+          keptCount > 0 && t('closures.impact.kept', { count: keptCount }),
+        ),
+      );
+      onAdded();
+    },
+  });
+
+  const values = useWatch({ control: form.control, compute: (current) => current });
+  const target = buildTarget(building.id, values);
+  const hasTarget = values.scope === 'building' || Boolean(target.resourceId ?? target.floor);
+  const impactQuery = useClosureImpact(building.id, hasTarget ? target : undefined);
+  const cancelsBookings = hasTarget && values.bookingAction === 'cancel';
+
+  return {
+    ...form,
+    values,
+    impactQuery: hasTarget ? impactQuery : undefined,
+    cancelCount: cancelsBookings ? (impactQuery.data?.upcomingCount ?? 0) : 0,
+  };
+}

@@ -1,0 +1,5 @@
+export const pickers = {
+  choose: 'Choose…',
+  search: 'Search',
+  moreMatches: '{{count}} more. Type to narrow the list.',
+};

@@ -1,0 +1,87 @@
+import { buildingSettingsSchema, type BuildingSettings } from '@lintel/core/contract/buildings';
+import { useState, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OpeningHoursSection } from '../../components/building-settings/OpeningHoursSection';
+import { ParkingLimitSection } from '../../components/building-settings/ParkingLimitSection';
+import { TimeZoneField } from '../../components/building-settings/TimeZoneField';
+import { Screen } from '../../components/layout/Screen';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { updateBuilding } from '../../services/buildings';
+import { useBuilding } from '../../stores/building';
+import { showToast } from '../../stores/toast';
+
+/** Sending only these keeps what another manager has saved since the form was opened. */
+function pickChanges(values: BuildingSettings, saved: BuildingSettings): Partial<BuildingSettings> {
+  const changedFields = buildingSettingsSchema
+    .keyof()
+    .options.filter((field) => JSON.stringify(values[field]) !== JSON.stringify(saved[field]));
+  return Object.fromEntries(changedFields.map((field) => [field, values[field]]));
+}
+
+export function BuildingSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const { name, addressLabel, timezone, openingHours, maxParkingDaysPerWeek } = building;
+  const [savedSettings, setSavedSettings] = useState<BuildingSettings>({
+    name,
+    addressLabel,
+    timezone,
+    openingHours,
+    maxParkingDaysPerWeek,
+  });
+
+  const form = useSchemaForm({
+    schema: buildingSettingsSchema,
+    defaultValues: savedSettings,
+    onSubmit: async (values) => {
+      await updateBuilding({ buildingId: building.id, ...pickChanges(values, savedSettings) });
+      setSavedSettings(values);
+      form.reset(values);
+      showToast(t('buildingSettings.saved'));
+    },
+  });
+
+  return (
+    <Screen title={t('buildingSettings.title')} subtitle={name} parent="Admin" isNarrow>
+      <Section title={t('buildingSettings.details')}>
+        <Card>
+          <FormTextField form={form} name="name" label={t('buildings.name')} />
+          <FormTextField form={form} name="addressLabel" label={t('buildings.address')} />
+          <Controller
+            control={form.control}
+            name="timezone"
+            render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+          />
+        </Card>
+      </Section>
+      <Controller
+        control={form.control}
+        name="openingHours"
+        render={({ field }) => (
+          <OpeningHoursSection value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="maxParkingDaysPerWeek"
+        render={({ field }) => (
+          <ParkingLimitSection value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <Text variant="detail" isCentered>
+        {t('buildingSettings.rulesHint')}
+      </Text>
+      <UnsavedChangesGuard isEnabled={form.isDirty} />
+    </Screen>
+  );
+}

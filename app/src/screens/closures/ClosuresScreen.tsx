@@ -1,0 +1,139 @@
+import type { Closure } from '@lintel/core/contract/closures';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
+import { ClosureFormSheet } from '../../components/closures/ClosureFormSheet';
+import { ClosureIcon } from '../../components/closures/ClosureIcon';
+import { ClosureSheet } from '../../components/closures/ClosureSheet';
+import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ItemSummary } from '../../components/ui/ItemSummary';
+import { Pill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useNow } from '../../hooks/useNow';
+import { useClosures } from '../../services/closures';
+import { useBuilding } from '../../stores/building';
+import { getClosureState } from '../../utils/closure-period';
+import {
+  formatClosurePeriod,
+  formatClosureReason,
+  formatClosureScope,
+} from '../../utils/closure-text';
+
+function StatePill({ closure }: { closure: Closure }): ReactNode {
+  const { t } = useTranslation();
+  const state = getClosureState(closure, useNow());
+  return (
+    <Pill tone={state === 'running' ? 'warning' : 'neutral'} label={t(`closures.state.${state}`)} />
+  );
+}
+
+export function ClosuresScreen(): ReactNode {
+  const { t } = useTranslation();
+  const building = useBuilding();
+  const now = useNow();
+  const query = useClosures(building.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const [openClosureId, setOpenClosureId] = useState<string>();
+  const closures = (query.data ?? []).filter(({ end }) => new Date(end) > now);
+  const openClosure = closures.find(({ id }) => id === openClosureId);
+
+  const tableColumns: ListColumn<Closure>[] = [
+    {
+      title: t('closures.columns.what'),
+      weight: 3.5,
+      renderCell: (closure) => (
+        <ItemSummary
+          leading={<ClosureIcon reason={closure.reason} />}
+          title={formatClosureScope(closure)}
+        />
+      ),
+    },
+    {
+      title: t('closures.columns.when'),
+      weight: 3.5,
+      renderCell: (closure) => <Text>{formatClosurePeriod(closure, now, building.timezone)}</Text>,
+    },
+    {
+      title: t('closures.columns.why'),
+      weight: 4.5,
+      renderCell: (closure) => (
+        <Text color="secondary" numberOfLines={2}>
+          {formatClosureReason(closure)}
+        </Text>
+      ),
+    },
+    {
+      title: t('closures.columns.state'),
+      weight: 2,
+      renderCell: (closure) => (
+        <Row>
+          <StatePill closure={closure} />
+        </Row>
+      ),
+    },
+    {
+      title: '',
+      weight: 2.2,
+      alignsEnd: true,
+      renderCell: (closure) => (
+        <Button
+          variant="outline"
+          isSmall
+          label={t('closures.open')}
+          accessibilityLabel={t('closures.openItem', { name: formatClosureScope(closure) })}
+          onPress={() => setOpenClosureId(closure.id)}
+        />
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <ListScreen
+        title={t('closures.title')}
+        subtitle={building.name}
+        parent="Admin"
+        actions={
+          <Button
+            isSmall
+            icon="add"
+            label={t('common.add')}
+            accessibilityLabel={t('closures.add')}
+            onPress={() => setIsAdding(true)}
+          />
+        }
+        controls={<TimeZoneNote instants={closures.map(({ start }) => new Date(start))} />}
+        query={query}
+        items={closures}
+        getKey={({ id }) => id}
+        tableColumns={tableColumns}
+        renderCard={(closure) => (
+          <Card onPress={() => setOpenClosureId(closure.id)}>
+            <ItemSummary
+              leading={<ClosureIcon reason={closure.reason} />}
+              title={formatClosureScope(closure)}
+              detail={formatClosurePeriod(closure, now, building.timezone)}
+              trailing={<StatePill closure={closure} />}
+            />
+            <Text variant="detail">{formatClosureReason(closure)}</Text>
+          </Card>
+        )}
+        emptyState={
+          <EmptyState
+            icon="ban-outline"
+            title={t('closures.empty.title')}
+            message={t('closures.empty.message')}
+          />
+        }
+      />
+      {isAdding && <ClosureFormSheet onClose={() => setIsAdding(false)} />}
+      {openClosure && (
+        <ClosureSheet closure={openClosure} onClose={() => setOpenClosureId(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { TimeZone } from '@lintel/core/contract/time-zones';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callApi } from './client/api';
+
+export function useTimeZones(): UseQueryResult<TimeZone[]> {
+  return useQuery({
+    queryKey: ['time-zones'],
+    queryFn: async () => (await callApi('listTimeZones', {})).items,
+    meta: { maxStoredAgeMs: 0 },
+  });
+}
