@@ -1,12 +1,13 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { getMediaId } from '@lintel/core/contract/media';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { dropResponse } from '../fakes/network';
 import { createBuilding } from '../support/factories';
 import { POST_FIELDS, publishPost } from '../support/news';
 import { addService } from '../support/services';
 import { advanceTime, fillField, openTab, pressButton, setOnline } from './support/actions';
-import { mockPhotoPicker } from './support/photos';
+import { listDeviceFiles, mockPhotoPicker } from './support/photos';
 import { renderAppAs, restartApp } from './support/render-app';
 
 async function renderManagerApp() {
@@ -73,6 +74,23 @@ test('publishing again after a lost response gives one post', async () => {
   const { items } = await building.manager.call('listNewsPosts', { buildingId: building.id });
   expect(device.network.listCalls('createNewsPost')).toHaveLength(2);
   expect(items).toHaveLength(1);
+});
+
+test("a deleted post's picture leaves the device", async () => {
+  const { building } = await renderManagerApp();
+  const { buildingId, manager } = building;
+  await writeDraftWithPhoto();
+  await pressButton('Publish');
+  const [post] = (await manager.call('listNewsPosts', { buildingId })).items;
+  const imageFile = expect.objectContaining({
+    uri: expect.stringContaining(getMediaId(post.imageUrl!)),
+  });
+  expect(await listDeviceFiles()).toContainEqual(imageFile);
+
+  await act(() => manager.call('deleteNewsPost', { buildingId, postId: post.id }));
+  await advanceTime();
+
+  expect(await listDeviceFiles()).not.toContainEqual(imageFile);
 });
 
 test('a post that was never opened is readable after an offline restart', async () => {

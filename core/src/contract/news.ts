@@ -90,5 +90,5 @@ export const newsEndpoints = {
 } as const satisfies EndpointTable;
 
 export interface NewsEvents {
-  'news:changed': { buildingId: string };
+  'news:changed': { buildingId: string; deletedPostId?: string };
 }

@@ -54,7 +54,10 @@ export const fakeNewsHandlers: FakeHandlers<typeof newsEndpoints> = {
 
   deleteNewsPost: (context, { buildingId }, scope) => {
     getPosts(context).delete(getPost(context, scope).id);
-    context.publishEvent({ buildingId }, 'news:changed', { buildingId });
+    context.publishEvent({ buildingId }, 'news:changed', {
+      buildingId,
+      deletedPostId: scope.postId,
+    });
     return {};
   },
 };

@@ -1,6 +1,6 @@
 export const news = {
   title: 'News',
-  moreDetail: "What's happening in the building",
+  moreDetail: "What's on in the building",
   write: 'New post',
   edit: 'Edit post',
   edited: 'Edited',

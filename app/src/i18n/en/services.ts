@@ -9,7 +9,7 @@ export const services = {
   kinds: { canteen: 'Canteen', concierge: 'Concierge', sport: 'Sport', other: 'Other' },
   name: 'Name',
   hours: 'Hours',
-  hoursExample: 'For example, Mon–Fri, 08:00–18:00',
+  hoursExample: 'Mon–Fri, 08:00–18:00',
   description: 'Description',
   menu: 'Menu',
   info: 'Good to know',

@@ -6,7 +6,7 @@ import { usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries, queryClient } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import type { EventHandlers } from '../client/socket';
-import { prefetchImage } from '../media';
+import { deleteCachedImage, prefetchImage } from '../media';
 
 const PAGE_SIZE = 12;
 
@@ -58,10 +58,21 @@ export function useNewsPost(scope: PostScope): UseQueryResult<NewsPost | null> {
   });
 }
 
+async function deleteStoredPost(scope: PostScope): Promise<void> {
+  const imageUrl = queryClient.getQueryData<NewsPost | null>(getPostKey(scope))?.imageUrl;
+  queryClient.setQueryData(getPostKey(scope), null);
+  if (imageUrl) await deleteCachedImage(imageUrl, scope.buildingId);
+}
+
 export async function deleteNewsPost(scope: PostScope): Promise<void> {
   await callApi('deleteNewsPost', scope);
-  queryClient.setQueryData(getPostKey(scope), null);
+  await deleteStoredPost(scope);
   void reloadNews(scope);
 }
 
-export const newsEventHandlers: EventHandlers = { 'news:changed': reloadNews };
+export const newsEventHandlers: EventHandlers = {
+  'news:changed': async ({ buildingId, deletedPostId }) => {
+    if (deletedPostId) await deleteStoredPost({ buildingId, postId: deletedPostId });
+    await reloadNews({ buildingId });
+  },
+};

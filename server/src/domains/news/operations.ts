@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ParsedInput } from '@lintel/core/contract/api';
+import type { ParsedInput, SocketEvents } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { NewsPostRecord, PostScope } from '@lintel/core/contract/news';
@@ -24,8 +24,11 @@ async function setPostImage(
   await setAttachments(transaction, newsImageAttachment, attachments);
 }
 
-function publishNewsChange({ publishEvent }: Transaction, buildingId: string): void {
-  publishEvent(targetMembers(buildingId), 'news:changed', { buildingId });
+function publishNewsChange(
+  { publishEvent }: Transaction,
+  change: SocketEvents['news:changed'],
+): void {
+  publishEvent(targetMembers(change.buildingId), 'news:changed', change);
 }
 
 /** A repeat of `id` by the same author returns the stored post. */
@@ -49,7 +52,7 @@ export async function createNewsPost(
   }
 
   if (imageUrl) await setPostImage(transaction, caller, id, imageUrl);
-  publishNewsChange(transaction, buildingId);
+  publishNewsChange(transaction, { buildingId });
   if (notify) {
     await sendNotification(transaction, {
       id: row.notificationId,
@@ -80,7 +83,7 @@ export async function updateNewsPost(
   if (imageUrl !== undefined) await setPostImage(transaction, caller, postId, imageUrl);
   const facts = { postId, postTitle: row.title };
   await updateNotificationFacts(transaction, row.notificationId, 'news_published', facts);
-  publishNewsChange(transaction, buildingId);
+  publishNewsChange(transaction, { buildingId });
   return getNewsPost(db, scope);
 }
 
@@ -94,5 +97,5 @@ export async function deleteNewsPost(
 
   await setPostImage(transaction, caller, scope.postId, null);
   await retractNotification(transaction, notificationId);
-  publishNewsChange(transaction, scope.buildingId);
+  publishNewsChange(transaction, { buildingId: scope.buildingId, deletedPostId: scope.postId });
 }
