@@ -9,6 +9,7 @@ import type { FakeContext, FakeHandlers } from '../context';
 import { createPage } from '../pagination';
 import { getUser } from './accounts';
 import { createBooking, fakeBookingHandlers, listConfirmedBookings } from './bookings';
+import { getBuildings } from './buildings';
 import { listResources } from './resources';
 
 function listDayResources(
@@ -61,7 +62,7 @@ export const fakeBoardHandlers: FakeHandlers<typeof boardEndpoints> = {
     const timeline = createUsageTimeline(
       { from: date, to: date },
       caller.timezone,
-      DEFAULT_MEASURED_HOURS,
+      getBuildings(context).get(caller.buildingId)?.openingHours ?? DEFAULT_MEASURED_HOURS,
     );
     const resources = listDayResources(context, caller, date)
       .filter(({ active }) => active)

@@ -2,11 +2,11 @@ import type { DaySummary } from '@lintel/core/contract/board';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { addLocalDays, type LocalDate } from '@lintel/core/rules/building-time';
 import { summarizeOccupancy } from '@lintel/core/rules/occupancy';
-import { createUsageTimeline, DEFAULT_MEASURED_HOURS } from '@lintel/core/rules/usage';
+import { createUsageTimeline } from '@lintel/core/rules/usage';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { waitlistEntries } from '../../bookings/tables';
-import { listBookedResources } from '../../usage/queries';
+import { getMeasuredHours, listBookedResources } from '../../usage/queries';
 
 function countWaitlistEntries(
   db: Database,
@@ -30,7 +30,8 @@ export async function getDaySummary(
   date: LocalDate,
   now: Date,
 ): Promise<DaySummary> {
-  const timeline = createUsageTimeline({ from: date, to: date }, timezone, DEFAULT_MEASURED_HOURS);
+  const measuredHours = await getMeasuredHours(db, buildingId);
+  const timeline = createUsageTimeline({ from: date, to: date }, timezone, measuredHours);
   return {
     ...summarizeOccupancy(timeline, await listBookedResources(db, buildingId, timeline.range)),
     waitingCount: await countWaitlistEntries(db, buildingId, date, now),
