@@ -33,6 +33,24 @@ async function dragMouse(page: Page, from: [number, number], to: [number, number
   await page.mouse.up();
 }
 
+/** Drags one finger per path, all at the same time. */
+async function dragFingers(page: Page, ...paths: { from: number[]; to: number[] }[]) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 20;
+  for (let step = 0; step <= stepCount; step++) {
+    const touchPoints = paths.map(({ from, to }, id) => ({
+      id,
+      x: from[0]! + ((to[0]! - from[0]!) * step) / stepCount,
+      y: from[1]! + ((to[1]! - from[1]!) * step) / stepCount,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 async function chooseFile(page: Page, buttonName: string, buffer: Buffer, mimeType = 'image/jpeg') {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -108,6 +126,28 @@ test('a pin moves by mouse and by arrow keys', async ({ server, openAppAs }) => 
   await expect
     .poll(async () => (await manager.call('listFloorPlans', { buildingId })).items[0]!.pins)
     .toMatchObject([{ x: expect.closeTo(0.61), y: expect.closeTo(0.35) }]);
+});
+
+test('a finger drags a pin only once it is selected', async ({ server, openAppAs }) => {
+  const building = await createBuilding(server);
+  await addPinnedRoom(building);
+  const page = await openAppAs(building.manager, 'admin/floor-plans', DEVICES.phone);
+  const getPathFromPin = async (x: number, y: number) => ({
+    from: await getPagePoint(page, 0.25, 0.75),
+    to: await getPagePoint(page, x, y),
+  });
+
+  const secondFinger = {
+    from: await getPagePoint(page, 0.45, 0.6),
+    to: await getPagePoint(page, 0.7, 0.4),
+  };
+  await dragFingers(page, await getPathFromPin(0.1, 0.85), secondFinger);
+  await expect(getButton(page, 'Zoom out')).toBeEnabled();
+  await getPin(page, 'Birch, 25% from the left, 75% from the top').tap();
+  await expect(getButton(page, 'Take off the plan')).toBeVisible();
+  await dragFingers(page, await getPathFromPin(0.4, 0.6));
+
+  await expect(getPin(page, 'Birch, 40% from the left, 60% from the top')).toBeVisible();
 });
 
 test('a plan with 200 named pins zooms and pans', async ({ server, openAppAs }) => {

@@ -9,7 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { PickedFile } from '../services/documents/file-picker';
+import type { PickedFile } from '../services/file-picker';
 import { createDocument, updateDocument } from '../services/documents/records';
 import { deleteLocalFile } from '../services/files';
 import { uploadFile } from '../services/media';

@@ -1,13 +1,13 @@
 import type { FloorPlan, PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
-import { findClosedRange, isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
-import { findBusyUntil, hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
+import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useTranslation } from 'react-i18next';
 import { useMyBookings } from '../services/bookings';
 import { useFloorPlans } from '../services/floor-plans';
 import { useBuilding } from '../stores/building';
+import { describeUnavailability } from '../utils/closure-text';
 import { formatPlanFloor, indexPins } from '../utils/floor-plans';
-import { formatLaterTime } from '../utils/format-time';
 import { matchesFilters } from '../utils/resource-filters';
 import type { ResourceSearch } from './useResourceSearch';
 
@@ -49,24 +49,15 @@ export function usePlanAvailability({
   // Unlike `matches`, this order is independent of availability, so the tab order is stable.
   const orderedMatches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
 
-  function describeUnavailability(schedule: ResourceSchedule): string {
-    const closedRange = findClosedRange(schedule, slot);
-    if (closedRange) return t(`closures.status.${closedRange.reason}`);
-    const busyUntil = findBusyUntil(schedule.busyRanges, slot) ?? slot.end;
-    return t('bookings.book.takenUntil', {
-      time: formatLaterTime(busyUntil, slot.start, timezone),
-    });
-  }
-
   function getSlotStatus(schedule: ResourceSchedule): SlotStatus {
-    if (isFree(schedule, slot))
-      return { status: 'free', statusText: t('floorPlans.book.status.free') };
+    const statusText = describeUnavailability(schedule, slot, timezone);
+    if (!statusText) return { status: 'free', statusText: t('floorPlans.book.status.free') };
     const ownBookingId = slotBookings.find(
       ({ resourceId }) => resourceId === schedule.resource.id,
     )?.id;
     if (ownBookingId)
       return { status: 'own', statusText: t('floorPlans.book.status.own'), ownBookingId };
-    return { status: 'taken', statusText: describeUnavailability(schedule) };
+    return { status: 'taken', statusText };
   }
 
   function getFloorAvailability(plan: FloorPlan): FloorAvailability {

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
+import { ApiError, hasErrorCode } from '@lintel/core/contract/errors';
 import { MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -33,8 +33,13 @@ export function usePlanUpload(floor: string): PlanUpload {
 
   const { mutate, error } = useMutation({
     mutationFn: async () => {
-      const file = await pickFile({ buildingId, mimeTypes: PLAN_MIME_TYPES });
-      if (!file) return;
+      const result = await pickFile(buildingId, PLAN_MIME_TYPES);
+      if (!result) return;
+      if ('rejection' in result) {
+        const code = result.rejection === 'too_large' ? 'too_large' : 'unsupported_type';
+        throw new ApiError(code, `pickFile rejected the file as ${result.rejection}`);
+      }
+      const { file } = result;
       setProgress(0);
       try {
         await uploadFloorPlan({ buildingId, floor }, file, { onProgress: setProgress });

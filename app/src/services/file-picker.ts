@@ -1,38 +1,52 @@
-import { ApiError } from '@lintel/core/contract/errors';
 import { MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { getPorts } from '../ports';
-import { defineLocalFile, type LocalFile } from './files';
+import { defineLocalFile, deleteLocalFile, type LocalFile } from './files';
 
-interface PickFileOptions {
-  buildingId: string;
-  mimeTypes: string[];
+export interface PickedFile extends LocalFile {
+  name: string;
+  sizeBytes: number;
 }
 
-/**
- * Returns a copy in the file store, which the caller deletes, or null if the user cancels.
- * Throws `unsupported_type` or `too_large`.
- */
-export async function pickFile({
-  buildingId,
-  mimeTypes,
-}: PickFileOptions): Promise<LocalFile | null> {
+type FileRejection = 'unsupported_type' | 'too_large' | 'empty';
+
+type PickResult = { file: PickedFile } | { rejection: FileRejection; name: string };
+
+function checkSize(sizeBytes: number): FileRejection | undefined {
+  if (sizeBytes === 0) return 'empty';
+  return sizeBytes > MAX_UPLOAD_BYTES.document ? 'too_large' : undefined;
+}
+
+function checkAsset(
+  { mimeType = '', size }: DocumentPickerAsset,
+  mimeTypes: string[],
+): FileRejection | undefined {
+  if (!mimeTypes.includes(mimeType)) return 'unsupported_type';
+  return size ? checkSize(size) : undefined;
+}
+
+/** Returns null if the user cancels. The caller deletes an accepted file after use. */
+export async function pickFile(
+  buildingId: string,
+  mimeTypes: string[],
+): Promise<PickResult | null> {
   const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
   const asset = assets?.[0];
   if (!asset) return null;
 
   const { fileStore } = getPorts();
-  const { uri, name: fileName, mimeType = '', size = 0 } = asset;
-  try {
-    // A browser's dialog lets the user override the type filter.
-    if (!mimeTypes.includes(mimeType))
-      throw new ApiError('unsupported_type', `mimeType "${mimeType}" is not in mimeTypes`);
-    if (size > MAX_UPLOAD_BYTES.document)
-      throw new ApiError('too_large', `size ${size} exceeds ${MAX_UPLOAD_BYTES.document} bytes`);
-    const file = defineLocalFile({ area: 'saved', buildingId, fileName, mimeType });
-    await fileStore.importTemporaryFile(uri, file);
-    return file;
-  } finally {
+  const { uri, name, mimeType = '' } = asset;
+  const assetRejection = checkAsset(asset, mimeTypes);
+  if (assetRejection) {
     fileStore.deleteTemporaryFile(uri);
+    return { rejection: assetRejection, name };
   }
+
+  // Some Android document providers report no size, so the copy is checked as well.
+  const file = defineLocalFile({ area: 'cache', buildingId, fileName: 'upload', mimeType });
+  const sizeBytes = await fileStore.importTemporaryFile(uri, file);
+  const rejection = checkSize(sizeBytes);
+  if (!rejection) return { file: { ...file, name, sizeBytes } };
+  await deleteLocalFile(file);
+  return { rejection, name };
 }

@@ -4,9 +4,14 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import type { DocumentForm } from '../../hooks/useDocumentForm';
-import { pickDocumentFile } from '../../services/documents/file-picker';
+import { pickFile } from '../../services/file-picker';
 import { useBuilding } from '../../stores/building';
-import { formatFileDetails, getDocumentFileName, suggestTitle } from '../../utils/document-text';
+import {
+  DOCUMENT_MIME_TYPES,
+  formatFileDetails,
+  getDocumentFileName,
+  suggestTitle,
+} from '../../utils/document-text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -33,7 +38,7 @@ export function DocumentFileField({ form, document }: DocumentFileFieldProps): R
     pickedFile ?? (document && { ...document, name: getDocumentFileName(document) });
 
   const pick = useAction(async () => {
-    const result = await pickDocumentFile(buildingId);
+    const result = await pickFile(buildingId, DOCUMENT_MIME_TYPES);
     if (!result) return;
     if ('rejection' in result) {
       setRejectionMessage(

@@ -4,13 +4,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
+  PointerType,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { movePoint, type Direction } from '../../utils/floor-plans';
 import type { Offset } from '../../utils/plan-geometry';
-import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
 import { PinMarker, type PinMarkerProps } from './PinMarker';
 
 const MAX_PIN_WIDTH = 76;
@@ -57,19 +58,13 @@ function PinAnchor({
   );
 }
 
-function PinButton({
-  pin,
-  ...handlers
-}: { pin: PinDescription } & Pick<
-  TouchableProps,
-  'onFocus' | 'onHoverIn' | 'onHoverOut'
->): ReactNode {
+function PinButton({ pin, onFocus }: Omit<PlanPinProps, 'scaleStyle'>): ReactNode {
   return (
     <Touchable
       aria-label={pin.accessibilityLabel}
       onPress={pin.onPress}
+      onFocus={onFocus}
       style={styles.target}
-      {...handlers}
     >
       <PinMarker label={pin.label} variant={pin.variant} isSelected={pin.isSelected} />
     </Touchable>
@@ -95,7 +90,6 @@ export function MovablePlanPin({
   const [previewPoint, setPreviewPoint] = useState<PlanPoint | null>(null);
   // A pan's own translation omits the distance that it took to activate.
   const [dragOrigin, setDragOrigin] = useState({ x: 0, y: 0 });
-  const [isHovered, setIsHovered] = useState(false);
 
   function getDraggedPoint({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): PlanPoint {
     return translatePoint(pin.point, { x: absoluteX - dragOrigin.x, y: absoluteY - dragOrigin.y });
@@ -117,8 +111,11 @@ export function MovablePlanPin({
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    // A finger drags only the selected pin, so that a pan or a pinch cannot move another.
-    .enabled(pin.isSelected || isHovered || previewPoint !== null)
+    // Only a mouse drags an unselected pin, so that a pan or a pinch cannot move one.
+    .enabled(pin.isSelected || Platform.OS === 'web')
+    .onTouchesDown(({ pointerType }, stateManager) => {
+      if (!pin.isSelected && pointerType !== PointerType.MOUSE) stateManager.fail();
+    })
     // Below the thresholds of the plan's pan and the screen's scroll, so the drag wins.
     .minDistance(spacing.xs)
     .onBegin(({ absoluteX, absoluteY }) => setDragOrigin({ x: absoluteX, y: absoluteY }))
@@ -134,14 +131,9 @@ export function MovablePlanPin({
       pin={previewPoint ? { ...pin, point: previewPoint, isSelected: true } : pin}
       scaleStyle={scaleStyle}
     >
-      <GestureDetector gesture={drag}>
+      <GestureDetector gesture={drag} touchAction={pin.isSelected ? 'none' : 'pan-y'}>
         <View collapsable={false} {...(Platform.OS === 'web' && keyHandlers)}>
-          <PinButton
-            pin={pin}
-            onFocus={onFocus}
-            onHoverIn={() => setIsHovered(true)}
-            onHoverOut={() => setIsHovered(false)}
-          />
+          <PinButton pin={pin} onFocus={onFocus} />
         </View>
       </GestureDetector>
     </PinAnchor>
