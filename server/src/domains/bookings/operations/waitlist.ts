@@ -11,7 +11,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
-import { targetUsers } from '../../../socket/audience';
+import { targetManagers, targetUsers } from '../../../socket/audience';
 import { getBuildingRules } from '../../buildings/queries';
 import type { MembershipKey } from '../../members/queries';
 import { sendNotification } from '../../notifications/operations/send-notification';
@@ -53,6 +53,7 @@ async function deleteEntries(
     ...(await listWaitingUserIds(db, buildingId, dates)),
   ];
   publishEvent(targetUsers(userIds), 'waitlist:changed', { buildingId });
+  publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });
 }
 
 /** Returns undefined if no free space fits, or if a rule forbids the booking at present. */
@@ -149,6 +150,7 @@ export async function joinWaitlist(
 
   await upsertWaitlistEntry(db, entry);
   publishEvent(targetUsers([userId]), 'waitlist:changed', { buildingId });
+  publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });
   await serveWaitlist(transaction, buildingId);
   const ownEntries = await listOwnWaitlistEntries(db, owner, now);
   return ownEntries.find((ownEntry) => ownEntry.date === date) ?? null;
