@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
+import { addClosure } from '../support/closures';
 import { createBuilding } from '../support/factories';
 import { getParisRange } from '../support/time';
 import { advanceTime, fillField, openTab, pressButton, pressControl } from './support/actions';
@@ -72,7 +73,9 @@ test('the parking limit names the member who has reached it', async () => {
   await openAdminTile('Bookings');
   await pressControl('radio', 'Parking');
   await pressButton('Book for someone');
-  await pressButton(/Ravi Menon.*@/);
+  await fillField('Who is it for?', 'rav');
+  await advanceTime(SETTLE_TIME_MS);
+  await pressButton('Ravi Menon');
 
   await pressButton('Confirm');
 
@@ -92,7 +95,18 @@ test('the parking list finds a plate in any spacing and case', async () => {
   }
 });
 
-test("other members' names and plates are not stored on the device", async () => {
+test('the parking list includes a space that is held for a member', async () => {
+  const building = await openAdminTile('Parking today');
+
+  await act(async () => {
+    const { id: resourceId } = await building.addParkingSpace('P04');
+    await addClosure(building, { resourceId, reason: 'member', heldForUserId: building.ravi.id });
+  });
+
+  expect(await screen.findByText(/Held for Ravi Menon/)).toBeOnTheScreen();
+});
+
+test("drivers' names and plates are not stored on the device", async () => {
   const { device } = await openAdminTile('Parking today');
   await screen.findByText('P01 · AB-204-CD');
 

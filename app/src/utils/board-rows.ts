@@ -1,8 +1,9 @@
 import type { BoardBooking, BoardResource } from '@lintel/core/contract/board';
 import type { Booking } from '@lintel/core/contract/bookings';
+import type { Closure } from '@lintel/core/contract/closures';
 import type { Resource } from '@lintel/core/contract/resources';
+import { coversResource } from '@lintel/core/rules/closures';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import {
   isSameRange,
   parseIsoRange,
@@ -25,6 +26,8 @@ export interface BoardBlock extends TimeRange {
 
 export interface BoardRow extends ResourceSchedule {
   busyRanges: BoardBlock[];
+  /** For managers only: the records behind the resource's closed and held ranges. */
+  closures?: Closure[];
 }
 
 function compareRows({ resource: a }: BoardRow, { resource: b }: BoardRow): number {
@@ -35,10 +38,11 @@ export function listMemberBookings({ bookings, ...resource }: BoardResource): Me
   return bookings.map((booking) => ({ ...booking, ...parseUnixRange(booking.range), resource }));
 }
 
-/** Takes the bookings from `resources`, and the closures from `schedules`. */
+/** Takes the bookings from `resources`, and the closed times from `schedules`. */
 export function createManagerRows(
   resources: BoardResource[],
   schedules: ResourceSchedule[],
+  dayClosures: Closure[],
   viewerId: string,
 ): BoardRow[] {
   const scheduleById = new Map(schedules.map((schedule) => [schedule.resource.id, schedule]));
@@ -50,7 +54,8 @@ export function createManagerRows(
       ownBookingId: booking.userId === viewerId ? booking.id : undefined,
       booking,
     }));
-    return { resource, busyRanges, closedRanges, heldRanges };
+    const closures = dayClosures.filter((closure) => coversResource(closure, resource));
+    return { resource, busyRanges, closedRanges, heldRanges, closures };
   });
   return rows.sort(compareRows);
 }
@@ -70,19 +75,4 @@ export function createEmployeeRows(
     return { ...schedule, busyRanges };
   });
   return rows.sort(compareRows);
-}
-
-/** Also drops spaces, dots and dashes, which people put anywhere in a plate. */
-function normalizePlateText(text: string): string {
-  return normalizeSearchText(text).replace(/[\s.·_\u2010-\u2015-]/g, '');
-}
-
-export function matchesParkingSearch(
-  { plate, ownerName, resource }: MemberBooking,
-  search: string,
-): boolean {
-  const searchText = normalizePlateText(search);
-  return [plate ?? '', ownerName, resource.name].some((text) =>
-    normalizePlateText(text).includes(searchText),
-  );
 }

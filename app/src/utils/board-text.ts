@@ -1,8 +1,10 @@
+import type { Closure } from '@lintel/core/contract/closures';
 import { hasErrorCode } from '@lintel/core/contract/errors';
 import type { BoardScale } from '@lintel/core/rules/board-layout';
-import { hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
+import { hasOverlap, parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { t } from 'i18next';
 import type { BoardBlock, BoardRow } from './board-rows';
+import { formatClosureReason } from './closure-text';
 import { describeError } from './errors';
 import { formatTime, formatTimeRange } from './format-time';
 import { formatResourceDetails } from './resource-text';
@@ -10,6 +12,8 @@ import { joinDetails } from './text';
 
 export interface BoardClosure extends TimeRange {
   label: string;
+  /** Set if the viewer can manage the closure. */
+  record?: Closure;
 }
 
 /** The part of `range` that lies on `day`. An edge on another day is left out. */
@@ -53,17 +57,27 @@ export function formatRowDetails({ resource }: BoardRow): string {
 
 /** The closures, holds and closed hours of `row` that are visible on `scale`. */
 export function listBoardClosures(
-  { closedRanges, heldRanges }: BoardRow,
+  { closedRanges, heldRanges, closures }: BoardRow,
   scale: BoardScale,
 ): BoardClosure[] {
-  const closures = [
-    ...heldRanges.map((range) => ({ ...range, label: t('board.held') })),
-    ...closedRanges.map((range) => ({
-      ...range,
-      label: joinDetails(t(`closures.status.${range.reason}`), range.note),
-    })),
-  ];
-  return closures.filter((closure) => hasOverlap(closure, scale));
+  const labelledRanges = closedRanges.map((range) => ({
+    ...range,
+    label: formatClosureReason(range),
+  }));
+  const boardClosures = closures
+    ? [
+        ...labelledRanges.filter(({ reason }) => reason === 'outside_hours'),
+        ...closures.map((record) => ({
+          ...parseIsoRange(record),
+          label: formatClosureReason(record),
+          record,
+        })),
+      ]
+    : [...heldRanges.map((range) => ({ ...range, label: t('board.held') })), ...labelledRanges];
+  // A block's text is at its start, so a later block is drawn above an earlier one.
+  return boardClosures
+    .filter((closure) => hasOverlap(closure, scale))
+    .sort((a, b) => a.start.getTime() - b.start.getTime());
 }
 
 /** Like `describeError`, but a parking limit names the member who has reached it. */

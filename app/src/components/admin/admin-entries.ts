@@ -65,7 +65,9 @@ export const DAILY_LINKS: AdminLink[] = [
   { screen: 'ManagerBoard', labelKey: 'board.managerTitle', icon: 'calendar-number-outline' },
   { screen: 'ParkingList', labelKey: 'board.parkingList.title', icon: 'car-outline', tone: 'info' },
   { screen: 'Closures', labelKey: 'closures.title', icon: 'ban-outline', tone: 'danger' },
-  { screen: 'Activity', labelKey: 'activity.title', icon: 'time-outline', tone: 'warning' },
+  { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
+  { screen: 'FeedbackResults', labelKey: 'feedback.title', ...FEEDBACK_ICON },
+  { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
 ];
 
 /** The tiles under "Set up". */
@@ -73,11 +75,8 @@ export const SET_UP_LINKS: AdminLink[] = [
   { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },
   { screen: 'ManageServices', labelKey: 'services.title', icon: 'cafe-outline', tone: 'peach' },
   { screen: 'Zones', labelKey: 'zones.title', ...ZONE_ICON },
-  { screen: 'FeedbackResults', labelKey: 'feedback.title', ...FEEDBACK_ICON },
   { screen: 'Members', labelKey: 'members.title', icon: 'people-outline', tone: 'success' },
   { screen: 'FloorPlans', labelKey: 'floorPlans.title', icon: 'location-outline', tone: 'info' },
-  { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
-  { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
   {
     screen: 'BuildingSettings',
     labelKey: 'buildingSettings.tile',

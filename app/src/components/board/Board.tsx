@@ -1,3 +1,4 @@
+import type { Closure } from '@lintel/core/contract/closures';
 import { createBoardScale, proposeSlot } from '@lintel/core/rules/board-layout';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { listFilterOptions } from '../../utils/resource-filters';
 import { NoResources } from '../bookings/NoResources';
 import type { BookingTarget } from '../bookings/TargetFields';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
+import { ClosureSheet } from '../closures/ClosureSheet';
 import { ListScreen } from '../layout/ListScreen';
 import type { QueryState } from '../layout/QueryContent';
 import { ResourceFormSheet } from '../resources/ResourceFormSheet';
@@ -54,6 +56,7 @@ export function Board({
   const now = useNow();
   const { contentWidth } = useLayout();
   const [isAddingResource, setIsAddingResource] = useState(false);
+  const [openClosure, setOpenClosure] = useState<Closure>();
   const { date, today, type } = view;
 
   const allRows = query.data ?? [];
@@ -89,6 +92,7 @@ export function Board({
       row,
       axis,
       getBlockAction,
+      onOpenClosure: setOpenClosure,
       onBook: resource.active && date >= today ? bookSlot : undefined,
     };
   }
@@ -132,6 +136,9 @@ export function Board({
           getKey={({ resource }) => resource.id}
           renderCard={(row) => <BoardCard {...getRowProps(row)} />}
         />
+      )}
+      {openClosure && (
+        <ClosureSheet closure={openClosure} onClose={() => setOpenClosure(undefined)} />
       )}
       {isAddingResource && (
         <ResourceFormSheet type={type} onClose={() => setIsAddingResource(false)} />

@@ -1,8 +1,11 @@
-import type { LocalDate } from '@lintel/core/rules/building-time';
+import { getDayRange, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
 import { navigateTo } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
+import { ClosureFormSheet } from '../closures/ClosureFormSheet';
 import { BookingExportSheet } from '../csv-export/BookingExportSheet';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -30,7 +33,9 @@ interface BoardActionsProps {
 export function BoardActions({ date, onBook }: BoardActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact, contentWidth } = useLayout();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'export'>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | 'closure'>();
+  const { timezone } = useBuilding();
+  const isPastDate = date < getLocalDate(useNow(), timezone);
   const closeSheet = (): void => setOpenSheet(undefined);
   const actions: BoardAction[] = [
     {
@@ -43,6 +48,7 @@ export function BoardActions({ date, onBook }: BoardActionsProps): ReactNode {
       icon: 'download-outline',
       onPress: () => setOpenSheet('export'),
     },
+    { label: t('board.addClosure'), icon: 'ban-outline', onPress: () => setOpenSheet('closure') },
   ];
   const bookAction =
     onBook &&
@@ -78,6 +84,12 @@ export function BoardActions({ date, onBook }: BoardActionsProps): ReactNode {
       {openSheet === 'export' && (
         <BookingExportSheet
           initialPeriod={{ firstDate: date, lastDate: date }}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'closure' && (
+        <ClosureFormSheet
+          prefill={isPastDate ? undefined : { period: getDayRange(date, timezone) }}
           onClose={closeSheet}
         />
       )}

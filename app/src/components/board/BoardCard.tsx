@@ -12,6 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
 import { getRangeStyle } from './board-geometry';
 import { BoardTrack, type BoardRowProps } from './BoardTrack';
 import { BookingChip } from './BookingChip';
@@ -19,7 +20,13 @@ import { Hatching } from './Hatching';
 import { HourLabels } from './HourLabels';
 
 /** A resource on a narrow screen. Its blocks are too small to press, so they are repeated as chips. */
-export function BoardCard({ row, axis, onBook, getBlockAction }: BoardRowProps): ReactNode {
+export function BoardCard({
+  row,
+  axis,
+  onBook,
+  getBlockAction,
+  onOpenClosure,
+}: BoardRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { timezone } = useBuilding();
@@ -66,10 +73,17 @@ export function BoardCard({ row, axis, onBook, getBlockAction }: BoardRowProps):
         </BoardTrack>
         <HourLabels axis={axis} />
       </Column>
-      {closures.map((closure, index) => (
-        <Text key={index} variant="detail">
-          {joinDetails(closure.label, formatRangeOnDay(closure, axis.day, timezone))}
-        </Text>
+      {closures.map(({ record, ...closure }, index) => (
+        <Row key={index}>
+          <Column fills>
+            <Text variant="detail">
+              {joinDetails(closure.label, formatRangeOnDay(closure, axis.day, timezone))}
+            </Text>
+          </Column>
+          {record && (
+            <TextLink label={t('board.closureDetails')} onPress={() => onOpenClosure(record)} />
+          )}
+        </Row>
       ))}
       {blocks.length > 0 && (
         <Row gap="xs" wraps>

@@ -1,3 +1,4 @@
+import type { Closure } from '@lintel/core/contract/closures';
 import { fitSlotAround, getSlotFrom } from '@lintel/core/rules/board-layout';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
@@ -19,9 +20,10 @@ export interface BoardRowProps {
   onBook?: (slot?: TimeRange) => void;
   /** Returns undefined for a block that the viewer cannot open. */
   getBlockAction(block: BoardBlock): (() => void) | undefined;
+  onOpenClosure(closure: Closure): void;
 }
 
-interface BoardTrackProps extends Omit<BoardRowProps, 'getBlockAction'> {
+interface BoardTrackProps extends Pick<BoardRowProps, 'row' | 'axis' | 'onBook'> {
   style?: StyleProp<ViewStyle>;
   renderDraft(slot: TimeRange): ReactNode;
   /** Absolutely positioned blocks, which cover the surface. */

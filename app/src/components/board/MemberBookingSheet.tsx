@@ -1,4 +1,4 @@
-import { hasStarted } from '@lintel/core/rules/booking-rules';
+import { getEarliestStart, hasStarted } from '@lintel/core/rules/booking-rules';
 import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useBuilding } from '../../stores/building';
 import type { MemberBooking } from '../../utils/board-rows';
 import { formatDateAndTimeRange, formatDuration } from '../../utils/format-time';
 import { formatResourceDetails } from '../../utils/resource-text';
+import { ClosureFormSheet } from '../closures/ClosureFormSheet';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -23,12 +24,20 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const now = useNow();
-  const [action, setAction] = useState<'move' | 'cancel'>();
+  const [action, setAction] = useState<'move' | 'cancel' | 'hold'>();
   const { booking, onClose } = props;
-  const { resource, ownerName, title, plate } = booking;
+  const { resource, userId, ownerName, title, plate, end } = booking;
+  const isRunningParking = resource.type === 'parking' && hasStarted(booking, now) && now < end;
 
   if (action === 'move') return <MoveMemberBookingSheet {...props} />;
   if (action === 'cancel') return <CancelMemberBookingSheet {...props} />;
+  if (action === 'hold' && userId) {
+    const prefill = {
+      heldFor: { id: userId, displayName: ownerName },
+      period: { start: getEarliestStart(now), end },
+    };
+    return <ClosureFormSheet prefill={prefill} onClose={onClose} />;
+  }
   return (
     <Sheet
       leading={<Avatar name={ownerName} />}
@@ -55,6 +64,13 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
           />
         )}
       </RowGroup>
+      {isRunningParking && userId !== null && (
+        <Button
+          variant="outline"
+          label={t('board.giveAnotherSpace')}
+          onPress={() => setAction('hold')}
+        />
+      )}
       {hasStarted(booking, now) ? (
         <Text variant="detail" isCentered>
           {t('board.started')}

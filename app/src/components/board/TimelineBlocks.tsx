@@ -1,3 +1,4 @@
+import type { Closure } from '@lintel/core/contract/closures';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -101,19 +102,38 @@ export function BookingBlock({ axis, block, resourceName, onPress }: BookingBloc
   );
 }
 
+interface ClosureBlockProps {
+  axis: BoardAxis;
+  closure: BoardClosure;
+  resourceName: string;
+  onOpen(record: Closure): void;
+}
+
 export function ClosureBlock({
   axis,
   closure,
-}: {
-  axis: BoardAxis;
-  closure: BoardClosure;
-}): ReactNode {
+  resourceName,
+  onOpen,
+}: ClosureBlockProps): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={[styles.block, getRangeStyle(axis, closure), styles.closed]}>
+  const { timezone } = useBuilding();
+  const { label, record } = closure;
+  const frameStyle = [styles.block, getRangeStyle(axis, closure), styles.closed];
+  const content = (
+    <>
       <Hatching />
-      <BlockText axis={axis} range={closure} title={closure.label} color="neutral" />
-    </View>
+      <BlockText axis={axis} range={closure} title={label} color="neutral" />
+    </>
+  );
+  if (!record) return <View style={[frameStyle, styles.inert]}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={[label, formatRangeOnDay(closure, axis.day, timezone), resourceName].join(', ')}
+      onPress={() => onOpen(record)}
+      style={frameStyle}
+    >
+      {content}
+    </Touchable>
   );
 }
 
@@ -142,7 +162,9 @@ const useStyles = defineStyles(({ colors }) => ({
   booked: { backgroundColor: colors.accentWash },
   own: { backgroundColor: colors.accent },
   taken: { backgroundColor: colors.neutralWash },
-  closed: { backgroundColor: colors.inset, pointerEvents: 'none' },
+  closed: { backgroundColor: colors.inset },
+  // A member can book the time that is held for them.
+  inert: { pointerEvents: 'none' },
   draft: {
     borderWidth: 2,
     borderStyle: 'dashed',

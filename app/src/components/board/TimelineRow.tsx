@@ -29,6 +29,7 @@ export function TimelineRow({
   axis,
   onBook,
   getBlockAction,
+  onOpenClosure,
   isLast,
 }: BoardRowProps & { isLast: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +68,13 @@ export function TimelineRow({
         renderDraft={(slot) => <DraftBlock axis={axis} slot={slot} />}
       >
         {listBoardClosures(row, axis).map((closure, index) => (
-          <ClosureBlock key={index} axis={axis} closure={closure} />
+          <ClosureBlock
+            key={index}
+            axis={axis}
+            closure={closure}
+            resourceName={name}
+            onOpen={onOpenClosure}
+          />
         ))}
         {row.busyRanges
           .filter((block) => hasOverlap(block, axis))

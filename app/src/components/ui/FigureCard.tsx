@@ -9,13 +9,15 @@ interface FigureCardProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   value: string;
   /** Continues `value` as one phrase: "64%", "of room hours booked". */
   label: string;
+  /** For a card that is too narrow for both the icon and the value. */
+  hidesIcon?: boolean;
 }
 
-export function FigureCard({ icon, tone, value, label }: FigureCardProps): ReactNode {
+export function FigureCard({ icon, tone, value, label, hidesIcon }: FigureCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Row accessible>
-        <IconTile icon={icon} tone={tone} />
+        {!hidesIcon && <IconTile icon={icon} tone={tone} />}
         <Column gap="none" fills>
           <Text variant="heading">{value}</Text>
           <Text variant="detail">{label}</Text>

@@ -38,6 +38,9 @@ export const board = {
     done: '{{resource}} is booked for {{name}}',
   },
   started: "It has started, so it can't be moved or cancelled.",
+  addClosure: 'Add closure',
+  closureDetails: 'Details',
+  giveAnotherSpace: 'Give another space',
   moreActions: 'More actions',
   reason: { label: 'Reason', hint: '{{name}} will see this.' },
   move: {
@@ -56,7 +59,7 @@ export const board = {
     search: 'Search by plate, name or space',
     count_one: '{{count}} booking',
     count_other: '{{count}} bookings',
-    open: "Open {{name}}'s booking",
+    open: 'Details of {{space}}, {{name}}',
     noPlate: 'No plate given',
     columns: { plate: 'Plate', space: 'Space', driver: 'Driver', time: 'Time' },
     empty: {

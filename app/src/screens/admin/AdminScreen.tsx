@@ -13,6 +13,7 @@ import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useNow } from '../../hooks/useNow';
 import { useMemberCounts } from '../../services/members';
+import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 
 export function AdminScreen(): ReactNode {
@@ -42,7 +43,10 @@ export function AdminScreen(): ReactNode {
           </Section>
         </>
         <>
-          <Section title={t('admin.daily')}>
+          <Section
+            title={t('admin.daily')}
+            action={{ label: t('activity.title'), onPress: () => navigateTo('Activity') }}
+          >
             <AdminTiles links={DAILY_LINKS} />
           </Section>
           <Section title={t('admin.setUp')}>

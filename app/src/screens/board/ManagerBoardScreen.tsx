@@ -1,3 +1,4 @@
+import { getDayRange } from '@lintel/core/rules/building-time';
 import { isFree } from '@lintel/core/rules/schedules';
 import { DEFAULT_HOURS, getDefaultSlot } from '@lintel/core/rules/slots';
 import { useState, type ReactNode } from 'react';
@@ -10,10 +11,12 @@ import {
 } from '../../components/board/BookForMemberSheet';
 import { DayFigures } from '../../components/board/DayFigures';
 import { MemberBookingSheet } from '../../components/board/MemberBookingSheet';
+import { combineQueries } from '../../components/layout/combine-queries';
 import { useBoardView } from '../../hooks/useBoardView';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBoard } from '../../services/board';
+import { useClosures } from '../../services/closures';
 import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
@@ -35,11 +38,13 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
 
   const boardQuery = useBoard(building, type, date);
   const scheduleQuery = useSchedules(building, type, date);
+  const closureQuery = useClosures(building.id, getDayRange(date, building.timezone));
   const rows =
     boardQuery.data &&
     scheduleQuery.data &&
-    createManagerRows(boardQuery.data, scheduleQuery.data, user.id);
-  const query = boardQuery.isSuccess ? scheduleQuery : boardQuery;
+    closureQuery.data &&
+    createManagerRows(boardQuery.data, scheduleQuery.data, closureQuery.data, user.id);
+  const query = combineQueries([boardQuery, scheduleQuery, closureQuery], rows);
 
   const slot = getDefaultSlot(
     date < today ? today : date,
@@ -56,7 +61,7 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
         title={t('board.managerTitle')}
         parent="Admin"
         view={view}
-        query={{ ...query, data: rows }}
+        query={query}
         actions={
           <BoardActions
             date={date}

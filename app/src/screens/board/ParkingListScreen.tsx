@@ -3,6 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberBookingSheet } from '../../components/board/MemberBookingSheet';
 import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
+import { ClosureSheet } from '../../components/closures/ClosureSheet';
+import { combineQueries } from '../../components/layout/combine-queries';
 import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
 import { ResourceIcon } from '../../components/resources/ResourceIcon';
 import { Card } from '../../components/ui/Card';
@@ -13,34 +15,34 @@ import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { useNow } from '../../hooks/useNow';
 import { useBoard } from '../../services/board';
+import { useClosures } from '../../services/closures';
 import { useBuilding } from '../../stores/building';
-import {
-  listMemberBookings,
-  matchesParkingSearch,
-  type MemberBooking,
-} from '../../utils/board-rows';
 import { formatRangeOnDay } from '../../utils/board-text';
 import { formatDate } from '../../utils/format-time';
+import {
+  listParkingEntries,
+  matchesParkingSearch,
+  type ParkingEntry,
+} from '../../utils/parking-list';
 import { formatFloor } from '../../utils/resource-text';
-import { compareNames, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 
 export function ParkingListScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
+  const { timezone } = building;
   const now = useNow();
-  const today = getLocalDate(now, building.timezone);
-  const query = useBoard(building, 'parking', today);
   const [search, setSearch] = useState('');
-  const [openBooking, setOpenBooking] = useState<MemberBooking>();
-  const bookings = query.data
-    ?.flatMap(listMemberBookings)
-    .sort((a, b) => compareNames(a.resource.name, b.resource.name));
+  const [openEntry, setOpenEntry] = useState<ParkingEntry>();
 
-  function formatHours(booking: MemberBooking): string {
-    return formatRangeOnDay(booking, getDayRange(today, building.timezone), building.timezone);
-  }
+  const today = getLocalDate(now, timezone);
+  const day = getDayRange(today, timezone);
+  const boardQuery = useBoard(building, 'parking', today);
+  const closureQuery = useClosures(building.id, day);
+  const entries =
+    boardQuery.data && closureQuery.data && listParkingEntries(boardQuery.data, closureQuery.data);
 
-  const columns: ListColumn<MemberBooking>[] = [
+  const columns: ListColumn<ParkingEntry>[] = [
     {
       title: t('board.parkingList.columns.space'),
       weight: 2,
@@ -55,33 +57,33 @@ export function ParkingListScreen(): ReactNode {
     {
       title: t('board.parkingList.columns.plate'),
       weight: 2,
-      renderCell: ({ plate }) =>
+      renderCell: ({ plate, booking }) =>
         plate ? (
           <Text variant="strong">{plate}</Text>
         ) : (
-          <Text color="secondary">{t('board.parkingList.noPlate')}</Text>
+          booking && <Text color="secondary">{t('board.parkingList.noPlate')}</Text>
         ),
     },
     {
       title: t('board.parkingList.columns.driver'),
       weight: 3,
-      renderCell: ({ ownerName }) => <Text numberOfLines={2}>{ownerName}</Text>,
+      renderCell: ({ driver }) => <Text numberOfLines={2}>{driver}</Text>,
     },
     {
       title: t('board.parkingList.columns.time'),
       weight: 2,
-      renderCell: (booking) => <Text>{formatHours(booking)}</Text>,
+      renderCell: (entry) => <Text>{formatRangeOnDay(entry, day, timezone)}</Text>,
     },
     {
       title: '',
       weight: 1,
       alignsEnd: true,
-      renderCell: (booking) => (
+      renderCell: (entry) => (
         <IconButton
           icon="chevron-forward"
           isPlain
-          label={t('board.parkingList.open', { name: booking.ownerName })}
-          onPress={() => setOpenBooking(booking)}
+          label={t('board.parkingList.open', { space: entry.resource.name, name: entry.driver })}
+          onPress={() => setOpenEntry(entry)}
         />
       ),
     },
@@ -91,10 +93,7 @@ export function ParkingListScreen(): ReactNode {
     <>
       <ListScreen
         title={t('board.parkingList.title')}
-        subtitle={joinDetails(
-          formatDate(today, 'shortDate'),
-          bookings && t('board.parkingList.count', { count: bookings.length }),
-        )}
+        subtitle={formatDate(today, 'longDate')}
         parent="Admin"
         controls={
           <>
@@ -106,24 +105,21 @@ export function ParkingListScreen(): ReactNode {
             <TimeZoneNote instants={[now]} />
           </>
         }
-        query={query}
-        items={bookings?.filter((booking) => matchesParkingSearch(booking, search))}
+        query={combineQueries([boardQuery, closureQuery], entries)}
+        items={entries?.filter((entry) => matchesParkingSearch(entry, search))}
         getKey={({ id }) => id}
-        renderCard={(booking) => (
-          <Card onPress={() => setOpenBooking(booking)}>
+        renderCard={(entry) => (
+          <Card onPress={() => setOpenEntry(entry)}>
             <ItemSummary
               leading={<ResourceIcon type="parking" />}
-              title={joinDetails(
-                booking.resource.name,
-                booking.plate ?? t('board.parkingList.noPlate'),
-              )}
-              detail={joinDetails(formatHours(booking), booking.ownerName)}
+              title={joinDetails(entry.resource.name, entry.plate)}
+              detail={joinDetails(formatRangeOnDay(entry, day, timezone), entry.driver)}
             />
           </Card>
         )}
         tableColumns={columns}
         emptyState={
-          bookings?.length ? (
+          entries?.length ? (
             <NoSearchResults />
           ) : (
             <EmptyState
@@ -135,8 +131,11 @@ export function ParkingListScreen(): ReactNode {
           )
         }
       />
-      {openBooking && (
-        <MemberBookingSheet booking={openBooking} onClose={() => setOpenBooking(undefined)} />
+      {openEntry?.booking && (
+        <MemberBookingSheet booking={openEntry.booking} onClose={() => setOpenEntry(undefined)} />
+      )}
+      {openEntry?.hold && (
+        <ClosureSheet closure={openEntry.hold} onClose={() => setOpenEntry(undefined)} />
       )}
     </>
   );
