@@ -4,6 +4,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { buildServer } from './build-server';
 import { createLogger, describeRootCause } from './logging';
+import { isOutageError } from './outage';
 import { parseSettings, SettingsError } from './settings';
 import { prepareDatabase, prepareDirectory, startListening } from './startup';
 
@@ -54,4 +55,10 @@ function exitWithError(error: unknown): never {
 
 // Node's own report would print the error's message, which can quote personal data.
 process.on('uncaughtException', exitWithError);
+// The job queue does not await the query that stores a job's result. If an outage fails that
+// query, the job is unlocked and repeated.
+process.on('unhandledRejection', (error) => {
+  if (!isOutageError(error)) exitWithError(error);
+  logger.warn({ error }, 'Background query failed');
+});
 await runServer().catch(exitWithError);

@@ -24,6 +24,7 @@ const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
   [HttpStatusCode.Forbidden]: 'not_found',
   [HttpStatusCode.NotFound]: 'not_found',
   [HttpStatusCode.TooManyRequests]: 'try_later',
+  [HttpStatusCode.ServiceUnavailable]: 'unavailable',
 };
 
 interface LocalFileOptions {

@@ -19,6 +19,7 @@ const STATUS_BY_CODE = {
   unsupported_type: 415,
   try_later: 429,
   internal_error: 500,
+  unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE | DeclaredErrorCode;

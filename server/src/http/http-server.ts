@@ -2,11 +2,14 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import { registerErrorHandler, sendErrorResponse } from './error-handler';
+import { registerErrorHandler, rejectUnparsedRequest, sendErrorResponse } from './error-handler';
 import { registerGracefulClose } from './graceful-close';
 import type { ProxyTrust } from './proxy-trust';
 import { registerHttpsCheck, registerSecurityHeaders } from './security';
 import { registerWebApp } from './web-app';
+
+/** The time allowed for receiving a request: enough for the largest upload at 35 kB/s. */
+const REQUEST_TIMEOUT_MS = 600_000;
 
 export interface HttpOptions {
   /** PEM text. */
@@ -51,7 +54,9 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const http: FastifyInstance = fastify({
     https: tls ?? null,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy,
+    clientErrorHandler: rejectUnparsedRequest,
     // The router reports a malformed URL here, not to the error handler.
     frameworkErrors: (error, _request, reply) => void sendErrorResponse(reply, error),
   });

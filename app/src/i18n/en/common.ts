@@ -89,5 +89,6 @@ export const commonErrors = {
   signed_out: "You've been signed out.",
   too_large: 'This is too large to send.',
   try_later: 'Try again later',
+  unavailable: 'Lintel is unavailable at the moment. Please try again shortly.',
   unsupported_type: "This type of file isn't supported.",
 };

@@ -40,6 +40,7 @@ export function startOutboxWorker(): Unsubscribe {
   /** Returns undefined for an error after which the item should be sent again. */
   function classifyError(error: unknown): ErrorBody | undefined {
     if (error instanceof ConnectionError || hasErrorCode(error, 'signed_out')) return undefined;
+    if (hasErrorCode(error, 'unavailable')) return undefined;
     if (error instanceof ApiError && error.status < 500) return error.toJSON();
     reportUnexpectedError(error);
     internalErrorCount += 1;

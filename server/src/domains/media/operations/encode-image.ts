@@ -6,6 +6,7 @@ import {
   type MediaPurpose,
 } from '@lintel/core/contract/media';
 import sharp, { type Sharp } from 'sharp';
+import { OutageError } from '../../../outage';
 
 /** Admits the output of a 50-megapixel camera, 8192 × 6144. */
 const MAX_INPUT_PIXELS = 51_000_000;
@@ -40,7 +41,8 @@ function convertToJpeg(image: Sharp, quality: number): Sharp {
 }
 
 function rethrowImageError(error: Error): never {
-  if (IO_ERROR_MESSAGE.test(error.message)) throw error;
+  if (IO_ERROR_MESSAGE.test(error.message))
+    throw new OutageError('An image file cannot be read or written', { cause: error });
   throw new ApiError('unsupported_type', 'file is a damaged or incomplete image');
 }
 
