@@ -4,6 +4,7 @@ import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
 import type { MembershipStatus, Role } from '@lintel/core/contract/members';
 import { idSchema } from '@lintel/core/contract/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { consumeCallLimits } from './call-limits';
 import type { Database, ServerContext } from './context';
 import { hashToken } from './crypto';
 import { definePreparedQuery } from './db/prepared-query';
@@ -123,6 +124,7 @@ export async function authorizeCall(
     accessToken,
     { field, id },
   );
+  await consumeCallLimits(procedure, userId);
   if (procedure.access === 'session') return { userId, sessionId };
 
   if (deletionRequestedAt)

@@ -1,7 +1,7 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { getTableName, inArray, lt, sql } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext, Transaction } from './context';
 import { computeKeyedHash } from './crypto';
 import { rateLimits } from './db/tables';
@@ -30,14 +30,13 @@ function hashSubject({ config }: Pick<ServerContext, 'config'>, subject: string)
   return computeKeyedHash(config.secretKey, 'rate-limit', subject);
 }
 
-/** Counts one attempt by `subject`, and throws `try_later` beyond the limit. */
-export async function consumeRateLimit(
-  context: ServerContext,
+async function consumeAttempt(
+  limiter: RateLimiterPostgres | RateLimiterMemory,
   limit: RateLimit,
-  subject: string,
+  key: string,
 ): Promise<void> {
   try {
-    await createLimiter(context, limit).consume(hashSubject(context, subject));
+    await limiter.consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError(
@@ -48,6 +47,27 @@ export async function consumeRateLimit(
       },
     );
   }
+}
+
+/** Counts one attempt by `subject`, and throws `try_later` beyond the limit. */
+export function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  return consumeAttempt(createLimiter(context, limit), limit, hashSubject(context, subject));
+}
+
+const memoryLimiterByLimit = new Map<RateLimit, RateLimiterMemory>();
+
+/** Like `consumeRateLimit`, but counts in this process's memory. */
+export function consumeProcessRateLimit(limit: RateLimit, subject: string): Promise<void> {
+  let limiter = memoryLimiterByLimit.get(limit);
+  if (!limiter) {
+    limiter = new RateLimiterMemory({ points: limit.maxAttempts, duration: limit.windowSeconds });
+    memoryLimiterByLimit.set(limit, limiter);
+  }
+  return consumeAttempt(limiter, limit, subject);
 }
 
 /** Takes back one attempt, for limits that count only failures. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   socketCommands,
   type SocketCommandName,
@@ -6,10 +7,13 @@ import {
 import type { Procedure } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput, type ErrorBody } from '@lintel/core/contract/errors';
 import type { Handlers } from '@lintel/core/contract/handlers';
+import { secondsInMinute } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { authenticateToken, authorizeCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
+import { createServerError } from '../outage';
+import { consumeProcessRateLimit, type RateLimit } from '../rate-limit';
 import { getUserRoom } from './audience';
 import type { ClientSocket, SocketContext, SocketServer } from './types';
 
@@ -18,6 +22,13 @@ type UntypedHandler = (context: SocketContext, caller: unknown, input: unknown) 
 const payloadSchema = z.looseObject({});
 
 const MAX_PENDING_COMMANDS = 1000;
+const MAX_SOCKETS_PER_USER = 100;
+
+const PACKETS_PER_CONNECTION: RateLimit = {
+  name: 'socket_packets',
+  maxAttempts: 6000,
+  windowSeconds: secondsInMinute,
+};
 
 const QUEUE_FULL_ERROR: ErrorBody = {
   code: 'try_later',
@@ -27,7 +38,15 @@ const QUEUE_FULL_ERROR: ErrorBody = {
 function createErrorBody({ logger }: ServerContext, error: unknown): ErrorBody {
   if (error instanceof ApiError) return error.toJSON();
   logger.error({ error }, 'Socket call failed');
-  return { code: 'internal_error', message: 'The server failed to handle the event' };
+  return createServerError(error).toJSON();
+}
+
+/** Counts below Socket.IO, so that handshakes and unknown events count too. */
+function limitPacketRate(connection: ClientSocket['conn']): void {
+  const connectionId = randomUUID();
+  connection.on('message', () => {
+    consumeProcessRateLimit(PACKETS_PER_CONNECTION, connectionId).catch(() => connection.close());
+  });
 }
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
@@ -35,6 +54,9 @@ async function authenticateSocket(context: ServerContext, socket: ClientSocket):
   const accessToken =
     typeof auth.token === 'string' ? auth.token : (parseBearerToken(headers.authorization) ?? '');
   const { userId, sessionId, expiresAt } = await authenticateToken(context, accessToken);
+  const socketCount = socket.nsp.adapter.rooms.get(getUserRoom(userId))?.size ?? 0;
+  if (socketCount >= MAX_SOCKETS_PER_USER)
+    throw new ApiError('try_later', `The user has ${MAX_SOCKETS_PER_USER} open sockets`);
   socket.data = { userId, sessionId, expiresAt, accessToken };
 }
 
@@ -59,6 +81,8 @@ export function acceptConnections(
   context: ServerContext,
   handlers: Handlers<SocketContext, SocketCommands>,
 ): void {
+  io.engine.on('connection', limitPacketRate);
+
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(
       () => next(),
@@ -81,7 +105,10 @@ export function acceptConnections(
     const enqueueCommand = pLimit(1);
     for (const [name, command] of Object.entries<Procedure>(socketCommands)) {
       const handler = handlers[name as SocketCommandName] as UntypedHandler;
-      socket.on(name, async (payload: unknown, acknowledge?: (result: object) => void) => {
+      socket.on(name, async (...eventArguments: unknown[]) => {
+        // The callback comes last, however many payloads the client sent.
+        const [payload] = eventArguments;
+        const acknowledge = eventArguments.at(-1);
         const result =
           enqueueCommand.pendingCount < MAX_PENDING_COMMANDS
             ? await enqueueCommand(
