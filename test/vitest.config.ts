@@ -6,7 +6,7 @@ export default defineConfig({
     globalSetup: './support/global-setup.ts',
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
-    // A server holds up to 12 connections, and a stock PostgreSQL allows 100.
+    // A server holds up to 13 connections, and a stock PostgreSQL allows 100.
     maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,

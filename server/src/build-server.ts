@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { createPool, getDatabase } from './db/connection';
+import { startConnectionMonitor } from './db/connection-monitor';
 import { commandHandlers, endpointHandlers } from './handlers';
 import { createHttpServer, type HttpOptions } from './http/http-server';
 import { registerRoutes } from './http/routes';
@@ -8,7 +9,8 @@ import { jobHandlers } from './jobs';
 import { startWorker } from './queue/worker';
 import { acceptConnections } from './socket/connections';
 import { createEventBus } from './socket/event-bus';
-import { ADAPTER_POOL_SIZE, createSocketServer } from './socket/socket-server';
+import { RELAY_POOL_SIZE } from './socket/relay';
+import { createSocketServer } from './socket/socket-server';
 import { replayLedger } from './workflows/deletion/replay-ledger';
 
 const POOL_SIZE = 10;
@@ -32,13 +34,20 @@ export async function buildServer({
   mailer,
   ...httpOptions
 }: ServerOptions): Promise<Server> {
-  const pool = createPool(config.databaseUrl, POOL_SIZE, logger);
-  const adapterPool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE, logger);
+  const monitor = startConnectionMonitor(config.databaseUrl, logger);
+  const pool = createPool(config.databaseUrl, POOL_SIZE, logger, {
+    stream: monitor.createSocket,
+    // PostgreSQL then releases the locks of a process that is frozen or unreachable.
+    onConnect: (client) => client.query(`SET idle_in_transaction_session_timeout = '30s'`),
+  });
+  const relayPool = createPool(config.databaseUrl, RELAY_POOL_SIZE, logger, {
+    stream: monitor.createSocket,
+  });
   const db = getDatabase(pool);
 
   const http = await createHttpServer(httpOptions, logger);
-  const io = createSocketServer(http.server, adapterPool, logger, httpOptions.trustProxy);
-  const eventBus = createEventBus(io, db, logger);
+  const io = createSocketServer(http.server, httpOptions.trustProxy);
+  const eventBus = await createEventBus(io, db, relayPool, logger);
   const context: ServerContext = {
     config,
     clock,
@@ -62,8 +71,9 @@ export async function buildServer({
       io.engine.close();
       await Promise.all([http.close(), worker.stop()]);
       await io.close();
-      await eventBus.drainEvents();
-      await Promise.all([pool.end(), adapterPool.end()]);
+      await eventBus.stop();
+      await Promise.all([pool.end(), relayPool.end()]);
+      await monitor.stop();
     },
   };
 }
