@@ -6,9 +6,10 @@ import type { ApiClient } from '../../support/api-client';
 import { createBuilding } from '../../support/factories';
 import { setUpServer } from '../../support/set-up-server';
 import { connectSocket } from '../../support/socket-client';
-import { insertTestMember, insertTestUser } from '../../support/stored-users';
+import { insertTestUser } from '../../support/stored-users';
 import {
   addMemberships,
+  createPermittedCaller,
   createSharedCallers,
   markAwaitingDeletion,
   type SharedCallers,
@@ -62,16 +63,10 @@ beforeAll(async () => {
   shared = await createSharedCallers(server);
 });
 
-function createPermittedCaller(buildingId: string, allowed: AllowedCallers) {
-  if (allowed === 'managers') return insertTestMember(server, buildingId, { role: 'manager' });
-  if (allowed === 'members') return insertTestMember(server, buildingId);
-  return insertTestUser(server);
-}
-
 async function prepareSample(sample: AccessSample) {
   const building = await createBuilding(server, {}, await insertTestUser(server));
   await addMemberships(server, building.buildingId, shared.callers);
-  const caller = await createPermittedCaller(building.buildingId, sample.allowed);
+  const caller = await createPermittedCaller(server, building.buildingId, sample.allowed);
   const input = await sample.createInput({ ...building, server, caller });
   if (sample.allowed === 'signed_in_or_awaiting_deletion')
     await markAwaitingDeletion(server, caller.id);

@@ -1,8 +1,9 @@
 import { updateUser } from '@lintel/server/domains/accounts/queries';
 import { createApiClient } from '../../support/api-client';
 import { createBuilding } from '../../support/factories';
-import { insertTestUser, setMembership } from '../../support/stored-users';
+import { insertTestMember, insertTestUser, setMembership } from '../../support/stored-users';
 import type { TestServer } from '../../support/test-server';
+import type { AllowedCallers } from './sample';
 
 export type SharedCallers = Awaited<ReturnType<typeof createSharedCallers>>;
 export type CallerName = keyof SharedCallers['callers'] | 'manager';
@@ -10,6 +11,16 @@ export type CallerName = keyof SharedCallers['callers'] | 'manager';
 /** Leaves the user's session open, like that of someone who signs in again after the request. */
 export async function markAwaitingDeletion({ context, clock }: TestServer, userId: string) {
   await updateUser(context.db, userId, { deletionRequestedAt: clock.now() });
+}
+
+export function createPermittedCaller(
+  server: TestServer,
+  buildingId: string,
+  allowed: AllowedCallers,
+) {
+  if (allowed === 'managers') return insertTestMember(server, buildingId, { role: 'manager' });
+  if (allowed === 'members') return insertTestMember(server, buildingId);
+  return insertTestUser(server);
 }
 
 /** The callers whose calls are refused. They change nothing, so all samples share them. */
