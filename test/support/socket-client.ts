@@ -1,14 +1,18 @@
 import type { SocketEventName, SocketEvents } from '@lintel/core/contract/api';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
-import type { ApiClient } from './api-client';
+import type { ApiClient, Backend } from './api-client';
 
 /** Connects as `user` until the test ends, recording every event. Rejects if the server refuses. */
-export async function connectSocket(server: { url: string }, user: Pick<ApiClient, 'tokens'>) {
+export async function connectSocket(
+  server: Partial<Backend> & { url: string },
+  user: Pick<ApiClient, 'tokens'>,
+) {
   const socket = io(server.url, {
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
+    ca: server.axiosConfig?.httpsAgent?.options.ca,
     auth: { token: user.tokens.accessToken },
   });
   onTestFinished(() => void socket.disconnect());

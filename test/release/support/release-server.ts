@@ -58,5 +58,11 @@ export async function startReleaseServer(installation: Installation, overrides: 
     httpsAgent: new Agent({ ca: installation.certificate.cert, keepAlive: true }),
   };
   const http = axios.create({ ...axiosConfig, validateStatus: null, maxRedirects: 0 });
-  return { ...script, url, axiosConfig, http };
+
+  /** Signals Node itself, because npm cannot forward SIGKILL. */
+  function kill() {
+    process.kill(Number(/"pid":(\d+)/.exec(script.getOutput())![1]), 'SIGKILL');
+    return script.result;
+  }
+  return { ...script, url, axiosConfig, http, kill };
 }
