@@ -31,6 +31,7 @@ for (const [size, options] of Object.entries({ phone: {}, desktop: DESKTOP })) {
 
     await expect(page).toHaveURL(/admin\/resources\?type=office$/);
     await expect(page.getByText('Desk 1', { exact: true })).toBeVisible();
+    await expect(page.getByText('Desk 100'), 'The list stays virtualized').toHaveCount(0);
     expect((await manager.call('listResources', { buildingId })).items).toHaveLength(100);
   });
 }
