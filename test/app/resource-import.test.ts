@@ -8,6 +8,8 @@ import { fillField, openTab, pressButton, pressControl } from './support/actions
 import { pickDate } from './support/date-picker';
 import { renderAppAs } from './support/render-app';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
 async function openResources() {
   const backend = createFakeBackend();
   const { buildingId, manager, addParkingSpace } = await createBuilding(backend);

@@ -3,6 +3,7 @@ import type { FakeCommandHandlers, FakeHandlers, ScopeResolvers } from './contex
 import { fakeAccountSecurityHandlers } from './domains/account-security';
 import { fakeAccountHandlers } from './domains/accounts';
 import { fakeBoardHandlers } from './domains/board';
+import { fakeBookingExportHandlers } from './domains/booking-export';
 import {
   fakeBookingHandlers,
   fakeBookingScopes,
@@ -65,6 +66,7 @@ export const endpointHandlers: FakeHandlers<Endpoints> = {
   ...fakeClosureHandlers,
   ...fakeBoardHandlers,
   ...fakeTimeZoneHandlers,
+  ...fakeBookingExportHandlers,
 };
 
 export const commandHandlers: FakeCommandHandlers<SocketCommands> = {
