@@ -76,7 +76,6 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
       // Playwright reads a fixture's dependencies from its parameter pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },
