@@ -60,7 +60,7 @@ export async function createHttpServer(
     // The router reports a malformed URL here, not to the error handler.
     frameworkErrors: (error, _request, reply) => void sendErrorResponse(reply, error),
   });
-  await registerSecurityHeaders(http, sentryOrigin);
+  registerSecurityHeaders(http, sentryOrigin);
   if (trustProxy) registerHttpsCheck(http, trustProxy);
   await http.register(cookie);
   if (corsOrigin) {

@@ -1,17 +1,18 @@
-import helmet from '@fastify/helmet';
 import { endpoints } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { isHttpsRequest, type ProxyTrust } from './proxy-trust';
 
 // Photos and documents are fetched with the bearer token and then shown from blob URLs.
 const BLOB_SOURCES = ["'self'", 'blob:', 'data:'];
 
-export async function registerSecurityHeaders(
+export function registerSecurityHeaders(
   http: FastifyInstance,
   sentryOrigin: string | undefined,
-): Promise<void> {
-  await http.register(helmet, {
+): void {
+  // Built once here; @fastify/helmet would rebuild and validate the policy on every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         connectSrc: sentryOrigin ? [...BLOB_SOURCES, sentryOrigin] : BLOB_SOURCES,
@@ -23,6 +24,9 @@ export async function registerSecurityHeaders(
         styleSrc: ["'self'", "'unsafe-inline'"],
       },
     },
+  });
+  http.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { listenToChannel, notifyChannel } from '../db/channel';
@@ -11,6 +12,8 @@ export const RELAY_POOL_SIZE = 2;
 
 const CHANNEL = 'lintel_events';
 const HEARTBEAT_INTERVAL_MS = 1000;
+/** Under load, the events of this interval share one NOTIFY. */
+const MIN_SEND_INTERVAL_MS = 10;
 
 interface RelayMessage extends RelayHeader {
   events: EventEnvelope[];
@@ -76,7 +79,7 @@ export async function startRelay(
       eventOffset += events.length;
       await notifyChannel(pool, CHANNEL, JSON.stringify(message));
     }
-    lastSend = lastSend.then(sendMessage).catch(logError);
+    lastSend = lastSend.then(sendMessage).then(() => sleep(MIN_SEND_INTERVAL_MS), logError);
   }
 
   await startListening();
