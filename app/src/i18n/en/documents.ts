@@ -4,7 +4,7 @@ export const documents = {
   all: 'All documents',
   showAll: 'Show all',
   search: 'Search by title',
-  offline: "You're offline. Downloaded documents still open.",
+  offline: "You're offline. Downloads still open.",
   pdf: 'PDF',
   image: 'Image',
   kilobytes: '{{size}} kB',

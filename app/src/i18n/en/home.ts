@@ -4,8 +4,8 @@ export const home = {
   quickActions: 'Quick actions',
   greeting: {
     morning: 'Good morning, {{name}}',
-    // "Good afternoon" and a name do not fit on one line of a phone.
-    afternoon: 'Hello, {{name}}',
+    // Also for afternoons: "Good afternoon" and a name do not fit on one line of a phone.
+    short: 'Hello, {{name}}',
     evening: 'Good evening, {{name}}',
   },
   roomNow: 'Room now',

@@ -23,12 +23,16 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { sizes } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { getFirstName } from '../../utils/text';
 
-function getPartOfDay(now: Date, timeZone: string): 'morning' | 'afternoon' | 'evening' {
+/** Below this, the header has no room for "Good morning," on one line. */
+const MIN_LONG_GREETING_WIDTH = 320;
+
+function getGreeting(now: Date, timeZone: string): 'morning' | 'evening' | 'short' {
   const hour = getWallClock(now, timeZone).getUTCHours();
   if (hour >= 18 || hour < 4) return 'evening';
-  return hour < 12 ? 'morning' : 'afternoon';
+  return hour < 12 ? 'morning' : 'short';
 }
 
 export function HomeScreen(): ReactNode {
@@ -36,6 +40,8 @@ export function HomeScreen(): ReactNode {
   const user = useUser();
   const building = useBuilding();
   const now = useNow();
+  const isNarrow = useLayout().contentWidth < MIN_LONG_GREETING_WIDTH;
+  const greeting = isNarrow ? 'short' : getGreeting(now, building.timezone);
   const query = useHome(building.id);
   const home = query.data;
   // A demotion can be known before Home has reloaded.
@@ -43,7 +49,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen
-      title={t(`home.greeting.${getPartOfDay(now, building.timezone)}`, {
+      title={t(`home.greeting.${greeting}`, {
         name: getFirstName(user.displayName),
       })}
       pageTitle={t('home.title')}
