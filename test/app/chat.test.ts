@@ -154,6 +154,18 @@ describe('outbox', () => {
     expect(listShownTexts(/^Not sent. Something went wrong/)).toHaveLength(1);
   });
 
+  test('a message is sent after a long server outage', async () => {
+    const { tomas, channel, device } = await renderChannel();
+    const endOutage = device.network.interceptCalls('message:send', refuseWith('unavailable'));
+    await sendText('Hello');
+    await advanceTime(60_000);
+
+    endOutage();
+    await advanceTime(30_000);
+
+    expect(await listMessageTexts(tomas, channel)).toEqual(['Hello']);
+  });
+
   test('discarding a photo deletes its file', async () => {
     const { device } = await renderChannel();
     device.network.interceptCalls('message:send', refuseWith('muted'));
