@@ -20,7 +20,7 @@ export const common = {
   loading: 'Loading',
   mainMenu: 'Main menu',
   offline: "You're offline",
-  offlineBanner: "You're offline. This is what was saved on your device.",
+  offlineBanner: "You're offline. Only saved items show.",
   refreshFailed: "Couldn't refresh. This may be out of date.",
   retry: 'Retry',
   save: 'Save',
