@@ -20,8 +20,8 @@ const VALUES_PER_FIELD = Number(process.env.BAD_INPUT_COUNT ?? 3);
 
 function listBoundaryValues({ path, schema }: InputField, input: object): unknown[] {
   const values: unknown[] = [schema.minimum, schema.maximum, ...(schema.enum ?? [])];
-  // U+FDFA becomes 18 characters when it is normalized.
-  if (schema.maxLength) values.push('\ufdfa'.repeat(Math.min(schema.maxLength, 5000)));
+  // A Hangul syllable has three bytes, and nine once it is normalized for search.
+  if (schema.maxLength) values.push('한'.repeat(Math.min(schema.maxLength, 5000)));
   if (schema.maxItems) {
     const firstItem = [...path, 0].reduce((parent, key) => parent?.[key], input);
     values.push(Array(schema.maxItems).fill(firstItem));
