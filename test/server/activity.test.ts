@@ -137,8 +137,8 @@ test('records a closure, the booking that it cancels and its end', async () => {
 
   expect(await log.listActions()).toEqual([
     'resource_created',
-    'closure_created',
     'booking_cancelled',
+    'closure_created',
     'closure_ended',
   ]);
 });
