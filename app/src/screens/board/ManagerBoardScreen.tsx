@@ -1,5 +1,6 @@
 import { getDayRange } from '@lintel/core/rules/building-time';
-import { isFree } from '@lintel/core/rules/schedules';
+import { isAssignable } from '@lintel/core/rules/parking';
+import { listFreeResources } from '@lintel/core/rules/schedules';
 import { DEFAULT_HOURS, getDefaultSlot } from '@lintel/core/rules/slots';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,12 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
     building.timezone,
   );
   const schedules = scheduleQuery.data ?? [];
-  const resource = (schedules.find((schedule) => isFree(schedule, slot)) ?? schedules[0])?.resource;
+  const freeResources = listFreeResources(schedules, slot);
+  // A space with a feature, such as an accessible one, is proposed only if no other is free.
+  const ordinaryResource = freeResources.find(
+    (option) => type !== 'parking' || isAssignable(option, null),
+  );
+  const resource = ordinaryResource ?? freeResources[0] ?? schedules[0]?.resource;
 
   return (
     <>
