@@ -21,6 +21,16 @@ describeBackends((backend) => {
     await expect(addRoom('BIRCH')).rejects.toMatchObject({ code: 'duplicate_resource' });
   });
 
+  test.each([
+    ['Floor 2', '2'],
+    ['level −1', '-1'],
+    ['Floor 2 East', 'Floor 2 East'],
+  ])('stores the floor "%s" as "%s"', async (floor, expectedFloor) => {
+    const { addRoom } = await createBuilding(backend);
+
+    expect((await addRoom('Birch', { floor })).floor).toBe(expectedFloor);
+  });
+
   test('changes only the given fields', async () => {
     const { buildingId, manager, addRoom } = await createBuilding(backend);
     const room = await addRoom('Birch', { equipment: ['Screen'] });

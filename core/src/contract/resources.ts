@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { expandNumberedRun, MAX_RUN_LENGTH } from '../rules/numbered-run';
+import { normalizeFloor } from '../rules/resource-key';
 import type { EndpointTable } from './endpoint';
 import {
   buildingScopeSchema,
@@ -21,7 +22,7 @@ export const equipmentItemSchema = createTextSchema(40).min(1);
 export const resourceFieldsSchema = z.object({
   type: resourceTypeSchema,
   name: createTextSchema(80).min(1),
-  floor: createTextSchema(40),
+  floor: createTextSchema(40).overwrite(normalizeFloor),
   capacity: z.int().min(1).max(MAX_CAPACITY),
   equipment: z.array(equipmentItemSchema).max(MAX_EQUIPMENT_ITEMS),
   active: z.boolean(),

@@ -2,14 +2,17 @@ import type { ResourceFields } from '../contract/resources';
 
 type ResourceIdentity = Pick<ResourceFields, 'type' | 'floor' | 'name'>;
 
-const NUMERIC_FLOOR = /^(?:([-−–])|\+)?(\d+)(?:[.,]0{1,2})?$/;
+const NUMERIC_FLOOR = /^(?:(?:floor|level) )?(?:([-−–])|\+)?(\d+)(?:[.,]0{1,2})?$/i;
 
 /** Removes the differences that a reader cannot see: Unicode composition and kinds of space. */
 export function normalizeLabel(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Spreadsheets reformat numbers, so "2.0" becomes "2", and "−1" becomes "-1". */
+/**
+ * Gives a numbered floor one spelling, however a spreadsheet or the app formatted it: "2.0" and
+ * "Floor 2" become "2", and "Level −1" becomes "-1".
+ */
 export function normalizeFloor(text: string): string {
   const label = normalizeLabel(text);
   const [, minusSign, digits] = NUMERIC_FLOOR.exec(label.normalize('NFKC')) ?? [];
