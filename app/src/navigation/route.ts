@@ -30,7 +30,7 @@ export interface RouteDefinition<Props = object> {
   path: string;
   component: ComponentType<Props>;
   access: RouteAccess;
-  /** Lists a tab in the tab bar and sidebar, or a manager's route in the sidebar's Admin group. */
+  /** The label of a tab, or of a route that `adminEntries` lists in the sidebar. */
   menuItem?: MenuItem;
   /** Lists a route that has no `menuItem` in the search palette. It must need no parameters. */
   paletteItem?: RouteLabel;

@@ -56,7 +56,9 @@ export function MenuLink({
         <Text
           variant={isActive ? 'captionStrong' : 'caption'}
           color={color}
-          numberOfLines={1}
+          isCentered
+          // One line per word, so that a label wraps but a word is never split.
+          numberOfLines={label.split(' ').length}
           maxFontSizeMultiplier={MAX_STACKED_FONT_SCALE}
         >
           {label}

@@ -13,8 +13,19 @@ const menuEntries: MenuEntry[] = routeNames.flatMap((name) => {
     : [];
 });
 
-export const tabEntries = TAB_NAMES.flatMap((tabName) =>
-  menuEntries.filter(({ name }) => name === tabName),
-);
+function listMenuEntries(names: readonly string[]): MenuEntry[] {
+  return names.flatMap((name) => menuEntries.filter((entry) => entry.name === name));
+}
 
-export const adminEntries = menuEntries.filter(({ name }) => routes[name].access === 'manager');
+export const tabEntries = listMenuEntries(TAB_NAMES);
+
+/** Daily work first, then set-up and reports. The Admin hub links to the remaining screens. */
+export const adminEntries = listMenuEntries([
+  'Admin',
+  'ManagerBoard',
+  'HelpQueue',
+  'ServiceQueue',
+  'Members',
+  'Resources',
+  'Usage',
+] satisfies StaticScreenName[]);
