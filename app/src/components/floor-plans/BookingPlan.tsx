@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FloorAvailability, PinnedResource } from '../../hooks/usePlanAvailability';
 import { formatPinLabel } from '../../utils/floor-plans';
+import { ScrollIntoView } from '../layout/ScrollIntoView';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SectionHeader } from '../ui/Section';
@@ -64,7 +65,7 @@ export function BookingPlan({
       label: formatPinLabel(resource),
       accessibilityLabel: `${resource.name}, ${statusText}`,
       isSelected,
-      // A second press books, because on a small screen the card can be out of view.
+      // A second press is a shortcut for the card's button.
       onPress: () =>
         isSelected && status === 'free' ? onBook(resource) : setSelectedId(resource.id),
     };
@@ -102,10 +103,12 @@ export function BookingPlan({
       >
         <Column aria-live="polite">
           {selection ? (
-            <PinnedResourceCard
-              pinnedResource={selection}
-              onBook={() => onBook(selection.resource)}
-            />
+            <ScrollIntoView key={selectedId}>
+              <PinnedResourceCard
+                pinnedResource={selection}
+                onBook={() => onBook(selection.resource)}
+              />
+            </ScrollIntoView>
           ) : (
             <Card>
               <Text variant="detail">{t('floorPlans.book.hint')}</Text>
