@@ -33,6 +33,17 @@ async function previewFile(csv: string) {
   await pressButton('Choose a file');
 }
 
+test('the Admin hub of a building without resources links to their set-up', async () => {
+  const backend = createFakeBackend();
+  await renderAppAs(backend, (await createBuilding(backend)).manager);
+  await openTab('More');
+  await pressButton(/^Admin/);
+
+  await pressButton(/Set up your building/);
+
+  expect(await screen.findByText('No rooms set up yet')).toBeOnTheScreen();
+});
+
 test('imports a file from the document picker', async () => {
   const { listResources } = await openResources();
 

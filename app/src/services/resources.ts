@@ -28,6 +28,16 @@ export function useResources(buildingId: string): UseQueryResult<Resource[]> {
   });
 }
 
+export function useHasResources(buildingId: string): UseQueryResult<boolean> {
+  return useQuery({
+    queryKey: [...getBuildingKey(buildingId, 'resources'), 'exists'],
+    queryFn: async () => {
+      const { items } = await callApi('listResources', { buildingId, limit: 1 });
+      return items.length > 0;
+    },
+  });
+}
+
 export async function createResource(input: RequestInput<'createResource'>): Promise<Resource> {
   const resource = await callApi('createResource', input);
   await reloadResources(resource);

@@ -2,6 +2,7 @@ export const admin = {
   title: 'Admin',
   overview: 'Overview',
   needsYou: 'Needs you',
+  noResources: { title: 'Set up your building', detail: 'It has no rooms, offices or parking yet' },
   waitingForApproval: 'Waiting for approval',
   daily: 'Day to day',
   setUp: 'Set up',

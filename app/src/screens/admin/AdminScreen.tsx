@@ -8,12 +8,14 @@ import { DayFigures } from '../../components/board/DayFigures';
 import { InviteCodeCard } from '../../components/buildings/InviteCodeCard';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { IconTile } from '../../components/ui/IconTile';
+import { GroupRow, RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useNow } from '../../hooks/useNow';
 import { useMemberCounts } from '../../services/members';
 import { navigateTo } from '../../services/navigation';
+import { useHasResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 
 export function AdminScreen(): ReactNode {
@@ -21,6 +23,7 @@ export function AdminScreen(): ReactNode {
   const building = useBuilding();
   const today = getLocalDate(useNow(), building.timezone);
   const countsQuery = useMemberCounts(building);
+  const hasResources = useHasResources(building.id).data;
 
   return (
     <Screen title={t('admin.title')} subtitle={building.name} parent="More">
@@ -31,6 +34,14 @@ export function AdminScreen(): ReactNode {
             <QueryContent query={countsQuery} skeletonRowCount={ADMIN_QUEUES.length}>
               {() => (
                 <RowGroup>
+                  {hasResources === false && (
+                    <GroupRow
+                      leading={<IconTile icon="business-outline" />}
+                      title={t('admin.noResources.title')}
+                      detail={t('admin.noResources.detail')}
+                      onPress={() => navigateTo('Resources')}
+                    />
+                  )}
                   {ADMIN_QUEUES.map((queue) => (
                     <QueueRow key={queue.labelKey} queue={queue} />
                   ))}
