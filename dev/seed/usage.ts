@@ -23,6 +23,10 @@ export async function seedUsage(seed: SeedContext): Promise<void> {
   const { items: resources } = await callHandler(server, logins.tomas, 'listResources', {
     buildingId,
   });
+  await server.pool.query('UPDATE resources SET created_at = $1 WHERE building_id = $2', [
+    getSeedInstant(seed, FIRST_DAY_OFFSET, 0),
+    buildingId,
+  ]);
 
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset++) {
     const dayIndex = dayOffset - FIRST_DAY_OFFSET;

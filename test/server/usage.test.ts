@@ -12,8 +12,8 @@ const [MONDAY, TUESDAY, WEDNESDAY, SUNDAY] = [0, 1, 2, 6];
 async function setUpUsage() {
   const scenario = await createBookingScenario(server);
   const { buildingId, manager } = scenario;
-  /** Defaults to a week from Monday to Sunday, which has 5 × 600 measured minutes. */
-  const getUsage = (from = '2027-06-07', to = '2027-06-13') =>
+  /** Defaults to the week from today, a Tuesday, which has 5 × 600 measured minutes. */
+  const getUsage = (from = '2027-06-08', to = '2027-06-14') =>
     manager.call('getUsage', { buildingId, from, to });
   return { ...scenario, getUsage, birch: await scenario.addRoom('Birch') };
 }
@@ -98,6 +98,54 @@ describe('share booked', () => {
   });
 });
 
+describe('a resource added during the period', () => {
+  /** Birch exists from 07:00 on Tuesday. Linden is added at 13:05 and booked for two hours. */
+  async function setUpAddedRoom() {
+    const scenario = await setUpUsage();
+    await addClosure(scenario, getParisRange('12:00', '14:00'));
+    server.clock.set(getParisInstant('13:05'));
+    await signInAgain(server, scenario.manager);
+    const linden = await scenario.addRoom('Linden');
+    await bookResource(scenario.manager, linden, getParisRange('14:00', '16:00'));
+    return scenario;
+  }
+
+  test('is available only from its creation, less the rest of a closure', async () => {
+    const { getUsage } = await setUpAddedRoom();
+
+    expect((await getUsage('2027-06-01', '2027-06-08')).types.room).toMatchObject({
+      share: 2 / (8 + 4),
+      resources: [{ name: 'Birch' }, { name: 'Linden', share: 2 / 4 }],
+    });
+  });
+
+  test('does not lower the heat map for earlier hours', async () => {
+    const { manager, birch, addRoom, getUsage } = await setUpUsage();
+    await bookResource(manager, birch, getParisRange('09:00', '10:00'));
+    server.clock.set(getParisInstant('13:05'));
+    await signInAgain(server, manager);
+    await addRoom('Linden');
+
+    expect((await getUsage('2027-06-01', '2027-06-08')).types.room.heatMap[TUESDAY]![9]).toBe(1);
+  });
+
+  test('has no share in an earlier period', async () => {
+    const { getUsage } = await setUpUsage();
+
+    expect((await getUsage('2027-06-01', '2027-06-07')).types.room.share).toBeNull();
+  });
+
+  test('keeps its creation time when it is updated', async () => {
+    const { birch, setResourceActive, getUsage } = await setUpAddedRoom();
+    const expectedUsage = await getUsage();
+
+    await setResourceActive(birch, false);
+    await setResourceActive(birch, true);
+
+    expect(await getUsage()).toEqual(expectedUsage);
+  });
+});
+
 describe('heat map', () => {
   test('splits a booking over the local hours that it covers', async () => {
     const { mira, birch, getUsage } = await setUpUsage();
@@ -112,7 +160,7 @@ describe('heat map', () => {
     const { mira, birch, getUsage } = await setUpUsage();
     await bookResource(mira, birch, getParisRange('09:00', '10:00', '2027-06-14'));
 
-    const { heatMap } = (await getUsage('2027-06-01', '2027-06-30')).types.room;
+    const { heatMap } = (await getUsage('2027-06-08', '2027-07-07')).types.room;
 
     expect(heatMap[MONDAY]![9]).toBe(1 / 4);
   });

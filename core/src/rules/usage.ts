@@ -1,4 +1,5 @@
 import { daysInWeek, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import type { MeasuredHours, ResourceUsage, TypeUsage, UsagePeriod } from '../contract/usage';
 import { STEP_MINUTES } from './booking-rules';
 import { formatUtcDate, getDayRange, getWallClock } from './building-time';
@@ -30,10 +31,19 @@ interface UsageTimeline {
 }
 
 export interface BookedResource extends Omit<ResourceUsage, 'bookedMinutes' | 'share'> {
+  /** Earlier time is not available. Null makes the whole timeline available. */
+  createdAt: Date | null;
   /** Each range overlaps the timeline's, and may extend beyond it. */
   bookedRanges: UnixRange[];
   /** The resource's closures, which can overlap its bookings and each other. */
   closedRanges?: UnixRange[];
+}
+
+interface Availability {
+  /** Summed over all resources. */
+  stepCountByHour: number[];
+  /** Of one resource, keyed by the result of `getAvailabilityStart`. */
+  measuredMinutesByStart: Map<number, number>;
 }
 
 function createStep(wallClock: Date, measuredHours: MeasuredHours): Step {
@@ -66,25 +76,54 @@ function sliceSteps({ range, steps }: UsageTimeline, [start, end]: UnixRange): S
   return steps.slice(Math.max(0, (start - origin) / STEP_SECONDS), (end - origin) / STEP_SECONDS);
 }
 
-/** Adds `steps` to `countByHour`, and returns the minutes of those that are measured. */
-function accumulateSteps(steps: Step[], countByHour: number[]): number {
+/** Adds `weight` per step to `countByHour`, and returns the minutes of the measured steps. */
+function accumulateSteps(steps: Step[], countByHour: number[], weight = 1): number {
   let measuredMinutes = 0;
   for (const { hourOfWeek, isMeasured } of steps) {
-    countByHour[hourOfWeek] = (countByHour[hourOfWeek] ?? 0) + 1;
+    countByHour[hourOfWeek] = (countByHour[hourOfWeek] ?? 0) + weight;
     if (isMeasured) measuredMinutes += STEP_MINUTES;
   }
   return measuredMinutes;
 }
 
-/** The measured minutes that were closed and not booked. */
+/** The Unix time, on a step boundary within the timeline, from which `resource` is available. */
+function getAvailabilityStart(
+  { range }: UsageTimeline,
+  { createdAt, bookedRanges }: BookedResource,
+): number {
+  const [start, end] = formatUnixRange(range);
+  if (!createdAt || createdAt <= range.start) return start;
+  const creationStepStart = Math.floor(getUnixTime(createdAt) / STEP_SECONDS) * STEP_SECONDS;
+  // Booked time is always available, so that no share exceeds 1.
+  const bookingStarts = bookedRanges.map(([bookingStart]) => bookingStart);
+  return Math.max(start, Math.min(end, creationStepStart, ...bookingStarts));
+}
+
+/** Resources that were added together share one start, so each distinct start is counted once. */
+function countAvailability(timeline: UsageTimeline, resources: BookedResource[]): Availability {
+  const [, end] = formatUnixRange(timeline.range);
+  const starts = resources.map((resource) => getAvailabilityStart(timeline, resource));
+  const stepCountByHour: number[] = [];
+  const measuredMinutesByStart = new Map<number, number>();
+  for (const start of new Set(starts)) {
+    const resourceCount = starts.filter((otherStart) => otherStart === start).length;
+    const steps = sliceSteps(timeline, [start, end]);
+    measuredMinutesByStart.set(start, accumulateSteps(steps, stepCountByHour, resourceCount));
+  }
+  return { stepCountByHour, measuredMinutesByStart };
+}
+
+/** The measured minutes from `availabilityStart` on that were closed and not booked. */
 function countClosedMinutes(
   timeline: UsageTimeline,
-  closedRanges: UnixRange[],
-  bookedRanges: UnixRange[],
+  { closedRanges = [], bookedRanges }: BookedResource,
+  availabilityStart: number,
 ): number {
   if (closedRanges.length === 0) return 0;
   const closedSteps = new Set(
-    closedRanges.flatMap((range) => sliceSteps(timeline, range).filter((step) => step.isMeasured)),
+    closedRanges
+      .flatMap(([start, end]) => sliceSteps(timeline, [Math.max(start, availabilityStart), end]))
+      .filter((step) => step.isMeasured),
   );
   for (const range of bookedRanges) {
     for (const step of sliceSteps(timeline, range)) closedSteps.delete(step);
@@ -100,30 +139,28 @@ export function computeUsage(
   timeline: UsageTimeline,
   bookedResources: BookedResource[],
 ): TypeUsage {
-  const stepCountByHour: number[] = [];
-  const measuredMinutes = accumulateSteps(timeline.steps, stepCountByHour);
+  const { stepCountByHour, measuredMinutesByStart } = countAvailability(timeline, bookedResources);
 
   const bookedCountByHour: number[] = [];
   const resources: ResourceUsage[] = [];
   let totalOpenMinutes = 0;
-  for (const { bookedRanges, closedRanges = [], ...resource } of bookedResources) {
-    const openMinutes = measuredMinutes - countClosedMinutes(timeline, closedRanges, bookedRanges);
+  for (const resource of bookedResources) {
+    const { id, type, name, floor, bookedRanges } = resource;
+    const start = getAvailabilityStart(timeline, resource);
+    const openMinutes =
+      (measuredMinutesByStart.get(start) ?? 0) - countClosedMinutes(timeline, resource, start);
     totalOpenMinutes += openMinutes;
     let bookedMinutes = 0;
     for (const range of bookedRanges)
       bookedMinutes += accumulateSteps(sliceSteps(timeline, range), bookedCountByHour);
-    resources.push({
-      ...resource,
-      bookedMinutes,
-      share: computeShare(bookedMinutes, openMinutes),
-    });
+    const share = computeShare(bookedMinutes, openMinutes);
+    resources.push({ id, type, name, floor, bookedMinutes, share });
   }
 
   const heatMap = Array.from({ length: daysInWeek }, (_row, dayIndex) =>
     Array.from({ length: HOURS_IN_DAY }, (_cell, hour) => {
       const hourOfWeek = dayIndex * HOURS_IN_DAY + hour;
-      const availableCount = (stepCountByHour[hourOfWeek] ?? 0) * resources.length;
-      return computeShare(bookedCountByHour[hourOfWeek] ?? 0, availableCount);
+      return computeShare(bookedCountByHour[hourOfWeek] ?? 0, stepCountByHour[hourOfWeek] ?? 0);
     }),
   );
   const bookedMinutes = resources.reduce((sum, resource) => sum + resource.bookedMinutes, 0);

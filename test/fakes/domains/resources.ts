@@ -7,6 +7,7 @@ import { defineState, type FakeContext, type FakeHandlers, type ScopeResolvers }
 import { createPage } from '../pagination';
 
 export const getResources = defineState(() => new Map<string, Resource>());
+export const getResourceCreationTimes = defineState(() => new Map<string, Date>());
 
 export function listResources(context: FakeContext, buildingId: string) {
   return [...getResources(context).values()]
@@ -25,6 +26,8 @@ export function saveResource(context: FakeContext, resource: Resource) {
   );
   if (hasDuplicate)
     throw new ApiError('duplicate_resource', `Another ${type} has the same floor and name`);
+  if (!getResources(context).has(id))
+    getResourceCreationTimes(context).set(id, context.clock.now());
   getResources(context).set(id, resource);
   context.publishEvent({ buildingId }, 'resources:changed', { buildingId });
   return resource;

@@ -8,6 +8,7 @@ import {
 import type { FakeHandlers } from '../context';
 import { listBusyTimes } from './bookings';
 import { getBuildings } from './buildings';
+import { getResourceCreationTimes } from './resources';
 
 /** Only the server expires waitlist entries, so `unmetParking` is empty. */
 export const fakeUsageHandlers: FakeHandlers<typeof usageEndpoints> = {
@@ -23,6 +24,7 @@ export const fakeUsageHandlers: FakeHandlers<typeof usageEndpoints> = {
           type,
           name,
           floor,
+          createdAt: getResourceCreationTimes(context).get(id) ?? null,
           bookedRanges: busy,
           closedRanges: closures?.map(({ range }) => range),
         }),

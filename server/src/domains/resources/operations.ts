@@ -15,7 +15,7 @@ import { RESOURCE_NAME_CONSTRAINT, resources } from './tables';
 
 /** Inserts each record, or replaces the row that has its id, all in one statement. */
 export async function saveResources(
-  { db, publishEvent }: BuildingTransaction,
+  { db, clock, publishEvent }: BuildingTransaction,
   buildingId: string,
   records: Omit<Resource, 'buildingId'>[],
 ): Promise<void> {
@@ -23,8 +23,9 @@ export async function saveResources(
   try {
     // One JSON parameter, because building and planning a VALUES list of 5,000 rows is slow.
     await db.execute(sql`
-      insert into ${resources} (id, building_id, type, name, floor, capacity, equipment, active)
-      select id, ${buildingId}, type, name, floor, capacity, equipment, active
+      insert into ${resources}
+        (id, building_id, type, name, floor, capacity, equipment, active, created_at)
+      select id, ${buildingId}, type, name, floor, capacity, equipment, active, ${clock.now()}
       from jsonb_populate_recordset(null::${resources}, ${JSON.stringify(records)})
       on conflict (id) do update set type = excluded.type, name = excluded.name,
         floor = excluded.floor, capacity = excluded.capacity, equipment = excluded.equipment,

@@ -5,7 +5,17 @@ export const resourcePersonalData: PersonalData = {
   tables: [
     declareUnownedTable(resources, {
       reason: 'Belongs to the building and records no author.',
-      columns: ['id', 'buildingId', 'type', 'name', 'floor', 'capacity', 'equipment', 'active'],
+      columns: [
+        'id',
+        'buildingId',
+        'type',
+        'name',
+        'floor',
+        'capacity',
+        'equipment',
+        'active',
+        'createdAt',
+      ],
     }),
   ],
 };

@@ -12,11 +12,11 @@ import {
   textCursorSchema,
 } from '../../db/pagination';
 import { definePreparedQuery } from '../../db/prepared-query';
-import { resources } from './tables';
+import { resourceColumns, resources } from './tables';
 
 const resourceQuery = definePreparedQuery((db) =>
   db
-    .select()
+    .select(resourceColumns)
     .from(resources)
     .where(
       and(
@@ -38,7 +38,7 @@ export async function getResource(
 }
 
 export function listAllResources(db: Database, buildingId: string): Promise<Resource[]> {
-  return db.select().from(resources).where(eq(resources.buildingId, buildingId));
+  return db.select(resourceColumns).from(resources).where(eq(resources.buildingId, buildingId));
 }
 
 export async function listResources(
@@ -48,7 +48,7 @@ export async function listResources(
 ): Promise<Page<Resource>> {
   const sortColumns = [resources.name, resources.id];
   const rows = await db
-    .select()
+    .select(resourceColumns)
     .from(resources)
     .where(
       and(

@@ -10,6 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineInstantColumn } from '../../db/columns';
 import { buildings } from '../buildings/tables';
 
 export const RESOURCE_NAME_CONSTRAINT = 'resources_name_unique';
@@ -27,6 +28,8 @@ export const resources = pgTable(
     capacity: integer().notNull(),
     equipment: jsonb().$type<string[]>().notNull(),
     active: boolean().notNull(),
+    /** Null if unknown. Usage then counts the resource for the whole period. */
+    createdAt: defineInstantColumn(),
   },
   (table) => [
     uniqueIndex(RESOURCE_NAME_CONSTRAINT).on(
@@ -38,3 +41,15 @@ export const resources = pgTable(
     index('resources_list_index').on(table.buildingId, table.type, table.name, table.id),
   ],
 );
+
+/** The selection that yields the contract's `Resource`. */
+export const resourceColumns = {
+  id: resources.id,
+  buildingId: resources.buildingId,
+  type: resources.type,
+  name: resources.name,
+  floor: resources.floor,
+  capacity: resources.capacity,
+  equipment: resources.equipment,
+  active: resources.active,
+};

@@ -36,13 +36,14 @@ function listResourcesWithBookings(
         gt(bookings.end, range.start),
       ),
     );
-  const { id, type, name, floor } = resources;
+  const { id, type, name, floor, createdAt } = resources;
   return db
     .select({
       id,
       type,
       name,
       floor,
+      createdAt,
       bookedRanges: sql<UnixRange[]>`to_json(array${bookedRanges})`,
     })
     .from(resources)

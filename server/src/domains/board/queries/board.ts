@@ -4,7 +4,7 @@ import type { Page } from '@lintel/core/contract/schemas';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getDayRange } from '@lintel/core/rules/building-time';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, exists, getTableColumns, gt, lt, or, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, lt, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import {
@@ -18,7 +18,7 @@ import { definePreparedQuery } from '../../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { bookings, isConfirmed } from '../../bookings/tables';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 
 const isResourceBookingOfDay = and(
   eq(bookings.resourceId, resources.id),
@@ -50,7 +50,7 @@ const boardQuery = definePreparedQuery((db) => {
   const sortColumns = [resources.name, resources.id];
   const page = db
     .select({
-      ...getTableColumns(resources),
+      ...resourceColumns,
       buildingId: sql`${resources.buildingId}`.as('buildingId'),
       bookings: sql`array${dayBookings}`.as('bookings'),
     })

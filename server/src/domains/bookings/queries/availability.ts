@@ -14,7 +14,7 @@ import { isWithinOpeningHours } from '@lintel/core/rules/opening-hours';
 import { parseClosures, parseSchedule, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import { formatUnixRange, type TimeRange, type UnixRange } from '@lintel/core/rules/time-ranges';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, getTableColumns, gt, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import {
@@ -28,7 +28,7 @@ import { definePreparedQuery } from '../../../db/prepared-query';
 import { buildingRuleColumns } from '../../buildings/queries';
 import { buildings } from '../../buildings/tables';
 import { selectClosureRules } from '../../closures/queries/closures';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 import type { BookingOwner } from './bookings';
 
@@ -52,7 +52,7 @@ const availabilityQuery = definePreparedQuery((db) => {
   const sortColumns = [resources.name, resources.id];
   const page = db
     .select({
-      ...getTableColumns(resources),
+      ...resourceColumns,
       buildingId: sql`${resources.buildingId}`.as('buildingId'),
       busy: sql`array${busyRanges}`.as('busy'),
     })

@@ -17,7 +17,7 @@ import { definePreparedQuery } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import type { MembershipKey } from '../../members/queries';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, bookingSeries, isConfirmed } from '../tables';
 
 /** The member for whom a booking is made. */
@@ -36,7 +36,7 @@ const bookingRecordColumns = {
   status: bookings.status,
   title: bookings.title,
   createdAt: bookings.createdAt,
-  resource: resources,
+  resource: resourceColumns,
   series: {
     id: bookingSeries.id,
     resourceId: bookingSeries.resourceId,

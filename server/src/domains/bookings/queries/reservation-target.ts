@@ -15,7 +15,7 @@ import { selectClosureRules } from '../../closures/queries/closures';
 import { closures } from '../../closures/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 
 /** Everything that the rules of a reservation depend on. */
@@ -48,7 +48,7 @@ const reservationTargetQuery = definePreparedQuery((db) => {
 
   return db
     .select({
-      resource: resources,
+      resource: resourceColumns,
       rules: buildingRuleColumns,
       closures: selectClosureRules(db, canCoverResource),
       parkingDays: sql<ParkingDay[]>`coalesce(${parkingDays}, '[]')`,

@@ -4,13 +4,13 @@ import { addLocalDays, type LocalDate } from '@lintel/core/rules/building-time';
 import { getWeekStart } from '@lintel/core/rules/recurrence';
 import { daysInWeek } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, between, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed, type BookingRow } from '../tables';
 
 export async function isActiveMember(
@@ -139,5 +139,5 @@ export function updateBookings(
     .set({ ...changes, revision: sql`${revision} + 1` })
     .from(resources)
     .where(and(eq(resources.id, bookings.resourceId), condition))
-    .returning({ id, userId, start, end, resource: getTableColumns(resources) });
+    .returning({ id, userId, start, end, resource: resourceColumns });
 }

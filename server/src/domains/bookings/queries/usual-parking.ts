@@ -4,7 +4,7 @@ import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery } from '../../../db/prepared-query';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 import type { BookingOwner } from './bookings';
 
@@ -12,7 +12,7 @@ const SAMPLE_SIZE = 10;
 
 const latestParkingQuery = definePreparedQuery((db) =>
   db
-    .select({ start: bookings.start, end: bookings.end, resource: resources })
+    .select({ start: bookings.start, end: bookings.end, resource: resourceColumns })
     .from(bookings)
     .innerJoin(resources, eq(resources.id, bookings.resourceId))
     .where(

@@ -27,7 +27,7 @@ import {
 import { definePreparedQuery } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
-import { resources } from '../../resources/tables';
+import { resourceColumns, resources } from '../../resources/tables';
 import { closures, type ClosureRow } from '../tables';
 
 interface JoinedClosureRow extends ClosureRow {
@@ -37,7 +37,7 @@ interface JoinedClosureRow extends ClosureRow {
 
 const joinedColumns = {
   ...getTableColumns(closures),
-  resource: resources,
+  resource: resourceColumns,
   heldForName: selectShownName(),
 };
 const resourceJoin = eq(resources.id, closures.resourceId);
