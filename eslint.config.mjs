@@ -95,6 +95,7 @@ export default defineConfig(
   },
   {
     files: ['app/src/**'],
+    ignores: ['app/src/components/ui/VirtualList*'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -102,6 +103,11 @@ export default defineConfig(
           name: 'react-native',
           importNames: ['Alert'],
           message: 'It does nothing in a browser; use ConfirmSheet or showToast.',
+        },
+        {
+          name: '@shopify/flash-list',
+          importNames: ['FlashList'],
+          message: 'Use VirtualList, which handles hidden screens and DOM order in a browser.',
         },
         { name: 'date-fns', message: 'Import by subpath, to keep the bundle small.' },
       ],

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../theme/metrics';
@@ -8,6 +7,7 @@ import { ScreenHeader, type ScreenHeaderProps } from '../layout/ScreenHeader';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { useScreenStyles } from '../layout/useScreenStyles';
 import { Column } from '../ui/Stack';
+import { VirtualList } from '../ui/VirtualList';
 import type { BoardAxis } from './board-geometry';
 import type { BoardRowProps } from './BoardTrack';
 import { TimelineHeader, TimelineRow } from './TimelineRow';
@@ -42,7 +42,7 @@ export function TimelineScreen({
 
   return (
     <View style={container}>
-      <FlashList<BoardRow | typeof HOURS_ITEM>
+      <VirtualList<BoardRow | typeof HOURS_ITEM>
         data={hasRows ? [HOURS_ITEM, ...items] : []}
         keyExtractor={(item) => (item === HOURS_ITEM ? item : item.resource.id)}
         getItemType={(item) => (item === HOURS_ITEM ? item : 'row')}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { useScreenStyles } from '../layout/useScreenStyles';
 import { Card } from '../ui/Card';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Column, Row } from '../ui/Stack';
+import { VirtualList } from '../ui/VirtualList';
 import { ConversationAvatar } from './ChatAvatars';
 import { ConversationAction } from './ConversationAction';
 import { ConversationCard } from './ConversationCard';
@@ -48,7 +48,7 @@ export function ChatSplitView({ conversationId }: { conversationId?: string }): 
         {conversations ? (
           <Row gap="lg" align="stretch" fills>
             <View role="region" aria-label={t('chat.conversations')} style={styles.list}>
-              <FlashList
+              <VirtualList
                 data={conversations}
                 keyExtractor={(conversation) => conversation.id}
                 maintainVisibleContentPosition={{ disabled: true }}

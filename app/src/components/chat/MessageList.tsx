@@ -1,5 +1,5 @@
 import type { Conversation } from '@lintel/core/contract/chat';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,6 +18,7 @@ import { useUser } from '../../stores/session';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { VirtualList } from '../ui/VirtualList';
 import { getPhotoSource } from './MessageBubble';
 import { MessageOptionsSheet } from './MessageOptionsSheet';
 import { MessageRow } from './MessageRow';
@@ -86,7 +87,7 @@ export function MessageList({ conversation, entries, sentCount }: MessageListPro
 
   return (
     <View role="region" aria-label={t('chat.messages')} style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={entries}
         keyExtractor={(entry) => entry.id}

@@ -1,5 +1,4 @@
 import type { HelpRequest } from '@lintel/core/contract/help';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { ScreenHeader, type ScreenHeaderProps } from '../layout/ScreenHeader';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { useScreenStyles } from '../layout/useScreenStyles';
 import { Column, Row } from '../ui/Stack';
+import { VirtualList } from '../ui/VirtualList';
 import { EmptyHelpQueue } from './EmptyHelpQueue';
 import { HelpQueueFilters, type HelpQueueFilterProps } from './HelpQueueFilters';
 import { HelpRequestCard } from './HelpRequestCard';
@@ -67,7 +67,7 @@ export function HelpQueueSplitView({
             <HelpQueueFilters {...filterProps} />
             <QueryContent query={query}>
               {(requests) => (
-                <FlashList
+                <VirtualList
                   data={requests}
                   keyExtractor={(request) => request.id}
                   maintainVisibleContentPosition={{ disabled: true }}

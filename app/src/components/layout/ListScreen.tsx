@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
@@ -6,6 +5,7 @@ import { useLayout } from '../../theme/useLayout';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { TableHeader, TableRow, type TableColumn } from '../ui/Table';
+import { VirtualList } from '../ui/VirtualList';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryContent';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -73,7 +73,7 @@ export function ListScreen<Item>({
 
   return (
     <View style={screenStyles.container}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getKey}
         renderItem={renderItem}

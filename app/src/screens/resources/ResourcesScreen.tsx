@@ -1,9 +1,7 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { ExportSheet } from '../../components/csv-export/ExportSheet';
 import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
 import { BulkActions } from '../../components/resources/BulkActions';
@@ -54,8 +52,6 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
   const [search, setSearch] = useState('');
   const [form, setForm] = useState<{ resourceId?: string } | null>(null);
   const [bulkSheet, setBulkSheet] = useState<'numberedRun' | 'export' | null>(null);
-  // In a browser, the rows of a covered screen measure 0 px, so the list would mount all of them.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
   const hasWideHeader = useLayout().navigation === 'sidebar';
   const bulkActions = (
     <BulkActions
@@ -148,7 +144,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         }
         query={query}
         items={query.data?.filter(
-          (resource) => !isHidden && resource.type === type && matchesSearch(resource, search),
+          (resource) => resource.type === type && matchesSearch(resource, search),
         )}
         getKey={(resource) => resource.id}
         tableColumns={tableColumns}
