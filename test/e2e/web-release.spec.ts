@@ -21,7 +21,7 @@ function isCached(page: Page, url: string) {
 /** Gives the entry script another content hash, as a change of the source would. */
 async function publishNewRelease(directory: string) {
   const html = await readFile(join(directory, 'index.html'), 'utf8');
-  const oldPath = /_expo\/[^"]+\.js/.exec(html)![0];
+  const oldPath = /_expo\/[^"]+\/index-\w+\.js/.exec(html)![0];
   const newPath = oldPath.replace(/[0-9a-f]{32}/, '0'.repeat(32));
   await rename(join(directory, oldPath), join(directory, newPath));
   await writeFile(join(directory, 'index.html'), html.replace(oldPath, newPath));

@@ -9,6 +9,7 @@ import { navigationRef, TAB_NAMES } from '../services/navigation';
 import { useLocationStore } from '../stores/location';
 import { useTheme } from '../theme/ThemeProvider';
 import { joinDetails } from '../utils/text';
+import { loadDeferredScreens } from './defer-screen';
 import {
   createLinkingOptions,
   openDeferredLink,
@@ -53,6 +54,7 @@ export function AppNavigation(): ReactNode {
   const [linking] = useState(createLinkingOptions);
   const requestedPath = useLocationStore((state) => state.requestedPath);
 
+  useEffect(() => void loadDeferredScreens(), []);
   useEffect(() => openDeferredLink(levels), [levels]);
   useEffect(() => {
     if (requestedPath !== null) openRequestedPath(requestedPath, levels);

@@ -1,4 +1,4 @@
-import { ActivityScreen } from '../../screens/activity/ActivityScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -10,7 +10,7 @@ declare global {
 export const activityRoutes = {
   Activity: {
     path: 'admin/activity',
-    component: ActivityScreen,
+    component: deferScreen('ActivityScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'activity.title', icon: 'time-outline' },

@@ -1,9 +1,6 @@
 import type { BoardParams } from '../../hooks/useBoardView';
-import { AdminScreen } from '../../screens/admin/AdminScreen';
-import { ManagerBoardScreen } from '../../screens/board/ManagerBoardScreen';
-import { MembersScreen } from '../../screens/members/MembersScreen';
-import { ResourcesScreen } from '../../screens/resources/ResourcesScreen';
 import { usePendingMemberCount } from '../../services/members';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -18,7 +15,7 @@ declare global {
 export const adminRoutes = {
   Admin: {
     path: 'admin',
-    component: AdminScreen,
+    component: deferScreen('AdminScreen'),
     access: 'manager',
     parent: 'More',
     menuItem: {
@@ -29,7 +26,7 @@ export const adminRoutes = {
   },
   ManagerBoard: {
     path: 'admin/bookings',
-    component: ManagerBoardScreen,
+    component: deferScreen('ManagerBoardScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {
@@ -40,7 +37,7 @@ export const adminRoutes = {
   },
   Members: {
     path: 'admin/members',
-    component: MembersScreen,
+    component: deferScreen('MembersScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {
@@ -52,7 +49,7 @@ export const adminRoutes = {
   },
   Resources: {
     path: 'admin/resources',
-    component: ResourcesScreen,
+    component: deferScreen('ResourcesScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: { labelKey: 'resources.title', icon: 'business-outline', activeIcon: 'business' },

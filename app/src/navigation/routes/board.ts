@@ -1,6 +1,5 @@
 import type { BoardParams } from '../../hooks/useBoardView';
-import { DayBoardScreen } from '../../screens/board/DayBoardScreen';
-import { ParkingListScreen } from '../../screens/board/ParkingListScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -13,14 +12,14 @@ declare global {
 export const boardRoutes = {
   DayBoard: {
     path: 'board',
-    component: DayBoardScreen,
+    component: deferScreen('DayBoardScreen'),
     access: 'member',
     parent: 'Book',
     paletteItem: { labelKey: 'board.title', icon: 'calendar-number-outline' },
   },
   ParkingList: {
     path: 'admin/parking',
-    component: ParkingListScreen,
+    component: deferScreen('ParkingListScreen'),
     access: 'manager',
     parent: 'ManagerBoard',
     paletteItem: { labelKey: 'board.parkingList.title', icon: 'car-outline' },

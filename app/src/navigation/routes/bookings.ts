@@ -1,6 +1,4 @@
-import { BookingScreen } from '../../screens/bookings/BookingScreen';
-import { BookScreen } from '../../screens/bookings/BookScreen';
-import { MyBookingsScreen } from '../../screens/bookings/MyBookingsScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -16,20 +14,20 @@ declare global {
 export const bookingRoutes = {
   Book: {
     path: 'book',
-    component: BookScreen,
+    component: deferScreen('BookScreen'),
     access: 'member',
     menuItem: { labelKey: 'bookings.book.title', icon: 'calendar-outline', activeIcon: 'calendar' },
   },
   MyBookings: {
     path: 'bookings',
-    component: MyBookingsScreen,
+    component: deferScreen('MyBookingsScreen'),
     access: 'member',
     parent: 'Book',
     paletteItem: { labelKey: 'bookings.mine.title', icon: 'list-outline' },
   },
   Booking: {
     path: 'bookings/:bookingId',
-    component: BookingScreen,
+    component: deferScreen('BookingScreen'),
     access: 'member',
     parent: 'Book',
   },

@@ -1,5 +1,4 @@
-import { BuildingSettingsScreen } from '../../screens/buildings/BuildingSettingsScreen';
-import { ClosuresScreen } from '../../screens/closures/ClosuresScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -12,14 +11,14 @@ declare global {
 export const buildingRuleRoutes = {
   Closures: {
     path: 'admin/closures',
-    component: ClosuresScreen,
+    component: deferScreen('ClosuresScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'closures.title', icon: 'ban-outline' },
   },
   BuildingSettings: {
     path: 'admin/building',
-    component: BuildingSettingsScreen,
+    component: deferScreen('BuildingSettingsScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'buildingSettings.title', icon: 'settings-outline' },

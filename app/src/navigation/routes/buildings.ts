@@ -1,7 +1,5 @@
 import { BuildingChoiceScreen } from '../../screens/buildings/BuildingChoiceScreen';
-import { CreateBuildingScreen } from '../../screens/buildings/CreateBuildingScreen';
-import { JoinBuildingScreen } from '../../screens/buildings/JoinBuildingScreen';
-import { WaitingScreen } from '../../screens/buildings/WaitingScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -20,7 +18,15 @@ export const buildingRoutes = {
     access: 'user',
     paletteItem: { labelKey: 'buildings.choice.title', icon: 'swap-horizontal-outline' },
   },
-  CreateBuilding: { path: 'buildings/new', component: CreateBuildingScreen, access: 'user' },
-  JoinBuilding: { path: 'join/:code?', component: JoinBuildingScreen, access: 'user' },
-  Waiting: { path: 'waiting', component: WaitingScreen, access: 'pending' },
+  CreateBuilding: {
+    path: 'buildings/new',
+    component: deferScreen('CreateBuildingScreen'),
+    access: 'user',
+  },
+  JoinBuilding: {
+    path: 'join/:code?',
+    component: deferScreen('JoinBuildingScreen'),
+    access: 'user',
+  },
+  Waiting: { path: 'waiting', component: deferScreen('WaitingScreen'), access: 'pending' },
 } satisfies RouteTable;

@@ -1,9 +1,6 @@
-import { ChatReportsScreen } from '../../screens/chat/ChatReportsScreen';
-import { ChatScreen } from '../../screens/chat/ChatScreen';
-import { ConversationScreen } from '../../screens/chat/ConversationScreen';
-import { DirectoryScreen } from '../../screens/chat/DirectoryScreen';
 import { useUnreadMessageCount } from '../../services/chat/conversations';
 import { useReportCount } from '../../services/chat/moderation';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -18,7 +15,7 @@ declare global {
 export const chatRoutes = {
   Chat: {
     path: 'chat',
-    component: ChatScreen,
+    component: deferScreen('ChatScreen'),
     access: 'member',
     menuItem: {
       labelKey: 'chat.title',
@@ -29,21 +26,21 @@ export const chatRoutes = {
   },
   Directory: {
     path: 'chat/new',
-    component: DirectoryScreen,
+    component: deferScreen('DirectoryScreen'),
     access: 'member',
     parent: 'Chat',
     paletteItem: { labelKey: 'chat.directory.title', icon: 'create-outline' },
   },
   Conversation: {
     path: 'chat/:conversationId',
-    component: ConversationScreen,
+    component: deferScreen('ConversationScreen'),
     access: 'member',
     parent: 'Chat',
     hidesTabBar: true,
   },
   ChatReports: {
     path: 'admin/chat',
-    component: ChatReportsScreen,
+    component: deferScreen('ChatReportsScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {

@@ -1,6 +1,4 @@
-import { PendingDeletionScreen } from '../../screens/deletion/PendingDeletionScreen';
-import { PrivacyScreen } from '../../screens/deletion/PrivacyScreen';
-import { RequestDeletionScreen } from '../../screens/deletion/RequestDeletionScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -14,18 +12,18 @@ declare global {
 export const deletionRoutes = {
   RequestDeletion: {
     path: 'delete-account',
-    component: RequestDeletionScreen,
+    component: deferScreen('RequestDeletionScreen'),
     access: 'public',
     paletteItem: { labelKey: 'deletion.title', icon: 'trash-outline' },
   },
   PendingDeletion: {
     path: 'deletion-pending',
-    component: PendingDeletionScreen,
+    component: deferScreen('PendingDeletionScreen'),
     access: 'deletionPending',
   },
   Privacy: {
     path: 'privacy',
-    component: PrivacyScreen,
+    component: deferScreen('PrivacyScreen'),
     access: 'public',
     paletteItem: { labelKey: 'privacy.title', icon: 'shield-checkmark-outline' },
   },

@@ -1,5 +1,4 @@
-import { DocumentScreen } from '../../screens/documents/DocumentScreen';
-import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -12,14 +11,14 @@ declare global {
 export const documentRoutes = {
   Documents: {
     path: 'documents',
-    component: DocumentsScreen,
+    component: deferScreen('DocumentsScreen'),
     access: 'member',
     parent: 'More',
     paletteItem: { labelKey: 'documents.title', icon: 'folder-open-outline' },
   },
   Document: {
     path: 'documents/:documentId',
-    component: DocumentScreen,
+    component: deferScreen('DocumentScreen'),
     access: 'member',
     parent: 'Documents',
   },

@@ -1,7 +1,4 @@
-import { FeedbackResultsScreen } from '../../screens/feedback/FeedbackResultsScreen';
-import { FeedbackScreen } from '../../screens/feedback/FeedbackScreen';
-import { ZoneFeedbackScreen } from '../../screens/feedback/ZoneFeedbackScreen';
-import { ZonesScreen } from '../../screens/zones/ZonesScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -16,14 +13,14 @@ declare global {
 export const feedbackRoutes = {
   Feedback: {
     path: 'feedback',
-    component: FeedbackScreen,
+    component: deferScreen('FeedbackScreen'),
     access: 'member',
     parent: 'More',
     paletteItem: { labelKey: 'feedback.title', icon: 'thermometer-outline' },
   },
   FeedbackResults: {
     path: 'admin/feedback',
-    component: FeedbackResultsScreen,
+    component: deferScreen('FeedbackResultsScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {
@@ -34,13 +31,13 @@ export const feedbackRoutes = {
   },
   ZoneFeedback: {
     path: 'admin/feedback/:zoneId',
-    component: ZoneFeedbackScreen,
+    component: deferScreen('ZoneFeedbackScreen'),
     access: 'manager',
     parent: 'FeedbackResults',
   },
   Zones: {
     path: 'admin/zones',
-    component: ZonesScreen,
+    component: deferScreen('ZonesScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'zones.title', icon: 'map-outline' },

@@ -1,4 +1,4 @@
-import { FloorPlansScreen } from '../../screens/floor-plans/FloorPlansScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -10,7 +10,7 @@ declare global {
 export const floorPlanRoutes = {
   FloorPlans: {
     path: 'admin/floor-plans',
-    component: FloorPlansScreen,
+    component: deferScreen('FloorPlansScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'floorPlans.title', icon: 'location-outline' },

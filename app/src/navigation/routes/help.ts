@@ -1,8 +1,5 @@
-import { HelpQueueScreen } from '../../screens/help/HelpQueueScreen';
-import { HelpRequestScreen } from '../../screens/help/HelpRequestScreen';
-import { HelpRequestsScreen } from '../../screens/help/HelpRequestsScreen';
-import { NewHelpRequestScreen } from '../../screens/help/NewHelpRequestScreen';
 import { useOpenHelpRequestCount } from '../../services/help';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -18,27 +15,27 @@ declare global {
 export const helpRoutes = {
   HelpRequests: {
     path: 'help',
-    component: HelpRequestsScreen,
+    component: deferScreen('HelpRequestsScreen'),
     access: 'member',
     parent: 'More',
     paletteItem: { labelKey: 'help.title', icon: 'help-buoy-outline' },
   },
   NewHelpRequest: {
     path: 'help/new',
-    component: NewHelpRequestScreen,
+    component: deferScreen('NewHelpRequestScreen'),
     access: 'member',
     parent: 'More',
     paletteItem: { labelKey: 'help.form.title', icon: 'help-buoy-outline' },
   },
   HelpRequest: {
     path: 'help/:requestId',
-    component: HelpRequestScreen,
+    component: deferScreen('HelpRequestScreen'),
     access: 'member',
     parent: 'More',
   },
   HelpQueue: {
     path: 'admin/help',
-    component: HelpQueueScreen,
+    component: deferScreen('HelpQueueScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {

@@ -1,5 +1,5 @@
 import { HomeScreen } from '../../screens/home/HomeScreen';
-import { MoreScreen } from '../../screens/more/MoreScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -18,7 +18,7 @@ export const homeRoutes = {
   },
   More: {
     path: 'more',
-    component: MoreScreen,
+    component: deferScreen('MoreScreen'),
     access: 'member',
     menuItem: { labelKey: 'more.title', icon: 'grid-outline', activeIcon: 'grid' },
   },

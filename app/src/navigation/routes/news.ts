@@ -1,6 +1,4 @@
-import { NewsEditorScreen } from '../../screens/news/NewsEditorScreen';
-import { NewsListScreen } from '../../screens/news/NewsListScreen';
-import { NewsPostScreen } from '../../screens/news/NewsPostScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -14,21 +12,21 @@ declare global {
 export const newsRoutes = {
   NewsList: {
     path: 'news',
-    component: NewsListScreen,
+    component: deferScreen('NewsListScreen'),
     access: 'member',
     parent: 'Home',
     paletteItem: { labelKey: 'news.title', icon: 'megaphone-outline' },
   },
   NewsEditor: {
     path: 'news/write',
-    component: NewsEditorScreen,
+    component: deferScreen('NewsEditorScreen'),
     access: 'manager',
     paletteItem: { labelKey: 'news.write', icon: 'create-outline' },
     parent: 'NewsList',
   },
   NewsPost: {
     path: 'news/:postId',
-    component: NewsPostScreen,
+    component: deferScreen('NewsPostScreen'),
     access: 'member',
     parent: 'NewsList',
   },

@@ -1,6 +1,4 @@
-import { NotificationLinkScreen } from '../../screens/notifications/NotificationLinkScreen';
-import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
-import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -14,19 +12,19 @@ declare global {
 export const notificationRoutes = {
   Notifications: {
     path: 'notifications',
-    component: NotificationsScreen,
+    component: deferScreen('NotificationsScreen'),
     access: 'member',
     parent: 'Home',
     paletteItem: { labelKey: 'notifications.title', icon: 'notifications-outline' },
   },
   NotificationLink: {
     path: 'notifications/:notificationId',
-    component: NotificationLinkScreen,
+    component: deferScreen('NotificationLinkScreen'),
     access: 'user',
   },
   NotificationSettings: {
     path: 'more/notifications',
-    component: NotificationSettingsScreen,
+    component: deferScreen('NotificationSettingsScreen'),
     access: 'member',
     parent: 'More',
     paletteItem: { labelKey: 'notifications.settings.title', icon: 'options-outline' },

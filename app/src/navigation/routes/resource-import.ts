@@ -1,4 +1,4 @@
-import { ResourceImportScreen } from '../../screens/resources/ResourceImportScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -10,7 +10,7 @@ declare global {
 export const resourceImportRoutes = {
   ResourceImport: {
     path: 'admin/resources/import',
-    component: ResourceImportScreen,
+    component: deferScreen('ResourceImportScreen'),
     access: 'manager',
     parent: 'Resources',
     paletteItem: { labelKey: 'resourceImport.title', icon: 'cloud-upload-outline' },

@@ -1,8 +1,5 @@
-import { ManageServicesScreen } from '../../screens/services/ManageServicesScreen';
-import { MyServiceRequestsScreen } from '../../screens/services/MyServiceRequestsScreen';
-import { ServiceQueueScreen } from '../../screens/services/ServiceQueueScreen';
-import { ServicesScreen } from '../../screens/services/ServicesScreen';
 import { useOpenServiceRequestCount } from '../../services/service-requests';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -17,20 +14,20 @@ declare global {
 export const serviceRoutes = {
   Services: {
     path: 'services',
-    component: ServicesScreen,
+    component: deferScreen('ServicesScreen'),
     access: 'member',
     menuItem: { labelKey: 'services.title', icon: 'cafe-outline', activeIcon: 'cafe' },
   },
   MyServiceRequests: {
     path: 'services/requests',
-    component: MyServiceRequestsScreen,
+    component: deferScreen('MyServiceRequestsScreen'),
     access: 'member',
     parent: 'Services',
     paletteItem: { labelKey: 'serviceRequests.mine.title', icon: 'file-tray-outline' },
   },
   ServiceQueue: {
     path: 'admin/service-requests',
-    component: ServiceQueueScreen,
+    component: deferScreen('ServiceQueueScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: {
@@ -42,7 +39,7 @@ export const serviceRoutes = {
   },
   ManageServices: {
     path: 'admin/services',
-    component: ManageServicesScreen,
+    component: deferScreen('ManageServicesScreen'),
     access: 'manager',
     parent: 'Admin',
     paletteItem: { labelKey: 'services.manage', icon: 'cafe-outline' },

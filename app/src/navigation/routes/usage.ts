@@ -1,4 +1,4 @@
-import { UsageScreen } from '../../screens/usage/UsageScreen';
+import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
 
 declare global {
@@ -10,7 +10,7 @@ declare global {
 export const usageRoutes = {
   Usage: {
     path: 'admin/usage',
-    component: UsageScreen,
+    component: deferScreen('UsageScreen'),
     access: 'manager',
     parent: 'Admin',
     menuItem: { labelKey: 'usage.title', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
