@@ -7,6 +7,7 @@ import { createAdjustableClock } from './adjustable-clock';
 import { getDatabaseName } from './database';
 import { resolveProjectPath } from './environment';
 import { LOOPBACK, type DevPorts } from './ports';
+import { waitForSeedMail } from './seed-mail';
 import { markSeedComplete, prepareSeed } from './seed-state';
 
 /** Seeds the migrated database if necessary, then serves the API over plain HTTP. */
@@ -25,17 +26,28 @@ export async function startApi(
     dataDirectory: resolveProjectPath(`${dataPath}/files`),
     ledgerDirectory: resolveProjectPath(`${dataPath}/ledger`),
   };
-  await prepareSeed(config, shouldReseed);
+  let isSeeding = await prepareSeed(config, shouldReseed);
 
+  const mailbox = createSmtpMailer(
+    `smtp://${LOOPBACK}:${ports.smtp}`,
+    'Lintel <lintel@example.test>',
+  );
   const clock = createAdjustableClock();
   const server = await buildServer({
     config,
     clock,
     logger: createLogger('warn'),
-    mailer: createSmtpMailer(`smtp://${LOOPBACK}:${ports.smtp}`, 'Lintel <lintel@example.test>'),
+    mailer: {
+      // The seed replays months of history, whose mail would bury the developer's own.
+      send: async (message) => {
+        if (!isSeeding) await mailbox.send(message);
+      },
+    },
     corsOrigin: appOrigin,
   });
   await seedDatabaseIfEmpty(server.context, clock);
+  if (isSeeding) await waitForSeedMail(server.context);
+  isSeeding = false;
   await markSeedComplete(config);
   await server.http.listen({ port: ports.api, host: process.env.DEV_API_HOST || LOOPBACK });
 }

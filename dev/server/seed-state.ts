@@ -10,6 +10,7 @@ async function deleteAllData(config: ServerConfig): Promise<void> {
   await runQuery(
     config.databaseUrl,
     `TRUNCATE users, buildings, verification_codes, verification_failures, rate_limits CASCADE;
+     SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
      SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`,
   );
   for (const directory of [config.dataDirectory, config.ledgerDirectory])
@@ -18,18 +19,19 @@ async function deleteAllData(config: ServerConfig): Promise<void> {
 
 /**
  * Leaves a seeded database alone, unless `shouldReseed`. Otherwise it deletes what an earlier seed
- * has left, and marks the seed as incomplete until `markSeedComplete`.
+ * has left, and marks the seed as incomplete until `markSeedComplete`. Returns whether a seed is due.
  */
-export async function prepareSeed(config: ServerConfig, shouldReseed: boolean): Promise<void> {
+export async function prepareSeed(config: ServerConfig, shouldReseed: boolean): Promise<boolean> {
   const { rowCount } = await runQuery(
     config.databaseUrl,
     'SELECT FROM users WHERE to_regnamespace($1) IS NULL LIMIT 1',
     [MARKER_SCHEMA],
   );
   const isSeeded = rowCount === 1;
-  if (isSeeded && !shouldReseed) return;
+  if (isSeeded && !shouldReseed) return false;
   await runQuery(config.databaseUrl, `CREATE SCHEMA IF NOT EXISTS ${MARKER_SCHEMA}`);
   await deleteAllData(config);
+  return true;
 }
 
 export async function markSeedComplete({ databaseUrl }: ServerConfig): Promise<void> {
