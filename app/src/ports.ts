@@ -61,6 +61,8 @@ export interface Ports {
   socketTransport: SocketTransport;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
+  /** Survives a reload and ends with the browser tab. Absent on phones, which never reload. */
+  tabStorage?: Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
   fileStore: FileStore;
   /** Shown in the user's list of signed-in devices. */
   device: Device;

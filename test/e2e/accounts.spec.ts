@@ -14,7 +14,7 @@ async function waitForCodeField(page: Page) {
   await expect(page.getByRole('textbox', { name: '6-digit code' }).first()).toBeFocused();
 }
 
-test('a visitor follows an invite link, signs up and confirms the address', async ({
+test('a visitor follows an invite link, reloads, signs up and confirms the address', async ({
   server,
   openApp,
 }) => {
@@ -23,6 +23,8 @@ test('a visitor follows an invite link, signs up and confirms the address', asyn
   const page = await openApp(`join/${inviteCode}`);
 
   await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.waitForURL(/sign-up/);
+  await page.reload();
   await page.getByRole('textbox', { name: 'Name' }).click();
   await expectNoAxeViolations(page);
   await submitFocusedField(page, 'Name', 'Mira Holt');
@@ -52,6 +54,9 @@ test('a new user signs in with a pasted code and gives a name', async ({ server,
   await page.getByRole('button', { name: 'E-mail me a code' }).click();
   await waitForCodeField(page);
   await expectNoAxeViolations(page);
+  // As when a phone's browser discards the tab while the user reads the mail.
+  await page.reload();
+  await waitForCodeField(page);
 
   const code = await server.mailbox.readCode(email, /sign-in code/);
   await page.evaluate((text) => navigator.clipboard.writeText(text), ` ${code} `);

@@ -18,6 +18,7 @@ import {
   type ScreenName,
 } from '../services/navigation';
 import { useBuildingStore } from '../stores/building';
+import { useDeferredLinkStore } from '../stores/deferred-link';
 import { useLocationStore } from '../stores/location';
 import { useSessionStore } from '../stores/session';
 import type { RouteAccess } from './route';
@@ -26,9 +27,6 @@ import { listAccessLevels } from './useRouteAccess';
 
 type RootParams = { Tabs: NavigatorScreenParams<ParamListBase> };
 type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;
-
-/** A link that was opened before signing in or choosing a building. */
-let deferredLink: { state: LinkState; access: RouteAccess } | undefined;
 
 function mapNamesToPaths(names: ScreenName[]): Record<string, string> {
   return Object.fromEntries(names.map((name) => [name, routes[name].path]));
@@ -39,22 +37,29 @@ const screens = {
   ...mapNamesToPaths(routeNames.filter((name) => !TAB_NAMES.includes(name))),
 };
 
-function deferIfInaccessible(state: LinkState): void {
-  const { access } = routes[findFocusedRoute(state)?.name as ScreenName];
+const linkConfig = { path: BASE_PATH, screens };
+
+function getLinkAccess(state: LinkState): RouteAccess {
+  return routes[findFocusedRoute(state)?.name as ScreenName].access;
+}
+
+function deferIfInaccessible(path: string, access: RouteAccess): void {
   const levels = listAccessLevels(
     useSessionStore.getState().user,
     useBuildingStore.getState().building,
   );
   const needsSignIn = ['user', 'member', 'manager'].includes(access);
   if (needsSignIn && !levels.includes(access) && !levels.includes('member'))
-    deferredLink = { state, access };
+    useDeferredLinkStore.setState({ path });
 }
 
 export function openDeferredLink(levels: RouteAccess[]): void {
-  if (!deferredLink) return;
-  const isAccessible = levels.includes(deferredLink.access);
-  if (isAccessible) navigationRef.resetRoot(deferredLink.state);
-  if (isAccessible || levels.includes('member')) deferredLink = undefined;
+  const { path } = useDeferredLinkStore.getState();
+  const state = path && getStateFromPath<RootParams>(path, linkConfig);
+  if (!state) return;
+  const isAccessible = levels.includes(getLinkAccess(state));
+  if (isAccessible) navigationRef.resetRoot(state);
+  if (isAccessible || levels.includes('member')) useDeferredLinkStore.setState({ path: null });
 }
 
 /** Falls back to Home if `path` is unknown to this version of the app, or not accessible. */
@@ -83,10 +88,10 @@ export function recordCurrentPath(): void {
 export function createLinkingOptions(): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), getPorts().webOrigin],
-    config: { path: BASE_PATH, screens },
+    config: linkConfig,
     getStateFromPath: (path, config) => {
       const state = getStateFromPath(path, config);
-      if (state) deferIfInaccessible(state);
+      if (state) deferIfInaccessible(path, getLinkAccess(state));
       return state;
     },
   };

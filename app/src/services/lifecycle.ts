@@ -2,7 +2,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { getPorts, type Unsubscribe } from '../ports';
 import { useAppearanceStore } from '../stores/appearance';
+import { useAuthDraftStore } from '../stores/auth-draft';
 import { startClock } from '../stores/clock';
+import { useDeferredLinkStore } from '../stores/deferred-link';
 import { persistStore } from '../stores/persistence';
 import { useSessionStore, type SessionState } from '../stores/session';
 import {
@@ -50,7 +52,19 @@ export function startServices(): Unsubscribe {
   };
 }
 
+/** A phone's browser can discard the tab while its user reads the mailed code. */
+async function restoreSignInProgress(): Promise<void> {
+  const { tabStorage } = getPorts();
+  if (!tabStorage) return;
+  await Promise.all([
+    persistStore(useAuthDraftStore, tabStorage, 'lintel:auth-draft'),
+    persistStore(useDeferredLinkStore, tabStorage, 'lintel:deferred-link'),
+  ]);
+}
+
 export async function restoreState(): Promise<void> {
+  // First, so that restoring a session clears the draft.
+  await restoreSignInProgress();
   await Promise.all([
     persistStore(useAppearanceStore, getPorts().storage, 'lintel:appearance'),
     restoreSession(),

@@ -28,12 +28,19 @@ const storage: KeyValueStorage = {
   },
 };
 
+const tabStorage: Ports['tabStorage'] = {
+  getItem: async (key) => window.sessionStorage.getItem(key),
+  setItem: async (key, value) => window.sessionStorage.setItem(key, value),
+  removeItem: async (key) => window.sessionStorage.removeItem(key),
+};
+
 export function createBrowserPorts(apiUrl: string): Ports {
   return {
     ...createCommonPorts(apiUrl),
     webOrigin: window.location.origin,
     tokenStore: createMemoryTokenStore(),
     storage,
+    tabStorage,
     fileStore: browserFileStore,
     device: describeBrowser(),
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
