@@ -16,6 +16,7 @@ test('a manager approves the selected applicants at once', async ({ server, open
   await page.getByRole('button', { name: 'Approve 2 selected' }).click();
 
   await expect(page.getByText('2 people approved')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve Ravi Nair' })).toBeFocused();
   const { items } = await manager.call('listMembers', { buildingId, status: 'pending' });
   expect(items).toMatchObject([{ displayName: 'Ravi Nair' }]);
 });

@@ -20,6 +20,7 @@ interface JoinRequestReview {
 export function useJoinRequestReview(
   buildingId: string,
   listedMembers: Member[],
+  onReviewed: (userIds: string[]) => void,
 ): JoinRequestReview {
   const { t } = useTranslation();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
@@ -28,6 +29,7 @@ export function useJoinRequestReview(
     async (decision: { userIds: string[]; status: 'active' | 'removed' }) => {
       const count = await reviewJoinRequests({ buildingId, ...decision });
       setIdsToReject([]);
+      onReviewed(decision.userIds);
       if (count > 0)
         showToast(
           t(decision.status === 'active' ? 'members.approve.done' : 'members.reject.done', {

@@ -1,16 +1,23 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
 interface ReviewButtonsProps {
   /** Whom the buttons apply to, for screen readers. */
   name: string;
+  approveRef?: Ref<View>;
   onApprove(): void;
   onReject(): void;
 }
 
-export function ReviewButtons({ name, onApprove, onReject }: ReviewButtonsProps): ReactNode {
+export function ReviewButtons({
+  name,
+  approveRef,
+  onApprove,
+  onReject,
+}: ReviewButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
@@ -22,6 +29,7 @@ export function ReviewButtons({ name, onApprove, onReject }: ReviewButtonsProps)
         onPress={onReject}
       />
       <Button
+        ref={approveRef}
         variant="soft"
         isSmall
         label={t('members.approve.label')}

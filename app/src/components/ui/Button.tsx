@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, StyleSheet, type View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -22,6 +22,7 @@ const COLORS_BY_VARIANT: Record<
 };
 
 interface ButtonProps {
+  ref?: Ref<View>;
   label: string;
   /** For a label that repeats on a screen: starts with `label` and adds what it applies to. */
   accessibilityLabel?: string;
@@ -37,6 +38,7 @@ interface ButtonProps {
 }
 
 export function Button({
+  ref,
   label,
   accessibilityLabel,
   onPress,
@@ -51,6 +53,7 @@ export function Button({
   const { text, background, border } = COLORS_BY_VARIANT[variant];
   return (
     <Touchable
+      ref={ref}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}

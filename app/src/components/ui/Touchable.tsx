@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -6,11 +6,13 @@ import {
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  ref?: Ref<View>;
   onPress(): void;
   role?: Role;
   style?: StyleProp<ViewStyle>;

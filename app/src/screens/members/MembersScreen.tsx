@@ -1,7 +1,8 @@
 import type { Member } from '@lintel/core/contract/members';
 import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MemberList } from '../../components/members/MemberList';
 import { MemberSheet } from '../../components/members/MemberSheet';
 import { MemberPills, MemberSummary } from '../../components/members/MemberSummary';
@@ -16,9 +17,11 @@ import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Column, Row } from '../../components/ui/Stack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useJoinRequestReview } from '../../hooks/useJoinRequestReview';
+import { useRowFocus } from '../../hooks/useRowFocus';
 import { useMemberCounts, useMembers } from '../../services/members';
 import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { radii } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
 
 const STATUSES = ['active', 'pending'] as const;
@@ -40,13 +43,17 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
     limit: isPending ? MAX_PAGE_SIZE : undefined,
   });
   const members = query.data ?? [];
-  const review = useJoinRequestReview(building.id, members);
+  const { getRowRef, fallbackRef, focusRemainingRow } = useRowFocus(
+    members.map(({ userId }) => userId),
+  );
+  const review = useJoinRequestReview(building.id, members, focusRemainingRow);
   const { selectedIds, idsToReject } = review;
 
-  function renderReviewButtons(name: string, userIds: string[]): ReactNode {
+  function renderReviewButtons(name: string, userIds: string[], approveRef?: Ref<View>): ReactNode {
     return (
       <ReviewButtons
         name={name}
+        approveRef={approveRef}
         onApprove={() => review.approveUsers(userIds)}
         onReject={() => review.setIdsToReject(userIds)}
       />
@@ -84,7 +91,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         <MemberSummary member={member} trailing={renderCheckbox(member)} />
         <Row justify="space-between" gap="sm" wraps>
           <MemberPills member={member} />
-          {renderReviewButtons(member.displayName, [member.userId])}
+          {renderReviewButtons(member.displayName, [member.userId], getRowRef(member.userId))}
         </Row>
       </Card>
     );
@@ -93,15 +100,17 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
   const controls = (
     <>
       <SplitColumns>
-        <SegmentedControl
-          label={t('members.statusFilter')}
-          options={STATUSES.map((value) => ({
-            value,
-            label: joinDetails(t(`members.statuses.${value}`), counts?.[value].toLocaleString()),
-          }))}
-          value={status}
-          onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
-        />
+        <View ref={fallbackRef} tabIndex={-1} style={{ borderRadius: radii.control }}>
+          <SegmentedControl
+            label={t('members.statusFilter')}
+            options={STATUSES.map((value) => ({
+              value,
+              label: joinDetails(t(`members.statuses.${value}`), counts?.[value].toLocaleString()),
+            }))}
+            value={status}
+            onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+          />
+        </View>
         <SearchField label={t('members.search')} value={search} onChange={setSearch} />
       </SplitColumns>
       {isPending && members.length > 0 && (
@@ -145,7 +154,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         )}
         renderActionCell={(member) =>
           isPending ? (
-            renderReviewButtons(member.displayName, [member.userId])
+            renderReviewButtons(member.displayName, [member.userId], getRowRef(member.userId))
           ) : (
             <Button
               variant="outline"
