@@ -7,7 +7,7 @@ import { createFakeBackend } from '../fakes/backend';
 import { createFakeDevice } from '../fakes/device';
 import { createBuilding } from '../support/factories';
 import { advanceTime, pressButton, pressControl, setOnline } from './support/actions';
-import { renderAppAs } from './support/render-app';
+import { renderAppAs, restartApp } from './support/render-app';
 
 /** Signs an employee in, with the local gateway over a notifier that reports `permission`. */
 async function renderWithGateway(permission: PushPermission) {
@@ -27,7 +27,9 @@ async function renderWithGateway(permission: PushPermission) {
     await manager.call('updateMember', { buildingId, userId: employee.id, role: 'manager' });
     await advanceTime();
   }
-  return { device, notifier, promoteEmployee };
+  const removeEmployee = () =>
+    manager.call('updateMember', { buildingId, userId: employee.id, status: 'removed' });
+  return { device, notifier, promoteEmployee, removeEmployee };
 }
 
 test('offers the system settings on Home when the permission is denied', async () => {
@@ -58,6 +60,30 @@ test('marks the inbox as read', async () => {
 
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Welcome to Alder House/ })).toBeOnTheScreen();
+});
+
+test('shows the inbox offline after a restart', async () => {
+  const { device } = await renderWithGateway('granted');
+  await pressButton('Notifications, 1 new');
+  await setOnline(device, false);
+
+  await restartApp(device);
+  await pressButton('Notifications, 1 new');
+
+  expect(await screen.findByRole('button', { name: /^Welcome to Alder House/ })).toBeOnTheScreen();
+});
+
+test('drops the stored notifications of a membership that ended while offline', async () => {
+  const { device, removeEmployee } = await renderWithGateway('granted');
+  await pressButton('Notifications, 1 new');
+  await setOnline(device, false);
+  await restartApp(device);
+  await removeEmployee();
+
+  await setOnline(device, true);
+  await advanceTime(2000);
+
+  expect(await device.dumpStorage()).not.toMatch(/Alder House|Tomas/);
 });
 
 test('reverts a setting that could not be saved', async () => {

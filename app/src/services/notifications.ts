@@ -1,28 +1,38 @@
 import type { InboxNotification } from '@lintel/core/contract/notifications';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Unsubscribe } from '../ports';
 import { useLocationStore } from '../stores/location';
 import { reportUnexpectedError } from '../utils/errors';
-import { switchToBuilding } from './buildings';
+import { observeBuildingList, switchToBuilding } from './buildings';
 import { callApi } from './client/api';
-import { usePagedQuery, type PagedQuery } from './client/pagination';
+import { prefetchPagedQuery, usePagedQuery, type PagedQuery } from './client/pagination';
 import { invalidateQueries, queryClient } from './client/query-client';
 import type { EventHandlers } from './client/socket';
 
 const INBOX_KEY = ['notifications'];
 
-// The inbox spans buildings and names other people, so it is not stored on the device.
-const NOT_STORED = { maxStoredAgeMs: 0 };
+const inboxQuery = {
+  queryKey: [...INBOX_KEY, 'list'],
+  fetchPage: (cursor: string | undefined) => callApi('listNotifications', { cursor }),
+};
 
-function reloadInbox(): Promise<void> {
-  return invalidateQueries(INBOX_KEY);
+/** The stored inbox names people and buildings, so it follows the server even while closed. */
+function refreshStoredInbox(): void {
+  if (queryClient.getQueryData(inboxQuery.queryKey)) void prefetchPagedQuery(inboxQuery);
+}
+
+async function reloadInbox(): Promise<void> {
+  await invalidateQueries(INBOX_KEY);
+  refreshStoredInbox();
+}
+
+/** The building list reloads on every connection, which covers the events that were missed. */
+export function startStoredInboxService(): Unsubscribe {
+  return observeBuildingList(refreshStoredInbox);
 }
 
 export function useNotifications(): PagedQuery<InboxNotification> {
-  return usePagedQuery({
-    queryKey: [...INBOX_KEY, 'list'],
-    fetchPage: (cursor) => callApi('listNotifications', { cursor }),
-    meta: NOT_STORED,
-  });
+  return usePagedQuery(inboxQuery);
 }
 
 export function useNotification(notificationId: string): UseQueryResult<InboxNotification> {
@@ -30,7 +40,7 @@ export function useNotification(notificationId: string): UseQueryResult<InboxNot
     queryKey: ['notification', notificationId],
     queryFn: () => callApi('getNotification', { notificationId }),
     gcTime: 0,
-    meta: NOT_STORED,
+    meta: { maxStoredAgeMs: 0 },
   });
 }
 

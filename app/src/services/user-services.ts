@@ -25,7 +25,7 @@ import { memberEventHandlers } from './members';
 import { startNewsDraftService } from './news/drafts';
 import { newsEventHandlers } from './news/posts';
 import { alertEventHandlers } from './notification-alerts';
-import { notificationEventHandlers } from './notifications';
+import { notificationEventHandlers, startStoredInboxService } from './notifications';
 import { startOutboxService } from './outbox/service';
 import { parkingEventHandlers } from './parking';
 import { startPushService } from './push';
@@ -74,6 +74,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startOfflineCopyService,
   startHiddenSetupService,
   startBoardService,
+  startStoredInboxService,
 ];
 
 /** Starts what runs for as long as `user` is signed in. */

@@ -7,6 +7,7 @@ import {
   type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { queryClient } from './query-client';
 
 type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
 
@@ -21,8 +22,22 @@ interface PagedQueryOptions<Item> {
   keepsPreviousItems?: boolean;
 }
 
+interface PagingOptions<Item> {
+  queryFn(context: { pageParam: string | null }): Promise<Page<Item>>;
+  initialPageParam: string | null;
+  getNextPageParam(page: Page<Item>): string | null;
+}
+
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+function createPagingOptions<Item>(fetchPage: FetchPage<Item>): PagingOptions<Item> {
+  return {
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
 }
 
 /** A list that loads page by page; `data` holds the items of all loaded pages. */
@@ -33,12 +48,18 @@ export function usePagedQuery<Item>({
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createPagingOptions(fetchPage),
     select: flattenPages,
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
   });
+}
+
+/** Loads a stale list into the cache, whether or not a screen shows it. */
+export function prefetchPagedQuery<Item>({
+  queryKey,
+  fetchPage,
+}: Pick<PagedQueryOptions<Item>, 'queryKey' | 'fetchPage'>): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({ queryKey, ...createPagingOptions(fetchPage) });
 }
 
 export async function fetchAllPages<Item>(fetchPage: FetchPage<Item>): Promise<Item[]> {
