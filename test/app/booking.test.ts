@@ -50,6 +50,16 @@ test('applies a booking that overtakes the response in flight', async () => {
   expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
 });
 
+test('says on the confirm sheet that the chosen time is taken', async () => {
+  const { bookBirch } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+
+  await bookBirch();
+
+  expect(await screen.findByText("Birch isn't free at that time.")).toBeOnTheScreen();
+});
+
 test('subscribes again and catches up after a reconnect', async () => {
   const { device, network, bookBirch } = await setUpRooms();
   await openTab('Book');

@@ -1,6 +1,6 @@
 import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { getLocalDate } from '@lintel/core/rules/building-time';
-import { getBusyRanges } from '@lintel/core/rules/schedules';
+import { getBusyRanges, isFree } from '@lintel/core/rules/schedules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnySpace } from '../../hooks/useAnySpace';
@@ -54,6 +54,10 @@ export function ConfirmBookingSheet({
   const featureLabel = feature && t(`resources.equipmentSuggestions.${feature}`);
   const sheetProps = { onClose, hasUnsavedChanges: title.trim() !== (initialDraft.title ?? '') };
 
+  // Once the request is sent, the booking that occupies the slot can be this one.
+  const isUnsent = !form.isSubmitting && !error;
+  const isTaken = isUnsent && requestedSchedules.some((schedule) => !isFree(schedule, slot));
+
   const conflictCode = getConflictCode(error);
   if (conflictCode) {
     return (
@@ -104,7 +108,14 @@ export function ConfirmBookingSheet({
       {seriesRequest ? (
         <SeriesPreview request={seriesRequest} resourceName={resource?.name} />
       ) : (
-        <ClosedBanner schedules={requestedSchedules} slot={slot} />
+        <ClosedBanner
+          schedules={requestedSchedules}
+          slot={slot}
+          fallback={
+            resource &&
+            isTaken && <Banner text={t('bookings.change.unavailable', { name: resource.name })} />
+          }
+        />
       )}
       {error && <Banner tone="danger" text={describeError(error)} />}
       <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
