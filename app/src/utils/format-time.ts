@@ -21,6 +21,8 @@ const FORMAT_OPTIONS = {
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type FormatName = keyof typeof FORMAT_OPTIONS;
 type DateFormatName = Exclude<FormatName, 'time' | 'hour'>;
 
@@ -52,8 +54,10 @@ export function formatLaterTime(instant: Date, reference: Date, timeZone: string
     : time;
 }
 
+/** A line can break at the dash, but not between a time and its "AM" or "PM". */
 export function formatTimeRange({ start, end }: TimeRange, timeZone: string): string {
-  return `${formatTime(start, timeZone)}–${formatLaterTime(end, start, timeZone)}`;
+  const text = `${formatTime(start, timeZone)}–${formatLaterTime(end, start, timeZone)}`;
+  return text.replace(/ (?=[ap]\.?m)/gi, NO_BREAK_SPACE);
 }
 
 export function formatDate(date: LocalDate, formatName: DateFormatName): string {

@@ -37,21 +37,21 @@ export function BookingFacts({ booking }: { booking: BookingDetail }): ReactNode
   return (
     <>
       <Card>
-        <Row align="flex-start">
-          <Column gap="xxs" fills>
-            <Text variant="title">{formatTimeRange(range, timezone)}</Text>
+        <Column gap="xxs">
+          <Text variant="title">{formatTimeRange(range, timezone)}</Text>
+          <Row gap="sm" justify="space-between" wraps>
             <Text color="secondary">
               {joinDetails(
                 formatDate(getLocalDate(range.start, timezone), 'longDate'),
                 formatDuration(getDurationMinutes(range)),
               )}
             </Text>
-          </Column>
-          <BookingStatusPill
-            booking={booking}
-            fallback={<Pill tone="success" label={t('bookings.status.upcoming')} />}
-          />
-        </Row>
+            <BookingStatusPill
+              booking={booking}
+              fallback={<Pill tone="success" label={t('bookings.status.upcoming')} />}
+            />
+          </Row>
+        </Column>
         {booking.status === 'confirmed' && (
           <DayStrip scale={createDayScale(range, timezone)} busyRanges={[]} slot={range} />
         )}
