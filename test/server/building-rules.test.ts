@@ -1,3 +1,4 @@
+import { isValidTimeZone } from '@lintel/core/rules/building-time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { bookResource, createBookingScenario } from '../support/booking-scenario';
 import { OFFICE_HOURS, updateSettings } from '../support/closures';
@@ -133,6 +134,15 @@ describe('the weekly parking limit', () => {
     expect(preview.occurrences).toEqual(series.occurrences);
   });
 
+  test('the days that count include those of this week that have passed', async () => {
+    const { mira, buildingId, park } = scenario;
+    await park(getWorkday(TUESDAY));
+    server.clock.set(getParisInstant('19:00'));
+
+    const { items } = await mira.call('listMyParkingDays', { buildingId });
+    expect(items).toMatchObject([{ parkingDate: TUESDAY }]);
+  });
+
   test('a cancelled booking does not count', async () => {
     const { mira, park } = scenario;
     await updateSettings(scenario, { maxParkingDaysPerWeek: 1 });
@@ -151,6 +161,14 @@ describe('the weekly parking limit', () => {
     const change = mira.call('changeBooking', { bookingId, ...getWorkday(THURSDAY) });
     expect(await getOutcome(change)).toBe('success');
   });
+});
+
+test('every listed time zone is accepted as a setting', async () => {
+  const { items } = await scenario.manager.call('listTimeZones', {});
+  const names = items.map(({ name }) => name);
+
+  expect(names).toContain('Asia/Kolkata');
+  expect(names.filter((name) => !isValidTimeZone(name))).toEqual([]);
 });
 
 // Tokyo is 7 hours ahead of Paris, so its date changes at 17:00 in Paris.

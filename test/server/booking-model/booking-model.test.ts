@@ -1,6 +1,7 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { updateSettings } from '../../support/closures';
 import { setUpServer } from '../../support/set-up-server';
 import { DEFAULT_NOW } from '../../support/time';
 import { listViolations, readState } from './invariants';
@@ -8,7 +9,18 @@ import { createWorld, OPERATION_NAMES, runOperation, stepArbitrary } from './ope
 
 const server = setUpServer();
 
-const SEEDS = [1, 2, 3];
+// Tuesday joins Wednesday at midnight, and the building is closed after Thursday.
+const OPENING_HOURS = [
+  { weekday: 2, startMinute: 8 * 60, endMinute: 24 * 60 },
+  { weekday: 3, startMinute: 0, endMinute: 19 * 60 },
+  { weekday: 4, startMinute: 8 * 60, endMinute: 24 * 60 },
+];
+
+const RUNS = [
+  { seed: 1, rules: {} },
+  { seed: 2, rules: { openingHours: OPENING_HOURS } },
+  { seed: 3, rules: { maxParkingDaysPerWeek: 1 } },
+];
 const BATCH_COUNT = 35;
 const BATCH_SIZE = 8;
 const CLOCK_STEP_MS = 11 * 60_000;
@@ -22,9 +34,10 @@ function ignoreRuleViolation(error: unknown) {
 }
 
 /** Checks the invariants after each batch, and returns the name of each operation that succeeded. */
-async function runBatches(seed: number) {
+async function runBatches({ seed, rules }: (typeof RUNS)[number]) {
   server.clock.set(DEFAULT_NOW);
   const world = await createWorld(server);
+  await updateSettings(world, rules);
   const succeededNames: string[] = [];
 
   for (const batch of fc.sample(batchArbitrary, { seed, numRuns: BATCH_COUNT, unbiased: true })) {
@@ -37,7 +50,7 @@ async function runBatches(seed: number) {
         if (result) succeededNames.push(name);
       }),
     );
-    const violations = listViolations(await readState(server, world.buildingId));
+    const violations = listViolations(await readState(server, world.buildingId), state);
     expect(violations, `seed ${seed}, batch ${JSON.stringify(batch)}`).toEqual([]);
 
     server.clock.set(new Date(server.clock.now().getTime() + CLOCK_STEP_MS));
@@ -48,7 +61,7 @@ async function runBatches(seed: number) {
 
 test('concurrent operations keep every invariant', { timeout: TIMEOUT_MS }, async () => {
   const succeededNames: string[] = [];
-  for (const seed of SEEDS) succeededNames.push(...(await runBatches(seed)));
+  for (const run of RUNS) succeededNames.push(...(await runBatches(run)));
 
   // Guards against a run that passes because an operation never took effect.
   expect(new Set(succeededNames)).toEqual(new Set(OPERATION_NAMES));

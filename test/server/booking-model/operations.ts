@@ -1,21 +1,23 @@
+import { hasErrorCode } from '@lintel/core/contract/errors';
 import type { ResourceType } from '@lintel/core/contract/resources';
 import fc from 'fast-check';
 import { createBookingScenario } from '../../support/booking-scenario';
+import { addClosure } from '../../support/closures';
 import type { TestUser } from '../../support/factories';
 import { setMembership } from '../../support/stored-users';
 import type { TestServer } from '../../support/test-server';
 import { getParisInstant } from '../../support/time';
-import type { State } from './invariants';
+import { CANCELLING_REASON, type State } from './invariants';
 
 const DATES = ['2027-06-08', '2027-06-09', '2027-06-10'];
 const USER_COUNT = 14;
 const HOUR_MS = 3_600_000;
 
-const RESOURCES: { name: string; type: ResourceType; equipment: string[] }[] = [
-  { name: 'Birch', type: 'room', equipment: [] },
-  { name: 'P1', type: 'parking', equipment: [] },
-  { name: 'P2', type: 'parking', equipment: ['EV charger'] },
-  { name: 'P3', type: 'parking', equipment: ['Accessible'] },
+const RESOURCES: { name: string; type: ResourceType; floor: string; equipment: string[] }[] = [
+  { name: 'Birch', type: 'room', floor: '0', equipment: [] },
+  { name: 'P1', type: 'parking', floor: '-1', equipment: [] },
+  { name: 'P2', type: 'parking', floor: '-1', equipment: ['EV charger'] },
+  { name: 'P3', type: 'parking', floor: '0', equipment: ['Accessible'] },
 ];
 
 /** Few resources and dates for many users, so that most operations compete. */
@@ -69,6 +71,7 @@ function resolveParameters(world: World, state: State, parameters: StepParameter
     feature: parameters.feature,
     futureBookings: state.bookings.filter((booking) => booking.start > state.now),
     entries: state.entries,
+    closure: state.closures[parameters.recordIndex % state.closures.length],
     applyToRecord,
   };
 }
@@ -76,6 +79,11 @@ function resolveParameters(world: World, state: State, parameters: StepParameter
 type Operation = (input: ReturnType<typeof resolveParameters>) => Promise<unknown>;
 
 const RECURRENCE = { weekdays: [2, 3, 4], intervalWeeks: 1 as const, lastDate: '2027-06-10' };
+
+/** An operation of the same batch can have deleted the closure or removed the member. */
+function ignoreNotFound(error: unknown) {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}
 
 /** Each resolves to undefined if there is no record to apply it to. */
 const OPERATIONS = {
@@ -115,6 +123,48 @@ const OPERATIONS = {
       owner.call('leaveWaitlist', { buildingId, entryId }),
     ),
 
+  createMemberBooking: ({ manager, user, resource, range }) =>
+    manager.call('createMemberBooking', { userId: user.id, resourceId: resource.id, ...range }),
+
+  moveMemberBooking: ({ manager, futureBookings, resource, range, applyToRecord }) =>
+    applyToRecord(futureBookings, (_owner, { id: bookingId }) =>
+      manager.call('moveMemberBooking', {
+        bookingId,
+        resourceId: resource.id,
+        ...range,
+        reason: 'A leak',
+      }),
+    ),
+
+  cancelMemberBooking: ({ manager, futureBookings, applyToRecord }) =>
+    applyToRecord(futureBookings, (_owner, { id: bookingId }) =>
+      manager.call('cancelMemberBooking', { bookingId, reason: 'A leak' }),
+    ),
+
+  closeResourceAndKeep: ({ resource, range, ...world }) =>
+    addClosure(world, { resourceId: resource.id, ...range }),
+
+  closeFloorAndCancel: ({ resource, range, ...world }) =>
+    addClosure(world, {
+      floor: resource.floor,
+      ...range,
+      reason: CANCELLING_REASON,
+      cancelBookings: true,
+    }),
+
+  holdResource: ({ user, resource, range, ...world }) =>
+    addClosure(world, {
+      resourceId: resource.id,
+      ...range,
+      heldForUserId: user.id,
+      reason: CANCELLING_REASON,
+      cancelBookings: true,
+    }).catch(ignoreNotFound),
+
+  endClosure: async ({ manager, buildingId, closure }) =>
+    closure &&
+    manager.call('endClosure', { buildingId, closureId: closure.id }).catch(ignoreNotFound),
+
   deactivateResource: ({ resource, setResourceActive }) => setResourceActive(resource, false),
 
   reactivateResource: ({ resource, setResourceActive }) => setResourceActive(resource, true),
@@ -126,12 +176,14 @@ const OPERATIONS = {
 
 export const OPERATION_NAMES = Object.keys(OPERATIONS) as (keyof typeof OPERATIONS)[];
 
-// These are drawn more often, so that most resources are active and the waitlist is rarely empty.
+// These are drawn more often, so that most resources are usable and the waitlist is rarely empty.
 const FREQUENT_NAMES = [
   'joinWaitlist',
   'joinWaitlist',
   'createSeries',
   'reactivateResource',
+  'endClosure',
+  'endClosure',
 ] as const;
 
 export const stepArbitrary = fc.record({
