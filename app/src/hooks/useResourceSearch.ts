@@ -1,5 +1,5 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
-import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
+import { isFree, isHeld, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useSchedules } from '../services/availability';
 import { saveBookingPreferences, useBookingPreferences } from '../stores/booking-preferences';
@@ -18,7 +18,7 @@ export interface ResourceSearch extends BookingSlot {
   query: UseQueryResult<ResourceSchedule[]>;
   /** Every active resource of the type. */
   schedules: ResourceSchedule[];
-  /** Those that pass the filters, the free ones first. */
+  /** Those that pass the filters or are held for the user, the free ones first. */
   matches: ResourceSchedule[];
   freeCount: number;
   filters: ResourceFilters;
@@ -34,7 +34,9 @@ export function useResourceSearch(type: ResourceType, linkedSlot?: LinkedSlot): 
   const schedules = query.data ?? [];
   const filterOptions = listFilterOptions(schedules.map(({ resource }) => resource));
   const filters = restrictFilters(preferences.filters, filterOptions);
-  const matches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
+  const matches = schedules.filter(
+    (schedule) => matchesFilters(schedule.resource, filters) || isHeld(schedule, bookingSlot.slot),
+  );
   const freeMatches = matches.filter((schedule) => isFree(schedule, bookingSlot.slot));
   const takenMatches = matches.filter((schedule) => !isFree(schedule, bookingSlot.slot));
 

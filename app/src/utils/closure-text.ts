@@ -52,6 +52,11 @@ export function formatClosurePeriod(closure: Closure, now: Date, timeZone: strin
     : `${firstDay}, ${startTime} – ${lastDay}, ${endTime}`;
 }
 
+/** The status of one resource. Closed hours apply to all, so the screen explains those once. */
+export function formatClosedStatus({ reason }: ClosedRange): string {
+  return reason === 'outside_hours' ? t('closures.closed') : t(`closures.status.${reason}`);
+}
+
 /** Why a resource cannot be booked during `slot`, or undefined if it can. */
 export function describeUnavailability(
   schedule: ResourceSchedule,
@@ -59,7 +64,7 @@ export function describeUnavailability(
   timeZone: string,
 ): string | undefined {
   const closedRange = findClosedRange(schedule, slot);
-  if (closedRange) return t(`closures.status.${closedRange.reason}`);
+  if (closedRange) return formatClosedStatus(closedRange);
   const busyUntil = findBusyUntil(schedule.busyRanges, slot);
   if (!busyUntil) return undefined;
   return t('bookings.book.takenUntil', { time: formatLaterTime(busyUntil, slot.start, timeZone) });

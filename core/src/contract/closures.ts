@@ -76,7 +76,7 @@ const affectedBookingSchema = z.object({
 export type AffectedBooking = z.output<typeof affectedBookingSchema>;
 
 const closureImpactSchema = z.object({
-  /** The earliest of the bookings, which have not ended and are not the held-for member's. */
+  /** Upcoming bookings by start, then running ones. Those of the held-for member are left out. */
   bookings: z.array(affectedBookingSchema).max(MAX_PREVIEWED_BOOKINGS),
   upcomingCount: z.int(),
   /** These cannot be cancelled. */

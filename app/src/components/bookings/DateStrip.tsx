@@ -132,7 +132,6 @@ const useStyles = defineStyles(({ colors }) => ({
     minWidth: MIN_DAY_WIDTH,
     maxWidth: MAX_DAY_WIDTH,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm + spacing.xxs,

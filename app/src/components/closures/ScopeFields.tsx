@@ -1,5 +1,6 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { getLocalDate } from '@lintel/core/rules/building-time';
+import { getPrimaryFeature } from '@lintel/core/rules/parking';
 import { listFreeResources } from '@lintel/core/rules/schedules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ interface ResourceSearchProps {
   onChange(resourceId: string): void;
 }
 
-/** A hold is nearly always for a parking space, so for one the free spaces come first. */
+/** A hold is nearly always for a parking space, so free spaces lead its list, ordinary ones first. */
 function ResourceSearch({ values, onChange }: ResourceSearchProps): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
@@ -53,7 +54,8 @@ function ResourceSearch({ values, onChange }: ResourceSearchProps): ReactNode {
         <OptionSearch
           label={t('pickers.search')}
           options={[
-            ...freeSpaces,
+            ...freeSpaces.filter((space) => !getPrimaryFeature(space)),
+            ...freeSpaces.filter((space) => getPrimaryFeature(space)),
             ...resources.filter(({ id, active }) => active && !freeSpaceIds.has(id)),
           ].map(createOption)}
           value={resourceId}

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
+import { formatClosedStatus } from '../../utils/closure-text';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -44,9 +45,7 @@ export function SpaceTile({
   const freeStatus = isHeld(schedule, slot) ? 'held' : 'free';
   const status = isFree(schedule, slot) ? freeStatus : takenStatus;
   const closedRange = status === 'taken' && findClosedRange(schedule, slot);
-  const statusText = t(
-    closedRange ? `closures.status.${closedRange.reason}` : `parking.space.${status}`,
-  );
+  const statusText = closedRange ? formatClosedStatus(closedRange) : t(`parking.space.${status}`);
   const isFreeCharger = status === 'free' && hasParkingFeature(resource, 'evCharger');
 
   return (

@@ -22,16 +22,18 @@ interface OptionSearchProps {
   onChange(value: string): void;
 }
 
-/** The options that contain every word of `search`, those that match by their label first. */
+/** The options that contain every word of `search`, those with whole words first. */
 function filterOptions(options: SearchableOption[], search: string): SearchableOption[] {
   const words = normalizeSearchText(search).split(' ');
-  function containsWords(text: string): boolean {
-    const normalizedText = normalizeSearchText(text);
-    return words.every((word) => normalizedText.includes(word));
-  }
   return options
-    .filter(({ label, detail, keywords }) => containsWords([label, detail, keywords].join(' ')))
-    .sort((a, b) => Number(containsWords(b.label)) - Number(containsWords(a.label)));
+    .map((option) => {
+      const text = normalizeSearchText([option.label, option.detail, option.keywords].join(' '));
+      const wholeWordCount = text.split(' ').filter((word) => words.includes(word)).length;
+      return { option, text, wholeWordCount };
+    })
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .sort((a, b) => b.wholeWordCount - a.wholeWordCount)
+    .map(({ option }) => option);
 }
 
 /** One choice among too many options to scroll through. */

@@ -32,11 +32,12 @@ export async function previewClosure(
   await checkScopeExists(db, target);
   const now = clock.now();
   const affectedBookings = await listAffectedBookings(db, target, now);
-  const startedCount = affectedBookings.filter((booking) => hasStarted(booking, now)).length;
+  const upcomingBookings = affectedBookings.filter((booking) => !hasStarted(booking, now));
+  const startedBookings = affectedBookings.filter((booking) => hasStarted(booking, now));
   return {
-    bookings: affectedBookings.slice(0, MAX_PREVIEWED_BOOKINGS),
-    upcomingCount: affectedBookings.length - startedCount,
-    startedCount,
+    bookings: [...upcomingBookings, ...startedBookings].slice(0, MAX_PREVIEWED_BOOKINGS),
+    upcomingCount: upcomingBookings.length,
+    startedCount: startedBookings.length,
   };
 }
 
