@@ -6,6 +6,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay } from 'date-fns/constants';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatEndTime } from '../../utils/closure-text';
 import { formatWeekday } from '../../utils/recurrence-text';
 import { Checkbox } from '../ui/Checkbox';
@@ -47,7 +48,7 @@ function HoursFields({ hours, onChange }: HoursFieldsProps): ReactNode {
   }
 
   return (
-    <>
+    <Row gap="sm" align="stretch" style={styles.hours}>
       <Column fills>
         <TimeField
           label={t('buildingSettings.hours.opens')}
@@ -66,7 +67,7 @@ function HoursFields({ hours, onChange }: HoursFieldsProps): ReactNode {
           onChange={(time) => onChange({ ...hours, endMinute: getMinuteAfterMidnight(time) })}
         />
       </Column>
-    </>
+    </Row>
   );
 }
 
@@ -81,8 +82,8 @@ export function DailyHoursRow({ weekday, hours, onChange }: DailyHoursRowProps):
   const { t } = useTranslation();
   const label = formatWeekday(weekday);
   return (
-    <Row gap="sm" role="group" aria-label={label}>
-      <Column fills>
+    <Row gap="sm" wraps role="group" aria-label={label}>
+      <Column fills style={styles.weekday}>
         <Checkbox
           label={label}
           isChecked={hours !== undefined}
@@ -97,3 +98,6 @@ export function DailyHoursRow({ weekday, hours, onChange }: DailyHoursRowProps):
     </Row>
   );
 }
+
+// On a narrow screen, the minimum widths wrap the hours below the weekday.
+const styles = StyleSheet.create({ weekday: { minWidth: 80 }, hours: { flex: 2, minWidth: 208 } });
