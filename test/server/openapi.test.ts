@@ -25,7 +25,7 @@ test('declares every path parameter', () => {
 test('describes an instant as the string on the wire', () => {
   const { schema } = paths['/bookings'].post.requestBody.content['application/json'];
 
-  expect(schema.properties.start.anyOf).toContainEqual({ type: 'string', format: 'date-time' });
+  expect(schema.properties.start).toMatchObject({ type: 'string', format: 'date-time' });
 });
 
 test('describes a query parameter that has a default as optional', () => {

@@ -1,19 +1,24 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 // In every schema, `z.input` is the JSON on the wire and `z.output` is the server's value.
 
 export const idSchema = z.uuid().toLowerCase();
 
+// The sign can be a space, which is what an unescaped "+" in a query string decodes to.
+const INSTANT_PATTERN =
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+ -]([01]\d|2[0-3])(:?[0-5]\d)?)$/;
+
 export const instantSchema = z.codec(
-  z.union(
-    [
-      z.iso.datetime({ offset: true }),
-      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
-    ],
-    'Expected an ISO 8601 date and time with an offset',
-  ),
-  z.date().min(new Date('1970-01-01T00:00:00Z')).max(new Date('3000-01-01T00:00:00Z')),
-  { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
+  z
+    .string()
+    .regex(INSTANT_PATTERN, 'Expected an ISO 8601 date and time with an offset')
+    .meta({ format: 'date-time' }),
+  z
+    .date('Expected a date that exists, from 1970 to 3000')
+    .min(new Date('1970-01-01T00:00:00Z'))
+    .max(new Date('3000-01-01T00:00:00Z')),
+  { decode: (text) => parseISO(text.replace(' ', '+')), encode: (date) => date.toISOString() },
 );
 
 export const emptySchema = z.object({});
