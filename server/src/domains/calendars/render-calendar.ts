@@ -1,3 +1,4 @@
+import type { Resource } from '@lintel/core/contract/resources';
 import type { FileResponse } from '@lintel/core/contract/schemas';
 import { secondsInHour } from 'date-fns/constants';
 import {
@@ -8,6 +9,12 @@ import {
   type ICalEventData,
 } from 'ical-generator';
 import type { CalendarEntry } from './queries/entries';
+
+/** Worded as in the app: a number gets a prefix, and a name such as "Mezzanine" stands alone. */
+function formatFloor({ type, floor }: Pick<Resource, 'type' | 'floor'>): string {
+  if (!/^-?\d+$/.test(floor)) return floor;
+  return `${type === 'parking' ? 'Level' : 'Floor'} ${floor}`;
+}
 
 const TYPE_LABELS = { room: 'Room', office: 'Office', parking: 'Parking' };
 
@@ -30,12 +37,7 @@ function createEvent(
     transparency: blocksTime ? ICalEventTransparency.OPAQUE : ICalEventTransparency.TRANSPARENT,
     summary: booking.title || `${TYPE_LABELS[resource.type]}: ${resource.name}`,
     location: resource.name,
-    description: [
-      resource.floor && `Floor ${resource.floor}`,
-      building.name,
-      building.addressLabel,
-      url,
-    ]
+    description: [formatFloor(resource), building.name, building.addressLabel, url]
       .filter(Boolean)
       .join('\n'),
     url,
