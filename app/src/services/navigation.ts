@@ -5,6 +5,7 @@ import {
   StackActions,
   type ParamListBase,
 } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { getPorts } from '../ports';
 import { selectBuilding, useBuildingStore } from '../stores/building';
 
@@ -44,9 +45,35 @@ function resolveStackRoute([name, params]: Destination): [string, object | undef
     : [name, params];
 }
 
+function countScreensAboveTabs(): number {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const tabsIndex = routes.findIndex(({ name }) => name === 'Tabs');
+  return tabsIndex === -1 ? 0 : routes.length - 1 - tabsIndex;
+}
+
+/** Returns false if there were none, or if a form with unsaved changes prevented it. */
+function closeScreensAboveTabs(): boolean {
+  const screenCount = countScreensAboveTabs();
+  if (screenCount === 0) return false;
+  navigationRef.dispatch(StackActions.pop(screenCount));
+  return countScreensAboveTabs() === 0;
+}
+
 /** Returns to the screen if it is already in the stack, so that no copies pile up. */
 export function navigateTo(...destination: Destination): void {
-  navigationRef.dispatch(CommonActions.navigate(...resolveStackRoute(destination), { pop: true }));
+  const [routeName, params] = resolveStackRoute(destination);
+  const action = CommonActions.navigate(routeName, params, { pop: true });
+
+  // One action that both pops and switches tab would overwrite the previous tab's entry in the
+  // browser's history, so the switch waits until the pop has been recorded.
+  if (Platform.OS === 'web' && routeName === 'Tabs' && closeScreensAboveTabs()) {
+    const unsubscribe = navigationRef.addListener('state', () => {
+      unsubscribe();
+      setTimeout(() => navigationRef.dispatch(action));
+    });
+  } else {
+    navigationRef.dispatch(action);
+  }
 }
 
 /** Like `navigateTo`, but Back does not return to the current screen. */

@@ -24,7 +24,7 @@ test("unsaved text in a sheet survives a resize and the browser's Back", async (
 
   await page.evaluate(() => history.back());
   await page.getByRole('button', { name: 'Discard' }).click();
-  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
+  await expect(page).toHaveTitle('Home · Lintel');
 });
 
 test("a sheet closes when the browser's Back leaves its tab", async ({ server, openAppAs }) => {
@@ -38,4 +38,19 @@ test("a sheet closes when the browser's Back leaves its tab", async ({ server, o
 
   await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test("the browser's Back returns to a tab that was left from a screen above it", async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager } = await createBuilding(server);
+  const page = await openAppAs(manager);
+  await page.getByRole('button', { name: 'My bookings' }).click();
+  await page.getByRole('link', { name: 'More' }).click();
+  await expect(page).toHaveURL(/more$/);
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
 });
