@@ -1,4 +1,4 @@
-import { ApiError, getFieldErrorCode } from '@lintel/core/contract/errors';
+import { ApiError, getFieldErrorCode, hasErrorCode } from '@lintel/core/contract/errors';
 import { secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 import type { z } from 'zod';
@@ -8,6 +8,11 @@ import { formatDuration } from './format-time';
 /** The server did not answer, so the request may or may not have taken effect. */
 export class ConnectionError extends Error {
   override readonly name = 'ConnectionError';
+}
+
+/** For a lookup by id. A malformed id, as from a truncated link, gives `invalid_input`. */
+export function isMissingRecordError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
 }
 
 export function reportUnexpectedError(error: unknown): void {

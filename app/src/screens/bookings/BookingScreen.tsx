@@ -1,4 +1,3 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useBooking, useMyBookings } from '../../services/bookings';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { isMissingRecordError } from '../../utils/errors';
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const { t } = useTranslation();
@@ -23,8 +23,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   // The list's copy shows at once, and offline too.
   const listedBooking = useMyBookings(building.id).data?.find(({ id }) => id === bookingId);
   const data = query.data ?? (listedBooking && { ...listedBooking, cancellation: null });
-  const isMissing =
-    hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_input');
+  const isMissing = isMissingRecordError(query.error);
 
   return (
     <Screen

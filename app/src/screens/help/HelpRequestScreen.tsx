@@ -1,4 +1,3 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HelpRequestDetail } from '../../components/help/HelpRequestDetail';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { useHelpRequest, useMyHelpRequests } from '../../services/help';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { isMissingRecordError } from '../../utils/errors';
 
 export function HelpRequestScreen({ route }: ScreenProps<'HelpRequest'>): ReactNode {
   const { t } = useTranslation();
@@ -19,8 +19,7 @@ export function HelpRequestScreen({ route }: ScreenProps<'HelpRequest'>): ReactN
   // The list's copy shows at once, and offline too.
   const listedRequest = useMyHelpRequests(building.id).data?.find(({ id }) => id === requestId);
   const data = query.data ?? listedRequest;
-  const isMissing =
-    hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_input');
+  const isMissing = isMissingRecordError(query.error);
 
   return (
     <Screen

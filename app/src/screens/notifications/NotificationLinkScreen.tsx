@@ -1,4 +1,3 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../components/layout/QueryContent';
@@ -9,6 +8,7 @@ import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { openNotification, useNotification } from '../../services/notifications';
 import { useBuildingStore } from '../../stores/building';
 import { showErrorToast } from '../../stores/toast';
+import { isMissingRecordError } from '../../utils/errors';
 
 /** The target of a mail's link. It forwards to the screen that the notification is about. */
 export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'>): ReactNode {
@@ -24,7 +24,7 @@ export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'
 
   return (
     <Screen title={t('notifications.title')} parent={parent} isNarrow>
-      {hasErrorCode(query.error, 'not_found') ? (
+      {isMissingRecordError(query.error) ? (
         <EmptyState
           icon="notifications-off-outline"
           tone="neutral"

@@ -1,7 +1,7 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { BuildingDocument, DocumentFolder } from '@lintel/core/contract/documents';
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { isMissingRecordError } from '../../utils/errors';
 import { callApi } from '../client/api';
 import { usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries } from '../client/query-client';
@@ -45,7 +45,7 @@ export function useDocument(
     queryKey: getDocumentsKey(buildingId, 'detail', documentId),
     queryFn: () =>
       callApi('getDocument', { buildingId, documentId }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) return null;
+        if (isMissingRecordError(error)) return null;
         throw error;
       }),
   });

@@ -1,6 +1,6 @@
-import { hasErrorCode } from '@lintel/core/contract/errors';
 import type { NewsPost, PostScope } from '@lintel/core/contract/news';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { isMissingRecordError } from '../../utils/errors';
 import { callApi } from '../client/api';
 import { usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries, queryClient } from '../client/query-client';
@@ -52,7 +52,7 @@ export function useNewsPost(scope: PostScope): UseQueryResult<NewsPost | null> {
     queryKey: getPostKey(scope),
     queryFn: () =>
       callApi('getNewsPost', scope).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) return null;
+        if (isMissingRecordError(error)) return null;
         throw error;
       }),
   });
