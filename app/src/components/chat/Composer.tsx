@@ -11,10 +11,9 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
 import { reportUnexpectedError } from '../../utils/errors';
-import { MediaImage } from '../media/MediaImage';
 import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
+import { PhotoTiles } from '../media/PhotoTiles';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { MessageInput } from '../ui/MessageInput';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -49,21 +48,7 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
 
   return (
     <Column gap="sm">
-      {photo && (
-        <Row gap="xs" align="flex-start">
-          <MediaImage
-            source={photo}
-            label={t('chat.composer.attachedPhoto')}
-            style={styles.photo}
-          />
-          <IconButton
-            isPlain
-            icon="close-circle"
-            label={t('chat.composer.removePhoto')}
-            onPress={() => replacePhoto(undefined)}
-          />
-        </Row>
-      )}
+      {photo && <PhotoTiles sources={[photo]} onRemove={() => replacePhoto(undefined)} />}
       {excessLength > 0 && (
         <Text role="alert" variant="detail" color="danger">
           {t('chat.composer.tooLong', { count: excessLength })}
@@ -113,7 +98,6 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  photo: { width: sizes.tileLarge, height: sizes.tileLarge, borderRadius: radii.control },
   roundButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   outlined: { borderWidth: 1, borderColor: colors.fieldBorder, backgroundColor: colors.card },
   sendButton: { backgroundColor: colors.accent },

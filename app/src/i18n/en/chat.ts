@@ -43,8 +43,6 @@ export const chat = {
     label: 'Message',
     send: 'Send',
     addPhoto: 'Add a photo',
-    attachedPhoto: 'Photo to send',
-    removePhoto: 'Remove the photo',
     tooLong_one: 'This message is {{count}} character too long.',
     tooLong_other: 'This message is {{count}} characters too long.',
   },
