@@ -136,6 +136,22 @@ describe('feedback', () => {
     expect(await screen.findByText('Try again later, in 1 hour.')).toBeOnTheScreen();
   });
 
+  test('offers more than six zones in a list', async () => {
+    const { backend, buildingId, manager, employee } = await createScenario();
+    for (const letter of 'ABCDEF') await addZone(manager, buildingId, `Wing ${letter}`);
+    const terrace = await addZone(manager, buildingId, 'Terrace');
+    await renderAppAs(backend, employee);
+    await openFromMore(/^Feedback/);
+
+    await pressButton('Zone, Choose a zone');
+    await pressButton(/^Terrace/);
+    for (const name of ['Noise', '2 Poor']) await pressControl('radio', name);
+    await pressButton('Send feedback');
+
+    const { items } = await manager.call('getFeedbackSummary', { buildingId });
+    expect(items).toMatchObject([{ zoneId: terrace.id, topic: 'noise', count: 1 }]);
+  });
+
   test('shows a manager the average', async () => {
     const { backend, buildingId, manager, addEmployee } = await createScenario();
     const zone = await addZone(manager, buildingId);

@@ -49,7 +49,9 @@ export function FeedbackForm({ form, zones }: FeedbackFormProps): ReactNode {
           ) : (
             <SelectField
               {...control}
-              options={[{ value: '', label: t('feedback.form.chooseZone') }, ...zoneOptions]}
+              showsChevron
+              placeholder={t('feedback.form.chooseZone')}
+              options={zoneOptions}
             />
           )
         }

@@ -18,6 +18,7 @@ export function AssigneeField({ request }: { request: HelpRequest }): ReactNode 
     <QueryContent query={query} skeletonRowCount={1}>
       {({ assignees }) => (
         <SelectField
+          showsChevron
           label={t('help.detail.assignee')}
           options={[
             { value: '', label: t('help.detail.nobody') },

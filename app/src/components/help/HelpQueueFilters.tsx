@@ -41,6 +41,7 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
       <Row gap="sm" align="stretch">
         <Column fills>
           <SelectField
+            showsChevron
             label={t('help.form.category')}
             options={CATEGORY_VALUES.map((value) => ({
               value,
@@ -52,6 +53,7 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
         </Column>
         <Column fills>
           <SelectField
+            showsChevron
             label={t('help.queue.assignee')}
             options={ASSIGNEE_VALUES.map((value) => ({
               value,

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,16 +13,33 @@ interface FieldTileProps {
   /** Without it, the tile only displays the value of a control that covers it. */
   onPress?: () => void;
   isFocused?: boolean;
+  showsChevron?: boolean;
 }
 
 /** The closed state of a picker: a small label over the selected value. */
-export function FieldTile({ label, value, onPress, isFocused }: FieldTileProps): ReactNode {
+export function FieldTile({
+  label,
+  value,
+  onPress,
+  isFocused,
+  showsChevron,
+}: FieldTileProps): ReactNode {
   const styles = useTileStyles();
-  const content = (
+  const lines = (
     <>
       <Text variant="caption">{label}</Text>
       <Text variant="strong">{value}</Text>
     </>
+  );
+  const content = showsChevron ? (
+    <Row gap="sm">
+      <Column gap="xxs" fills>
+        {lines}
+      </Column>
+      <Icon name="chevron-down" color="secondary" />
+    </Row>
+  ) : (
+    lines
   );
   if (!onPress)
     return (

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { ChoiceProps } from './choice';
+import type { SelectFieldProps } from './choice';
 import { FieldTile } from './FieldTile';
 import { Icon } from './Icon';
 import { GroupRow, RowGroup } from './RowGroup';
@@ -10,14 +10,17 @@ export function SelectField<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  placeholder = '',
+  showsChevron,
+}: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
       <FieldTile
         label={label}
-        value={selectedOption?.label ?? ''}
+        value={selectedOption?.label ?? placeholder}
+        showsChevron={showsChevron}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

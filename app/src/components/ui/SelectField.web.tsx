@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
 import { joinDetails } from '../../utils/text';
-import type { ChoiceProps } from './choice';
+import type { SelectFieldProps } from './choice';
 import { FieldTile } from './FieldTile';
 
 const SELECT_STYLE: CSSProperties = {
@@ -23,13 +23,20 @@ export function SelectField<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  placeholder = '',
+  showsChevron,
+}: SelectFieldProps<Value>): ReactNode {
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
     <View style={styles.container}>
-      <FieldTile label={label} value={selectedOption?.label ?? ''} isFocused={isFocused} />
+      <FieldTile
+        label={label}
+        value={selectedOption?.label ?? placeholder}
+        showsChevron={showsChevron}
+        isFocused={isFocused}
+      />
       <select
         aria-label={label}
         value={value}
@@ -37,10 +44,17 @@ export function SelectField<Value extends string | number>({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         onChange={(event) => {
-          const option = options[event.target.selectedIndex];
+          const option = options.find(
+            (candidate) => String(candidate.value) === event.target.value,
+          );
           if (option) onChange(option.value);
         }}
       >
+        {!selectedOption && (
+          <option hidden value={value}>
+            {placeholder}
+          </option>
+        )}
         {options.map((option) => (
           <option key={option.value} value={option.value}>
             {joinDetails(option.label, option.detail)}

@@ -13,6 +13,13 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
+export interface SelectFieldProps<Value> extends ChoiceProps<Value> {
+  /** Shown while `value` matches no option. */
+  placeholder?: string;
+  /** For a wide field, which would otherwise look like a text field. */
+  showsChevron?: boolean;
+}
+
 export interface TimeFieldProps extends ChoiceProps<Date> {
   timeZone: string;
 }
