@@ -36,6 +36,7 @@ export interface PersonalRows {
   matchSubject(subject: DataSubject): SQL | undefined;
   exported: string[];
   exportedLabels?: Record<string, SQL>;
+  exportOrder?: PgColumn;
   counts: Counts;
   buildingId?: SQLWrapper;
   /** Returns the column values that anonymize a row. Without it, erasure deletes the rows. */
@@ -74,6 +75,8 @@ interface RowOptions<Table extends PgTable> {
   exported: ColumnName<Table>[];
   /** Further exported values that make ids readable, such as the name of a building. */
   exportedLabels?: Record<string, SQL>;
+  /** The non-null column by which the export is sorted. Defaults to `createdAt`, if present. */
+  exportOrder?: PgColumn;
   counts?: Counts;
   /** The building of a row, for a table with a kept category and no `buildingId` column. */
   buildingId?: SQLWrapper;
@@ -95,12 +98,13 @@ interface AnonymizedRowOptions<Table extends PgTable> extends RowOptions<Table> 
 
 function createPersonalRows<Table extends PgTable>(
   table: Table,
-  { owner, exported, exportedLabels, counts = {}, buildingId }: RowOptions<Table>,
+  { owner, exported, exportedLabels, exportOrder, counts = {}, buildingId }: RowOptions<Table>,
 ): PersonalRows {
   return {
     table,
     exported,
     exportedLabels,
+    exportOrder: exportOrder ?? getTableColumns(table).createdAt,
     counts,
     buildingId: buildingId ?? getTableColumns(table).buildingId,
     matchSubject: typeof owner === 'function' ? owner : ({ userId }) => eq(owner, userId),

@@ -13,7 +13,8 @@ const BATCH_SIZE = 1000;
 const README = `This is the data that Lintel stores about you.
 
 Each .json file lists your records of one kind; users.json is your profile. Times are in UTC.
-The photos that you uploaded are in their own folder.
+The photos that you uploaded are in their own folder. Each is named after its id in
+media_files.json, where recordId is the id of the message, request or post that it belongs to.
 `;
 
 function getPrimaryKeyColumns(table: PgTable): PgColumn[] {
@@ -25,10 +26,11 @@ function getPrimaryKeyColumns(table: PgTable): PgColumn[] {
 /** Yields a JSON array. It reads in batches, so that a slow download holds no connection. */
 async function* streamRowsAsJson(
   db: Database,
-  { table, matchSubject, exported, exportedLabels }: PersonalRows,
+  { table, matchSubject, exported, exportedLabels, exportOrder }: PersonalRows,
   subject: DataSubject,
 ): AsyncGenerator<string> {
-  const keyColumns = getPrimaryKeyColumns(table);
+  const primaryKeyColumns = getPrimaryKeyColumns(table);
+  const keyColumns = exportOrder ? [exportOrder, ...primaryKeyColumns] : primaryKeyColumns;
   const columns = Object.entries(getTableColumns(table)).filter(([name]) =>
     exported.includes(name),
   );

@@ -1,5 +1,6 @@
 import { getMediaId } from '@lintel/core/contract/media';
 import { expect, test } from 'vitest';
+import { createChat, sendMessage } from '../../support/chat-server';
 import {
   downloadExport,
   insertTestBuilding,
@@ -26,6 +27,30 @@ test('lists memberships with the name of their building', async () => {
       joinedAt: DEFAULT_NOW,
     },
   ]);
+});
+
+test('says where a message was sent', async () => {
+  const { mira, direct } = await createChat(server);
+  await sendMessage(server, mira, direct);
+
+  expect(await readExportedRows(mira, 'messages')).toMatchObject([
+    { conversationType: 'direct', buildingName: 'Alder House' },
+  ]);
+});
+
+test('lists messages oldest first', async () => {
+  const { mira, channel } = await createChat(server);
+  const expectedTexts = Array.from({ length: 1001 }, (_value, index) => String(index + 1));
+  await server.context.pool.query(
+    `INSERT INTO messages (id, conversation_id, sequence, sender_id, text, sent_at)
+    SELECT gen_random_uuid(), $1, n, $2, n, $3::timestamptz + n * interval '1 second'
+    FROM generate_series(1, $4) AS n`,
+    [channel.conversationId, mira.id, DEFAULT_NOW, expectedTexts.length],
+  );
+
+  const rows: { text: string }[] = await readExportedRows(mira, 'messages');
+
+  expect(rows.map(({ text }) => text)).toEqual(expectedTexts);
 });
 
 test("holds the person's photos, also while deletion is pending", async () => {

@@ -13,8 +13,17 @@ export const mediaPersonalData: PersonalData = {
   tables: [
     declareDeletedRows(mediaFiles, {
       owner: ({ userId }) => matchUserPhotos(userId),
-      exported: ['id', 'attachmentType', 'mimeType', 'sizeBytes', 'width', 'height', 'createdAt'],
-      internal: ['ownerId', 'purpose', 'status', 'recordId', 'buildingId', 'sortIndex'],
+      exported: [
+        'id',
+        'attachmentType',
+        'recordId',
+        'mimeType',
+        'sizeBytes',
+        'width',
+        'height',
+        'createdAt',
+      ],
+      internal: ['ownerId', 'purpose', 'status', 'buildingId', 'sortIndex'],
       counts: { photos: eq(mediaFiles.status, 'stored') },
     }),
     // Attached documents belong to the building.
