@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@lintel/core/contract/chat';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Stack';
 import { Composer } from './Composer';
+import { IncomingMessageAnnouncement } from './IncomingMessageAnnouncement';
 import { MessageList } from './MessageList';
 
 const NO_MESSAGES: Message[] = [];
@@ -21,7 +23,8 @@ const NO_MESSAGES: Message[] = [];
 /** A conversation's messages above its composer. Give it the conversation's id as its key. */
 export function Thread({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
-  const { type, sendRestriction } = conversation;
+  const isFocused = useIsFocused();
+  const { type, sendRestriction, lastMessage } = conversation;
   const scope = getConversationScope(conversation);
   const query = useThread(scope);
   const messages = query.data ?? NO_MESSAGES;
@@ -70,6 +73,7 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
           <Composer scope={scope} onSent={() => setSentCount(sentCount + 1)} />
         )}
       </Column>
+      {isFocused && <IncomingMessageAnnouncement lastMessage={lastMessage} />}
     </Column>
   );
 }

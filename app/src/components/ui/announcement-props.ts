@@ -1,0 +1,5 @@
+export interface AnnouncementProps {
+  /** A new `id` repeats an unchanged `text`. */
+  id?: string;
+  text?: string;
+}
