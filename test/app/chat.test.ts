@@ -1,7 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import type { Message } from '@lintel/core/contract/chat';
 import { screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
 import {
@@ -269,5 +269,40 @@ describe('thread', () => {
     await pressButton(/^Tomas Okafor · 1 unread · Your badge is ready/);
 
     expect(await getListedConversation(mira, direct)).toMatchObject({ unreadCount: 0 });
+  });
+});
+
+describe('screen reader announcements', () => {
+  function spyOnAnnouncements() {
+    return jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  }
+
+  test('include an incoming message', async () => {
+    const { sendAsTomas } = await renderChannel();
+    const announce = spyOnAnnouncements();
+
+    await sendAsTomas('The lift is back');
+    await advanceTime();
+
+    expect(announce.mock.calls).toEqual([['Tomas Okafor: The lift is back', { queue: true }]]);
+  });
+
+  test('omit messages from before the conversation was opened', async () => {
+    const { sendAsTomas } = await renderHome();
+    await sendAsTomas('The lift is back');
+    const announce = spyOnAnnouncements();
+
+    await openChannel();
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  test("omit the user's own messages", async () => {
+    await renderChannel();
+    const announce = spyOnAnnouncements();
+
+    await sendText('On my way');
+
+    expect(announce).not.toHaveBeenCalled();
   });
 });

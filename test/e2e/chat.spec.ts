@@ -105,7 +105,7 @@ test('shows 120 missed messages once each, in order', async ({ server, openAppAs
     await sendMessage(server, tomas, direct, { text: `Update ${number}` });
   await page.context().setOffline(false);
 
-  await expect(page.getByText('Update 120')).toBeInViewport();
+  await expect(getThread(page).getByText('Update 120')).toBeInViewport();
   for (let endIndex = expectedNumbers.length; endIndex > 0; endIndex -= 10) {
     await page
       .getByText(`Update ${endIndex}`, { exact: true })
