@@ -89,7 +89,7 @@ test("a manager's Home follows the setup and the queues live", async ({ server, 
   const request = await fileHelpRequest(await building.addEmployee(), building.id);
 
   await expect(page.getByRole('heading', { name: 'Get started · 2 of 5' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'New help requests 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open help requests 1' })).toBeVisible();
   await expectNoAxeViolations(page);
 
   await setHelpStatus(building.manager, request, 'in_progress');

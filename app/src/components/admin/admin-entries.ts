@@ -1,4 +1,5 @@
 import type { Building } from '@lintel/core/contract/buildings';
+import type { ManagerQueue } from '@lintel/core/contract/home';
 import type { ParseKeys } from 'i18next';
 import { useReportCount } from '../../services/chat/moderation';
 import { useOpenHelpRequestCount } from '../../services/help';
@@ -16,6 +17,7 @@ interface AdminEntry extends Pick<IconTileProps, 'icon' | 'tone'> {
 }
 
 export interface AdminQueue extends AdminEntry {
+  name: ManagerQueue;
   /** Shown while the count is 0. */
   emptyKey: ParseKeys;
   destination: Destination;
@@ -26,9 +28,10 @@ export interface AdminLink extends AdminEntry {
   screen: StaticScreenName;
 }
 
-/** The rows under "Needs you". */
+/** The rows under "Needs you", in Admin and on Home. */
 export const ADMIN_QUEUES: AdminQueue[] = [
   {
+    name: 'joinRequests',
     destination: ['Members', { status: 'pending' }],
     labelKey: 'admin.waitingForApproval',
     emptyKey: 'members.noRequests.title',
@@ -37,6 +40,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     useCount: usePendingMemberCount,
   },
   {
+    name: 'helpRequests',
     destination: ['HelpQueue'],
     labelKey: 'help.queue.adminRow',
     emptyKey: 'help.queue.none.open.title',
@@ -44,6 +48,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     useCount: useOpenHelpRequestCount,
   },
   {
+    name: 'serviceRequests',
     destination: ['ServiceQueue'],
     labelKey: 'serviceRequests.queue.title',
     emptyKey: 'serviceRequests.queue.empty.open.title',
@@ -51,6 +56,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     useCount: useOpenServiceRequestCount,
   },
   {
+    name: 'messageReports',
     destination: ['ChatReports'],
     labelKey: 'moderation.adminRow',
     emptyKey: 'moderation.noReports.title',

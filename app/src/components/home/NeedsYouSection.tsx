@@ -1,25 +1,14 @@
-import { MANAGER_QUEUES, type ManagerQueue, type ManagerTasks } from '@lintel/core/contract/home';
+import type { ManagerTasks } from '@lintel/core/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { navigateTo, type Destination } from '../../services/navigation';
+import { navigateTo } from '../../services/navigation';
 import { useLayout } from '../../theme/useLayout';
-import { HELP_ICON } from '../help/help-summary';
+import { ADMIN_QUEUES } from '../admin/admin-entries';
 import { Badge } from '../ui/Badge';
 import { Grid } from '../ui/Grid';
-import { IconTile, type IconTileProps } from '../ui/IconTile';
+import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
-
-const QUEUE_LINKS: Record<ManagerQueue, IconTileProps & { destination: Destination }> = {
-  joinRequests: {
-    icon: 'person-add-outline',
-    tone: 'success',
-    destination: ['Members', { status: 'pending' }],
-  },
-  helpRequests: { ...HELP_ICON, destination: ['HelpQueue'] },
-  serviceRequests: { icon: 'file-tray-outline', destination: ['ServiceQueue'] },
-  messageReports: { icon: 'flag-outline', tone: 'warning', destination: ['ChatReports'] },
-};
 
 const MIN_CARD_WIDTH = 260;
 
@@ -27,21 +16,18 @@ const MIN_CARD_WIDTH = 260;
 export function NeedsYouSection({ queueCounts }: Pick<ManagerTasks, 'queueCounts'>): ReactNode {
   const { t } = useTranslation();
   const { isCompact, contentWidth } = useLayout();
-  const queues = MANAGER_QUEUES.filter((queue) => queueCounts[queue] > 0);
+  const queues = ADMIN_QUEUES.filter(({ name }) => queueCounts[name] > 0);
   if (queues.length === 0) return null;
 
-  const rows = queues.map((queue) => {
-    const { destination, ...icon } = QUEUE_LINKS[queue];
-    return (
-      <GroupRow
-        key={queue}
-        leading={<IconTile {...icon} />}
-        title={t(`home.queues.${queue}`)}
-        trailing={<Badge count={queueCounts[queue]} />}
-        onPress={() => navigateTo(...destination)}
-      />
-    );
-  });
+  const rows = queues.map(({ name, labelKey, icon, tone, destination }) => (
+    <GroupRow
+      key={name}
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={t(labelKey)}
+      trailing={<Badge count={queueCounts[name]} />}
+      onPress={() => navigateTo(...destination)}
+    />
+  ));
   const fitsInOneRow = rows.length * MIN_CARD_WIDTH <= contentWidth;
 
   return (

@@ -19,12 +19,6 @@ export const home = {
       manager: 'Write a welcome for your colleagues.',
     },
   },
-  queues: {
-    joinRequests: 'People asking to join',
-    helpRequests: 'New help requests',
-    serviceRequests: 'Open service requests',
-    messageReports: 'Messages to review',
-  },
   setup: {
     title: 'Get started · {{completedCount}} of {{stepCount}}',
     hide: 'Hide',
