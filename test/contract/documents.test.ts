@@ -26,6 +26,8 @@ describeBackends((backend) => {
   test.each([
     ['EVACUATION', ['Évacuation 避難']],
     ['避', ['Évacuation 避難']],
+    ['safe 100', ['100% <b>safe</b>']],
+    ['safe evacuation', []],
     ['%', ['100% <b>safe</b>']],
   ])('a search for "%s" finds %j', async (search, expectedTitles) => {
     const building = await createBuilding(backend);

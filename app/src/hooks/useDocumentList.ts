@@ -1,5 +1,5 @@
 import type { BuildingDocument, DocumentFolder } from '@lintel/core/contract/documents';
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { containsSearchWords } from '@lintel/core/rules/search-text';
 import type { PagedQuery } from '../services/client/pagination';
 import { useOfflineCopies } from '../services/documents/offline-copies';
 import { useDocuments, type DocumentFilter } from '../services/documents/records';
@@ -15,7 +15,7 @@ type DocumentList = Omit<PagedQuery<BuildingDocument>, 'data'> & {
 
 function matchesFilter({ folder, title }: BuildingDocument, filter: DocumentFilter): boolean {
   if (filter.folder && filter.folder !== folder) return false;
-  return normalizeSearchText(title).includes(normalizeSearchText(filter.search));
+  return containsSearchWords(title, filter.search);
 }
 
 /** The server's list or, if that is neither cached nor reachable, the matching offline copies. */

@@ -7,3 +7,15 @@ export function normalizeSearchText(text: string): string {
     .trim()
     .toLowerCase();
 }
+
+export function splitSearchWords(search: string): string[] {
+  return normalizeSearchText(search)
+    .split(' ')
+    .filter((word) => word !== '');
+}
+
+/** Whether `text` contains every word of `search`, in any order. */
+export function containsSearchWords(text: string, search: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return splitSearchWords(search).every((word) => normalizedText.includes(word));
+}

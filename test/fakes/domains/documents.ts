@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import type { documentEndpoints, DocumentRecord } from '@lintel/core/contract/documents';
 import { ApiError } from '@lintel/core/contract/errors';
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { containsSearchWords } from '@lintel/core/rules/search-text';
 import { defineState, type FakeContext, type FakeHandlers } from '../context';
 import { createPage } from '../pagination';
 
@@ -33,7 +33,7 @@ export const fakeDocumentHandlers: FakeHandlers<typeof documentEndpoints> = {
   listDocuments: (context, { buildingId }, { folder, search = '', ...page }) => {
     const documents = listDocuments(context, buildingId)
       .filter((document) => !folder || document.folder === folder)
-      .filter(({ title }) => normalizeSearchText(title).includes(normalizeSearchText(search)));
+      .filter(({ title }) => containsSearchWords(title, search));
     return createPage(documents, page);
   },
 

@@ -3,7 +3,7 @@ import type { DocumentRecord } from '@lintel/core/contract/documents';
 import { ApiError } from '@lintel/core/contract/errors';
 import { getMediaUrl } from '@lintel/core/contract/media';
 import type { Page } from '@lintel/core/contract/schemas';
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { normalizeSearchText, splitSearchWords } from '@lintel/core/rules/search-text';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
 import {
@@ -70,11 +70,11 @@ export async function findDocuments(
 
 export async function listDocuments(
   db: Database,
-  { buildingId, folder, search, cursor, limit }: ParsedInput<'listDocuments'>,
+  { buildingId, folder, search = '', cursor, limit }: ParsedInput<'listDocuments'>,
 ): Promise<Page<DocumentRecord>> {
   const condition = and(
     folder && eq(documents.folder, folder),
-    search ? sql`strpos(${documents.searchTitle}, ${normalizeSearchText(search)}) > 0` : undefined,
+    ...splitSearchWords(search).map((word) => sql`strpos(${documents.searchTitle}, ${word}) > 0`),
     buildAfterCondition(SORT_COLUMNS, decodeCursor(cursor, textCursorSchema)),
   );
   const rows = await selectDocuments(db, buildingId, condition, limit + 1);
