@@ -59,6 +59,17 @@ test('acceptance check 10: open documents offline', async ({ server, openAppAs }
   await page.getByRole('button', { name: /^Fire and evacuation/ }).click();
 
   await expect.poll(() => measureRedFraction(page.locator('iframe'))).toBeGreaterThan(0.05);
+
+  await test.step('a browser without a PDF viewer saves the file under its title', async () => {
+    await page.goBack();
+    await page.evaluate(() => {
+      Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false });
+    });
+    await page.getByRole('button', { name: /^Fire and evacuation/ }).click();
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Open PDF' }).click();
+    expect((await download).suggestedFilename()).toBe('Fire and evacuation.pdf');
+  });
 });
 
 test('a manager replaces a PDF with an image, which opens in the gallery', async ({

@@ -73,6 +73,16 @@ async function followLink(file: LocalFile, attributes: Partial<HTMLAnchorElement
   Object.assign(document.createElement('a'), { href, ...attributes }).click();
 }
 
+function saveToDownloads(file: LocalFile): Promise<void> {
+  return followLink(file, { download: file.path.split('/').at(-1) });
+}
+
+/** A browser without a PDF viewer would download the link's target, named by its random URL. */
+function openFile(file: LocalFile): Promise<void> {
+  if (!navigator.pdfViewerEnabled) return saveToDownloads(file);
+  return followLink(file, { target: '_blank' });
+}
+
 export const browserFileStore: FileStore = {
   download,
   getUri,
@@ -89,8 +99,8 @@ export const browserFileStore: FileStore = {
     if (!response) throw new Error('file is not in the file store');
     form.append(fieldName, await response.blob());
   },
-  share: (file) => followLink(file, { download: file.path.split('/').at(-1) }),
-  open: (file) => followLink(file, { target: '_blank' }),
+  share: saveToDownloads,
+  open: openFile,
   listEntries: async (directory) => {
     const paths = await listPaths(directory);
     return [...new Set(paths.flatMap((path) => path.slice(directory.length + 1).split('/', 1)))];
