@@ -22,6 +22,12 @@ export interface PaletteOption {
   open(): void | Promise<void>;
 }
 
+function openScreen(name: StaticScreenName): void {
+  // A tab keeps its parameters, so Book would still show only an earlier search's resource.
+  if (name === 'Book') navigateTo('Book', { resourceId: undefined });
+  else navigateTo(name);
+}
+
 /** Every accessible route that has a `menuItem` or a `paletteItem`; those of the menus first. */
 export function listScreenOptions(levels: RouteAccess[]): PaletteOption[] {
   const menuNames = [...tabEntries, ...adminEntries].map(({ name }) => name);
@@ -34,7 +40,7 @@ export function listScreenOptions(levels: RouteAccess[]): PaletteOption[] {
       title: t(label.labelKey),
       detail: access === 'manager' ? t('admin.title') : undefined,
       leading: <IconTile icon={label.icon} tone="neutral" />,
-      open: () => navigateTo(name as StaticScreenName),
+      open: () => openScreen(name as StaticScreenName),
     };
   });
 }
