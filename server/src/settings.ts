@@ -10,7 +10,7 @@ import { parseProxyTrust } from './http/proxy-trust';
 /** Its message names the setting and is safe to print. */
 export class SettingsError extends Error {}
 
-interface Settings extends Pick<HttpOptions, 'tls' | 'trustProxy' | 'sentryOrigin'> {
+interface Settings extends Pick<HttpOptions, 'tls' | 'trustProxy' | 'sentryOrigin' | 'phoneApps'> {
   config: ServerConfig;
   smtpUrl: string;
   mailFrom: string;
@@ -33,6 +33,16 @@ const environmentSchema = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be a team id, a dot and a bundle identifier')
+    .optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be 32 hexadecimal bytes, separated by colons')
+    .optional(),
   EXPO_PUBLIC_SENTRY_DSN: z
     .url({ protocol: /^https$/, error: 'must be an https:// URL' })
     .optional(),
@@ -102,6 +112,18 @@ function readProxyTrust({ TRUST_PROXY }: Environment): HttpOptions['trustProxy']
   }
 }
 
+function readPhoneApps({
+  IOS_APP_ID: iosAppId,
+  ANDROID_PACKAGE: packageName,
+  ANDROID_CERT_SHA256: certificateSha256,
+}: Environment): HttpOptions['phoneApps'] {
+  if (packageName && certificateSha256)
+    return { iosAppId, android: { packageName, certificateSha256 } };
+  if (packageName || certificateSha256)
+    throw new SettingsError('ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together');
+  return { iosAppId };
+}
+
 function resolveLedgerDirectory({ DATA_DIR, LEDGER_DIR }: Environment): string {
   const ledgerDirectory = resolve(LEDGER_DIR ?? `${resolve(DATA_DIR)}-ledger`);
   const relativePath = relative(DATA_DIR, ledgerDirectory);
@@ -144,5 +166,6 @@ export function parseSettings(variables: NodeJS.ProcessEnv): Settings {
     tls,
     trustProxy,
     sentryOrigin: sentryDsn && new URL(sentryDsn).origin,
+    phoneApps: readPhoneApps(environment),
   };
 }

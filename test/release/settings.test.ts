@@ -52,6 +52,8 @@ test.each([
   ['PORT', '65536'],
   ['TRUST_PROXY', 'proxy.example.test'],
   ['TRUST_PROXY', '10.0.0.0/33'],
+  ['IOS_APP_ID', 'app.lintel'],
+  ['ANDROID_CERT_SHA256', 'AB:CD'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => parseWith({ [name]: value })).toThrow(`${name} must`);
 });

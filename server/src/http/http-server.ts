@@ -2,6 +2,7 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import { registerAppLinks, type PhoneApps } from './app-links';
 import { registerErrorHandler, rejectUnparsedRequest, sendErrorResponse } from './error-handler';
 import { registerGracefulClose } from './graceful-close';
 import type { ProxyTrust } from './proxy-trust';
@@ -21,6 +22,7 @@ export interface HttpOptions {
   corsOrigin?: string;
   /** The origin to which the web app may send crash reports. */
   sentryOrigin?: string;
+  phoneApps?: PhoneApps;
 }
 
 /** Many HTTP clients send a JSON or form content type with every POST, also with no body. */
@@ -49,7 +51,7 @@ function registerRequestLog(http: FastifyInstance, logger: Logger): void {
 }
 
 export async function createHttpServer(
-  { tls, trustProxy, webAppDirectory, corsOrigin, sentryOrigin }: HttpOptions,
+  { tls, trustProxy, webAppDirectory, corsOrigin, sentryOrigin, phoneApps }: HttpOptions,
   logger: Logger,
 ): Promise<FastifyInstance> {
   const http: FastifyInstance = fastify({
@@ -74,6 +76,7 @@ export async function createHttpServer(
   registerErrorHandler(http, logger);
   registerRequestLog(http, logger);
   registerGracefulClose(http);
+  if (phoneApps) registerAppLinks(http, phoneApps);
   if (webAppDirectory) await registerWebApp(http, webAppDirectory);
   return http;
 }
