@@ -1,6 +1,7 @@
 import { hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
 import { getScalePercent, type DayScale } from '../../utils/day-scale';
@@ -19,11 +20,37 @@ function getRangeStyle(scale: DayScale, { start, end }: TimeRange): ViewStyle {
   };
 }
 
+/** Compared by value: each change of the slot creates a new scale, usually with the same labels. */
+const TickLabels = memo(
+  function TickLabels({ labels }: { labels: string[] }): ReactNode {
+    const styles = useStyles();
+    const lastTickIndex = labels.length - 1;
+    return (
+      <View style={styles.ticks}>
+        {labels.map((label, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            allowFontScaling={false}
+            style={[
+              styles.tick,
+              index === 0 && styles.firstTick,
+              index === lastTickIndex && styles.lastTick,
+            ]}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    );
+  },
+  (previous, next) => shallow(previous.labels, next.labels),
+);
+
 /** A resource's day at a glance. The slot is filled where it is free and outlined where not. */
 export function DayStrip({ scale, busyRanges, slot }: DayStripProps): ReactNode {
   const styles = useStyles();
   const isTaken = busyRanges.some((range) => hasOverlap(range, slot));
-  const lastTickIndex = scale.tickLabels.length - 1;
   return (
     <View aria-hidden style={styles.strip}>
       <View style={styles.track}>
@@ -40,22 +67,7 @@ export function DayStrip({ scale, busyRanges, slot }: DayStripProps): ReactNode 
           ]}
         />
       </View>
-      <View style={styles.ticks}>
-        {scale.tickLabels.map((label, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            allowFontScaling={false}
-            style={[
-              styles.tick,
-              index === 0 && styles.firstTick,
-              index === lastTickIndex && styles.lastTick,
-            ]}
-          >
-            {label}
-          </Text>
-        ))}
-      </View>
+      <TickLabels labels={scale.tickLabels} />
     </View>
   );
 }
