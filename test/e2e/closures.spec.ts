@@ -22,6 +22,7 @@ for (const [size, options] of [
     await page.getByRole('button', { name: 'Add closure' }).click();
     await page.getByRole('button', { name: /^Room, office or space/ }).click();
     await page.getByRole('button', { name: /^Birch/ }).click();
+    await expect(page.getByRole('heading', { name: 'Add closure' })).toBeInViewport({ ratio: 1 });
     await page.getByLabel('First day').fill(TOMORROW);
     await page.getByRole('textbox', { name: 'Note' }).fill('New carpet');
     await expect(page.getByText('Mira Holt · Birch')).toBeVisible();

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../../theme/define-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
@@ -36,6 +36,11 @@ export function BottomSheetFrame({
         enablePanDownToClose={canSwipeToClose}
         // Dragging the content would compete with pickers and text selection.
         enableContentPanningGesture={false}
+        // Unless detached, the container hides its overflow, and a browser then scrolls it to
+        // reach a focused control, which moves the sheet's header off the screen.
+        detached={Platform.OS === 'web'}
+        // A detached sheet would leave a gap below it.
+        enableOverDrag={Platform.OS !== 'web'}
         topInset={insets.top + spacing.xxl}
         onClose={onClose}
         style={styles.sheet}
