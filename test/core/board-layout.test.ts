@@ -1,4 +1,9 @@
-import { createBoardScale, fitSlotAround, proposeSlot } from '@lintel/core/rules/board-layout';
+import {
+  createBoardScale,
+  findLongestGap,
+  fitSlotAround,
+  proposeSlot,
+} from '@lintel/core/rules/board-layout';
 import { findTimeViolation } from '@lintel/core/rules/booking-rules';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
@@ -123,4 +128,20 @@ test('a proposed slot obeys the time rules', () => {
       findTimeViolation(proposeSlot(createSchedule({}, type), date, now, timeZone), now, timeZone),
     ).toBeNull();
   });
+});
+
+test('finds the longest gap between bookings in any order', () => {
+  const busyRanges = [getRange('13:00', '17:00'), getRange('08:30', '09:30')];
+
+  expect(findLongestGap(getRange('08:00', '19:00'), busyRanges)).toEqual(
+    getRange('09:30', '13:00'),
+  );
+});
+
+test('the longest gap of a fully booked range is empty', () => {
+  const busyRanges = [getRange('08:00', '12:00')];
+
+  expect(findLongestGap(getRange('09:00', '11:00'), busyRanges)).toEqual(
+    getRange('09:00', '09:00'),
+  );
 });

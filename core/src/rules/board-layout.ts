@@ -89,3 +89,19 @@ export function proposeSlot(
   }
   return usualSlot;
 }
+
+/** The longest part of `range` that none of `busyRanges` covers. It is empty if there is none. */
+export function findLongestGap(range: TimeRange, busyRanges: TimeRange[]): TimeRange {
+  // The bookings of one resource never overlap each other.
+  const sortedRanges = busyRanges
+    .filter((busyRange) => hasOverlap(busyRange, range))
+    .sort((a, b) => a.start.getTime() - b.start.getTime());
+  const gapStarts = [range.start, ...sortedRanges.map(({ end }) => end)];
+
+  let longestGap = { start: range.start, end: range.start };
+  for (const [index, start] of gapStarts.entries()) {
+    const gap = { start, end: sortedRanges[index]?.start ?? range.end };
+    if (getDurationMinutes(gap) > getDurationMinutes(longestGap)) longestGap = gap;
+  }
+  return longestGap;
+}

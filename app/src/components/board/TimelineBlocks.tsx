@@ -1,5 +1,8 @@
 import type { Closure } from '@lintel/core/contract/closures';
+import { findLongestGap } from '@lintel/core/rules/board-layout';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,15 +29,22 @@ const MIN_WIDTHS = { initials: 32, firstName: 60, time: 78, fullName: 116 };
 interface BlockTextProps {
   axis: BoardAxis;
   range: TimeRange;
+  width?: number;
   title: string;
   detail?: string | null;
   color: ColorName;
 }
 
-function BlockText({ axis, range, title, detail, color }: BlockTextProps): ReactNode {
+function BlockText({
+  axis,
+  range,
+  width = getWidth(axis, range),
+  title,
+  detail,
+  color,
+}: BlockTextProps): ReactNode {
   const styles = useStyles();
   const { timezone } = useBuilding();
-  const width = getWidth(axis, range);
   if (width < MIN_WIDTHS.initials) return null;
   return (
     <View style={width < MIN_WIDTHS.fullName ? styles.narrowText : styles.text}>
@@ -105,6 +115,8 @@ export function BookingBlock({ axis, block, resourceName, onPress }: BookingBloc
 interface ClosureBlockProps {
   axis: BoardAxis;
   closure: BoardClosure;
+  /** The bookings that are drawn above the closure, and that its text avoids. */
+  busyRanges: TimeRange[];
   resourceName: string;
   onOpen(record: Closure): void;
 }
@@ -112,6 +124,7 @@ interface ClosureBlockProps {
 export function ClosureBlock({
   axis,
   closure,
+  busyRanges,
   resourceName,
   onOpen,
 }: ClosureBlockProps): ReactNode {
@@ -119,10 +132,26 @@ export function ClosureBlock({
   const { timezone } = useBuilding();
   const { label, record } = closure;
   const frameStyle = [styles.block, getRangeStyle(axis, closure), styles.closed];
+  const textRange = findLongestGap(
+    { start: max([closure.start, axis.start]), end: min([closure.end, axis.end]) },
+    busyRanges,
+  );
+  const textLayout = {
+    marginLeft: getWidth(axis, { start: closure.start, end: textRange.start }),
+    width: getWidth(axis, textRange),
+  };
   const content = (
     <>
       <Hatching />
-      <BlockText axis={axis} range={closure} title={label} color="neutral" />
+      <View style={textLayout}>
+        <BlockText
+          axis={axis}
+          range={closure}
+          width={textLayout.width}
+          title={label}
+          color="neutral"
+        />
+      </View>
     </>
   );
   if (!record) return <View style={[frameStyle, styles.inert]}>{content}</View>;

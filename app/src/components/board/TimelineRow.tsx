@@ -72,6 +72,7 @@ export function TimelineRow({
             key={index}
             axis={axis}
             closure={closure}
+            busyRanges={row.busyRanges}
             resourceName={name}
             onOpen={onOpenClosure}
           />
