@@ -1,16 +1,22 @@
 import type { ActivityEntry, ActivityFacts } from '@lintel/core/contract/activity';
 import { DELETED_USER_NAME } from '@lintel/core/contract/deletion';
+import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getDurationMinutes, parseIsoRange } from '@lintel/core/rules/time-ranges';
-import { minutesInDay } from 'date-fns/constants';
 import { t } from 'i18next';
-import { formatDateAndTime, formatDateAndTimeRange } from './format-time';
+import { formatClosurePeriod } from './closure-text';
+import { formatDateAndTimeRange } from './format-time';
 import { formatFloor } from './resource-text';
 import { joinDetails } from './text';
 
-function formatRange(isoRange: NonNullable<ActivityFacts['range']>, timeZone: string): string {
+function formatRange(
+  isoRange: NonNullable<ActivityFacts['range']>,
+  now: Date,
+  timeZone: string,
+): string {
   const range = parseIsoRange(isoRange);
-  if (getDurationMinutes(range) < minutesInDay) return formatDateAndTimeRange(range, timeZone);
-  return `${formatDateAndTime(range.start, timeZone)} – ${formatDateAndTime(range.end, timeZone)}`;
+  return getDurationMinutes(range) <= MAX_BOOKING_MINUTES
+    ? formatDateAndTimeRange(range, timeZone)
+    : formatClosurePeriod(isoRange, now, timeZone);
 }
 
 export function formatActivityTitle({
@@ -30,12 +36,13 @@ export function formatActivityTitle({
 
 export function formatActivityDetail(
   { facts, resourceName, previousResourceName }: ActivityEntry,
+  now: Date,
   timeZone: string,
 ): string | undefined {
   if (!facts.range) return undefined;
-  const range = formatRange(facts.range, timeZone);
+  const range = formatRange(facts.range, now, timeZone);
   if (!facts.previousRange) return range;
-  const previousRange = formatRange(facts.previousRange, timeZone);
+  const previousRange = formatRange(facts.previousRange, now, timeZone);
   // Two resources on different floors can share a name, so an unchanged time always names the old one.
   const previous =
     previousRange === range

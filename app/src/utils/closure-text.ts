@@ -35,7 +35,11 @@ export function formatEndTime(end: Date, lastDate: LocalDate, timeZone: string):
   return isMidnight ? t('closures.form.midnight') : formatTime(end, timeZone);
 }
 
-export function formatClosurePeriod(closure: Closure, now: Date, timeZone: string): string {
+export function formatClosurePeriod(
+  closure: Pick<Closure, 'start' | 'end'>,
+  now: Date,
+  timeZone: string,
+): string {
   const period = parseIsoRange(closure);
   const { firstDate, lastDate } = getPeriodDates(period, timeZone);
   const currentYear = getLocalDate(now, timeZone).slice(0, 'YYYY'.length);

@@ -2,13 +2,14 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { t } from 'i18next';
 import { joinDetails } from './text';
 
-/** A number becomes "Floor 2" or, for parking, "Level −1"; any other text stays as it is. */
+/** A number becomes "Floor 2" or, for parking and basements, "Level −1". Other text is kept. */
 export function formatFloor({
   type,
   floor,
 }: Pick<Resource, 'floor'> & Partial<Pick<Resource, 'type'>>): string {
   if (!/^-?\d+$/.test(floor)) return floor;
-  return t(type === 'parking' ? 'resources.levelNumber' : 'resources.floorNumber', {
+  const isLevel = type === 'parking' || floor.startsWith('-');
+  return t(isLevel ? 'resources.levelNumber' : 'resources.floorNumber', {
     floor: floor.replace('-', '−'),
   });
 }

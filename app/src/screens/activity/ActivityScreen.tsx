@@ -39,7 +39,7 @@ export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>): 
   }
 
   function renderChange(entry: ActivityEntry, footnote?: string): ReactNode {
-    const detail = formatActivityDetail(entry, timezone);
+    const detail = formatActivityDetail(entry, now, timezone);
     return (
       <Row accessible>
         <IconTile {...SUBJECT_ICONS[SUBJECT_BY_ACTION[entry.action]]} />
