@@ -83,7 +83,9 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
     await page.getByText('Show on plan').click();
     await managerPage.goto('book?view=plan');
     await expect(getPin(managerPage, 'Birch, Free')).toBeVisible();
+    await page.setViewportSize({ ...page.viewportSize()!, height: 640 });
     await getPin(page, 'Birch, Free')[device.hasTouch ? 'tap' : 'click']();
+    await expect(getButton(page, 'Book Birch')).toBeInViewport({ ratio: 1 });
     await expectNoAxeViolations(page);
     await getButton(page, 'Book Birch').click();
     await getButton(page, 'Confirm').click();

@@ -23,11 +23,7 @@ export const feedbackRoutes = {
     component: deferScreen('FeedbackResultsScreen'),
     access: 'manager',
     parent: 'Admin',
-    menuItem: {
-      labelKey: 'feedback.results.title',
-      icon: 'thermometer-outline',
-      activeIcon: 'thermometer',
-    },
+    paletteItem: { labelKey: 'feedback.results.title', icon: 'thermometer-outline' },
   },
   ZoneFeedback: {
     path: 'admin/feedback/:zoneId',

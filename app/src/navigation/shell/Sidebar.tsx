@@ -36,7 +36,7 @@ export function Sidebar({
 
   function renderLinks(entries: MenuEntry[]): ReactNode {
     return (
-      <Column gap={isRail ? 'md' : 'xxs'}>
+      <Column gap={isRail ? 'sm' : 'xxs'}>
         {entries.map((entry) => (
           <MenuLink
             key={entry.name}
