@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
+import { getResourceCreationTimes } from '../fakes/domains/resources';
 import { createBuilding } from '../support/factories';
 import { getParisRange } from '../support/time';
 import { openTab, pressButton, pressControl, setOnline } from './support/actions';
@@ -65,6 +66,7 @@ test('a move that cannot be saved is reverted', async () => {
 
 test('usage shows the share of the chosen period', async () => {
   const { backend, manager, resourceId } = await setUpPlan();
+  getResourceCreationTimes(backend.context).set(resourceId, new Date('2027-01-01T00:00Z'));
   await manager.call('createBooking', { resourceId, ...getParisRange('09:00', '15:00') });
   await renderAppAs(backend, manager);
   await openAdminScreen(/Usage/);

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { createFakeBackend } from '../fakes/backend';
 import { createDeskCsv } from '../support/csv';
@@ -26,8 +27,9 @@ async function openResources() {
 async function previewFile(csv: string) {
   const file = new File(Paths.cache, 'picked.csv');
   file.write(csv);
-  Object.assign(jest.requireActual<object>('expo-document-picker'), {
-    getDocumentAsync: async () => ({ assets: [{ uri: file.uri, name: 'desks.csv' }] }),
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: file.uri, name: 'desks.csv', lastModified: 0 }],
   });
   await pressButton('Import');
   await pressButton('Choose a file');
