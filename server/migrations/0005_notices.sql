@@ -1,1 +1,0 @@
-CREATE INDEX "notifications_building_index" ON "notifications" USING btree ("building_id");

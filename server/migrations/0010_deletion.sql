@@ -1,1 +1,0 @@
-ALTER TABLE "buildings" ADD COLUMN "personal_data_revision" integer DEFAULT 0 NOT NULL;
