@@ -5,7 +5,11 @@ import {
   type RequestInput,
 } from '@lintel/core/contract/api';
 import { parseInput } from '@lintel/core/contract/errors';
-import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
+import {
+  SerializedOutput,
+  type MemberCaller,
+  type UserCaller,
+} from '@lintel/core/contract/handlers';
 import { addLocalDays, getLocalDate, resolveWallClock } from '@lintel/core/rules/building-time';
 import type { ServerContext } from '@lintel/server/context';
 import { endpointHandlers } from '@lintel/server/handlers';
@@ -29,14 +33,17 @@ export interface SeedContext extends SeededBuilding {
 }
 
 /** Calls an endpoint's handler with validated input, as a request from `caller` would. */
-export function callHandler<Name extends EndpointName>(
+export async function callHandler<Name extends EndpointName>(
   server: ServerContext,
   caller: UserCaller,
   name: Name,
   input: RequestInput<Name>,
 ): Promise<HandlerResult<Name>> {
   const handler = endpointHandlers[name] as (...args: unknown[]) => Promise<HandlerResult<Name>>;
-  return handler(server, caller, parseInput(endpoints[name].input, input));
+  const output = await handler(server, caller, parseInput(endpoints[name].input, input));
+  return output instanceof SerializedOutput
+    ? (JSON.parse(output.json) as HandlerResult<Name>)
+    : output;
 }
 
 /** The instant of `hour` (9.5 is 09:30) in the building, `dayOffset` days from today. */

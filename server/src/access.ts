@@ -2,6 +2,7 @@ import type { Procedure, ScopeField } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput } from '@lintel/core/contract/errors';
 import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
 import type { MembershipStatus, Role } from '@lintel/core/contract/members';
+import type { ResourceType } from '@lintel/core/contract/resources';
 import { idSchema } from '@lintel/core/contract/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { consumeCallLimits } from './call-limits';
@@ -23,13 +24,18 @@ interface Authentication extends UserCaller {
   deletionRequestedAt: Date | null;
   building: { id: string; timezone: string } | null;
   membership: { role: Role; status: MembershipStatus } | null;
+  resourceType: ResourceType | null;
 }
 
 type AuthenticationQuery = (db: Database) => {
   execute(values: { tokenHash: string; scopeId: string | null }): Promise<Authentication[]>;
 };
 
-function defineAuthenticationQuery(name: string, buildingId: SQL): AuthenticationQuery {
+function defineAuthenticationQuery(
+  name: string,
+  buildingId: SQL,
+  resourceType: SQL<ResourceType | null> = sql`null`,
+): AuthenticationQuery {
   return definePreparedQuery((db) =>
     db
       .select({
@@ -39,6 +45,7 @@ function defineAuthenticationQuery(name: string, buildingId: SQL): Authenticatio
         deletionRequestedAt: users.deletionRequestedAt,
         building: { id: buildings.id, timezone: buildings.timezone },
         membership: { role: memberships.role, status: memberships.status },
+        resourceType,
       })
       .from(accessTokens)
       .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
@@ -60,6 +67,7 @@ const queryByScopeField = {
   resourceId: defineAuthenticationQuery(
     'authenticate_by_resource',
     sql`(select ${resources.buildingId} from ${resources} where ${resources.id} = ${scopeId})`,
+    sql`(select ${resources.type} from ${resources} where ${resources.id} = ${scopeId})`,
   ),
   bookingId: defineAuthenticationQuery(
     'authenticate_by_booking',
@@ -119,11 +127,8 @@ export async function authorizeCall(
 
   const field = procedure.scopeField ?? 'buildingId';
   const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
-  const { userId, sessionId, deletionRequestedAt, building, membership } = await authenticateToken(
-    context,
-    accessToken,
-    { field, id },
-  );
+  const { userId, sessionId, deletionRequestedAt, building, membership, resourceType } =
+    await authenticateToken(context, accessToken, { field, id });
   await consumeCallLimits(procedure, userId);
   if (procedure.access === 'session') return { userId, sessionId };
 
@@ -148,5 +153,6 @@ export async function authorizeCall(
     buildingId: building.id,
     timezone: building.timezone,
     role: membership.role,
+    ...(resourceType && { resourceType }),
   };
 }

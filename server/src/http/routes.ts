@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { endpoints, type EndpointName, type Endpoints } from '@lintel/core/contract/api';
 import { hasRequestBody, type Endpoint } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput } from '@lintel/core/contract/errors';
-import type { Handlers } from '@lintel/core/contract/handlers';
+import { SerializedOutput, type Handlers } from '@lintel/core/contract/handlers';
 import { fileResponseSchema, type FileResponse } from '@lintel/core/contract/schemas';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
@@ -70,6 +70,8 @@ function createRoute(
       const output = await handler(context, caller, input);
 
       reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
+      if (output instanceof SerializedOutput)
+        return reply.type('application/json').send(output.json);
       if (endpoint.output === fileResponseSchema) return sendFile(reply, output as FileResponse);
       return usesCookie ? moveRefreshTokenToCookie(reply, output, context.config) : output;
     },

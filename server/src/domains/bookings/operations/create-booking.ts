@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
+import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { BuildingTransaction, Database, ServerContext } from '../../../context';
 import type { MembershipKey } from '../../members/queries';
 import { getResource } from '../../resources/queries';
@@ -30,11 +31,12 @@ async function createIdempotently(
 /** `onReserved` runs in the booking's transaction, and not for a retry. */
 export async function createBooking(
   context: ServerContext,
-  owner: MembershipKey,
+  { resourceType, ...owner }: MembershipKey & Pick<MemberCaller, 'resourceType'>,
   input: ParsedInput<'createBooking'>,
   onReserved?: (transaction: BuildingTransaction, booking: BookingRecord) => Promise<void>,
 ): Promise<BookingRecord> {
-  const { type } = await getResource(context.db, owner.buildingId, input.resourceId);
+  const type =
+    resourceType ?? (await getResource(context.db, owner.buildingId, input.resourceId)).type;
   return createIdempotently(context.db, owner, input.id, (id) => {
     const reservation = { ...owner, ...input, id, title: input.title || null };
     const operation = async (transaction: BuildingTransaction): Promise<BookingRecord> => {
