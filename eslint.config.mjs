@@ -74,6 +74,7 @@ export default defineConfig(
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       // Playwright reads a fixture's dependencies from its parameter pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/no-restricted-paths': [

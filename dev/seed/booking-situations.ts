@@ -37,8 +37,9 @@ export async function addWeeklySeries(seed: SeedContext, resourceId: string): Pr
   });
   const { items } = await callHandler(server, logins.mira, 'listMyBookings', { buildingId });
   const [, secondBooking] = items.filter((booking) => booking.series?.id === series.id);
-  if (secondBooking)
+  if (secondBooking) {
     await callHandler(server, logins.mira, 'cancelBooking', { bookingId: secondBooking.id });
+  }
 }
 
 /** Colleagues take every ordinary space. Mira waits second of three; Inês holds a space to cancel. */
@@ -54,6 +55,7 @@ export async function addFullParkingDay(seed: SeedContext): Promise<void> {
       else if (!hasErrorCode(error, 'parking_limit')) throw error;
     }
   }
-  for (const driver of refusedDrivers.slice(0, 2).toSpliced(1, 0, logins.mira))
+  for (const driver of refusedDrivers.slice(0, 2).toSpliced(1, 0, logins.mira)) {
     await callHandler(server, driver, 'joinWaitlist', request);
+  }
 }

@@ -40,8 +40,9 @@ export async function seedClosures(seed: SeedContext): Promise<void> {
   const [visitorSpace, heldSpace] = spaces.items
     .filter((space) => space.free && isAssignable(space, null))
     .toReversed();
-  if (visitorSpace)
+  if (visitorSpace) {
     await addClosure({ resourceId: visitorSpace.id, ...tomorrow, reason: 'visitor' });
+  }
   if (heldSpace) {
     const heldForUserId = logins.ravi.userId;
     await addClosure({ resourceId: heldSpace.id, ...tomorrow, reason: 'member', heldForUserId });

@@ -62,6 +62,7 @@ export async function seedResources({
 }: SeedContext): Promise<void> {
   // The activity log shows when each resource was added.
   clock.set(subDays(now, 40));
-  for (const resource of RESOURCES)
+  for (const resource of RESOURCES) {
     await callHandler(server, logins.tomas, 'createResource', { buildingId, ...resource });
+  }
 }

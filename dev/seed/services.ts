@@ -127,12 +127,13 @@ export async function seedServices({
         'createServiceRequest',
         input,
       );
-      if (outcome)
+      if (outcome) {
         await callHandler(server, manager, 'closeServiceRequest', {
           buildingId,
           requestId,
           ...outcome,
         });
+      }
     }
   }
 }

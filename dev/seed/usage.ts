@@ -53,9 +53,10 @@ export async function seedUsage(seed: SeedContext): Promise<void> {
         }));
     });
     if (rows.length > 0) await server.db.insert(bookings).values(rows);
-    if (isParkingFull)
+    if (isParkingFull) {
       await server.db
         .insert(unmetParkingDemand)
         .values({ buildingId, date, requestCount: 1 + (dayIndex % 4) });
+    }
   }
 }

@@ -81,8 +81,9 @@ export async function runMaintenanceQuery(text: string, values?: unknown[]): Pro
 
 export function getDatabaseName(databaseUrl: string): string {
   const name = decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
-  if (!name)
+  if (!name) {
     throw new SetupError('DATABASE_URL must end with a database name, such as /lintel_dev');
+  }
   return name;
 }
 
@@ -99,10 +100,11 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
     name,
   ]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runMaintenanceQuery(
       `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
+  }
 }
 
 export async function dropDatabase(name: string): Promise<void> {

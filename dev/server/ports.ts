@@ -9,8 +9,9 @@ export const LOOPBACK = '127.0.0.1';
 
 export function getDevPorts(): DevPorts {
   const offset = Number(process.env.PORT_OFFSET ?? 0);
-  if (!Number.isInteger(offset))
+  if (!Number.isInteger(offset)) {
     throw new SetupError(`PORT_OFFSET must be an integer, but is "${process.env.PORT_OFFSET}"`);
+  }
   const { api, app, mailbox, smtp } = DEFAULT_PORTS;
   return { api: api + offset, app: app + offset, mailbox: mailbox + offset, smtp: smtp + offset };
 }

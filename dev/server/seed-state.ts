@@ -13,8 +13,9 @@ async function deleteAllData(config: ServerConfig): Promise<void> {
      SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
      SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`,
   );
-  for (const directory of [config.dataDirectory, config.ledgerDirectory])
+  for (const directory of [config.dataDirectory, config.ledgerDirectory]) {
     await rm(directory, { recursive: true, force: true });
+  }
 }
 
 /**

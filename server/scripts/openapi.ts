@@ -32,8 +32,9 @@ function convertSchema(schema: z.ZodType): JsonSchema {
     io: 'input',
     unrepresentable: 'any',
     override: ({ zodSchema, jsonSchema: node }) => {
-      if (Object.is(zodSchema, fileUploadSchema))
+      if (Object.is(zodSchema, fileUploadSchema)) {
         Object.assign(node, { type: 'string', format: 'binary' });
+      }
       // zod spells each format out again as a long pattern.
       if (node.format) delete node.pattern;
     },
@@ -47,11 +48,11 @@ function describeInput(endpoint: Endpoint): object {
   const parameters: object[] = [];
   const bodyProperties: typeof properties = {};
   for (const [name, schema] of Object.entries(properties)) {
-    if (pathSegments.includes(`:${name}`))
+    if (pathSegments.includes(`:${name}`)) {
       parameters.push({ name, in: 'path', required: true, schema });
-    else if (endpoint.bodyType === 'text/csv' ? name === 'csv' : hasRequestBody(endpoint))
+    } else if (endpoint.bodyType === 'text/csv' ? name === 'csv' : hasRequestBody(endpoint)) {
       bodyProperties[name] = schema;
-    else parameters.push({ name, in: 'query', required: required.includes(name), schema });
+    } else parameters.push({ name, in: 'query', required: required.includes(name), schema });
   }
   if (Object.keys(bodyProperties).length === 0) return { parameters };
 

@@ -122,8 +122,9 @@ export async function authorizeCall(
   accessToken: string | undefined,
   rawInput: Record<string, unknown>,
 ): Promise<UserCaller | MemberCaller> {
-  if (procedure.acceptsTokenRevokedByDeletion)
+  if (procedure.acceptsTokenRevokedByDeletion) {
     return authenticateDeletionCall(context, accessToken);
+  }
 
   const field = procedure.scopeField ?? 'buildingId';
   const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
@@ -132,18 +133,22 @@ export async function authorizeCall(
   await consumeCallLimits(procedure, userId);
   if (procedure.access === 'session') return { userId, sessionId };
 
-  if (deletionRequestedAt)
+  if (deletionRequestedAt) {
     throw new ApiError('deletion_pending', 'The account has a pending deletion request');
+  }
   if (procedure.access === 'user') return { userId, sessionId };
 
   // A missing or malformed id is reported as `invalid_input`.
   if (id === null) parseInput(procedure.input, rawInput);
-  if (!building && field !== 'buildingId')
+  if (!building && field !== 'buildingId') {
     throw new ApiError('not_found', `No record has ${field} ${id}`);
-  if (membership?.status === 'pending')
+  }
+  if (membership?.status === 'pending') {
     throw new ApiError('membership_pending', 'The membership has not been approved yet');
-  if (!building || membership?.status !== 'active')
+  }
+  if (!building || membership?.status !== 'active') {
     throw new ApiError('not_member', 'The caller is not a member of the building');
+  }
   if (procedure.access !== 'member' && membership.role !== 'manager') {
     throw new ApiError('manager_only', 'The call requires the manager role');
   }

@@ -58,8 +58,9 @@ function isLocalUrl(url: URL): boolean {
 /** Requires TLS to another host, unless the URL has its own `sslmode`. */
 function applyDatabaseTlsDefault(databaseUrl: string): string {
   const url = new URL(databaseUrl);
-  if (!isLocalUrl(url) && !url.searchParams.has('sslmode'))
+  if (!isLocalUrl(url) && !url.searchParams.has('sslmode')) {
     url.searchParams.set('sslmode', 'verify-full');
+  }
   return url.href;
 }
 
@@ -91,8 +92,9 @@ function readTlsFiles(environment: Environment): HttpOptions['tls'] {
     cert: readPemFile(environment, 'TLS_CERT_FILE', (pem) => new X509Certificate(pem)),
     key: readPemFile(environment, 'TLS_KEY_FILE', createPrivateKey),
   };
-  if (!new X509Certificate(tls.cert).checkPrivateKey(createPrivateKey(tls.key)))
+  if (!new X509Certificate(tls.cert).checkPrivateKey(createPrivateKey(tls.key))) {
     throw new SettingsError('TLS_KEY_FILE must hold the key of the certificate in TLS_CERT_FILE');
+  }
   try {
     createSecureContext(tls);
   } catch (cause) {
@@ -117,10 +119,12 @@ function readPhoneApps({
   ANDROID_PACKAGE: packageName,
   ANDROID_CERT_SHA256: certificateSha256,
 }: Environment): HttpOptions['phoneApps'] {
-  if (packageName && certificateSha256)
+  if (packageName && certificateSha256) {
     return { iosAppId, android: { packageName, certificateSha256 } };
-  if (packageName || certificateSha256)
+  }
+  if (packageName || certificateSha256) {
     throw new SettingsError('ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together');
+  }
   return { iosAppId };
 }
 
@@ -138,15 +142,17 @@ export function parseSettings(variables: NodeJS.ProcessEnv): Settings {
     Object.entries(variables).filter(([, value]) => value),
   );
   const { data: environment, error } = environmentSchema.safeParse(nonEmptyVariables);
-  if (error)
+  if (error) {
     throw new SettingsError(
       error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'),
     );
+  }
 
   const tls = readTlsFiles(environment);
   const trustProxy = readProxyTrust(environment);
-  if (!tls && !trustProxy)
+  if (!tls && !trustProxy) {
     throw new SettingsError('Either TLS_CERT_FILE with TLS_KEY_FILE, or TRUST_PROXY, must be set');
+  }
 
   const sentryDsn = environment.EXPO_PUBLIC_SENTRY_DSN;
   const publicUrl = new URL(environment.PUBLIC_URL).origin;

@@ -22,11 +22,12 @@ async function openAdminTile(label: string) {
   for (const [driver, name] of [
     [mira, 'P01'],
     [ravi, 'P02'],
-  ] as const)
+  ] as const) {
     await driver.call('createBooking', {
       resourceId: (await building.addParkingSpace(name)).id,
       ...WORKING_DAY,
     });
+  }
   await building.addParkingSpace('P03');
 
   const device = await renderAppAs(backend, building.manager);

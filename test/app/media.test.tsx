@@ -259,8 +259,9 @@ describe('downloads', () => {
     const { mediaId } = await openMore();
     const fileNames = ['Évacuation 避難.pdf', 'Évacuation 消防.pdf'];
 
-    for (const fileName of fileNames)
+    for (const fileName of fileNames) {
       await downloadFile('getMedia', { mediaId }, definePdf(fileName));
+    }
 
     expect(new Set(listDeviceFiles().map((file) => file.name))).toEqual(new Set(fileNames));
   });

@@ -57,8 +57,9 @@ describeBackends((backend) => {
 
   test('lists a deactivated resource only while it is booked', async () => {
     const { buildingId, manager, room, addRoom, getItems } = await setUpBoard();
-    for (const { id: resourceId } of [room, await addRoom('Linden')])
+    for (const { id: resourceId } of [room, await addRoom('Linden')]) {
       await manager.call('updateResource', { buildingId, resourceId, active: false });
+    }
 
     expect(await getItems()).toMatchObject([{ name: 'Birch', active: false }]);
   });

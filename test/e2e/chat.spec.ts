@@ -101,8 +101,9 @@ test('shows 120 missed messages once each, in order', async ({ server, openAppAs
   await page.reload();
   await expect(page.getByText('No messages yet')).toBeVisible();
   await page.context().setOffline(true);
-  for (const number of expectedNumbers)
+  for (const number of expectedNumbers) {
     await sendMessage(server, tomas, direct, { text: `Update ${number}` });
+  }
   await page.context().setOffline(false);
 
   await expect(getThread(page).getByText('Update 120')).toBeInViewport();

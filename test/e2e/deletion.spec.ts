@@ -24,8 +24,9 @@ async function confirmDeletion(page: Page) {
 async function readBrowserStorage(page: Page) {
   const storage = await page.evaluate(async () => {
     const cachedUrls: string[] = [];
-    for (const name of await caches.keys())
+    for (const name of await caches.keys()) {
       cachedUrls.push(...(await (await caches.open(name)).keys()).map(({ url }) => url));
+    }
     return [{ ...localStorage }, { ...sessionStorage }, cachedUrls, await indexedDB.databases()];
   });
   return JSON.stringify([storage, await page.context().cookies()]);
@@ -59,8 +60,9 @@ test('acceptance check 11: request data deletion', async ({ server, openAppAs })
   }
   const page = await openAppAs(employee, 'more');
   const otherDevice = await openAppAs(employee, 'more');
-  for (const devicePage of [page, otherDevice])
+  for (const devicePage of [page, otherDevice]) {
     await expect.poll(() => findPersonalValues(devicePage)).toEqual(personalValues);
+  }
 
   await pressButton(page, 'Request data deletion');
   await expect(page.getByText('Upcoming bookings are cancelled1')).toBeVisible();
@@ -69,8 +71,9 @@ test('acceptance check 11: request data deletion', async ({ server, openAppAs })
 
   await expectNoAxeViolations(page);
   await expect(otherDevice).toHaveTitle('Sign in · Lintel');
-  for (const devicePage of [page, otherDevice])
+  for (const devicePage of [page, otherDevice]) {
     await expect.poll(() => findPersonalValues(devicePage)).toEqual([]);
+  }
   const { user } = await createApiClient(server).call('signInWithPassword', {
     email: employee.email,
     password: PASSWORD,

@@ -39,8 +39,9 @@ for (const [size, options] of Object.entries({ phone: {}, desktop: DESKTOP })) {
 test('a manager downloads the bookings of a period', async ({ server, openAppAs }) => {
   const { manager, addRoom } = await createBuilding(server);
   const { id: resourceId } = await addRoom('Birch');
-  for (const date of ['2027-06-08', '2027-06-10'])
+  for (const date of ['2027-06-08', '2027-06-10']) {
     await manager.call('createBooking', { resourceId, ...getParisRange('10:00', '11:00', date) });
+  }
   const page = await openAppAs(manager, 'admin/resources', DESKTOP);
   await page.getByRole('button', { name: 'Export' }).click();
   await page.getByRole('button', { name: /^Bookings/ }).click();

@@ -30,20 +30,25 @@ function authorizeCall(context: FakeContext, { name, accessToken, rawInput }: Ca
   const caller = authenticateToken(context, accessToken);
   if (access === 'session') return caller;
 
-  if (getUser(context, caller.userId).deletionRequestedAt)
+  if (getUser(context, caller.userId).deletionRequestedAt) {
     throw new ApiError('deletion_pending', 'The account has a pending deletion request');
+  }
   if (access === 'user') return caller;
 
   const buildingId = scopeResolvers[scopeField]?.(context, String(rawInput[scopeField]));
-  if (!buildingId && scopeField !== 'buildingId')
+  if (!buildingId && scopeField !== 'buildingId') {
     throw new ApiError('not_found', `No record has ${scopeField} ${rawInput[scopeField]}`);
+  }
   const membership = buildingId ? findMembership(context, { ...caller, buildingId }) : undefined;
-  if (membership?.status === 'pending')
+  if (membership?.status === 'pending') {
     throw new ApiError('membership_pending', 'The membership has not been approved yet');
-  if (membership?.status !== 'active')
+  }
+  if (membership?.status !== 'active') {
     throw new ApiError('not_member', 'The caller is not a member of the building');
-  if (access === 'manager' && membership.role !== 'manager')
+  }
+  if (access === 'manager' && membership.role !== 'manager') {
     throw new ApiError('manager_only', 'The call requires the manager role');
+  }
 
   const { timezone } = getBuildings(context).get(membership.buildingId)!;
   return { ...caller, buildingId, timezone, role: membership.role };

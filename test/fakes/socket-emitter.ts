@@ -48,8 +48,9 @@ export function deliverEvent(
   for (const [listener, socket] of [...getSockets(context)]) {
     const session = findSession(context, socket.accessToken);
     if (!session) disconnectSocket(context, listener, 'rejected');
-    else if (isInAudience(context, audience, socket, session.userId))
+    else if (isInAudience(context, audience, socket, session.userId)) {
       listener.onEvent(name, JSON.parse(payloadJson));
+    }
   }
 }
 

@@ -84,8 +84,15 @@ describe('the API', () => {
     });
     await server.waitForOutput('"route":"/buildings/:buildingId/members"');
 
-    for (const value of ['Okafor', manager.email, manager.id, manager.tokens.accessToken, PASSWORD])
+    for (const value of [
+      'Okafor',
+      manager.email,
+      manager.id,
+      manager.tokens.accessToken,
+      PASSWORD,
+    ]) {
       expect(server.getOutput()).not.toContain(value);
+    }
   });
 });
 

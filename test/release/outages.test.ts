@@ -84,8 +84,9 @@ describe('a process that missed events', () => {
     const channel = await getChannelScope(manager, buildingId);
     const managerConnection = await connectSocket(cluster.servers[1], manager);
     const employeeConnection = await connectSocket(cluster.servers[1], employee);
-    for (const { socket } of [managerConnection, employeeConnection])
+    for (const { socket } of [managerConnection, employeeConnection]) {
       await socket.emitWithAck('conversation:join', channel);
+    }
     return { buildingId, manager, employee, channel, managerConnection, employeeConnection };
   }
 

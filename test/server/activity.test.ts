@@ -96,8 +96,9 @@ test('records each change of a resource, and none for a save that changes nothin
   const { buildingId, manager, addRoom, listActions } = await setUpLog();
   const { id: resourceId } = await addRoom();
 
-  for (const changes of [{ capacity: 9 }, { capacity: 9 }, { active: false }, { active: true }])
+  for (const changes of [{ capacity: 9 }, { capacity: 9 }, { active: false }, { active: true }]) {
     await manager.call('updateResource', { buildingId, resourceId, ...changes });
+  }
 
   expect(await listActions()).toEqual([
     'resource_created',

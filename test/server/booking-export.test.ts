@@ -49,10 +49,12 @@ test('exports a room booking with its title as text, and no plate', async () => 
 
 test('lists each booking that starts in the period once, earliest first', async () => {
   const { mira, room, exportRows } = await setUpBuilding();
-  for (const date of ['2027-06-21', '2027-06-10', '2027-06-09'])
+  for (const date of ['2027-06-21', '2027-06-10', '2027-06-09']) {
     await bookResource(mira, room, getParisRange('00:00', '01:00', date));
-  for (const date of ['2027-06-20', '2027-06-09', '2027-06-08'])
+  }
+  for (const date of ['2027-06-20', '2027-06-09', '2027-06-08']) {
     await bookResource(mira, room, getParisRange('23:30', '23:45', date));
+  }
 
   const rows = await exportRows({ firstDate: '2027-06-09', lastDate: '2027-06-20' });
 

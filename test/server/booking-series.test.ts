@@ -215,8 +215,9 @@ test('offers to renew a parking series once, two days before its last booking', 
   await addParkingSpace();
   await mira.call('createSeries', parkingWeek);
 
-  for (const date of ['2027-06-15', '2027-06-16', '2027-06-17'])
+  for (const date of ['2027-06-15', '2027-06-16', '2027-06-17']) {
     await runJobOn('send_renewal_offers', date, '09:00');
+  }
 
   await expect
     .poll(() => listNotifications(mira))

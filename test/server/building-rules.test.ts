@@ -75,8 +75,9 @@ describe('opening hours', () => {
       [{ ...monday, endMinute: 480 }],
       [{ ...monday, startMinute: 485 }],
     ];
-    for (const openingHours of invalidHours)
+    for (const openingHours of invalidHours) {
       expect(await getOutcome(updateSettings(scenario, { openingHours }))).toBe('invalid_input');
+    }
   });
 });
 
@@ -218,8 +219,9 @@ describe('changing the time zone to Tokyo', () => {
 
   test('of two waitlist entries that now share a date, the first stays', async () => {
     const { mira, buildingId, listWaitlistEntries, listNotifications } = scenario;
-    for (const range of [getEvening(TUESDAY), getMorning(WEDNESDAY)])
+    for (const range of [getEvening(TUESDAY), getMorning(WEDNESDAY)]) {
       await mira.call('joinWaitlist', { buildingId, feature: 'motorbike', ...range });
+    }
     await moveToTokyo();
 
     const expectedEntry = { date: WEDNESDAY, ...getEvening(TUESDAY) };

@@ -13,8 +13,9 @@ async function createScenario() {
   const zone = await addZone(manager, buildingId);
 
   async function addRatings(ratings: number[]) {
-    for (const rating of ratings)
+    for (const rating of ratings) {
       await rateZone(await insertTestMember(server, buildingId), zone, { rating });
+    }
   }
 
   async function getSummary() {

@@ -32,11 +32,13 @@ describe('status changes', () => {
   test.each(HELP_STATUSES)('lets a manager move %s to no status but the next', async (current) => {
     const { manager, request } = await createScenario();
     const nextIndex = HELP_STATUSES.indexOf(current) + 1;
-    for (const status of HELP_STATUSES.slice(1, nextIndex))
+    for (const status of HELP_STATUSES.slice(1, nextIndex)) {
       await setHelpStatus(manager, request, status);
+    }
 
-    for (const status of HELP_STATUSES.toSpliced(nextIndex, 1))
+    for (const status of HELP_STATUSES.toSpliced(nextIndex, 1)) {
       expect(await getOutcome(setHelpStatus(manager, request, status))).toBe('invalid_transition');
+    }
   });
 
   test('does not let the requester move a request forward', async () => {
@@ -107,8 +109,9 @@ describe('notifications', () => {
 
     await setHelpStatus(employee, request, 'open');
 
-    for (const kind of ['help_requested', 'help_reopened'])
+    for (const kind of ['help_requested', 'help_reopened']) {
       expect(await listNotifiedRequestIds(manager, kind)).toEqual([request.id]);
+    }
   });
 
   test('tells the requester of each change', async () => {
@@ -117,8 +120,9 @@ describe('notifications', () => {
     await resolveHelpRequest(manager, request);
     await setHelpStatus(manager, request, 'closed');
 
-    for (const kind of ['help_in_progress', 'help_resolved', 'help_closed'])
+    for (const kind of ['help_in_progress', 'help_resolved', 'help_closed']) {
       expect(await listNotifiedRequestIds(employee, kind)).toEqual([request.id]);
+    }
   });
 });
 

@@ -82,8 +82,9 @@ test('notifies each applicant of a bulk approval', async () => {
 
   await manager.call('reviewJoinRequests', { buildingId, userIds, status: 'active' });
 
-  for (const applicant of applicants)
+  for (const applicant of applicants) {
     expect(await listInbox(applicant)).toMatchObject([{ kind: 'membership_approved' }]);
+  }
 });
 
 test('skips the actor, inactive members and accounts awaiting deletion', async () => {

@@ -80,8 +80,9 @@ test('passes over an earlier entry that the space does not fit', async () => {
 test('passes over a user whose overnight parking overlaps the entry', async () => {
   const { mira, ravi, space, joinWaitlist, addParkingSpace, listBookings } = await setUpFullDay();
   const earlyShift = getParisRange('04:00', '12:00', '2027-06-09');
-  for (const user of [mira, ravi])
+  for (const user of [mira, ravi]) {
     await joinWaitlist(user, { ...earlyShift, feature: 'evCharger' });
+  }
   await bookResource(mira, space, {
     start: getParisInstant('22:00'),
     end: getParisInstant('06:00', '2027-06-09'),

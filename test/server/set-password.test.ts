@@ -42,8 +42,9 @@ test.each([undefined, 'wrong password'])(
 
 test('ten wrong guesses block the right password too', async () => {
   const user = await createUser(server);
-  for (let attempt = 0; attempt < 10; attempt++)
+  for (let attempt = 0; attempt < 10; attempt++) {
     await user.send('setPassword', { ...CHANGE, currentPassword: 'wrong password' });
+  }
 
   await expect(user.call('setPassword', CHANGE)).rejects.toMatchObject({ code: 'try_later' });
 });

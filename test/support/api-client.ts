@@ -19,8 +19,9 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Parsing drops undeclared fields, so a response that leaks one fails the comparison. */
 function assertMatchesContract({ output }: Endpoint, body: unknown) {
-  if (output !== fileResponseSchema)
+  if (output !== fileResponseSchema) {
     deepStrictEqual(JSON.parse(JSON.stringify(output.parse(body))), body);
+  }
 }
 
 export function createApiClient(

@@ -20,8 +20,9 @@ export function useAnySpace(
   if (!schedules) return {};
   const space = pickParkingSpace(schedules, request, usualResourceId);
   if (!space) return { description: t('errors.parking_full') };
-  if (schedules.some((schedule) => schedule.resource === space && isHeld(schedule, request)))
+  if (schedules.some((schedule) => schedule.resource === space && isHeld(schedule, request))) {
     return { space, description: t('closures.hold.title', { name: space.name }) };
+  }
   const isUsual = space.id === usualResourceId;
   return {
     space,

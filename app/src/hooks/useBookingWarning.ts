@@ -13,8 +13,9 @@ export function useBookingWarning(booking: Booking): string | undefined {
   const { data: closures = [] } = useClosures(buildingId);
   const state = getBookingState(booking, useNow());
   if (state === 'ended' || state === 'cancelled') return undefined;
-  if (state === 'upcoming' && !resource.active)
+  if (state === 'upcoming' && !resource.active) {
     return t(`bookings.mine.deactivated.${resource.type}`);
+  }
 
   const closure = findBlockingClosure(closures, resource, parseIsoRange(booking), userId);
   return closure && t('closures.booking.stays', { status: t(`closures.status.${closure.reason}`) });

@@ -30,12 +30,13 @@ export function useJoinRequestReview(
       const count = await reviewJoinRequests({ buildingId, ...decision });
       setIdsToReject([]);
       onReviewed(decision.userIds);
-      if (count > 0)
+      if (count > 0) {
         showToast(
           t(decision.status === 'active' ? 'members.approve.done' : 'members.reject.done', {
             count,
           }),
         );
+      }
     },
   );
 

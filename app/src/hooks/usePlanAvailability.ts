@@ -55,8 +55,9 @@ export function usePlanAvailability({
     const ownBookingId = slotBookings.find(
       ({ resourceId }) => resourceId === schedule.resource.id,
     )?.id;
-    if (ownBookingId)
+    if (ownBookingId) {
       return { status: 'own', statusText: t('floorPlans.book.status.own'), ownBookingId };
+    }
     return { status: 'taken', statusText };
   }
 

@@ -22,8 +22,9 @@ interface PlanUpload {
 
 function describeUploadError(error: unknown): string {
   if (hasErrorCode(error, 'unsupported_type')) return t('floorPlans.image.errors.unsupported_type');
-  if (hasErrorCode(error, 'too_large'))
+  if (hasErrorCode(error, 'too_large')) {
     return t('floorPlans.image.errors.too_large', { megabytes: MAX_PLAN_MEGABYTES });
+  }
   return describeError(error);
 }
 

@@ -61,8 +61,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   function showError(error: unknown): void {
     reportUnexpectedError(error);
     const fieldMessages = listFieldMessages(error);
-    for (const [field, message] of fieldMessages)
+    for (const [field, message] of fieldMessages) {
       form.setError(field, { message }, { shouldFocus: true });
+    }
     if (fieldMessages.length === 0) setErrorMessage(describeError(error));
   }
 

@@ -49,8 +49,9 @@ function deferIfInaccessible(path: string, access: RouteAccess): void {
     useBuildingStore.getState().building,
   );
   const needsSignIn = ['user', 'member', 'manager'].includes(access);
-  if (needsSignIn && !levels.includes(access) && !levels.includes('member'))
+  if (needsSignIn && !levels.includes(access) && !levels.includes('member')) {
     useDeferredLinkStore.setState({ path });
+  }
 }
 
 export function openDeferredLink(levels: RouteAccess[]): void {

@@ -41,8 +41,9 @@ export async function setPassword(input: RequestInput<'setPassword'>): Promise<v
 /** Names this device in the user's session list, once the server is reachable. */
 export function startDeviceDescriptionService(): Unsubscribe {
   const unsubscribe = useSocketStore.subscribe(({ isConnected }) => {
-    if (isConnected)
+    if (isConnected) {
       callApi('describeDevice', getPorts().device).then(unsubscribe, reportUnexpectedError);
+    }
   });
   return unsubscribe;
 }

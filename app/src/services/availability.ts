@@ -127,9 +127,9 @@ function handleChange(change: AvailabilityChange): void {
     predicate: ({ queryKey }) => overlapsRange(change, queryKey.at(-1) as UnixRange),
   });
   for (const [queryKey, items] of cachedQueries) {
-    if (items && isConsistentChange(items, change))
+    if (items && isConsistentChange(items, change)) {
       queryClient.setQueryData(queryKey, applyChange(items, change));
-    else if (!queryClient.isFetching({ queryKey })) void invalidateQueries(queryKey);
+    } else if (!queryClient.isFetching({ queryKey })) void invalidateQueries(queryKey);
   }
 }
 

@@ -70,8 +70,9 @@ export function useBooking(buildingId: string, bookingId: string): UseQueryResul
     queryFn: async () => {
       const booking = await callApi('getBooking', { bookingId });
       // The screen's time zone and actions are those of the open building.
-      if (booking.buildingId !== buildingId)
+      if (booking.buildingId !== buildingId) {
         throw new ApiError('not_found', `Booking ${bookingId} is not in building ${buildingId}`);
+      }
       return booking;
     },
   });

@@ -14,8 +14,9 @@ function getActiveBuildingId({ building }: { building: Building | null }): strin
 async function synchronizeWithServer(): Promise<void> {
   if (!useSocketStore.getState().isConnected) return;
   const buildingId = getActiveBuildingId(useBuildingStore.getState());
-  if (buildingId)
+  if (buildingId) {
     await sendCommand('building:subscribe', { buildingId }).catch(reportUnexpectedError);
+  }
   await Promise.all([reloadUser().catch(reportUnexpectedError), invalidateQueries([])]);
 }
 
@@ -23,8 +24,9 @@ async function synchronizeWithServer(): Promise<void> {
 export function watchConnection(): Unsubscribe {
   const unsubscribeFromSocket = useSocketStore.subscribe(() => void synchronizeWithServer());
   const unsubscribeFromBuilding = useBuildingStore.subscribe((state, previousState) => {
-    if (getActiveBuildingId(state) !== getActiveBuildingId(previousState))
+    if (getActiveBuildingId(state) !== getActiveBuildingId(previousState)) {
       void synchronizeWithServer();
+    }
   });
   return () => {
     unsubscribeFromSocket();

@@ -62,8 +62,9 @@ export async function downloadFile<Name extends EndpointName>(
   file: LocalFile,
   options?: TransferOptions,
 ): Promise<void> {
-  if (!onlineManager.isOnline())
+  if (!onlineManager.isOnline()) {
     throw new ConnectionError(`${name} was not downloaded: the device is offline`);
+  }
 
   const { apiUrl, fileStore } = getPorts();
   const { url: path, fields } = splitInput(endpoints[name], input);
@@ -104,8 +105,9 @@ async function deleteInaccessibleFiles(activeBuildingIds: string[]): Promise<voi
   const { fileStore } = getPorts();
   for (const area of STORAGE_AREAS) {
     for (const name of await fileStore.listEntries(area)) {
-      if (name !== ACCOUNT_DIRECTORY && !activeBuildingIds.includes(name))
+      if (name !== ACCOUNT_DIRECTORY && !activeBuildingIds.includes(name)) {
         await fileStore.deletePath(`${area}/${name}`);
+      }
     }
   }
 }

@@ -108,8 +108,9 @@ export function useHelpRequest(building: Building, requestId: string): UseQueryR
 
 /** Caches requests that another call returned, so that they open at once and offline. */
 export function storeHelpRequests(requests: HelpRequest[]): void {
-  for (const request of requests)
+  for (const request of requests) {
     queryClient.setQueryData(getHelpKey(request.buildingId, 'detail', request.id), request);
+  }
 }
 
 /** Has no data for an employee. */

@@ -24,8 +24,9 @@ function dropOutdatedCaches(buildings: Building[]): void {
   const revisions: Record<string, number> = {};
   for (const { id, personalDataRevision } of buildings) {
     revisions[id] = personalDataRevision;
-    if (id in cachedRevisions && cachedRevisions[id] !== personalDataRevision)
+    if (id in cachedRevisions && cachedRevisions[id] !== personalDataRevision) {
       dropBuildingCache(id).catch(reportUnexpectedError);
+    }
   }
   useRevisionStore.setState(revisions, true);
 }

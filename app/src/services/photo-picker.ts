@@ -31,8 +31,9 @@ function exceedsMaxSide({ width, height }: Size): boolean {
 
 async function renderResizedImage(uri: string, size: Size): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri);
-  if (exceedsMaxSide(size))
+  if (exceedsMaxSide(size)) {
     context.resize({ [size.width > size.height ? 'width' : 'height']: MAX_PHOTO_SIDE_PIXELS });
+  }
   try {
     return await context.renderAsync();
   } catch {
@@ -96,8 +97,9 @@ export async function pickPhotos(
       }));
   if (!assets) return [];
   // Browsers and older Android pickers ignore `selectionLimit`.
-  if (assets.length > maxCount)
+  if (assets.length > maxCount) {
     showToast(t('media.picker.overLimit', { count: maxCount }), { tone: 'info' });
+  }
 
   const photos: LocalPhoto[] = [];
   try {

@@ -35,8 +35,9 @@ export async function pickCsvFile(): Promise<CsvFile | undefined> {
 
   const { fileStore } = getPorts();
   try {
-    if ((asset.size ?? 0) > MAX_CSV_BYTES)
+    if ((asset.size ?? 0) > MAX_CSV_BYTES) {
       throw new ApiError('too_large', `The file has more than ${MAX_CSV_BYTES} bytes`);
+    }
     const bytes = await fileStore.readTemporaryFile(asset.uri);
     return { id: randomUUID(), name: asset.name, bytes };
   } finally {

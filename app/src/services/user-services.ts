@@ -80,8 +80,9 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
 /** Starts what runs for as long as `user` is signed in. */
 export function startUserServices(user: User): Unsubscribe {
   const subscriptions = [watchConnection(), openSocket(EVENT_HANDLERS)];
-  if (!user.deletionRequestedAt)
+  if (!user.deletionRequestedAt) {
     subscriptions.push(...ACTIVE_ACCOUNT_SERVICES.map((startService) => startService()));
+  }
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
   };

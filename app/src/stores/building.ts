@@ -12,7 +12,8 @@ export function selectBuilding(building: Building | null): void {
 
 export function useBuilding(): Building {
   const building = useBuildingStore((state) => state.building);
-  if (!building)
+  if (!building) {
     throw new Error('useBuilding was called on a screen that does not require a building');
+  }
   return building;
 }

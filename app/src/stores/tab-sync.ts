@@ -10,7 +10,8 @@ export function syncStoreAcrossTabs<State extends object>(
 ): Unsubscribe | undefined {
   const { storage } = getPorts();
   return storage.onExternalChange?.(async (key) => {
-    if (key?.endsWith(`${getCurrentUserId()}:${storeKey}`))
+    if (key?.endsWith(`${getCurrentUserId()}:${storeKey}`)) {
       store.setState(await readStoredState(store, storage, key));
+    }
   });
 }

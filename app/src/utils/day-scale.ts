@@ -27,8 +27,9 @@ export function createDayScale(slot: TimeRange, timeZone: string): DayScale {
   while (end < slot.end) end = addHours(end, TICK_INTERVAL_HOURS);
 
   const tickLabels: string[] = [];
-  for (let tick = start; tick <= end; tick = addHours(tick, TICK_INTERVAL_HOURS))
+  for (let tick = start; tick <= end; tick = addHours(tick, TICK_INTERVAL_HOURS)) {
     tickLabels.push(formatHour(tick, timeZone));
+  }
   return { start, end, tickLabels };
 }
 

@@ -27,8 +27,9 @@ export function describeError(error: unknown): string {
 
   const { retryAfterSeconds, closureReason, memberNames } = error.details;
   if (closureReason) return t([`closures.status.${closureReason}`, 'errors.resource_closed']);
-  if (memberNames)
+  if (memberNames) {
     return t('buildingSettings.timeZone.conflict', { names: memberNames.join(', ') });
+  }
   if (retryAfterSeconds) {
     return t('common.tryLaterIn', {
       duration: formatDuration(Math.ceil(retryAfterSeconds / secondsInMinute)),
@@ -43,8 +44,9 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string {
   const code = getFieldErrorCode(issue);
   if (code === 'required') return t('fieldErrors.required');
   if (issue.code === 'invalid_format' && issue.format === 'email') return t('fieldErrors.email');
-  if (issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected))
+  if (issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected)) {
     return t('fieldErrors.integer');
+  }
   if (issue.code !== 'too_small' && issue.code !== 'too_big') return t('fieldErrors.invalid');
 
   const limit = Number(issue.code === 'too_small' ? issue.minimum : issue.maximum);

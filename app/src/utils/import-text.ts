@@ -40,10 +40,12 @@ function describeProblem(problem: ImportProblem): string {
 export function listRowNotes({ problems, changedColumns, active }: ImportRow): string[] {
   const notes = problems.map(describeProblem);
   const detailColumns = changedColumns.filter((column) => column !== 'active');
-  if (detailColumns.length > 0)
+  if (detailColumns.length > 0) {
     notes.push(t('resourceImport.changes', { columns: detailColumns.join(', ') }));
-  if (changedColumns.includes('active'))
+  }
+  if (changedColumns.includes('active')) {
     notes.push(t(active ? 'resourceImport.reactivates' : 'resourceImport.deactivates'));
+  }
   return notes;
 }
 

@@ -24,7 +24,7 @@ export function listParkingEntries(spaces: BoardResource[], closures: Closure[])
     .map((booking) => ({ ...booking, driver: booking.ownerName, booking }));
   for (const hold of closures) {
     const { id, resource, reason } = hold;
-    if (resource?.type === 'parking' && (reason === 'member' || reason === 'visitor'))
+    if (resource?.type === 'parking' && (reason === 'member' || reason === 'visitor')) {
       entries.push({
         ...parseIsoRange(hold),
         id,
@@ -33,6 +33,7 @@ export function listParkingEntries(spaces: BoardResource[], closures: Closure[])
         plate: null,
         hold,
       });
+    }
   }
   return entries.sort(
     (a, b) =>

@@ -68,8 +68,9 @@ export function findHeader<Column extends string>(
     const { data: rows } = Papa.parse<string[]>(text.slice(0, SEARCH_LENGTH), { delimiter });
     for (const [index, cells] of rows.entries()) {
       const indexByColumn = mapColumnsToIndexes(cells, layout);
-      if (indexByColumn.size > header.indexByColumn.size)
+      if (indexByColumn.size > header.indexByColumn.size) {
         header = { delimiter, line: index + 1, cells, indexByColumn };
+      }
     }
   }
 

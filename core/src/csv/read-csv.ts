@@ -32,8 +32,9 @@ function createRecord<Column extends string>(
 ): CsvRecord<Column> {
   const record: CsvRecord<Column> = { line, cells: {} };
   if (errors.length > 0) return { ...record, syntaxError: 'unmatched_quote' };
-  for (const [column, index] of header.indexByColumn)
+  for (const [column, index] of header.indexByColumn) {
     record.cells[column] = unescapeFormulas(cells[index]?.trim() ?? '');
+  }
   if (hasContent(cells.slice(header.cells.length))) record.syntaxError = 'extra_cells';
   return record;
 }
@@ -54,8 +55,9 @@ export function readCsv<Column extends string>(
     step: (row) => {
       line += 1;
       if (line <= header.line || !hasContent(row.data) || isHeaderRow(row.data, header)) return;
-      if (records.length === layout.maxRowCount)
+      if (records.length === layout.maxRowCount) {
         throw new ApiError('too_large', `The CSV has more than ${layout.maxRowCount} rows`);
+      }
       records.push(createRecord(line, row, header));
     },
   });

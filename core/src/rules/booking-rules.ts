@@ -57,8 +57,9 @@ export function findTimeViolation(
   timeZone: string,
 ): BookingTimeViolation | null {
   const durationMinutes = getDurationMinutes(range);
-  if (durationMinutes < STEP_MINUTES || durationMinutes > MAX_BOOKING_MINUTES)
+  if (durationMinutes < STEP_MINUTES || durationMinutes > MAX_BOOKING_MINUTES) {
     return 'invalid_length';
+  }
   if (!isOnGrid(range.start) || !isOnGrid(range.end)) return 'off_grid';
   if (range.start < getEarliestStart(now)) return 'in_the_past';
   if (getLocalDate(range.start, timeZone) > getLastStartDate(now, timeZone)) return 'too_far_ahead';

@@ -40,8 +40,9 @@ function parseRecord({ cells, syntaxError }: CsvRecord<ResourceColumn>): ParsedR
     const result = resourceFieldsSchema.shape[column].safeParse(resourceCellParsers[column](cell));
     if (result.success) Object.assign(values, { [column]: result.data });
     else if (cell === '') problems.push({ code: 'required', column });
-    else
+    else {
       problems.push({ code: 'invalid', column, value: cell.slice(0, MAX_REPORTED_VALUE_LENGTH) });
+    }
   }
   return { values, problems };
 }
@@ -91,8 +92,9 @@ export function planImport(
       else problems.push({ code: 'duplicate', firstLine });
 
       const isNewRoom = !change.current && values.type === 'room';
-      if (isNewRoom && !record.cells.capacity)
+      if (isNewRoom && !record.cells.capacity) {
         problems.push({ code: 'required', column: 'capacity' });
+      }
     }
     if (!change || problems.length > 0) {
       plan.rows.push({ line, ...values, action: 'invalid', changedColumns: [], problems });

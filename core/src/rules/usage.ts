@@ -151,8 +151,9 @@ export function computeUsage(
       (measuredMinutesByStart.get(start) ?? 0) - countClosedMinutes(timeline, resource, start);
     totalOpenMinutes += openMinutes;
     let bookedMinutes = 0;
-    for (const range of bookedRanges)
+    for (const range of bookedRanges) {
       bookedMinutes += accumulateSteps(sliceSteps(timeline, range), bookedCountByHour);
+    }
     const share = computeShare(bookedMinutes, openMinutes);
     resources.push({ id, type, name, floor, bookedMinutes, share });
   }

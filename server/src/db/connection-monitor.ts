@@ -40,8 +40,9 @@ export function startConnectionMonitor(
       // A refusal, such as "too many connections", is still an answer.
       (error: unknown) => error instanceof DatabaseError,
     );
-    if (isReachable !== wasReachable)
+    if (isReachable !== wasReachable) {
       logger.warn(isReachable ? 'Database reachable again' : 'Database unreachable');
+    }
     if (!isReachable) destroySockets();
   }
 

@@ -18,7 +18,8 @@ export function registerCsvParser(scope: FastifyInstance): void {
 export function decodeCsvBody(body: unknown): string {
   if (!Buffer.isBuffer(body)) return '';
   // UTF-16 without a byte order mark passes as UTF-8, with a NUL beside each letter.
-  if (!isUtf8(body) || body.includes(0))
+  if (!isUtf8(body) || body.includes(0)) {
     throw new ApiError('unsupported_type', 'The body is not UTF-8. Save the file as "CSV UTF-8".');
+  }
   return body.toString();
 }

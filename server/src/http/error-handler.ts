@@ -19,8 +19,9 @@ export function sendErrorResponse(
   error: FastifyError | ApiError,
 ): FastifyReply {
   const apiError = convertToApiError(error);
-  if (apiError.details.retryAfterSeconds)
+  if (apiError.details.retryAfterSeconds) {
     reply.header('retry-after', apiError.details.retryAfterSeconds);
+  }
   return reply.status(apiError.status).type('application/json').send(apiError.toJSON());
 }
 
@@ -52,8 +53,9 @@ export function registerErrorHandler(http: FastifyInstance, logger: Logger): voi
 
   http.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
     const apiError = convertToApiError(error);
-    if (apiError.status >= 500)
+    if (apiError.status >= 500) {
       logger.error({ error, route: request.routeOptions.url }, 'Request failed');
+    }
     return sendErrorResponse(reply, apiError);
   });
 }

@@ -21,11 +21,13 @@ async function* readChunks({ file }: MultipartFile): AsyncGenerator<Uint8Array> 
 export async function readMultipartFields(
   request: FastifyRequest,
 ): Promise<Record<string, unknown>> {
-  if (!request.isMultipart())
+  if (!request.isMultipart()) {
     throw new ApiError('unsupported_type', 'Content-Type must be multipart/form-data');
+  }
   const filePart = await request.file({ limits: LIMITS }).catch(rejectMalformedBody);
-  if (!filePart)
+  if (!filePart) {
     throw new ApiError('invalid_input', 'The body has no file', { fields: { file: 'required' } });
+  }
 
   const fields: Record<string, unknown> = {};
   for (const part of Object.values(filePart.fields).flat()) {

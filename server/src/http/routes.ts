@@ -70,8 +70,9 @@ function createRoute(
       const output = await handler(context, caller, input);
 
       reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
-      if (output instanceof SerializedOutput)
+      if (output instanceof SerializedOutput) {
         return reply.type('application/json').send(output.json);
+      }
       if (endpoint.output === fileResponseSchema) return sendFile(reply, output as FileResponse);
       return usesCookie ? moveRefreshTokenToCookie(reply, output, context.config) : output;
     },

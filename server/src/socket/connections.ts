@@ -55,8 +55,9 @@ async function authenticateSocket(context: ServerContext, socket: ClientSocket):
     typeof auth.token === 'string' ? auth.token : (parseBearerToken(headers.authorization) ?? '');
   const { userId, sessionId, expiresAt } = await authenticateToken(context, accessToken);
   const socketCount = socket.nsp.adapter.rooms.get(getUserRoom(userId))?.size ?? 0;
-  if (socketCount >= MAX_SOCKETS_PER_USER)
+  if (socketCount >= MAX_SOCKETS_PER_USER) {
     throw new ApiError('try_later', `The user has ${MAX_SOCKETS_PER_USER} open sockets`);
+  }
   socket.data = { userId, sessionId, expiresAt, accessToken };
 }
 

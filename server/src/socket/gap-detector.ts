@@ -28,8 +28,9 @@ export function createGapDetector(onGap: () => void): GapDetector {
       const expectedOffset = peerById.get(processId)?.nextOffset ?? eventOffset;
       if (eventOffset !== expectedOffset) onGap();
       if (isLastMessage) peerById.delete(processId);
-      else
+      else {
         peerById.set(processId, { nextOffset: eventOffset + eventCount, missedHeartbeatCount: 0 });
+      }
     },
 
     forgetPeers: () => peerById.clear(),

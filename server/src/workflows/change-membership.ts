@@ -19,13 +19,15 @@ import {
 
 function listActions(current: MembershipState, next: MembershipState): ActivityAction[] {
   if (current.status === 'removed') return [];
-  if (next.status === 'removed')
+  if (next.status === 'removed') {
     return [current.status === 'pending' ? 'member_rejected' : 'member_removed'];
+  }
 
   const actions: ActivityAction[] = [];
   if (current.status !== next.status) actions.push('member_approved');
-  if (current.role !== next.role)
+  if (current.role !== next.role) {
     actions.push(next.role === 'manager' ? 'member_promoted' : 'member_demoted');
+  }
   return actions;
 }
 
@@ -41,11 +43,12 @@ export async function changeMembership(
 ): Promise<MembershipRecord> {
   const { db, clock } = transaction;
   const current = await findMembership(db, key);
-  if (!current)
+  if (!current) {
     throw new ApiError(
       'not_found',
       `User ${key.userId} has no membership in building ${key.buildingId}`,
     );
+  }
 
   const next = applyMembershipChange(current, change);
   if (!next) {

@@ -22,8 +22,9 @@ export async function updateBuilding(
       .where(eq(buildings.id, buildingId))
       .returning(),
   );
-  if (building.timezone !== rules.timezone)
+  if (building.timezone !== rules.timezone) {
     await applyTimeZoneChange(transaction, buildingId, building.timezone);
+  }
   publishEvent(targetMembers(buildingId), 'building:changed', { buildingId });
   return serializeBuilding(building, { role: 'manager', status: 'active' });
 }

@@ -13,10 +13,12 @@ import { getResource } from '../domains/resources/queries';
 
 function listActions(current: Resource, next: Resource): ActivityAction[] {
   const actions: ActivityAction[] = [];
-  if (!isDeepStrictEqual({ ...current, active: next.active }, next))
+  if (!isDeepStrictEqual({ ...current, active: next.active }, next)) {
     actions.push('resource_updated');
-  if (current.active !== next.active)
+  }
+  if (current.active !== next.active) {
     actions.push(next.active ? 'resource_reactivated' : 'resource_deactivated');
+  }
   return actions;
 }
 
@@ -34,8 +36,9 @@ export async function updateResource(
       `type cannot change, because resource ${resourceId} has bookings`,
     );
   }
-  if (current.active && !next.active)
+  if (current.active && !next.active) {
     await notifyOfDeactivation(transaction, buildingId, [resourceId]);
+  }
   const activities = listActions(current, next).map((action) => ({ action, resourceId }));
   await recordActivity(transaction, manager, activities);
   return saveResource(transaction, next);

@@ -76,8 +76,9 @@ export const test = base.extend<Fixtures, { server: TestServer; webAppDirectory:
       contexts.push(context);
       context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
       context.on('console', (message) => {
-        if (message.type() === 'error' && !EXPECTED_NETWORK_MESSAGE.test(message.text()))
+        if (message.type() === 'error' && !EXPECTED_NETWORK_MESSAGE.test(message.text())) {
           errors.push(message.text());
+        }
       });
       // The browser's clock starts at the server's time, and runs.
       await context.clock.install({ time: server.clock.now() });

@@ -50,8 +50,9 @@ function signInUser(context: FakeContext, user: UserRecord) {
 
 export const fakeAccountHandlers: FakeHandlers<typeof accountEndpoints> = {
   signUp: (context, _caller, { email, password, displayName = '' }) => {
-    if (findUserByEmail(context, email))
+    if (findUserByEmail(context, email)) {
       throw new ApiError('email_taken', 'An account with this email already exists');
+    }
     const user = insertUser(context, { email, displayName, hasPassword: true });
     getPasswords(context).set(user.id, password);
     mailCode(context, email, 'confirm_email');
@@ -60,8 +61,9 @@ export const fakeAccountHandlers: FakeHandlers<typeof accountEndpoints> = {
 
   signInWithPassword: (context, _caller, { email, password }) => {
     const user = findUserByEmail(context, email);
-    if (!user || getPasswords(context).get(user.id) !== password)
+    if (!user || getPasswords(context).get(user.id) !== password) {
       throw new ApiError('invalid_credentials', 'email or password is wrong');
+    }
     return signInUser(context, user);
   },
 

@@ -81,29 +81,33 @@ export function listParkingDays(context: FakeContext, caller: MemberCaller) {
 function assertBuildingRules(context: FakeContext, caller: MemberCaller, booking: StoredBooking) {
   const resource = getResources(context).get(booking.resourceId)!;
   const building = getBuildings(context).get(caller.buildingId)!;
-  if (!isWithinOpeningHours(building, booking))
+  if (!isWithinOpeningHours(building, booking)) {
     throw new ApiError('outside_opening_hours', 'start to end is not within openingHours');
+  }
 
   const parkingDays = listParkingDays(context, caller);
   const maxDays = building.maxParkingDaysPerWeek;
   if (
     resource.type === 'parking' &&
     exceedsWeeklyLimit(parkingDays, getParkingDay(booking, caller), maxDays)
-  )
+  ) {
     throw new ApiError('weekly_parking_limit', `The week would exceed ${maxDays} parking days`);
+  }
 
   const closureRules = listClosureRules(context, building.id, booking);
   const closureReason = listResourceClosures(closureRules, resource, caller.userId).find(
     ({ isHeldForCaller }) => !isHeldForCaller,
   )?.reason;
-  if (closureReason)
+  if (closureReason) {
     throw new ApiError('resource_closed', 'A closure overlaps start to end', { closureReason });
+  }
 }
 
 function assertBookable(context: FakeContext, caller: MemberCaller, booking: StoredBooking) {
   const resource = getResources(context).get(booking.resourceId)!;
-  if (!resource.active)
+  if (!resource.active) {
     throw new ApiError('resource_inactive', `Resource ${resource.id} is deactivated`);
+  }
 
   const violation = findTimeViolation(booking, context.clock.now(), caller.timezone);
   if (violation) throw new ApiError(violation, `start and end violate the rule ${violation}`);
@@ -129,8 +133,9 @@ function assertBookable(context: FakeContext, caller: MemberCaller, booking: Sto
 
 export function cancelFutureBookings(context: FakeContext, owner: MembershipKey) {
   for (const booking of listOwnBookings(context, owner)) {
-    if (!hasStarted(booking, context.clock.now()))
+    if (!hasStarted(booking, context.clock.now())) {
       saveBooking(context, { ...booking, status: 'cancelled' });
+    }
   }
 }
 
@@ -181,10 +186,12 @@ export function createBooking(
 
 function getEditableBooking(context: FakeContext, { userId }: MemberCaller, bookingId: string) {
   const booking = getBookings(context).get(bookingId)!;
-  if (booking.userId !== userId)
+  if (booking.userId !== userId) {
     throw new ApiError('not_found', `The caller has no booking ${bookingId}`);
-  if (booking.status === 'confirmed' && hasStarted(booking, context.clock.now()))
+  }
+  if (booking.status === 'confirmed' && hasStarted(booking, context.clock.now())) {
     throw new ApiError('booking_started', `Booking ${bookingId} has started`);
+  }
   return booking;
 }
 
@@ -212,8 +219,9 @@ export const fakeBookingHandlers: FakeHandlers<typeof bookingEndpoints> = {
 
   changeBooking: (context, caller, { bookingId, ...changes }) => {
     const booking = { ...getEditableBooking(context, caller, bookingId), ...changes };
-    if (booking.status === 'cancelled')
+    if (booking.status === 'cancelled') {
       throw new ApiError('booking_cancelled', `Booking ${bookingId} is cancelled`);
+    }
     assertBookable(context, caller, booking);
     return saveBooking(context, { ...booking, title: booking.title || null });
   },

@@ -144,8 +144,9 @@ export const fakeChatHandlers: FakeHandlers<typeof chatEndpoints> = {
   deleteMessage: (context, caller, { messageId, ...scope }) => {
     const conversation = getConversation(context, caller, scope.conversationId);
     const message = conversation.messages.find(({ id }) => id === messageId)!;
-    if (!canDeleteMessage(caller, message.senderId, conversation.type))
+    if (!canDeleteMessage(caller, message.senderId, conversation.type)) {
       throw new ApiError('not_sender', `The caller did not send message ${messageId}`);
+    }
     Object.assign(message, { deleted: true, text: null, photoUrl: null });
     context.publishEvent(getAudience(conversation), 'message:deleted', { ...scope, id: messageId });
     return {};

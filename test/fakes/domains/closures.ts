@@ -52,8 +52,9 @@ function cancelAffectedBookings(context: FakeContext, closure: StoredClosure) {
 
 function getClosure(context: FakeContext, { buildingId, closureId }: ParsedInput<'endClosure'>) {
   const closure = getClosures(context).get(closureId);
-  if (closure?.buildingId !== buildingId)
+  if (closure?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no closure ${closureId}`);
+  }
   return closure;
 }
 
@@ -85,8 +86,9 @@ export const fakeClosureHandlers: FakeHandlers<typeof closureEndpoints> = {
     const closure = { id, ...fields };
     const cancellableCount = cancelBookings ? listUpcomingBookings(context, closure).length : 0;
     const keptCount = listAffectedBookings(context, closure).length - cancellableCount;
-    if (closure.heldForUserId && keptCount > 0)
+    if (closure.heldForUserId && keptCount > 0) {
       throw new ApiError('hold_conflict', `Another member has booked ${closure.resourceId}`);
+    }
 
     getClosures(context).set(id, closure);
     const cancelledCount = cancelBookings ? cancelAffectedBookings(context, closure) : 0;

@@ -43,8 +43,9 @@ function setDeletionTime(context: FakeContext, userId: string, deletionRequested
 
 function revokeAllSessions(context: FakeContext, caller: UserCaller) {
   endSessions(context, ({ userId, sessionId, expiryByAccessToken }) => {
-    if (sessionId === caller.sessionId)
+    if (sessionId === caller.sessionId) {
       for (const token of expiryByAccessToken.keys()) getRetryCallers(context).set(token, caller);
+    }
     return userId === caller.userId;
   });
 }
@@ -80,8 +81,9 @@ export const fakeDeletionHandlers: FakeHandlers<typeof deletionEndpoints> = {
 
   cancelDeletionRequest: (context, { userId }) => {
     getRequests(context).delete(userId);
-    for (const [token, caller] of getRetryCallers(context))
+    for (const [token, caller] of getRetryCallers(context)) {
       if (caller.userId === userId) getRetryCallers(context).delete(token);
+    }
     return setDeletionTime(context, userId, null);
   },
 

@@ -16,8 +16,9 @@ export function listDocuments(context: FakeContext, buildingId: string) {
 
 function getDocument(context: FakeContext, { buildingId, documentId }: ParsedInput<'getDocument'>) {
   const document = getDocuments(context).get(documentId);
-  if (document?.buildingId !== buildingId)
+  if (document?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no document ${documentId}`);
+  }
   return document;
 }
 

@@ -32,10 +32,11 @@ export const fakeFeedbackHandlers: FakeHandlers<typeof feedbackEndpoints> = {
     );
     if (previous?.id === id) return previous;
     const retryAfterSeconds = previous ? getRemainingCooldownSeconds(previous.createdAt, now) : 0;
-    if (retryAfterSeconds > 0)
+    if (retryAfterSeconds > 0) {
       throw new ApiError('try_later', `Zone ${fields.zoneId} was rated less than an hour ago`, {
         retryAfterSeconds,
       });
+    }
 
     const record = { ...fields, id, userId, comment: comment || null, createdAt: now };
     getFeedback(context).push(record);

@@ -26,8 +26,9 @@ function listPlans(context: FakeContext, buildingId: string) {
 
 function requirePlan(context: FakeContext, { buildingId, planId }: PlanScope) {
   const plan = getPlans(context).get(planId);
-  if (plan?.buildingId !== buildingId)
+  if (plan?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no plan ${planId}`);
+  }
   return plan;
 }
 
@@ -65,8 +66,9 @@ export const fakeFloorPlanHandlers: FakeHandlers<typeof floorPlanEndpoints> = {
   },
 
   savePin: (context, _caller, { x, y, ...scope }) => {
-    if (!isOnFloor(context, scope.resourceId, requirePlan(context, scope)))
+    if (!isOnFloor(context, scope.resourceId, requirePlan(context, scope))) {
       throw new ApiError('floor_mismatch', `Resource ${scope.resourceId} is on another floor`);
+    }
     return changePin(context, { ...scope, point: { x, y } });
   },
 

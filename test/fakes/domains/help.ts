@@ -40,8 +40,9 @@ function getVisibleRequest(context: FakeContext, caller: MemberCaller, requestId
 function saveRequest(context: FakeContext, request: HelpRequestRecord) {
   const { id, buildingId, userId } = request;
   getRequests(context).set(id, request);
-  for (const audience of [{ buildingId, managersOnly: true }, { userIds: [userId!] }])
+  for (const audience of [{ buildingId, managersOnly: true }, { userIds: [userId!] }]) {
     context.publishEvent(audience, 'help-requests:changed', { buildingId });
+  }
   return request;
 }
 
@@ -91,8 +92,9 @@ export const fakeHelpHandlers: FakeHandlers<typeof helpEndpoints> = {
     const request = { ...getVisibleRequest(context, caller, requestId), updatedAt: now };
     const actor = { userId: caller.userId, isManager: caller.role === 'manager' };
     if (status) {
-      if (!listAllowedStatuses(request, actor, now).includes(status))
+      if (!listAllowedStatuses(request, actor, now).includes(status)) {
         throw new ApiError('invalid_transition', `Cannot change ${request.status} to ${status}`);
+      }
       const actorName = getUser(context, caller.userId).displayName;
       request.status = status;
       request.statusChanges = [

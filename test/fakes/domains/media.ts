@@ -20,8 +20,9 @@ export const fakeMediaHandlers: FakeHandlers<typeof mediaEndpoints> = {
   },
 
   getMedia: (context, _caller, { mediaId, variant }) => {
-    if (!getMediaIds(context).has(mediaId))
+    if (!getMediaIds(context).has(mediaId)) {
       throw new ApiError('not_found', `No media has id ${mediaId}`);
+    }
     return { contentType: 'image/jpeg', body: `${variant} of ${mediaId}` };
   },
 };

@@ -51,12 +51,14 @@ function changeMembership(
   const current = findMembership(context, key);
   if (!current) throw new ApiError('not_found', `User ${key.userId} has no membership`);
   const next = applyMembershipChange(current, change);
-  if (!next)
+  if (!next) {
     throw new ApiError('invalid_transition', `A ${current.status} membership cannot change so`);
+  }
 
   const managers = listVisibleMemberships(context, key.buildingId).filter(isActiveManager);
-  if (isActiveManager(current) && !isActiveManager(next) && managers.length === 1)
+  if (isActiveManager(current) && !isActiveManager(next) && managers.length === 1) {
     throw new ApiError('last_manager', `User ${key.userId} is the building's last manager`);
+  }
 
   if (next.status === 'removed') cancelFutureBookings(context, key);
   const isApproval = current.status === 'pending' && next.status === 'active';
@@ -69,8 +71,9 @@ function changeMembership(
 
 export const fakeMemberHandlers: FakeHandlers<typeof memberEndpoints> = {
   listMembers: (context, { buildingId, role }, { status, search = '', ...page }) => {
-    if (status === 'pending' && role !== 'manager')
+    if (status === 'pending' && role !== 'manager') {
       throw new ApiError('manager_only', 'status=pending requires the manager role');
+    }
     const statusFilter = role === 'manager' ? status : 'active';
     const members = listVisibleMemberships(context, buildingId)
       .filter((membership) => !statusFilter || membership.status === statusFilter)
@@ -95,8 +98,9 @@ export const fakeMemberHandlers: FakeHandlers<typeof memberEndpoints> = {
     const pendingUserIds = userIds.filter(
       (userId) => findMembership(context, { buildingId, userId })?.status === 'pending',
     );
-    for (const userId of pendingUserIds)
+    for (const userId of pendingUserIds) {
       changeMembership(context, { buildingId, userId }, { status });
+    }
     return { userIds: pendingUserIds };
   },
 

@@ -15,8 +15,9 @@ export function listNewsPosts(context: FakeContext, buildingId: string) {
 
 function getPost(context: FakeContext, { buildingId, postId }: PostScope) {
   const post = getPosts(context).get(postId);
-  if (post?.buildingId !== buildingId)
+  if (post?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no post ${postId}`);
+  }
   return post;
 }
 

@@ -70,8 +70,9 @@ export const fakeNotificationHandlers: FakeHandlers<typeof notificationEndpoints
 
   markNotificationsRead: (context, { userId }, { notificationId }) => {
     for (const notification of getInbox(context, userId)) {
-      if (!notificationId || notification.id === notificationId)
+      if (!notificationId || notification.id === notificationId) {
         notification.readAt ??= context.clock.now();
+      }
     }
     context.publishEvent({ userIds: [userId] }, 'notifications:changed', {});
     return {};

@@ -15,8 +15,9 @@ export const fakeResourceImportHandlers: FakeHandlers<typeof resourceImportEndpo
     const { rows, changes } = planImport(records, listResources(context, buildingId));
     if (!preview) {
       assertValidRows(rows);
-      for (const { current, fields } of changes)
+      for (const { current, fields } of changes) {
         saveResource(context, { ...fields, buildingId, id: current?.id ?? randomUUID() });
+      }
     }
     return { rows, ignoredColumns };
   },

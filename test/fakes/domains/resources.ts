@@ -24,10 +24,12 @@ export function saveResource(context: FakeContext, resource: Resource) {
   const hasDuplicate = listResources(context, buildingId).some(
     (other) => other.id !== id && getUniqueKey(other) === getUniqueKey(resource),
   );
-  if (hasDuplicate)
+  if (hasDuplicate) {
     throw new ApiError('duplicate_resource', `Another ${type} has the same floor and name`);
-  if (!getResources(context).has(id))
+  }
+  if (!getResources(context).has(id)) {
     getResourceCreationTimes(context).set(id, context.clock.now());
+  }
   getResources(context).set(id, resource);
   context.publishEvent({ buildingId }, 'resources:changed', { buildingId });
   return resource;
@@ -48,15 +50,17 @@ export const fakeResourceHandlers: FakeHandlers<typeof resourceEndpoints> = {
     const { firstName, lastName, equipment = [], ...fields } = input;
     const { names = [] } = expandNumberedRun(firstName, lastName);
     const newNames = listUnusedNames(names, fields, listResources(context, buildingId));
-    for (const name of newNames)
+    for (const name of newNames) {
       saveResource(context, { ...fields, id: randomUUID(), name, equipment, active: true });
+    }
     return { createdCount: newNames.length, skippedCount: names.length - newNames.length };
   },
 
   updateResource: (context, _caller, { buildingId, resourceId, ...changes }) => {
     const resource = getResources(context).get(resourceId);
-    if (resource?.buildingId !== buildingId)
+    if (resource?.buildingId !== buildingId) {
       throw new ApiError('not_found', `Building ${buildingId} has no resource ${resourceId}`);
+    }
     return saveResource(context, { ...resource, ...changes });
   },
 };

@@ -16,8 +16,9 @@ const getRequests = defineState(() => new Map<string, ServiceRequestRecord>());
 
 function getService(context: FakeContext, buildingId: string, serviceId: string) {
   const service = getServices(context).get(serviceId);
-  if (service?.buildingId !== buildingId)
+  if (service?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no service ${serviceId}`);
+  }
   return service;
 }
 
@@ -43,8 +44,9 @@ function recordOutcome(context: FakeContext, filter: RequestFields, outcome: Req
   const [request] = listRequests(context, filter);
   if (!request) throw new ApiError('not_found', `No service request has the id ${filter.id}`);
   const isRepeat = listRequests(context, { ...filter, ...outcome }).length > 0;
-  if (request.status !== 'open' && !isRepeat)
+  if (request.status !== 'open' && !isRepeat) {
     throw new ApiError('service_request_closed', `The request is ${request.status}`);
+  }
   return saveRecord(context, getRequests(context), { ...request, ...outcome });
 }
 
@@ -73,8 +75,9 @@ export const fakeServiceHandlers: FakeHandlers<typeof serviceEndpoints> = {
 export const fakeServiceRequestHandlers: FakeHandlers<typeof serviceRequestEndpoints> = {
   createServiceRequest: (context, { userId }, { id = randomUUID(), ...fields }) => {
     const service = getService(context, fields.buildingId, fields.serviceId);
-    if (!service.active || !service.acceptsRequests)
+    if (!service.active || !service.acceptsRequests) {
       throw new ApiError('requests_not_accepted', `Service ${service.id} does not accept requests`);
+    }
     const user = getUser(context, userId);
     return saveRecord(context, getRequests(context), {
       ...fields,

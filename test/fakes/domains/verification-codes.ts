@@ -19,8 +19,9 @@ export function mailCode(context: FakeContext, email: string, purpose: CodePurpo
 
 export function redeemCode(context: FakeContext, { email, purpose, code }: MailedCode) {
   const key = `${purpose}:${email}`;
-  if (getCodes(context).get(key)?.code !== code)
+  if (getCodes(context).get(key)?.code !== code) {
     throw new ApiError('invalid_credentials', 'code is wrong or already used');
+  }
   getCodes(context).delete(key);
 }
 

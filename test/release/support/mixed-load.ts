@@ -29,8 +29,9 @@ const OVERLAPS_QUERY = `
   WHERE a.id < b.id AND a.starts_at < b.ends_at AND b.starts_at < a.ends_at`;
 
 async function sendCall(server: ReleaseServer, member: TestUser, name, input: object) {
-  if (name !== 'message:send')
+  if (name !== 'message:send') {
     return (await createApiClient(server, member.tokens).send(name, input)).data;
+  }
   const { socket } = await connectSocket(server, member);
   return socket.emitWithAck(name, input).finally(() => socket.disconnect());
 }
@@ -116,8 +117,9 @@ export async function startMixedLoad({ servers, pool }: Cluster) {
     const { rows } = await pool.query(STORED_IDS_QUERY, [buildingId, conversationId]);
     expect(rows.map(({ id }) => id).sort()).toEqual(acknowledgedIds.sort());
     expect((await pool.query(OVERLAPS_QUERY)).rows).toEqual([]);
-    for (const outcome of new Set(outcomes))
+    for (const outcome of new Set(outcomes)) {
       expect(outcome).toBeOneOf([...FINAL_OUTCOMES, ...RETRYABLE_OUTCOMES]);
+    }
   }
 
   await waitForOutcome('success');

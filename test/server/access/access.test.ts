@@ -68,8 +68,9 @@ async function prepareSample(sample: AccessSample) {
   await addMemberships(server, building.buildingId, shared.callers);
   const caller = await createPermittedCaller(server, building.buildingId, sample.allowed);
   const input = await sample.createInput({ ...building, server, caller });
-  if (sample.allowed === 'signed_in_or_awaiting_deletion')
+  if (sample.allowed === 'signed_in_or_awaiting_deletion') {
     await markAwaitingDeletion(server, caller.id);
+  }
   return {
     input,
     callers: { ...shared.callers, manager: building.manager },
@@ -110,8 +111,9 @@ async function expectForeignIdsRejected(name: string, sample: AccessSample, inpu
   });
   const description = "with record ids under another building's path";
   expect(outcome, description).toBe(sample.ignoresForeignIds ? 'success' : 'not_found');
-  if (sample.ignoresForeignIds)
+  if (sample.ignoresForeignIds) {
     for (const id of recordIds) expect(JSON.stringify(body), description).not.toContain(id);
+  }
 }
 
 test('every registered route and socket command has a sample in ./samples', () => {
@@ -130,8 +132,9 @@ test.each(Object.entries<AccessSample>(accessSamples))(
     const expectedRefusals = { ...REFUSALS[sample.allowed], ...sample.refusals };
 
     const actualRefusals = {};
-    for (const callerName of Object.keys(expectedRefusals))
+    for (const callerName of Object.keys(expectedRefusals)) {
       actualRefusals[callerName] = (await sendCall(callers[callerName], name, input)).outcome;
+    }
     expect(actualRefusals).toEqual(expectedRefusals);
     await expectForeignIdsRejected(name, sample, input);
 

@@ -91,8 +91,9 @@ describe('sign-in', () => {
   test('does not count right passwords against the limit', async () => {
     const { email } = await createUser(server);
 
-    for (let attempt = 0; attempt < 11; attempt++)
+    for (let attempt = 0; attempt < 11; attempt++) {
       expect(await tryPassword(email, PASSWORD)).toBe('success');
+    }
   });
 
   test.for([

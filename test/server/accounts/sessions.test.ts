@@ -19,8 +19,9 @@ describe('tokens', () => {
 
     const dump = await dumpTables(server, ['sessions', 'access_tokens']);
 
-    for (const secret of [accessToken, ...refreshToken!.split('.')])
+    for (const secret of [accessToken, ...refreshToken!.split('.')]) {
       expect(dump).not.toContain(secret);
+    }
   });
 
   test.each([
@@ -134,8 +135,9 @@ describe('the refresh cookie', () => {
       { cookie: getCookie(signUpResponse) },
     );
 
-    for (const { data } of [signUpResponse, refreshResponse])
+    for (const { data } of [signUpResponse, refreshResponse]) {
       expect(Object.keys(data)).toEqual(['accessToken', 'user']);
+    }
   });
 
   test('rotates at a refresh', async () => {

@@ -64,8 +64,9 @@ test.each(Object.keys(socketCommands))(
   async (name) => {
     const { socket } = await connectSocket(server, building.manager);
 
-    for (const payloads of [[], [null], [1], ['text'], [[]], [Buffer.alloc(8)], [1, 2]])
+    for (const payloads of [[], [null], [1], ['text'], [[]], [Buffer.alloc(8)], [1, 2]]) {
       expect(await socket.emitWithAck(name, ...payloads)).toMatchObject({ code: 'invalid_input' });
+    }
   },
 );
 

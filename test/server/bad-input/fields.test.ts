@@ -95,8 +95,9 @@ test.each(namesWithInput)('%s answers odd field values without a server error', 
       status = await call.sendMutation(mutation);
     }
     hasChangedRecords ||= status < 300 && endpoints[name]?.method !== 'GET';
-    if (status >= 500)
+    if (status >= 500) {
       failures.push(inspect(mutation, { maxStringLength: 100, breakLength: Infinity }));
+    }
   }
 
   expect(failures).toEqual([]);

@@ -26,7 +26,7 @@ export function ActivationButton({
     setIsConfirming(false);
   });
 
-  if (!isActive)
+  if (!isActive) {
     return (
       <Button
         variant="soft"
@@ -35,6 +35,7 @@ export function ActivationButton({
         onPress={toggle.run}
       />
     );
+  }
   return (
     <>
       <Button

@@ -36,12 +36,13 @@ export function BookingChip({ block, day, resourceName, onPress }: BookingChipPr
     );
   }
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={[styles.chip, styles.taken]}>
         {renderText('neutral')}
       </View>
     );
+  }
   return (
     <Touchable
       aria-label={formatBlockLabel(resourceName, block, day, timezone)}

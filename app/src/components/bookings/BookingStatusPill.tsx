@@ -25,8 +25,9 @@ export function BookingStatusPill({ booking, fallback }: BookingStatusPillProps)
   const { t } = useTranslation();
   const now = useNow();
   const state = getBookingState(booking, now);
-  if (state !== 'upcoming')
+  if (state !== 'upcoming') {
     return <Pill tone={TONE_BY_STATE[state]} label={t(`bookings.status.${state}`)} />;
+  }
 
   const minutesUntilStart = Math.ceil(
     getDurationMinutes({ start: now, end: new Date(booking.start) }),

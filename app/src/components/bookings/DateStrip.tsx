@@ -51,8 +51,9 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
   // A date that a link or an existing booking selected can be outside the viewport.
   useEffect(() => {
     const position = selectedCenter - scrollOffset.current;
-    if (viewportWidth > 0 && (position < 0 || position > viewportWidth))
+    if (viewportWidth > 0 && (position < 0 || position > viewportWidth)) {
       scrollViewRef.current?.scrollTo({ x: selectedCenter - viewportWidth / 2, animated: false });
+    }
   }, [selectedCenter, viewportWidth]);
 
   function getDefaultCaption(date: LocalDate): DateCaption | undefined {

@@ -22,11 +22,12 @@ const TONE_BY_STATUS: Record<Occurrence['status'], Tone> = {
 
 function groupSkippedDates(occurrences: Occurrence[]): Map<SkipReason, string[]> {
   const datesByReason = new Map<SkipReason, string[]>();
-  for (const { date, reason } of occurrences.filter((item) => item.status === 'skipped'))
+  for (const { date, reason } of occurrences.filter((item) => item.status === 'skipped')) {
     datesByReason.set(reason, [
       ...(datesByReason.get(reason) ?? []),
       formatDate(date, 'dayAndMonth'),
     ]);
+  }
   return datesByReason;
 }
 
@@ -41,10 +42,11 @@ export function SeriesPreview({ request, resourceName }: SeriesPreviewProps): Re
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isPaused) return <Banner icon="cloud-offline-outline" text={t('series.offline')} />;
-  if (error)
+  if (error) {
     return (
       <Banner text={describeError(error)} action={{ label: t('common.retry'), onPress: refetch }} />
     );
+  }
   if (!occurrences) return <Text variant="detail">{t('series.checking')}</Text>;
 
   const shownOccurrences = isExpanded ? occurrences : occurrences.slice(0, COLLAPSED_DATE_COUNT);

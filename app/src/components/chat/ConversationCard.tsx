@@ -35,8 +35,9 @@ function usePreview({ conversation, isSelected }: ConversationCardProps): {
     (message) => message.conversationId === conversation.id,
   );
 
-  if (queuedMessages.some(({ outboxItem }) => outboxItem.refusal))
+  if (queuedMessages.some(({ outboxItem }) => outboxItem.refusal)) {
     return { text: t('outbox.notSent'), color: 'danger' };
+  }
   if (!isSelected && queuedMessages.length > 0) return { text: t('outbox.sending') };
   if (!isSelected && draft.text) return { text: t('chat.draftPreview', { content: draft.text }) };
   return {

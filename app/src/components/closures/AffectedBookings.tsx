@@ -26,18 +26,20 @@ export function AffectedBookings({ query }: { query: UseQueryResult<ClosureImpac
   const { data, error, isPaused, refetch } = query;
 
   if (isPaused) return <Banner icon="cloud-offline-outline" text={t('closures.impact.offline')} />;
-  if (error)
+  if (error) {
     return (
       <Banner text={describeError(error)} action={{ label: t('common.retry'), onPress: refetch }} />
     );
+  }
   if (!data) return <Text variant="detail">{t('closures.impact.checking')}</Text>;
 
   const { bookings, upcomingCount, startedCount } = data;
   const totalCount = upcomingCount + startedCount;
-  if (totalCount === 0)
+  if (totalCount === 0) {
     return (
       <Banner tone="success" icon="checkmark-circle-outline" text={t('closures.impact.none')} />
     );
+  }
 
   const shownBookings = isExpanded ? bookings : bookings.slice(0, COLLAPSED_BOOKING_COUNT);
   const unlistedCount = totalCount - shownBookings.length;

@@ -49,8 +49,9 @@ export function DocumentFileField({ form, document }: DocumentFileFieldProps): R
     setRejectionMessage(undefined);
     const title = form.getValues('title');
     const isSuggestedTitle = !document && pickedFile && title === suggestTitle(pickedFile.name);
-    if (title === '' || isSuggestedTitle)
+    if (title === '' || isSuggestedTitle) {
       form.setValue('title', suggestTitle(result.file.name), { shouldValidate: true });
+    }
     onChange(result.file);
   });
 

@@ -13,8 +13,9 @@ export function DownloadStatus({ document }: { document: BuildingDocument }): Re
   const copy = useOfflineCopy(id);
   const progress = useDownloadProgress(id);
 
-  if (progress !== undefined)
+  if (progress !== undefined) {
     return <ProgressBar value={progress} label={t('documents.copy.downloading', { title })} />;
+  }
   if (!copy) return null;
   return (
     <Row>

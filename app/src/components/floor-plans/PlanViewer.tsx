@@ -111,8 +111,9 @@ export function PlanViewer({
     .runOnJS(true)
     .maxDistance(spacing.sm)
     .onEnd(({ x, y }, isCompleted) => {
-      if (isCompleted)
+      if (isCompleted) {
         onPressPoint?.(getPointAtOffset(getCenterOffset(x, y, layout), transform.get(), layout));
+      }
     });
 
   return (

@@ -18,8 +18,9 @@ export function ParkingDateStrip({ search }: { search: ResourceSearch }): ReactN
     if (booking) return { text: booking.resource.name, tone: 'accent' };
     if (waitlistEntryByDate.has(date)) return { text: t('parking.day.waiting'), tone: 'warning' };
     const slot = search.getSlotOn(date);
-    if (findSharedClosedRange(search.matches, slot))
+    if (findSharedClosedRange(search.matches, slot)) {
       return { text: t('closures.closed'), tone: 'neutral' };
+    }
     if (isOverWeeklyLimit(date)) return { text: t('parking.day.overLimit'), tone: 'neutral' };
     const freeCount = listFreeResources(search.matches, slot).length;
     return freeCount === 0

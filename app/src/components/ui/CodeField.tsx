@@ -46,8 +46,9 @@ export function CodeField({ label, length, value, onChange, error }: CodeFieldPr
   }
 
   function deleteFromEmptyCell({ nativeEvent }: TextInputKeyPressEvent): void {
-    if (nativeEvent.key === 'Backspace' && getFocusedIndex() >= value.length)
+    if (nativeEvent.key === 'Backspace' && getFocusedIndex() >= value.length) {
       inputRef.current?.setValue(value.slice(0, -1));
+    }
   }
 
   function reportCode(code: string): void {

@@ -9,12 +9,13 @@ interface FieldMessageProps {
 
 /** The line under a field: its error or, without one, its hint. */
 export function FieldMessage({ id, error, hint }: FieldMessageProps): ReactNode {
-  if (error)
+  if (error) {
     return (
       <Text id={id} role="alert" variant="detail" color="danger">
         {error}
       </Text>
     );
+  }
   return hint ? (
     <Text id={id} variant="detail">
       {hint}

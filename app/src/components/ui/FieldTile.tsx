@@ -41,12 +41,13 @@ export function FieldTile({
   ) : (
     lines
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View aria-hidden style={[styles.tile, isFocused && styles.focused]}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.tile}>
       {content}

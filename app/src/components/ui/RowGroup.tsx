@@ -25,12 +25,13 @@ export function GroupRow({
   ...summary
 }: ItemSummaryProps & { onPress?: () => void }): ReactNode {
   const styles = useStyles();
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.row}>
         <ItemSummary {...summary} />
       </View>
     );
+  }
   const { trailing = <Icon name="chevron-forward" color="secondary" /> } = summary;
   return (
     <Touchable onPress={onPress} style={styles.row}>

@@ -38,8 +38,9 @@ export function usePaletteSearch(searchText: string): PaletteSearch {
     () => (resourceQuery.data ?? []).filter(({ active }) => active).map(createResourceOption),
     [resourceQuery.data],
   );
-  if (!searchText)
+  if (!searchText) {
     return { groups: [{ name: 'screens', options: screenOptions }], status: 'complete' };
+  }
 
   const personOptions = (memberQuery.data ?? [])
     .filter(({ userId }) => userId !== ownUserId)
@@ -58,8 +59,9 @@ export function usePaletteSearch(searchText: string): PaletteSearch {
     .filter(({ options }) => options.length > 0);
 
   const queries = [memberQuery, resourceQuery];
-  if (queries.some((query) => query.isError || query.isPaused))
+  if (queries.some((query) => query.isError || query.isPaused)) {
     return { groups, status: 'incomplete' };
+  }
   const isSearching = search !== searchText || queries.some((query) => query.isFetching);
   return { groups, status: isSearching ? 'searching' : 'complete' };
 }

@@ -38,8 +38,9 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactN
 
   function renderCharts({ types, measuredHours, unmetParking }: Usage): ReactNode {
     const { resources, heatMap } = types[type];
-    if (resources.length === 0)
+    if (resources.length === 0) {
       return <NoResources type={type} onAdd={() => navigateTo('Resources', { type })} />;
+    }
     return (
       <SplitColumns>
         <>

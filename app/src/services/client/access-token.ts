@@ -30,8 +30,9 @@ async function requestNewAccessToken(): Promise<string> {
     async (error: unknown) => {
       assertCurrentSession(sessionNumber);
       // Only a rejection ends the session. No response, 429 and 5xx count as being offline.
-      if (!hasErrorCode(error, 'signed_out'))
+      if (!hasErrorCode(error, 'signed_out')) {
         throw new ConnectionError('refreshSession failed', { cause: error });
+      }
       await expireSession();
       throw error;
     },

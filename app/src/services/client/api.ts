@@ -26,9 +26,9 @@ export async function callApi<Name extends EndpointName>(
   } catch (error) {
     // A 403 means that the user record is outdated, or the status or role in the building list.
     const isForbidden = error instanceof ApiError && error.status === 403;
-    if (hasErrorCode(error, 'deletion_pending'))
+    if (hasErrorCode(error, 'deletion_pending')) {
       callApi('getProfile', {}).then(saveUser).catch(reportUnexpectedError);
-    else if (isForbidden && name !== 'listBuildings') void invalidateQueries(BUILDING_LIST_KEY);
+    } else if (isForbidden && name !== 'listBuildings') void invalidateQueries(BUILDING_LIST_KEY);
     throw error;
   }
 }

@@ -29,8 +29,9 @@ export type RequestOptions = Pick<
 
 /** Returns undefined for anything but the API's own error body, such as a proxy's error page. */
 export function parseErrorBody(body: unknown): ApiError | undefined {
-  if (typeof body !== 'object' || body === null || !('code' in body && 'message' in body))
+  if (typeof body !== 'object' || body === null || !('code' in body && 'message' in body)) {
     return undefined;
+  }
   const { code, message, ...details } = body as ErrorBody;
   return new ApiError(code, message, details);
 }
@@ -42,8 +43,9 @@ export async function sendRequest<Name extends EndpointName>(
   accessToken?: string,
   options: RequestOptions = {},
 ): Promise<ResponseBody<Name>> {
-  if (!onlineManager.isOnline())
+  if (!onlineManager.isOnline()) {
     throw new ConnectionError(`${name} was not sent: the device is offline`);
+  }
 
   const { apiUrl, httpAdapter, tokenStore } = getPorts();
   const endpoint: Endpoint = endpoints[name];

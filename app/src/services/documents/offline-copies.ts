@@ -109,8 +109,9 @@ function retainCopies(buildingIds: string[]): void {
   useCopyStore.setState(({ copies }) => ({
     copies: copies.filter(({ document }) => buildingIds.includes(document.buildingId)),
   }));
-  for (const buildingId of buildingIds)
+  for (const buildingId of buildingIds) {
     reconcileCopies({ buildingId }).catch(reportUnexpectedError);
+  }
 }
 
 export function startOfflineCopyService(): Unsubscribe {

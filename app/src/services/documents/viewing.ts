@@ -27,8 +27,9 @@ async function loadIntoCache(
 ): Promise<ViewableFile> {
   const { fileUrl } = document;
   const file = defineDocumentFile(document, 'cache');
-  if (!(await findStoredFile(file, fileUrl)))
+  if (!(await findStoredFile(file, fileUrl))) {
     await downloadFile('getMedia', { mediaId: getMediaId(fileUrl) }, file, options);
+  }
   const cachedFile = await findStoredFile(file, fileUrl);
   if (!cachedFile) throw new ApiError('not_found', 'file is no longer in the file store');
   return cachedFile;

@@ -40,8 +40,9 @@ export async function lockUser(db: Database, userId: string): Promise<UserRow> {
 /** Like `lockUser`, and throws if a deletion request has committed since authorization. */
 export async function lockActiveUser(db: Database, userId: string): Promise<void> {
   const { deletionRequestedAt } = await lockUser(db, userId);
-  if (deletionRequestedAt)
+  if (deletionRequestedAt) {
     throw new ApiError('deletion_pending', 'Deletion of the account was requested during the call');
+  }
 }
 
 export async function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {

@@ -27,7 +27,8 @@ export async function recordActivity(
     actorId,
     createdAt,
   }));
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE)
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
     await db.insert(activityEntries).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
+  }
   publishEvent(targetManagers(buildingId), 'activity:changed', { buildingId });
 }

@@ -58,8 +58,9 @@ export async function createMemberBooking(
     return await createBooking(context, { buildingId, userId }, input, announceBooking);
   } catch (error) {
     // `not_member` would tell the client that the manager's own membership has ended.
-    if (hasErrorCode(error, 'not_member'))
+    if (hasErrorCode(error, 'not_member')) {
       throw new ApiError('member_unavailable', `userId ${userId} is not an active member`);
+    }
     throw error;
   }
 }

@@ -52,8 +52,9 @@ export const bookingHandlers: Handlers<ServerContext, typeof bookingEndpoints> =
       const booking = await getOwnBooking(transaction.db, caller, bookingId);
       const cancellation = { cancelCause: 'owner', cancelledBy: caller.userId } as const;
       const cancelledBooking = await cancelBooking(transaction, booking, cancellation);
-      if (scope === 'following')
+      if (scope === 'following') {
         await cancelFollowingOccurrences(transaction, booking, cancellation);
+      }
       return cancelledBooking;
     }),
 };

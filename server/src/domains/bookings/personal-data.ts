@@ -89,7 +89,8 @@ export const bookingPersonalData: PersonalData = {
   ],
 
   onRequest: async (transaction, { userId, buildingIds }) => {
-    for (const buildingId of buildingIds)
+    for (const buildingId of buildingIds) {
       await cancelFutureBookings(transaction, { buildingId, userId });
+    }
   },
 };

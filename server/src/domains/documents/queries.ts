@@ -54,8 +54,9 @@ export async function getDocument(
   { buildingId, documentId }: ParsedInput<'getDocument'>,
 ): Promise<DocumentRecord> {
   const [document] = await selectDocuments(db, buildingId, eq(documents.id, documentId), 1);
-  if (!document)
+  if (!document) {
     throw new ApiError('not_found', `Building ${buildingId} has no document ${documentId}`);
+  }
   return document;
 }
 

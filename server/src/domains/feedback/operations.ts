@@ -21,8 +21,9 @@ export async function createFeedback(
   await lockActiveUser(db, userId);
 
   const [storedRow] = await db.select().from(feedback).where(eq(feedback.id, id));
-  if (storedRow?.userId === userId && storedRow.buildingId === buildingId)
+  if (storedRow?.userId === userId && storedRow.buildingId === buildingId) {
     return { ...storedRow, userId };
+  }
   if (storedRow) throw new ApiError('id_conflict', `Other feedback has the id ${id}`);
 
   const zone = await getZone(db, buildingId, zoneId);

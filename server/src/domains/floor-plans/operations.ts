@@ -21,8 +21,9 @@ function requireImageSize({
   height,
   mimeType,
 }: MediaFile): Pick<FloorPlan, 'width' | 'height'> {
-  if (width === null || height === null)
+  if (width === null || height === null) {
     throw new ApiError('unsupported_type', `imageUrl has type ${mimeType}; expected an image`);
+  }
   if (Math.min(width, height) < MIN_PLAN_SIDE_PIXELS) {
     throw new ApiError(
       'image_too_small',
@@ -73,11 +74,12 @@ export async function savePin(
 ): Promise<void> {
   const { buildingId, planId, resourceId } = scope;
   const { isSameFloor } = await requirePinScope(db, scope);
-  if (!isSameFloor)
+  if (!isSameFloor) {
     throw new ApiError(
       'floor_mismatch',
       `Resource ${resourceId} is not on the floor of plan ${planId}`,
     );
+  }
 
   await db
     .insert(floorPlanPins)

@@ -44,11 +44,12 @@ export const helpPersonalData: PersonalData = {
   onRequest: async (transaction, { userId, buildingIds }) => {
     for (const buildingId of buildingIds) {
       const requests = await listUnresolvedHelpRequests(transaction.db, { buildingId, userId });
-      for (const request of requests)
+      for (const request of requests) {
         await sendHelpNotification(transaction, request, {
           kind: 'help_requester_deleted',
           to: 'managers',
         });
+      }
     }
   },
 

@@ -19,8 +19,9 @@ const UPLOADS_PER_USER: Record<MediaPurpose, RateLimit[]> = {
 
 export const mediaHandlers: Handlers<ServerContext, typeof mediaEndpoints> = {
   uploadMedia: async (context, { userId }, upload) => {
-    for (const limit of UPLOADS_PER_USER[upload.purpose])
+    for (const limit of UPLOADS_PER_USER[upload.purpose]) {
       await consumeRateLimit(context, limit, userId);
+    }
     return storeMedia(context, userId, upload);
   },
   getMedia: serveMedia,

@@ -42,8 +42,9 @@ export async function createMediaDirectory(
   config: ServerConfig,
   { id, ownerId, purpose }: MediaRow,
 ): Promise<void> {
-  if (ownerId && purpose === 'photo')
+  if (ownerId && purpose === 'photo') {
     await createDirectory(join(getPhotoIndexDirectory(config, ownerId), id));
+  }
   await createDirectory(getMediaDirectory(config, id));
 }
 
@@ -58,8 +59,9 @@ export async function removeMediaDirectory(
 export async function removeIndexedPhotos(config: ServerConfig, ownerId: string): Promise<void> {
   const indexDirectory = getPhotoIndexDirectory(config, ownerId);
   if (!existsSync(indexDirectory)) return;
-  for (const id of await readdir(indexDirectory))
+  for (const id of await readdir(indexDirectory)) {
     await removeMediaDirectory(config, { id, ownerId });
+  }
   await removeDirectory(indexDirectory);
 }
 

@@ -22,8 +22,9 @@ export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
     runBuildingTransaction(context, buildingId, async (transaction) => {
       // Read under the lock: a request that waited for it could undo the caller's own demotion.
       const callerMembership = await findMembership(transaction.db, caller);
-      if (!callerMembership || !isActiveManager(callerMembership))
+      if (!callerMembership || !isActiveManager(callerMembership)) {
         throw new ApiError('manager_only', 'The caller lost the manager role during the request');
+      }
       return changeMembership(transaction, { buildingId, userId }, { status, role }, caller);
     }),
 

@@ -46,8 +46,9 @@ export async function createNewsPost(
     .returning();
   if (!row) {
     const isOwnPost = and(matchPost(scope), eq(newsPosts.authorId, caller.userId));
-    if ((await db.$count(newsPosts, isOwnPost)) === 0)
+    if ((await db.$count(newsPosts, isOwnPost)) === 0) {
       throw new ApiError('id_conflict', `Another post has the id ${id}`);
+    }
     return getNewsPost(db, scope);
   }
 

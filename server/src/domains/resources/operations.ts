@@ -79,7 +79,8 @@ export async function createNumberedResources(
   }));
   await saveResources(transaction, buildingId, newRecords);
   const count = newRecords.length;
-  if (count > 0)
+  if (count > 0) {
     await recordActivity(transaction, manager, [{ action: 'resources_created', facts: { count } }]);
+  }
   return { createdCount: count, skippedCount: names.length - count };
 }

@@ -30,8 +30,9 @@ async function applyLastEntry(
   if (stored && !entries.some((entry) => entry.request.id === stored.id)) return;
 
   const isApplied = stored?.id === request.id && stored.eraseAt <= request.eraseAt;
-  if (event === 'requested' && !isApplied)
+  if (event === 'requested' && !isApplied) {
     await applyDeletionRequest(transaction, subject, request);
+  }
   if (event === 'cancelled' && stored) await restoreAccount(transaction, subject);
 }
 

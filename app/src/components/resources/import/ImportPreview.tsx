@@ -26,8 +26,9 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useImportPreview(building.id, file);
-  if (query.error instanceof ApiError)
+  if (query.error instanceof ApiError) {
     return <ImportGuide fileError={query.error} onChooseFile={onChooseFile} />;
+  }
 
   const rows = query.data?.rows ?? [];
   const tableColumns: ListColumn<ImportRow>[] = [

@@ -35,8 +35,9 @@ export async function signInWithPassword(
   await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
   const user = await findUserByEmail(context.db, email);
   const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
-  if (!user || !isPasswordCorrect)
+  if (!user || !isPasswordCorrect) {
     throw new ApiError('invalid_credentials', 'email or password is wrong');
+  }
   await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
 
   return runTransaction(context, async (transaction) => {

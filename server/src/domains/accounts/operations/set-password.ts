@@ -18,8 +18,9 @@ async function assertCurrentPassword(
   currentPassword: string,
 ): Promise<void> {
   await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
-  if (!(await verifyPassword(passwordHash, currentPassword)))
+  if (!(await verifyPassword(passwordHash, currentPassword))) {
     throw new ApiError('invalid_credentials', 'currentPassword is missing or wrong');
+  }
   await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
 }
 
@@ -36,8 +37,9 @@ export async function setPassword(
     const { db } = transaction;
     await lockUser(db, user.id);
     // A reset or a code sign-in that committed during hashing has revoked the caller.
-    if ((await db.$count(sessions, eq(sessions.id, caller.sessionId))) === 0)
+    if ((await db.$count(sessions, eq(sessions.id, caller.sessionId))) === 0) {
       throw new ApiError('signed_out', 'The session ended during the request');
+    }
     await endOtherSessions(transaction, caller);
     return serializeUser(await updateUser(db, user.id, { passwordHash }));
   });

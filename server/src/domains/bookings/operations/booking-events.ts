@@ -24,8 +24,9 @@ export async function subscribeToAvailability(
   const rooms = types.map((type) => getAvailabilityRoom(buildingId, type));
   await socket.join(rooms);
   for (const room of [...socket.rooms]) {
-    if (room.startsWith(AVAILABILITY_ROOM_PREFIX) && !rooms.includes(room))
+    if (room.startsWith(AVAILABILITY_ROOM_PREFIX) && !rooms.includes(room)) {
       await socket.leave(room);
+    }
   }
 }
 
@@ -47,6 +48,7 @@ export function publishBookingChange(
       isBusy: change === 'reserved',
     },
   );
-  if (booking.userId)
+  if (booking.userId) {
     publishEvent(targetUsers([booking.userId]), 'bookings:changed', { buildingId });
+  }
 }

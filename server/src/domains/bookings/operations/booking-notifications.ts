@@ -75,8 +75,9 @@ export function sendDueReminders(context: ServerContext): Promise<void> {
       db,
       and(inArray(bookings.id, claimedIds), gt(bookings.start, now), matchNonExtensions(db)),
     );
-    for (const booking of upcomingBookings)
+    for (const booking of upcomingBookings) {
       await notifyOwner(transaction, 'booking_reminder', booking);
+    }
   });
 }
 

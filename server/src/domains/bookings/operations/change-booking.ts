@@ -29,8 +29,9 @@ export async function changeBooking(
 ): Promise<BookingRecord> {
   const { db, clock } = transaction;
   const { id, buildingId, userId } = booking;
-  if (booking.status === 'cancelled' || !userId)
+  if (booking.status === 'cancelled' || !userId) {
     throw new ApiError('booking_cancelled', `Booking ${id} is cancelled`);
+  }
   checkNotStarted(booking, clock.now());
 
   const fields = {

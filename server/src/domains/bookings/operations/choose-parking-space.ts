@@ -37,7 +37,8 @@ export async function chooseParkingSpace(
   // The limits take precedence, since the waitlist would not help.
   await checkParkingLimit(db, { ...owner, ...request }, parking.rules);
   const closedRange = findSharedClosedRange(schedules, request);
-  if (closedRange && closedRange.reason !== 'outside_hours')
+  if (closedRange && closedRange.reason !== 'outside_hours') {
     throw createClosedError(closedRange.reason);
+  }
   throw new ApiError('parking_full', 'No suitable parking space is free; the waitlist is open');
 }

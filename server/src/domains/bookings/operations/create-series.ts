@@ -36,8 +36,9 @@ async function buildSeries(
     const code = isParking ? 'too_far_ahead' : 'series_too_long';
     throw new ApiError(code, `lastDate ${lastDate} is after ${maxLastDate}`);
   }
-  if (lastDate < firstDate)
+  if (lastDate < firstDate) {
     throw new ApiError('series_empty', `lastDate ${lastDate} is before ${firstDate}`);
+  }
 
   const series = {
     id: input.id ?? randomUUID(),
@@ -82,17 +83,20 @@ export function createSeries(
   return runReservationTransaction(context, buildingId, async (transaction) => {
     const { db } = transaction;
     const earlierSeries = input.id ? await findSeries(db, input.id) : undefined;
-    if (earlierSeries?.userId === userId && earlierSeries.buildingId === buildingId)
+    if (earlierSeries?.userId === userId && earlierSeries.buildingId === buildingId) {
       return describeSeries(earlierSeries);
+    }
 
     const { series, isParking } = await buildSeries(transaction, owner, input);
-    if (!(await insertSeries(db, series)))
+    if (!(await insertSeries(db, series))) {
       throw new ApiError('id_conflict', `id ${series.id} belongs to another series`);
+    }
     const result = describeSeries(await reserveDueOccurrences(transaction, series, timezone));
 
     const lastOccurrence = result.occurrences.findLast(({ status }) => status === 'booked');
-    if (!lastOccurrence)
+    if (!lastOccurrence) {
       throw new ApiError('series_empty', 'No occurrence in the booking window can be booked');
+    }
     if (isParking) {
       const { start } = getOccurrenceRange(series, lastOccurrence.date, timezone);
       await scheduleRenewalOffer(db, series, subDays(start, RENEWAL_OFFER_LEAD_DAYS));

@@ -95,8 +95,9 @@ async function checkRules(
   if (!target) throw createNotMemberError(reservation);
   const { resource, rules, parkingDays } = target;
   const isParking = resource.type === 'parking';
-  if (!resource.active)
+  if (!resource.active) {
     throw new ApiError('resource_inactive', `Resource ${resourceId} is deactivated`);
+  }
 
   const now = clock.now();
   checkTimeRules(reservation, now, rules.timezone);
@@ -160,8 +161,9 @@ export async function reserveResource(
     occurrenceDate: occurrence?.date ?? null,
   });
   if (!wasInserted) {
-    if (await isBookingIdUsed(db, id))
+    if (await isBookingIdUsed(db, id)) {
       throw new ApiError('id_conflict', `id ${id} belongs to another booking`);
+    }
     await checkConflicts(db, fields, checked);
     throw new ApiError('overlap', OVERLAP_MESSAGE);
   }

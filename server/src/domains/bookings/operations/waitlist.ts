@@ -119,8 +119,9 @@ export async function serveWaitlist(
     const schedules = parking.listSchedules(entry.userId);
     if (await serveEntry(transaction, entry, schedules)) finishedEntryIds.push(entry.id);
   }
-  if (finishedEntryIds.length > 0)
+  if (finishedEntryIds.length > 0) {
     await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));
+  }
 }
 
 /**
@@ -144,8 +145,9 @@ export async function joinWaitlist(
   if (!(await isActiveMember(db, owner))) throw createNotMemberError(owner);
   checkTimeRules(entry, now, rules.timezone);
   checkOpeningHours(entry, rules);
-  if (expiresAt <= now)
+  if (expiresAt <= now) {
     throw new ApiError('in_the_past', `expiresAt ${expiresAt.toISOString()} has passed`);
+  }
   await checkParkingLimit(db, entry, rules);
 
   await upsertWaitlistEntry(db, entry);

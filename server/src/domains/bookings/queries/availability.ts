@@ -35,8 +35,9 @@ export async function getAvailability(
   // Parsing and serializing the items would double the request's cost in this process.
   const needsNoChanges =
     isOpen && busyTimes.closures.length === 0 && busyTimes.itemCount <= input.limit;
-  if (needsNoChanges)
+  if (needsNoChanges) {
     return new SerializedOutput(`{"items":${busyTimes.itemsJson},"nextCursor":null}`);
+  }
 
   const items = parseItems(busyTimes, userId);
   for (const item of items) {

@@ -33,8 +33,9 @@ export async function ensureChannel(
 
 async function assertInDirectory(db: Database, key: MembershipKey): Promise<void> {
   const membership = await findMembership(db, key);
-  if (membership?.status !== 'active' || (await getUser(db, key.userId)).deletionRequestedAt)
+  if (membership?.status !== 'active' || (await getUser(db, key.userId)).deletionRequestedAt) {
     throw new ApiError('not_found', `User ${key.userId} is not an active member of the building`);
+  }
 }
 
 export async function openConversation(
@@ -94,8 +95,9 @@ export async function setPeerBlocked(
   { buildingId, conversationId, blocked }: ParsedInput<'setPeerBlocked'>,
 ): Promise<void> {
   const conversation = await getConversationRow(db, caller, conversationId);
-  if (conversation.type !== 'direct')
+  if (conversation.type !== 'direct') {
     throw new ApiError('not_found', `Conversation ${conversationId} is not a direct conversation`);
+  }
   await db
     .insert(conversationStates)
     .values({ conversationId, userId: caller.userId, blocked })

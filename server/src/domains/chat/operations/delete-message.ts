@@ -32,8 +32,9 @@ export async function deleteMessage(
     await dismissMessageReports(transaction, { buildingId, messageId });
   } else {
     const { type } = await getConversationRow(db, caller, conversationId);
-    if (!canDeleteMessage(caller, message.senderId, type))
+    if (!canDeleteMessage(caller, message.senderId, type)) {
       throw new ApiError('not_sender', `The caller did not send message ${messageId}`);
+    }
     if (isReported) publishEvent(targetManagers(buildingId), 'moderation:changed', { buildingId });
   }
   if (message.deleted) return;

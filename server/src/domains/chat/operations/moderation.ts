@@ -42,8 +42,9 @@ export async function dismissMessageReports(
   { buildingId, messageId }: ParsedInput<'dismissMessageReports'>,
 ): Promise<void> {
   const message = (await findMessages(db, [messageId])).get(messageId);
-  if (message?.buildingId !== buildingId)
+  if (message?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no message ${messageId}`);
+  }
   await db.delete(messageReports).where(eq(messageReports.messageId, messageId));
   publishEvent(targetManagers(buildingId), 'moderation:changed', { buildingId });
 }
@@ -52,8 +53,9 @@ export async function setMemberMuted(
   { db, publishEvent }: ServerContext,
   { buildingId, userId, muted }: ParsedInput<'setMemberMuted'>,
 ): Promise<void> {
-  if (!(await findMembership(db, { buildingId, userId })))
+  if (!(await findMembership(db, { buildingId, userId }))) {
     throw new ApiError('not_found', `User ${userId} has no membership in building ${buildingId}`);
+  }
 
   if (muted) {
     await db.insert(chatMutes).values({ buildingId, userId }).onConflictDoNothing();

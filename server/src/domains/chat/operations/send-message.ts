@@ -62,12 +62,14 @@ export async function sendMessage(
   await acquireLock(transaction, `message:${id}`);
   const storedMessage = (await findMessages(db, [id])).get(id);
   if (storedMessage) {
-    if (storedMessage.senderId === userId && storedMessage.conversationId === conversationId)
+    if (storedMessage.senderId === userId && storedMessage.conversationId === conversationId) {
       return storedMessage;
+    }
     throw new ApiError('id_conflict', `Another message has the id ${id}`);
   }
-  if (restriction)
+  if (restriction) {
     throw new ApiError(restriction, `The caller may not send to conversation ${conversationId}`);
+  }
 
   if (photoUrl) {
     const attachments = { recordId: id, buildingId, userId, urls: [photoUrl] };

@@ -55,8 +55,9 @@ export async function getMessage(
   messageId: string,
 ): Promise<MessageRecord> {
   const [message] = await selectMessages(db, eq(messages.id, messageId), 1);
-  if (message?.conversationId !== conversationId)
+  if (message?.conversationId !== conversationId) {
     throw new ApiError('not_found', `Conversation ${conversationId} has no message ${messageId}`);
+  }
   return message;
 }
 

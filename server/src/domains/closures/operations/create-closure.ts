@@ -25,12 +25,14 @@ async function checkClosure(
   closure: ClosureRow,
 ): Promise<void> {
   const { buildingId, start, end, heldForUserId } = closure;
-  if (!isOnGrid(start) || !isOnGrid(end))
+  if (!isOnGrid(start) || !isOnGrid(end)) {
     throw new ApiError('off_grid', `start and end must be multiples of ${STEP_MINUTES} minutes`);
+  }
   if (end <= clock.now()) throw new ApiError('in_the_past', `end ${end.toISOString()} has passed`);
   await checkScopeExists(db, closure);
-  if (heldForUserId && !(await isActiveMember(db, { buildingId, userId: heldForUserId })))
+  if (heldForUserId && !(await isActiveMember(db, { buildingId, userId: heldForUserId }))) {
     throw new ApiError('not_found', `heldForUserId ${heldForUserId} is not an active member`);
+  }
 }
 
 /** The member of a hold is told that the resource is theirs, so nothing else may claim it. */
@@ -41,16 +43,18 @@ async function checkHoldIsUsable(
 ): Promise<void> {
   const { buildingId, resourceId, heldForUserId } = hold;
   if (!heldForUserId || !resourceId) return;
-  if (keptBookings.length > 0)
+  if (keptBookings.length > 0) {
     throw new ApiError('hold_conflict', `Another member has booked resource ${resourceId}`);
+  }
 
   const resource = await getResource(db, buildingId, resourceId);
   // A long hold may span a shorter closure of the floor or the building, such as a holiday.
   const conflict = (await listOverlappingClosures(db, hold))
     .filter((other) => other.id !== hold.id && coversResource(other, resource))
     .find((other) => other.resourceId !== null || containsRange(other, hold));
-  if (conflict)
+  if (conflict) {
     throw new ApiError('hold_conflict', `Closure ${conflict.id} covers resource ${resourceId}`);
+  }
 }
 
 /** Returns the number of bookings that were cancelled. */

@@ -17,8 +17,9 @@ async function endMatchingClosures(
   const isUnfinished = and(eq(closures.buildingId, buildingId), gt(closures.end, end), condition);
   const deletion = await db.delete(closures).where(and(isUnfinished, gte(closures.start, end)));
   const update = await db.update(closures).set({ end }).where(isUnfinished);
-  if (deletion.rowCount || update.rowCount)
+  if (deletion.rowCount || update.rowCount) {
     publishEvent(targetMembers(buildingId), 'closures:changed', { buildingId });
+  }
 }
 
 export async function endClosure(

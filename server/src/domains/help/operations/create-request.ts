@@ -23,8 +23,9 @@ export async function createHelpRequest(
   await lockActiveUser(db, userId);
 
   const [storedRow] = await db.select().from(helpRequests).where(eq(helpRequests.id, id));
-  if (storedRow?.userId === userId && storedRow.buildingId === buildingId)
+  if (storedRow?.userId === userId && storedRow.buildingId === buildingId) {
     return getHelpRequest(db, caller, id);
+  }
   if (storedRow) throw new ApiError('id_conflict', `Another help request has the id ${id}`);
 
   const now = clock.now();

@@ -59,8 +59,9 @@ async function changeAssignee(
 ): Promise<void> {
   const { db, clock } = transaction;
   const assignees = await listAssignees(db, request.buildingId);
-  if (assigneeId !== null && !assignees.some(({ userId }) => userId === assigneeId))
+  if (assigneeId !== null && !assignees.some(({ userId }) => userId === assigneeId)) {
     throw new ApiError('invalid_assignee', `User ${assigneeId} is not an active manager`);
+  }
   await db
     .update(helpRequests)
     .set({ assigneeId, updatedAt: clock.now() })
@@ -84,8 +85,9 @@ export async function updateHelpRequest(
   const request = await getHelpRequest(db, caller, requestId);
 
   const needsManager = assigneeId !== undefined || (status !== undefined && status !== 'open');
-  if (needsManager && !actor.isManager)
+  if (needsManager && !actor.isManager) {
     throw new ApiError('manager_only', 'An employee may only set status to open');
+  }
 
   if (status) {
     if (!listAllowedStatuses(request, actor, clock.now()).includes(status)) {

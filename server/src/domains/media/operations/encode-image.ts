@@ -41,8 +41,9 @@ function convertToJpeg(image: Sharp, quality: number): Sharp {
 }
 
 function rethrowImageError(error: Error): never {
-  if (IO_ERROR_MESSAGE.test(error.message))
+  if (IO_ERROR_MESSAGE.test(error.message)) {
     throw new OutageError('An image file cannot be read or written', { cause: error });
+  }
   throw new ApiError('unsupported_type', 'file is a damaged or incomplete image');
 }
 

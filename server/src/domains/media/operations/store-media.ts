@@ -36,8 +36,9 @@ async function receiveUpload(path: string, { purpose, file }: Upload): Promise<n
   async function* readWithinLimit(): AsyncGenerator<Uint8Array> {
     for await (const chunk of file) {
       sizeBytes += chunk.length;
-      if (sizeBytes > maxBytes)
+      if (sizeBytes > maxBytes) {
         throw new ApiError('too_large', `file exceeds the ${purpose} limit of ${maxBytes} bytes`);
+      }
       yield chunk;
     }
   }
@@ -79,8 +80,9 @@ async function writeVariants(
   const uploadPath = getMediaPath(config, mediaId, 'upload');
   const sizeBytes = await receiveUpload(uploadPath, upload);
   const mimeType = await detectMimeType(uploadPath, purpose);
-  if (mimeType !== PDF_TYPE)
+  if (mimeType !== PDF_TYPE) {
     return imageQueues[purpose](() => writeImageVariants(config, mediaId, purpose));
+  }
 
   await flushFile(uploadPath);
   await rename(uploadPath, getMediaPath(config, mediaId, 'full'));

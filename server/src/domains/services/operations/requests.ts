@@ -66,12 +66,14 @@ export async function createServiceRequest(
     .returning();
   if (!row) {
     const storedRequest = await getServiceRequest(db, id);
-    if (storedRequest.userId === userId && storedRequest.serviceId === serviceId)
+    if (storedRequest.userId === userId && storedRequest.serviceId === serviceId) {
       return storedRequest;
+    }
     throw new ApiError('id_conflict', `Another service request has the id ${id}`);
   }
-  if (!service.active || !service.acceptsRequests)
+  if (!service.active || !service.acceptsRequests) {
     throw new ApiError('requests_not_accepted', `Service ${serviceId} does not accept requests`);
+  }
   return announceChange(transaction, caller, row, 'service_requested');
 }
 
@@ -89,8 +91,9 @@ async function recordOutcome(
     requesterId ? eq(serviceRequests.userId, requesterId) : undefined,
   );
   const [row] = await db.select().from(serviceRequests).where(condition).for('update');
-  if (!row)
+  if (!row) {
     throw new ApiError('not_found', `No accessible service request has the id ${requestId}`);
+  }
 
   if (row.status !== 'open') {
     const { status, declined, reply } = outcome;
