@@ -62,7 +62,7 @@ test('an erasure that a kill interrupted is completed once by two starting proce
 });
 
 test('a job that a killed process held is run by another', async () => {
-  cluster.mailProxy.cut();
+  cluster.mailProxy.resetConnections();
   cluster.mailProxy.stall();
   const user = await createUser(cluster.servers[0]);
   await waitUntil('a mail job in progress', cluster.mailProxy.hasConnections);

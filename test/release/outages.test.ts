@@ -26,8 +26,8 @@ async function restoreDatabase(serverIndex: number) {
 }
 
 describe('under load', () => {
-  test.each(['cut', 'stall'] as const)(
-    'a %s of the database connections gives 503 and loses nothing',
+  test.each(['resetConnections', 'stall'] as const)(
+    'the database fault %s gives 503 and loses nothing',
     async (fault) => {
       const load = await startMixedLoad(cluster);
 
@@ -44,7 +44,7 @@ describe('under load', () => {
   test('mail is sent when the mail server returns', async () => {
     const load = await startMixedLoad(cluster);
 
-    cluster.mailProxy.cut();
+    cluster.mailProxy.resetConnections();
     const user = await createUser(cluster.servers[0]);
     await waitUntil('a failed mail job', async () => {
       const { rowCount } = await cluster.pool.query(
@@ -97,7 +97,7 @@ describe('a process that missed events', () => {
       managerConnection.socket.once('disconnect', resolve),
     );
 
-    cluster.databaseProxies[1].cut();
+    cluster.databaseProxies[1].resetConnections();
     await manager.call('updateMember', { buildingId, userId: employee.id, status: 'removed' });
     await restoreDatabase(1);
     managerConnection.socket.emit('message:send', { ...channel, id: randomUUID(), text: 'Hello' });
@@ -122,7 +122,7 @@ describe('a process that missed events', () => {
 });
 
 test('a process stops cleanly while its database is unreachable', async () => {
-  cluster.databaseProxies[1].cut();
+  cluster.databaseProxies[1].resetConnections();
   await cluster.servers[1].http.get('/health');
 
   expect((await cluster.servers[1].stop()).exitCode).toBe(0);

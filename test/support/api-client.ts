@@ -29,7 +29,7 @@ export function createApiClient(
   tokens: { accessToken?: string; refreshToken?: string } = {},
 ) {
   /** Returns the response, whatever its status. */
-  function send<Name extends EndpointName>(
+  function sendRequest<Name extends EndpointName>(
     name: Name,
     input: RequestInput<Name>,
     config: AxiosRequestConfig = {},
@@ -54,18 +54,18 @@ export function createApiClient(
   }
 
   /** Returns the body or throws `ApiError`. Like the app, it refreshes an expired token once. */
-  async function call<Name extends EndpointName>(
+  async function callEndpoint<Name extends EndpointName>(
     name: Name,
     input: RequestInput<Name>,
     config?: AxiosRequestConfig,
   ): Promise<ResponseBody<Name>> {
-    let response = await send(name, input, config);
+    let response = await sendRequest(name, input, config);
     if (response.data.code === 'signed_out' && tokens.refreshToken && name !== 'refreshSession') {
-      const { accessToken, refreshToken } = await call('refreshSession', {
+      const { accessToken, refreshToken } = await callEndpoint('refreshSession', {
         refreshToken: tokens.refreshToken,
       });
       Object.assign(tokens, { accessToken, refreshToken });
-      response = await send(name, input, config);
+      response = await sendRequest(name, input, config);
     }
     if (response.status >= 400) {
       const { code, message, ...details } = response.data;
@@ -77,5 +77,5 @@ export function createApiClient(
     return response.data;
   }
 
-  return { tokens, send, call };
+  return { tokens, send: sendRequest, call: callEndpoint };
 }

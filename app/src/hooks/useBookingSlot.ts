@@ -62,7 +62,7 @@ export function useBookingSlot(
     return fitSlotToOpeningHours(getPreferredSlot(date), building, now);
   }
 
-  function rememberHours(slot: TimeRange): void {
+  function storeHours(slot: TimeRange): void {
     const chosenHours = getUsualHours(type, slot, timezone);
     // Today's start follows the clock, so it says nothing about the usual start.
     const { startMinute } = getLocalDate(slot.start, timezone) === today ? hours : chosenHours;
@@ -77,7 +77,7 @@ export function useBookingSlot(
     setDate: setChosenDate,
     setSlot: (slot) => {
       chooseSlot(slot);
-      rememberHours(slot);
+      storeHours(slot);
     },
   };
 }

@@ -67,7 +67,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     if (fieldMessages.length === 0) setErrorMessage(describeError(error));
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isInFlight.current) return;
     isInFlight.current = true;
     setErrorMessage(undefined);
@@ -75,5 +75,5 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     isInFlight.current = false;
   }
 
-  return { ...form, submit, isSubmitting, isDirty, errorMessage };
+  return { ...form, submit: submitForm, isSubmitting, isDirty, errorMessage };
 }

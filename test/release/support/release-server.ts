@@ -60,9 +60,9 @@ export async function startReleaseServer(installation: Installation, overrides: 
   const http = axios.create({ ...axiosConfig, validateStatus: null, maxRedirects: 0 });
 
   /** Signals Node itself, because npm cannot forward SIGKILL. */
-  function kill() {
+  function killProcess() {
     process.kill(Number(/"pid":(\d+)/.exec(script.getOutput())![1]), 'SIGKILL');
     return script.result;
   }
-  return { ...script, url, axiosConfig, http, kill };
+  return { ...script, url, axiosConfig, http, kill: killProcess };
 }

@@ -34,26 +34,26 @@ async function startTcpProxy(targetUrl: string, target: NetConnectOpts) {
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   /** Closes every connection and resets new ones, like a server that has stopped. */
-  function cut() {
+  function resetConnections() {
     mode = 'cut';
     for (const socket of peerBySocket.keys()) socket.destroy();
   }
 
   return {
     url: url.href,
-    cut,
+    resetConnections,
     /** Keeps connections open but forwards nothing, like a network that drops packets. */
     stall: () => {
       mode = 'stalled';
       for (const socket of peerBySocket.keys()) socket.unpipe();
     },
     restore: () => {
-      cut();
+      resetConnections();
       mode = 'forwarding';
     },
     hasConnections: () => peerBySocket.size > 0,
     close: () => {
-      cut();
+      resetConnections();
       server.close();
     },
   };

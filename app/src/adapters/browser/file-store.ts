@@ -48,7 +48,7 @@ async function getUri({ path }: LocalFile): Promise<string | null> {
   return objectUrl;
 }
 
-async function download(
+async function downloadFile(
   file: LocalFile,
   { url, headers, signal, onProgress }: DownloadRequest,
 ): Promise<number> {
@@ -84,7 +84,7 @@ function openFile(file: LocalFile): Promise<void> {
 }
 
 export const browserFileStore: FileStore = {
-  download,
+  download: downloadFile,
   getUri,
   importTemporaryFile: async (uri, file) => {
     const blob = await (await fetch(uri)).blob();

@@ -40,7 +40,7 @@ async function importTemporaryFile(uri: string, { path }: LocalFile): Promise<nu
   return destination.size;
 }
 
-async function download(
+async function downloadFile(
   file: LocalFile,
   { url, headers, signal, onProgress }: DownloadRequest,
 ): Promise<number> {
@@ -65,27 +65,27 @@ async function download(
   return HttpStatusCode.Ok;
 }
 
-function share({ path, mimeType }: LocalFile): Promise<void> {
+function shareFile({ path, mimeType }: LocalFile): Promise<void> {
   return shareAsync(resolveUri(path), { mimeType });
 }
 
 /** The iOS share sheet has a preview. Android's has none, so it serves only if no viewer exists. */
-async function open(file: LocalFile): Promise<void> {
-  if (Platform.OS !== 'android') return share(file);
+async function openFile(file: LocalFile): Promise<void> {
+  if (Platform.OS !== 'android') return shareFile(file);
   await startActivityAsync('android.intent.action.VIEW', {
     data: new File(resolveUri(file.path)).contentUri,
     type: file.mimeType,
     flags: FLAG_GRANT_READ_URI_PERMISSION,
-  }).catch(() => share(file));
+  }).catch(() => shareFile(file));
 }
 
 export const phoneFileStore: FileStore = {
-  download,
+  download: downloadFile,
   importTemporaryFile,
   readTemporaryFile: (uri) => new File(uri).arrayBuffer(),
   deleteTemporaryFile: deleteEntry,
-  share,
-  open,
+  share: shareFile,
+  open: openFile,
   getUri: async ({ path }) => {
     const file = new File(resolveUri(path));
     return file.exists ? file.uri : null;

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { containsSearchWords, splitSearchWords } from '@lintel/core/rules/search-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from './choice';
@@ -24,14 +24,14 @@ interface OptionSearchProps {
 
 /** The options that contain every word of `search`, those with whole words first. */
 function filterOptions(options: SearchableOption[], search: string): SearchableOption[] {
-  const words = normalizeSearchText(search).split(' ');
+  const words = splitSearchWords(search);
   return options
     .map((option) => {
-      const text = normalizeSearchText([option.label, option.detail, option.keywords].join(' '));
-      const wholeWordCount = text.split(' ').filter((word) => words.includes(word)).length;
+      const text = [option.label, option.detail, option.keywords].join(' ');
+      const wholeWordCount = splitSearchWords(text).filter((word) => words.includes(word)).length;
       return { option, text, wholeWordCount };
     })
-    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .filter(({ text }) => containsSearchWords(text, search))
     .sort((a, b) => b.wholeWordCount - a.wholeWordCount)
     .map(({ option }) => option);
 }
