@@ -3,17 +3,18 @@ import { getDatabase } from './connection';
 
 /**
  * Runs `operation` in a READ COMMITTED transaction and publishes its events after the commit.
- * Of identical events, only the last is published.
+ * Of identical events, only the last is published. `lockStatements` share BEGIN's round trip.
  */
 export async function runTransaction<Result>(
   context: ServerContext,
   operation: (transaction: Transaction) => Promise<Result>,
+  lockStatements: string[] = [],
 ): Promise<Result> {
   const eventByKey = new Map<string, () => void>();
   const client = await context.pool.connect();
   let result: Result;
   try {
-    await client.query('BEGIN');
+    await client.query(['BEGIN', ...lockStatements].join('; '));
     result = await operation({
       ...context,
       isTransaction: true,

@@ -1,5 +1,5 @@
-import type { BuildingTransaction, ServerContext } from '../../../context';
-import { acquireLock, type LockMode } from '../../../db/advisory-lock';
+import type { BuildingTransaction, ServerContext, Transaction } from '../../../context';
+import { buildLockStatement, type LockMode } from '../../../db/advisory-lock';
 import { runTransaction } from '../../../db/transaction';
 import { listBuildingsWithDueEntries } from '../queries/waitlist';
 import { serveWaitlist } from './waitlist';
@@ -18,17 +18,17 @@ export function runBuildingTransaction<Result>(
 ): Promise<Result> {
   // A fixed order prevents deadlocks between transactions that span buildings.
   const sortedIds = [buildingIds].flat().toSorted();
-  return runTransaction(context, async (transaction) => {
-    for (const buildingId of sortedIds) {
-      await acquireLock(transaction, `building:${buildingId}`, lockMode);
-    }
+  const lockStatements = sortedIds.map((id) => buildLockStatement(`building/${id}`, lockMode));
+
+  async function runWhileLocked(transaction: Transaction): Promise<Result> {
     const lockedTransaction: BuildingTransaction = { ...transaction, holdsBuildingLock: true };
     const result = await operation(lockedTransaction);
     if (lockMode === 'exclusive') {
       for (const buildingId of sortedIds) await serveWaitlist(lockedTransaction, buildingId);
     }
     return result;
-  });
+  }
+  return runTransaction(context, runWhileLocked, lockStatements);
 }
 
 /**
