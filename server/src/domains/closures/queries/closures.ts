@@ -70,6 +70,8 @@ export function selectClosureRules(db: Database, condition?: SQLWrapper): SQL<Cl
       and(
         eq(closures.buildingId, sql.placeholder('buildingId')),
         gt(closures.end, createInstantPlaceholder('windowStart')),
+        // With one bound the planner expects a third of all closures, and skips the index.
+        lt(closures.end, sql`'infinity'`),
         lt(closures.start, createInstantPlaceholder('windowEnd')),
         condition,
       ),
