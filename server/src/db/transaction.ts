@@ -16,8 +16,8 @@ export async function runTransaction<Result>(
   try {
     await client.query(['BEGIN', ...lockStatements].join('; '));
     result = await operation({
-      ...context,
       isTransaction: true,
+      ...context,
       db: getDatabase(client),
       publishEvent: (audience, name, payload) => {
         const key = JSON.stringify([audience, name, payload]);

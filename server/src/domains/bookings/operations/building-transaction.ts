@@ -21,7 +21,7 @@ export function runBuildingTransaction<Result>(
   const lockStatements = sortedIds.map((id) => buildLockStatement(`building/${id}`, lockMode));
 
   async function runWhileLocked(transaction: Transaction): Promise<Result> {
-    const lockedTransaction: BuildingTransaction = { ...transaction, holdsBuildingLock: true };
+    const lockedTransaction: BuildingTransaction = { holdsBuildingLock: true, ...transaction };
     const result = await operation(lockedTransaction);
     if (lockMode === 'exclusive') {
       for (const buildingId of sortedIds) await serveWaitlist(lockedTransaction, buildingId);

@@ -38,7 +38,9 @@ export async function createBooking(
   const type =
     resourceType ?? (await getResource(context.db, owner.buildingId, input.resourceId)).type;
   return createIdempotently(context.db, owner, input.id, (id) => {
-    const reservation = { ...owner, ...input, id, title: input.title || null };
+    const { buildingId, userId } = owner;
+    const { resourceId, start, end, title } = input;
+    const reservation = { id, buildingId, userId, resourceId, start, end, title: title || null };
     const operation = async (transaction: BuildingTransaction): Promise<BookingRecord> => {
       const booking = await reserveResource(transaction, reservation);
       await onReserved?.(transaction, booking);

@@ -155,10 +155,10 @@ export async function reserveResource(
 
   // Under the shared lock only the constraints can decide a race, so the insert comes first.
   const wasInserted = await insertBooking(db, {
-    ...fields,
-    ...checked.derivedColumns,
     seriesId: occurrence?.series.id ?? null,
     occurrenceDate: occurrence?.date ?? null,
+    ...fields,
+    ...checked.derivedColumns,
   });
   if (!wasInserted) {
     if (await isBookingIdUsed(db, id)) {
@@ -169,10 +169,10 @@ export async function reserveResource(
   }
 
   const booking: BookingRecord = {
-    ...fields,
     status: 'confirmed',
     resource: checked.resource,
     series: occurrence?.series ?? null,
+    ...fields,
   };
   publishBookingChange(transaction, booking, 'reserved');
   return booking;
