@@ -131,6 +131,7 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
 const useStyles = defineStyles(({ colors }) => ({
   day: {
     minWidth: MIN_DAY_WIDTH,
+    justifyContent: 'center',
     maxWidth: MAX_DAY_WIDTH,
     alignItems: 'center',
     gap: spacing.xxs,
