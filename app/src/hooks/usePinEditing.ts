@@ -1,5 +1,5 @@
 import type { FloorPlan, PinChange, PlanPoint } from '@lintel/core/contract/floor-plans';
-import { useMutation } from '@tanstack/react-query';
+import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { savePinChange } from '../services/floor-plans';
 import { showErrorToast } from '../stores/toast';
@@ -19,8 +19,11 @@ export function usePinEditing(plan: FloorPlan): PinEditing {
     scope: { id: plan.id },
     mutationFn: savePinChange,
     onError: showErrorToast,
+    // Queued behind the cache's own notification, or the pin would jump back for one render.
     onSettled: (_result, _error, settledChange) =>
-      setPendingChanges((changes) => changes.filter((change) => change !== settledChange)),
+      notifyManager.schedule(() =>
+        setPendingChanges((changes) => changes.filter((change) => change !== settledChange)),
+      ),
   });
 
   function setPin(resourceId: string, point: PlanPoint | null): void {
