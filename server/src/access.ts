@@ -1,11 +1,11 @@
 import type { Procedure, ScopeField } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput } from '@lintel/core/contract/errors';
-import type { MemberCaller, UserCaller } from '@lintel/core/contract/handlers';
+import type { MemberCaller, PublicCaller, UserCaller } from '@lintel/core/contract/handlers';
 import type { MembershipStatus, Role } from '@lintel/core/contract/members';
 import type { ResourceType } from '@lintel/core/contract/resources';
 import { idSchema } from '@lintel/core/contract/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { consumeCallLimits } from './call-limits';
+import { consumeCallLimits, PUBLIC_CALLS_PER_IP } from './call-limits';
 import type { Database, ServerContext } from './context';
 import { hashToken } from './crypto';
 import { definePreparedQuery } from './db/prepared-query';
@@ -16,6 +16,7 @@ import { conversations } from './domains/chat/tables';
 import { findRetryCaller } from './domains/deletion/queries/requests';
 import { memberships } from './domains/members/tables';
 import { resources } from './domains/resources/tables';
+import { consumeProcessRateLimit } from './rate-limit';
 
 // Authorization for HTTP and sockets. Nothing is cached, so a revocation applies to the next call.
 
@@ -113,6 +114,11 @@ async function authenticateDeletionCall(
     if (!retryCaller) throw error;
     return retryCaller;
   }
+}
+
+export async function authorizePublicCall(ipAddress: string): Promise<PublicCaller> {
+  await consumeProcessRateLimit(PUBLIC_CALLS_PER_IP, ipAddress);
+  return { ipAddress };
 }
 
 /** Returns the caller if `accessToken` satisfies `procedure.access`; throws otherwise. */

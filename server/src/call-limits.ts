@@ -2,7 +2,14 @@ import type { Endpoint, Procedure } from '@lintel/core/contract/endpoint';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { consumeProcessRateLimit, type RateLimit } from './rate-limit';
 
-// Ceilings on all signed-in calls. Each process counts for itself, so they cost no query.
+// Ceilings on all calls. Each process counts for itself, so they cost no query.
+
+/** After an outage, every device of a 5,000-person office refreshes its token from one address. */
+export const PUBLIC_CALLS_PER_IP: RateLimit = {
+  name: 'public_calls',
+  maxAttempts: 30_000,
+  windowSeconds: secondsInMinute,
+};
 
 export const CALLS_PER_USER: RateLimit = {
   name: 'calls',

@@ -1,4 +1,11 @@
-import { CALLS_PER_USER, CREATIONS_PER_USER } from '@lintel/server/call-limits';
+import {
+  CALLS_PER_USER,
+  CREATIONS_PER_USER,
+  PUBLIC_CALLS_PER_IP,
+} from '@lintel/server/call-limits';
+import { hashToken } from '@lintel/server/crypto';
+import { REFRESHES_PER_SESSION } from '@lintel/server/domains/accounts/rate-limits';
+import { READS_PER_FEED } from '@lintel/server/domains/calendars/operations';
 import { consumeProcessRateLimit, type RateLimit } from '@lintel/server/rate-limit';
 import { expect, test } from 'vitest';
 import { bookResource } from '../support/booking-scenario';
@@ -11,13 +18,20 @@ import { getParisRange } from '../support/time';
 
 const server = setUpServer();
 
-function exhaustLimit(limit: RateLimit, user: { id: string }) {
-  return runInParallel(limit.maxAttempts, () => consumeProcessRateLimit(limit, user.id));
+function exhaustLimit(limit: RateLimit, subject: string) {
+  return runInParallel(limit.maxAttempts, () => consumeProcessRateLimit(limit, subject));
+}
+
+async function getSessionRow(user: { id: string }) {
+  const { rows } = await server.context.pool.query('SELECT * FROM sessions WHERE user_id = $1', [
+    user.id,
+  ]);
+  return rows[0];
 }
 
 test('a user beyond the call limit is told when to retry', async () => {
   const user = await insertTestUser(server);
-  await exhaustLimit(CALLS_PER_USER, user);
+  await exhaustLimit(CALLS_PER_USER, user.id);
 
   const { status, headers } = await user.send('getProfile', {});
 
@@ -29,12 +43,43 @@ test('a user beyond the creation limit can read but not book', async () => {
   const { buildingId, addRoom } = await insertTestBuilding(server);
   const room = await addRoom();
   const member = await insertTestMember(server, buildingId);
-  await exhaustLimit(CREATIONS_PER_USER, member);
+  await exhaustLimit(CREATIONS_PER_USER, member.id);
 
   expect(await getOutcome(bookResource(member, room, getParisRange('10:00', '11:00')))).toBe(
     'try_later',
   );
   expect(await getOutcome(member.call('getProfile', {}))).toBe('success');
+});
+
+test('an address beyond the limit on public calls cannot refresh, sign out or read a feed', async () => {
+  const remoteAddress = '192.0.2.1';
+  await exhaustLimit(PUBLIC_CALLS_PER_IP, remoteAddress);
+
+  const responses = await Promise.all([
+    server.http.inject({ remoteAddress, method: 'POST', url: '/auth/refresh' }),
+    server.http.inject({ remoteAddress, method: 'POST', url: '/auth/logout' }),
+    server.http.inject({ remoteAddress, url: '/calendar-feeds/unknown/bookings.ics' }),
+  ]);
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([429, 429, 429]);
+});
+
+test('a refresh beyond the limit leaves the session unchanged', async () => {
+  const user = await insertTestUser(server);
+  const session = await getSessionRow(user);
+  await exhaustLimit(REFRESHES_PER_SESSION, session.id);
+
+  expect(await getOutcome(user.call('refreshSession', user.tokens))).toBe('try_later');
+  expect(await getSessionRow(user)).toEqual(session);
+});
+
+test('a feed beyond its limit is refused', async () => {
+  const { buildingId } = await insertTestBuilding(server);
+  const member = await insertTestMember(server, buildingId);
+  const { url } = await member.call('createCalendarFeed', { buildingId });
+  await exhaustLimit(READS_PER_FEED, hashToken(url.split('/').at(-2)!));
+
+  expect((await fetch(url)).status).toBe(429);
 });
 
 test("a user's 101st socket is refused", async () => {

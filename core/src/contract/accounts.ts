@@ -98,7 +98,7 @@ export const accountEndpoints = {
     carriesRefreshToken: true,
     input: refreshInputSchema,
     output: authResultSchema,
-    errors: ['signed_out'],
+    errors: ['signed_out', 'try_later'],
   },
   signOut: {
     summary: 'Ends the session to which the refresh token belongs.',
@@ -108,6 +108,7 @@ export const accountEndpoints = {
     carriesRefreshToken: true,
     input: refreshInputSchema,
     output: emptySchema,
+    errors: ['try_later'],
   },
   requestPasswordReset: {
     summary: 'Mails a password reset code. The response is the same for every address.',

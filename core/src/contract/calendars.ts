@@ -52,6 +52,6 @@ export const calendarEndpoints = {
     access: 'public',
     input: z.object({ token: createTextSchema(100) }),
     output: fileResponseSchema,
-    errors: ['not_found'],
+    errors: ['not_found', 'try_later'],
   },
 } as const satisfies EndpointTable;

@@ -7,7 +7,7 @@ import { SerializedOutput, type Handlers } from '@lintel/core/contract/handlers'
 import { fileResponseSchema, type FileResponse } from '@lintel/core/contract/schemas';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
-import { authorizeCall, parseBearerToken } from '../access';
+import { authorizeCall, authorizePublicCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
 import { decodeCsvBody, registerCsvParser } from './csv-body';
 import { discardUnreadBody, readMultipartFields } from './multipart';
@@ -57,7 +57,7 @@ function createRoute(
 
       const caller =
         endpoint.access === 'public'
-          ? { ipAddress: request.ip }
+          ? await authorizePublicCall(request.ip)
           : await authorizeCall(
               context,
               endpoint,

@@ -8,6 +8,13 @@ export const AUTH_CALLS_PER_IP: RateLimit = {
   windowSeconds: secondsInHour,
 };
 
+/** Each browser tab refreshes once when it loads, and each refresh stores an access token. */
+export const REFRESHES_PER_SESSION: RateLimit = {
+  name: 'refreshes',
+  maxAttempts: 200,
+  windowSeconds: secondsInMinute,
+};
+
 export const WRONG_PASSWORDS_PER_EMAIL: RateLimit = {
   name: 'wrong_passwords',
   maxAttempts: 10,

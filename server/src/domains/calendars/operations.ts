@@ -4,16 +4,24 @@ import { splitInput } from '@lintel/core/contract/endpoint';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { FileResponse } from '@lintel/core/contract/schemas';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, secondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../context';
 import { generateToken, hashToken } from '../../crypto';
+import { consumeProcessRateLimit, type RateLimit } from '../../rate-limit';
 import { sessions } from '../accounts/tables';
 import { findOwnEntry, listOwnEntries } from './queries/entries';
 import { findFeedByTokenHash, upsertFeed } from './queries/feeds';
 import { renderCalendar } from './render-calendar';
 
 const FEED_HISTORY_DAYS = 30;
+
+/** Allows ten devices that each poll once a minute. */
+export const READS_PER_FEED: RateLimit = {
+  name: 'feed_reads',
+  maxAttempts: 600,
+  windowSeconds: secondsInHour,
+};
 
 export async function exportBookingCalendar(
   { db, config }: ServerContext,
@@ -50,6 +58,7 @@ export async function readFeed(
 ): Promise<FileResponse> {
   const feed = await findFeedByTokenHash(db, hashToken(token));
   if (!feed) throw new ApiError('not_found', 'The feed token is unknown or revoked');
+  await consumeProcessRateLimit(READS_PER_FEED, feed.tokenHash);
 
   const earliestStart = new Date(clock.now().getTime() - FEED_HISTORY_DAYS * millisecondsInDay);
   const entries = await listOwnEntries(db, feed, earliestStart);

@@ -8,8 +8,10 @@ import type { ServerContext, Transaction } from '../../../context';
 import { computeKeyedHash, generateToken, hashToken } from '../../../crypto';
 import { requireFirstRow } from '../../../db/errors';
 import { runTransaction } from '../../../db/transaction';
+import { consumeProcessRateLimit } from '../../../rate-limit';
 import { targetUsers } from '../../../socket/audience';
 import { getUser, serializeUser } from '../queries';
+import { REFRESHES_PER_SESSION } from '../rate-limits';
 import { accessTokens, sessions, type UserRow } from '../tables';
 
 // A refresh token is `<family>.<secret>`. The family is constant within a session, so the reuse of
@@ -131,6 +133,8 @@ async function rotateRefreshToken(
     return null;
   }
 
+  // After the reuse check, so that a flood cannot hide a reuse. A refusal rolls the rotation back.
+  await consumeProcessRateLimit(REFRESHES_PER_SESSION, session.id);
   return {
     accessToken: await issueAccessToken(transaction, session.id),
     refreshToken: nextToken,
