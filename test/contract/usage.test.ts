@@ -17,7 +17,15 @@ describeBackends((backend) => {
     });
 
     expect(types.room.resources).toEqual([
-      { id: room.id, type: 'room', name: 'Birch', floor: '2', bookedMinutes: 180, share: 0.3 },
+      {
+        id: room.id,
+        type: 'room',
+        name: 'Birch',
+        floor: '2',
+        status: 'active',
+        bookedMinutes: 180,
+        share: 0.3,
+      },
     ]);
   });
 });

@@ -50,7 +50,7 @@ describe('share booked', () => {
     expect((await getUsage()).types.room.bookedMinutes).toBe(0);
   });
 
-  test('ignores a deactivated resource', async () => {
+  test('ignores a resource that was never active in the period', async () => {
     const { birch, setResourceActive, getUsage } = await setUpUsage();
     await setResourceActive(birch, false);
 

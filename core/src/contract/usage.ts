@@ -39,7 +39,11 @@ const bookedTimeFields = {
 
 const resourceUsageSchema = resourceSchema
   .pick({ id: true, type: true, name: true, floor: true })
-  .extend(bookedTimeFields);
+  .extend({
+    /** What has become of it. With `type_changed`, `type` is the one that it had. */
+    status: z.enum(['active', 'deactivated', 'type_changed']),
+    ...bookedTimeFields,
+  });
 export type ResourceUsage = z.infer<typeof resourceUsageSchema>;
 
 const typeUsageSchema = z.object({
@@ -51,7 +55,10 @@ const typeUsageSchema = z.object({
 export type TypeUsage = z.infer<typeof typeUsageSchema>;
 
 const usageSchema = z.object({
+  /** Those that applied at the end of the period. */
   measuredHours: measuredHoursSchema,
+  /** The last date within the period on which they changed. Earlier time uses the earlier hours. */
+  hoursChangedOn: z.string().nullable(),
   types: z.record(resourceTypeSchema, typeUsageSchema),
   /** The dates on which waitlist entries expired without a space, in ascending order. */
   unmetParking: z.array(z.object({ date: z.string(), requestCount: z.int() })),
@@ -60,7 +67,7 @@ export type Usage = z.infer<typeof usageSchema>;
 
 export const usageEndpoints = {
   getUsage: {
-    summary: 'Returns how much the active resources were booked in a period. It names no person.',
+    summary: 'Returns how much the resources were booked in a period. It names no person.',
     method: 'GET',
     path: '/buildings/:buildingId/usage',
     access: 'manager',

@@ -1,170 +1,157 @@
-import { daysInWeek, minutesInHour, secondsInMinute } from 'date-fns/constants';
-import { getUnixTime } from 'date-fns/getUnixTime';
-import type { MeasuredHours, ResourceUsage, TypeUsage, UsagePeriod } from '../contract/usage';
+import { daysInWeek, secondsInMinute } from 'date-fns/constants';
+import type { Resource, ResourceType } from '../contract/resources';
+import type { ResourceUsage, TypeUsage, Usage } from '../contract/usage';
 import { STEP_MINUTES } from './booking-rules';
-import { formatUtcDate, getDayRange, getWallClock } from './building-time';
-import { getIsoWeekday } from './recurrence';
-import { listSteps } from './slots';
-import { formatUnixRange, getDurationMinutes, type TimeRange, type UnixRange } from './time-ranges';
+import { coversResource, type ClosureScope } from './closures';
+import { formatUnixRange, type TimeRange, type UnixRange } from './time-ranges';
+import { HOURS_IN_DAY, type UsageTimeline } from './usage-timeline';
+import { listVersionSpans, type Versioned, type VersionSpan } from './versions';
 
-// Bookings and UTC offsets are multiples of STEP_MINUTES, so counting elapsed steps is exact,
-// also on the day of a clock change.
-
-const HOURS_IN_DAY = 24;
 const STEP_SECONDS = STEP_MINUTES * secondsInMinute;
+const HOURS_IN_WEEK = daysInWeek * HOURS_IN_DAY;
 
-export const DEFAULT_MEASURED_HOURS: MeasuredHours = [1, 2, 3, 4, 5].map((weekday) => ({
-  weekday,
-  startMinute: 8 * minutesInHour,
-  endMinute: 18 * minutesInHour,
-}));
+// The state of one resource during one step.
+const INACTIVE = 0;
+const CLOSED = 1;
+const FREE = 2;
+const BOOKED = 3;
 
-interface Step {
-  /** 0 is Monday from 00:00, and 167 is Sunday from 23:00. */
-  hourOfWeek: number;
-  isMeasured: boolean;
-}
+/** The fields of a resource whose past values affect usage. */
+export type ResourceState = Pick<Resource, 'type' | 'floor' | 'active'>;
 
-interface UsageTimeline {
-  range: TimeRange;
-  steps: Step[];
-}
-
-export interface BookedResource extends Omit<ResourceUsage, 'bookedMinutes' | 'share'> {
-  /** Earlier time is not available. Null makes the whole timeline available. */
-  createdAt: Date | null;
+export interface BookedResource extends Versioned<ResourceState>, Pick<Resource, 'id' | 'name'> {
+  createdAt: Date;
   /** Each range overlaps the timeline's, and may extend beyond it. */
   bookedRanges: UnixRange[];
-  /** The resource's closures, which can overlap its bookings and each other. */
-  closedRanges?: UnixRange[];
 }
 
-interface Availability {
-  /** Summed over all resources. */
-  stepCountByHour: number[];
-  /** Of one resource, keyed by the result of `getAvailabilityStart`. */
-  measuredMinutesByStart: Map<number, number>;
+/** Everything from which the figures of one period are computed. */
+export interface UsageRecords {
+  timeline: UsageTimeline;
+  /** Includes the deactivated ones. */
+  resources: BookedResource[];
+  closures: (ClosureScope & TimeRange)[];
 }
 
-function createStep(wallClock: Date, measuredHours: MeasuredHours): Step {
-  const weekday = getIsoWeekday(formatUtcDate(wallClock));
-  const hour = wallClock.getUTCHours();
-  const minuteOfDay = hour * minutesInHour + wallClock.getUTCMinutes();
-  return {
-    hourOfWeek: (weekday - 1) * HOURS_IN_DAY + hour,
-    isMeasured: measuredHours.some(
-      (day) =>
-        day.weekday === weekday && minuteOfDay >= day.startMinute && minuteOfDay < day.endMinute,
-    ),
-  };
+/** Step counts by hour of the week, summed over resources. */
+interface HourlyCounts {
+  active: Uint32Array;
+  booked: Uint32Array;
 }
 
-export function createUsageTimeline(
-  { from, to }: UsagePeriod,
-  timeZone: string,
-  measuredHours: MeasuredHours,
-): UsageTimeline {
-  const range = { start: getDayRange(from, timeZone).start, end: getDayRange(to, timeZone).end };
-  const steps = listSteps(range.start, getDurationMinutes(range) / STEP_MINUTES).map((instant) =>
-    createStep(getWallClock(instant, timeZone), measuredHours),
-  );
-  return { range, steps };
+/** The parts of `range` during which `resource` existed, was active and had `type`. */
+export function listActiveSpans(
+  resource: BookedResource,
+  type: ResourceType,
+  range: TimeRange,
+): VersionSpan<ResourceState>[] {
+  const { floor, createdAt, history } = resource;
+  const beforeCreation = { type, floor, active: false, validUntil: createdAt };
+  return listVersionSpans<ResourceState>(
+    { ...resource, history: [beforeCreation, ...history] },
+    range,
+  ).filter(({ values }) => values.active && values.type === type);
 }
 
-function sliceSteps({ range, steps }: UsageTimeline, [start, end]: UnixRange): Step[] {
-  const [origin] = formatUnixRange(range);
-  return steps.slice(Math.max(0, (start - origin) / STEP_SECONDS), (end - origin) / STEP_SECONDS);
+/** Only a resource without bookings can change its type, so all belong to the current type. */
+export function listBookedRanges(resource: BookedResource, type: ResourceType): UnixRange[] {
+  return resource.type === type ? resource.bookedRanges : [];
 }
 
-/** Adds `weight` per step to `countByHour`, and returns the minutes of the measured steps. */
-function accumulateSteps(steps: Step[], countByHour: number[], weight = 1): number {
-  let measuredMinutes = 0;
-  for (const { hourOfWeek, isMeasured } of steps) {
-    countByHour[hourOfWeek] = (countByHour[hourOfWeek] ?? 0) + weight;
-    if (isMeasured) measuredMinutes += STEP_MINUTES;
+/** One state per step of the timeline. A booking overrides any other, so no share exceeds 1. */
+function computeStepStates(
+  { timeline, closures }: UsageRecords,
+  resource: BookedResource,
+  type: ResourceType,
+): Uint8Array {
+  const states = new Uint8Array(timeline.steps.length).fill(INACTIVE);
+  const [origin] = formatUnixRange(timeline.range);
+  const getStepIndex = (time: number): number => Math.max(0, (time - origin) / STEP_SECONDS);
+
+  function setState(state: number, [start, end]: UnixRange): void {
+    states.fill(state, getStepIndex(start), getStepIndex(end));
   }
-  return measuredMinutes;
-}
 
-/** The Unix time, on a step boundary within the timeline, from which `resource` is available. */
-function getAvailabilityStart(
-  { range }: UsageTimeline,
-  { createdAt, bookedRanges }: BookedResource,
-): number {
-  const [start, end] = formatUnixRange(range);
-  if (!createdAt || createdAt <= range.start) return start;
-  const creationStepStart = Math.floor(getUnixTime(createdAt) / STEP_SECONDS) * STEP_SECONDS;
-  // Booked time is always available, so that no share exceeds 1.
-  const bookingStarts = bookedRanges.map(([bookingStart]) => bookingStart);
-  return Math.max(start, Math.min(end, creationStepStart, ...bookingStarts));
-}
-
-/** Resources that were added together share one start, so each distinct start is counted once. */
-function countAvailability(timeline: UsageTimeline, resources: BookedResource[]): Availability {
-  const [, end] = formatUnixRange(timeline.range);
-  const starts = resources.map((resource) => getAvailabilityStart(timeline, resource));
-  const stepCountByHour: number[] = [];
-  const measuredMinutesByStart = new Map<number, number>();
-  for (const start of new Set(starts)) {
-    const resourceCount = starts.filter((otherStart) => otherStart === start).length;
-    const steps = sliceSteps(timeline, [start, end]);
-    measuredMinutesByStart.set(start, accumulateSteps(steps, stepCountByHour, resourceCount));
+  for (const span of listActiveSpans(resource, type, timeline.range)) {
+    const [spanStart, spanEnd] = formatUnixRange(span);
+    const location = { id: resource.id, floor: span.values.floor };
+    setState(FREE, [spanStart, spanEnd]);
+    for (const closure of closures.filter((scope) => coversResource(scope, location))) {
+      const [start, end] = formatUnixRange(closure);
+      setState(CLOSED, [Math.max(start, spanStart), Math.min(end, spanEnd)]);
+    }
   }
-  return { stepCountByHour, measuredMinutesByStart };
+  for (const range of listBookedRanges(resource, type)) setState(BOOKED, range);
+  return states;
 }
 
-/** The measured minutes from `availabilityStart` on that were closed and not booked. */
-function countClosedMinutes(
-  timeline: UsageTimeline,
-  { closedRanges = [], bookedRanges }: BookedResource,
-  availabilityStart: number,
-): number {
-  if (closedRanges.length === 0) return 0;
-  const closedSteps = new Set(
-    closedRanges
-      .flatMap(([start, end]) => sliceSteps(timeline, [Math.max(start, availabilityStart), end]))
-      .filter((step) => step.isMeasured),
-  );
-  for (const range of bookedRanges) {
-    for (const step of sliceSteps(timeline, range)) closedSteps.delete(step);
-  }
-  return closedSteps.size * STEP_MINUTES;
+/** Adds the active steps to the hourly counts, and returns the minutes within the measured hours. */
+function accumulateSteps(
+  { steps }: UsageTimeline,
+  states: Uint8Array,
+  { active, booked }: HourlyCounts,
+): { bookedMinutes: number; availableMinutes: number } {
+  let bookedMinutes = 0;
+  let availableMinutes = 0;
+  steps.forEach(({ hourOfWeek, isMeasured }, index) => {
+    const state = states[index];
+    if (state === INACTIVE) return;
+    active[hourOfWeek] = (active[hourOfWeek] ?? 0) + 1;
+    if (state === BOOKED) booked[hourOfWeek] = (booked[hourOfWeek] ?? 0) + 1;
+    if (!isMeasured || state === CLOSED) return;
+    availableMinutes += STEP_MINUTES;
+    if (state === BOOKED) bookedMinutes += STEP_MINUTES;
+  });
+  return { bookedMinutes, availableMinutes };
 }
 
 function computeShare(booked: number, available: number): number | null {
   return available === 0 ? null : booked / available;
 }
 
-export function computeUsage(
-  timeline: UsageTimeline,
-  bookedResources: BookedResource[],
-): TypeUsage {
-  const { stepCountByHour, measuredMinutesByStart } = countAvailability(timeline, bookedResources);
-
-  const bookedCountByHour: number[] = [];
-  const resources: ResourceUsage[] = [];
-  let totalOpenMinutes = 0;
-  for (const resource of bookedResources) {
-    const { id, type, name, floor, bookedRanges } = resource;
-    const start = getAvailabilityStart(timeline, resource);
-    const openMinutes =
-      (measuredMinutesByStart.get(start) ?? 0) - countClosedMinutes(timeline, resource, start);
-    totalOpenMinutes += openMinutes;
-    let bookedMinutes = 0;
-    for (const range of bookedRanges) {
-      bookedMinutes += accumulateSteps(sliceSteps(timeline, range), bookedCountByHour);
-    }
-    const share = computeShare(bookedMinutes, openMinutes);
-    resources.push({ id, type, name, floor, bookedMinutes, share });
-  }
-
-  const heatMap = Array.from({ length: daysInWeek }, (_row, dayIndex) =>
+function createHeatMap({ active, booked }: HourlyCounts): TypeUsage['heatMap'] {
+  return Array.from({ length: daysInWeek }, (_row, dayIndex) =>
     Array.from({ length: HOURS_IN_DAY }, (_cell, hour) => {
       const hourOfWeek = dayIndex * HOURS_IN_DAY + hour;
-      return computeShare(bookedCountByHour[hourOfWeek] ?? 0, stepCountByHour[hourOfWeek] ?? 0);
+      return computeShare(booked[hourOfWeek] ?? 0, active[hourOfWeek] ?? 0);
     }),
   );
+}
+
+function getStatus(resource: BookedResource, type: ResourceType): ResourceUsage['status'] {
+  if (resource.type !== type) return 'type_changed';
+  return resource.active ? 'active' : 'deactivated';
+}
+
+export function computeTypeUsage(records: UsageRecords, type: ResourceType): TypeUsage {
+  const counts = { active: new Uint32Array(HOURS_IN_WEEK), booked: new Uint32Array(HOURS_IN_WEEK) };
+  const resources: ResourceUsage[] = [];
+  let totalAvailableMinutes = 0;
+  for (const resource of records.resources) {
+    const hadType = [resource, ...resource.history].some((version) => version.type === type);
+    if (!hadType) continue;
+    const states = computeStepStates(records, resource, type);
+    if (states.every((state) => state === INACTIVE)) continue;
+
+    const { bookedMinutes, availableMinutes } = accumulateSteps(records.timeline, states, counts);
+    totalAvailableMinutes += availableMinutes;
+    const { id, name, floor } = resource;
+    const status = getStatus(resource, type);
+    const share = computeShare(bookedMinutes, availableMinutes);
+    resources.push({ id, type, name, floor, status, bookedMinutes, share });
+  }
+
   const bookedMinutes = resources.reduce((sum, resource) => sum + resource.bookedMinutes, 0);
-  const share = computeShare(bookedMinutes, totalOpenMinutes);
-  return { bookedMinutes, share, resources, heatMap };
+  const share = computeShare(bookedMinutes, totalAvailableMinutes);
+  return { bookedMinutes, share, resources, heatMap: createHeatMap(counts) };
+}
+
+export function computeUsage(records: UsageRecords): Omit<Usage, 'unmetParking'> {
+  const { measuredHours, hoursChangedOn } = records.timeline;
+  const types = {
+    room: computeTypeUsage(records, 'room'),
+    office: computeTypeUsage(records, 'office'),
+    parking: computeTypeUsage(records, 'parking'),
+  };
+  return { measuredHours, hoursChangedOn, types };
 }

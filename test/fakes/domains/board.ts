@@ -4,13 +4,12 @@ import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { getDayRange } from '@lintel/core/rules/building-time';
 import { summarizeOccupancy } from '@lintel/core/rules/occupancy';
 import { formatUnixRange, hasOverlap } from '@lintel/core/rules/time-ranges';
-import { createUsageTimeline, DEFAULT_MEASURED_HOURS } from '@lintel/core/rules/usage';
 import type { FakeContext, FakeHandlers } from '../context';
 import { createPage } from '../pagination';
 import { getUser } from './accounts';
 import { createBooking, fakeBookingHandlers, listConfirmedBookings } from './bookings';
-import { getBuildings } from './buildings';
 import { listResources } from './resources';
+import { getUsageRecords } from './usage';
 
 function listDayResources(
   context: FakeContext,
@@ -58,20 +57,10 @@ export const fakeBoardHandlers: FakeHandlers<typeof boardEndpoints> = {
     return createPage(resources, input);
   },
 
-  getDaySummary: (context, caller, { date }) => {
-    const timeline = createUsageTimeline(
-      { from: date, to: date },
-      caller.timezone,
-      getBuildings(context).get(caller.buildingId)?.openingHours ?? DEFAULT_MEASURED_HOURS,
-    );
-    const resources = listDayResources(context, caller, date)
-      .filter(({ active }) => active)
-      .map((resource) => ({
-        ...resource,
-        bookedRanges: resource.bookings.map(({ range }) => range),
-      }));
+  getDaySummary: (context, { buildingId }, { date }) => {
+    const records = getUsageRecords(context, buildingId, { from: date, to: date });
     // The fake has no waitlist.
-    return { ...summarizeOccupancy(timeline, resources), waitingCount: 0, nextDayWaitingCount: 0 };
+    return { ...summarizeOccupancy(records), waitingCount: 0, nextDayWaitingCount: 0 };
   },
 
   createMemberBooking: (context, caller, { userId, ...input }) =>

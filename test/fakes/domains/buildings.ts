@@ -8,6 +8,8 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { MembershipRecord } from '@lintel/core/contract/members';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@lintel/core/rules/invite-codes';
 import { isActiveManager } from '@lintel/core/rules/membership-rules';
+import type { BuildingHours } from '@lintel/core/rules/opening-hours';
+import type { PastVersion } from '@lintel/core/rules/versions';
 import {
   defineState,
   type FakeCommandHandlers,
@@ -19,6 +21,9 @@ import { createPage } from '../pagination';
 import { findMembership, listMemberships, saveMembership } from './memberships';
 
 export const getBuildings = defineState(() => new Map<string, Omit<Building, 'role' | 'status'>>());
+export const getBuildingHistory = defineState(
+  (): PastVersion<BuildingHours & { id: string }>[] => [],
+);
 
 function generateInviteCode() {
   const pickSymbol = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
@@ -63,7 +68,9 @@ export const fakeBuildingHandlers: FakeHandlers<typeof buildingEndpoints> = {
   },
 
   updateBuilding: (context, caller, { buildingId, ...changes }) => {
-    Object.assign(getBuildings(context).get(buildingId)!, changes);
+    const building = getBuildings(context).get(buildingId)!;
+    getBuildingHistory(context).push({ ...building, validUntil: context.clock.now() });
+    Object.assign(building, changes);
     context.publishEvent({ buildingId }, 'building:changed', { buildingId });
     return serializeBuilding(context, findMembership(context, caller)!);
   },

@@ -3,11 +3,13 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { Resource, resourceEndpoints } from '@lintel/core/contract/resources';
 import { expandNumberedRun } from '@lintel/core/rules/numbered-run';
 import { listUnusedNames } from '@lintel/core/rules/resource-key';
+import type { PastVersion } from '@lintel/core/rules/versions';
 import { defineState, type FakeContext, type FakeHandlers, type ScopeResolvers } from '../context';
 import { createPage } from '../pagination';
 
 export const getResources = defineState(() => new Map<string, Resource>());
 export const getResourceCreationTimes = defineState(() => new Map<string, Date>());
+export const getResourceHistory = defineState((): PastVersion<Resource>[] => []);
 
 export function listResources(context: FakeContext, buildingId: string) {
   return [...getResources(context).values()]
@@ -27,9 +29,9 @@ export function saveResource(context: FakeContext, resource: Resource) {
   if (hasDuplicate) {
     throw new ApiError('duplicate_resource', `Another ${type} has the same floor and name`);
   }
-  if (!getResources(context).has(id)) {
-    getResourceCreationTimes(context).set(id, context.clock.now());
-  }
+  const previous = getResources(context).get(id);
+  if (previous) getResourceHistory(context).push({ ...previous, validUntil: context.clock.now() });
+  else getResourceCreationTimes(context).set(id, context.clock.now());
   getResources(context).set(id, resource);
   context.publishEvent({ buildingId }, 'resources:changed', { buildingId });
   return resource;

@@ -1,42 +1,36 @@
-import type { ResourceType } from '@lintel/core/contract/resources';
-import type { usageEndpoints } from '@lintel/core/contract/usage';
-import {
-  computeUsage,
-  createUsageTimeline,
-  DEFAULT_MEASURED_HOURS,
-} from '@lintel/core/rules/usage';
-import type { FakeHandlers } from '../context';
-import { listBusyTimes } from './bookings';
-import { getBuildings } from './buildings';
-import { getResourceCreationTimes } from './resources';
+import type { usageEndpoints, UsagePeriod } from '@lintel/core/contract/usage';
+import { formatUnixRange, hasOverlap } from '@lintel/core/rules/time-ranges';
+import { computeUsage } from '@lintel/core/rules/usage';
+import { createUsageTimeline } from '@lintel/core/rules/usage-timeline';
+import type { FakeContext, FakeHandlers } from '../context';
+import { listConfirmedBookings } from './bookings';
+import { getBuildingHistory, getBuildings } from './buildings';
+import { listClosures } from './closure-rules';
+import { getResourceCreationTimes, getResourceHistory, listResources } from './resources';
+
+export function getUsageRecords(context: FakeContext, buildingId: string, period: UsagePeriod) {
+  const timeline = createUsageTimeline(period, {
+    ...getBuildings(context).get(buildingId)!,
+    history: getBuildingHistory(context).filter(({ id }) => id === buildingId),
+  });
+  const bookings = listConfirmedBookings(context, buildingId).filter((booking) =>
+    hasOverlap(booking, timeline.range),
+  );
+  const resources = listResources(context, buildingId).map((resource) => ({
+    ...resource,
+    createdAt: getResourceCreationTimes(context).get(resource.id)!,
+    history: getResourceHistory(context).filter(({ id }) => id === resource.id),
+    bookedRanges: bookings
+      .filter(({ resourceId }) => resourceId === resource.id)
+      .map(formatUnixRange),
+  }));
+  return { timeline, resources, closures: listClosures(context, buildingId) };
+}
 
 /** Only the server expires waitlist entries, so `unmetParking` is empty. */
 export const fakeUsageHandlers: FakeHandlers<typeof usageEndpoints> = {
-  getUsage: (context, caller, period) => {
-    const { timezone, openingHours } = getBuildings(context).get(caller.buildingId)!;
-    const measuredHours = openingHours ?? DEFAULT_MEASURED_HOURS;
-    const timeline = createUsageTimeline(period, timezone, measuredHours);
-
-    function computeTypeUsage(type: ResourceType) {
-      const resources = listBusyTimes(context, caller, type, timeline.range).map(
-        ({ id, name, floor, busy, closures }) => ({
-          id,
-          type,
-          name,
-          floor,
-          createdAt: getResourceCreationTimes(context).get(id) ?? null,
-          bookedRanges: busy,
-          closedRanges: closures?.map(({ range }) => range),
-        }),
-      );
-      return computeUsage(timeline, resources);
-    }
-
-    const types = {
-      room: computeTypeUsage('room'),
-      office: computeTypeUsage('office'),
-      parking: computeTypeUsage('parking'),
-    };
-    return { measuredHours, types, unmetParking: [] };
-  },
+  getUsage: (context, { buildingId }, period) => ({
+    ...computeUsage(getUsageRecords(context, buildingId, period)),
+    unmetParking: [],
+  }),
 };

@@ -10,13 +10,16 @@ export const buildingMarkers: MarkerSource = {
       addressLabel: createMarker('own building address', 'erased'),
       timezone: DEFAULT_TIME_ZONE,
     });
-    await person.call('createResource', {
+    const { id: resourceId } = await person.call('createResource', {
       buildingId,
       type: 'room',
       name: createMarker('own building room', 'erased'),
-      floor: '1',
+      floor: createMarker('former floor in resource_history', 'erased'),
       capacity: 4,
     });
+    await person.call('updateResource', { buildingId, resourceId, floor: '1' });
+    await person.call('updateBuilding', { buildingId, timezone: 'Europe/Lisbon' });
+    trackMarker('own building id, also in building_history', 'erased', buildingId);
     const limiterKey = computeKeyedHash(server.context.config.secretKey, 'rate-limit', person.id);
     trackMarker('new building limiter key', 'erased', limiterKey);
   },

@@ -21,8 +21,13 @@ const COLLAPSED_BAR_COUNT = 12;
 const LEAST_USED_COUNT = 3;
 
 function ShareBar({ resource }: { resource: ResourceUsage }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { type, name, share } = resource;
+  const { type, name, status, share } = resource;
+  const detail = joinDetails(
+    formatFloor(resource),
+    status !== 'active' && t(`usage.status.${status}`),
+  );
   const fill = {
     width: `${(share ?? 0) * 100}%`,
     backgroundColor: colors[subjectTones[type]],
@@ -32,7 +37,7 @@ function ShareBar({ resource }: { resource: ResourceUsage }): ReactNode {
       <Row gap="sm">
         <Column fills>
           <Text variant="label" numberOfLines={1}>
-            {name} <Text variant="caption"> {formatFloor(resource)}</Text>
+            {name} <Text variant="caption"> {detail}</Text>
           </Text>
         </Column>
         <Text variant="label">{formatShare(share)}</Text>
@@ -75,10 +80,12 @@ export function ResourceShares({ resources }: { resources: ResourceUsage[] }): R
   );
 }
 
-/** Lists at most half of the resources, so that the most booked one is never among them. */
+/** Lists at most half of the active resources, so that the most booked one is never among them. */
 export function LeastUsedResources({ resources }: { resources: ResourceUsage[] }): ReactNode {
   const { t } = useTranslation();
-  const openResources = resources.filter(({ share }) => share !== null);
+  const openResources = resources.filter(
+    ({ status, share }) => status === 'active' && share !== null,
+  );
   const leastUsedResources = openResources
     .sort((a, b) => (a.share ?? 0) - (b.share ?? 0) || compareNames(a.name, b.name))
     .slice(0, Math.min(LEAST_USED_COUNT, Math.floor(openResources.length / 2)));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
 import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
+import { formatDate } from '../../utils/format-time';
 import { formatMeasuredHours, formatShare } from '../../utils/usage-text';
 import { RESOURCE_ICONS } from '../resources/ResourceIcon';
 import { FigureCard } from '../ui/FigureCard';
@@ -44,6 +45,8 @@ export function UsageFigures({ usage }: { usage: Usage }): ReactNode {
       </Grid>
       <Text variant="detail">
         {t(`usage.basis.${basis}`, { hours: formatMeasuredHours(usage.measuredHours) })}
+        {usage.hoursChangedOn &&
+          ` ${t('usage.hoursChanged', { date: formatDate(usage.hoursChangedOn, 'dayAndMonth') })}`}
       </Text>
     </>
   );

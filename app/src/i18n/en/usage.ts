@@ -10,6 +10,8 @@ export const usage = {
     standardWeek:
       'Share booked is measured against {{hours}}, less any closures, as no opening hours are set.',
   },
+  hoursChanged: 'The hours changed on {{date}}. Time before that uses the hours set then.',
+  status: { deactivated: 'Deactivated', type_changed: 'Type changed' },
   bookedShare: {
     room: 'of room hours booked',
     office: 'of office hours booked',

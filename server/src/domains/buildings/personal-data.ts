@@ -1,5 +1,9 @@
-import { declareAnonymizedRows, type PersonalData } from '../../personal-data/declaration';
-import { buildings } from './tables';
+import {
+  declareAnonymizedRows,
+  declareUnownedTable,
+  type PersonalData,
+} from '../../personal-data/declaration';
+import { buildingHistory, buildings } from './tables';
 
 export const buildingPersonalData: PersonalData = {
   tables: [
@@ -17,6 +21,10 @@ export const buildingPersonalData: PersonalData = {
         'maxParkingDaysPerWeek',
         'personalDataRevision',
       ],
+    }),
+    declareUnownedTable(buildingHistory, {
+      reason: 'Earlier settings of a building. It does not record who changed them.',
+      columns: ['buildingId', 'validUntil', 'timezone', 'openingHours'],
     }),
   ],
 };

@@ -1,5 +1,6 @@
 import type { DailyHours } from '@lintel/core/rules/opening-hours';
-import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { defineInstantColumn } from '../../db/columns';
 import { users } from '../accounts/tables';
 
 export const buildings = pgTable('buildings', {
@@ -14,3 +15,20 @@ export const buildings = pgTable('buildings', {
   personalDataRevision: integer().notNull().default(0),
 });
 export type BuildingRow = typeof buildings.$inferSelect;
+
+/**
+ * The values that a building had until `validUntil`. Without a row, they never changed.
+ * `updateBuilding`, the only code that changes those columns, maintains it.
+ */
+export const buildingHistory = pgTable(
+  'building_history',
+  {
+    buildingId: uuid()
+      .notNull()
+      .references(() => buildings.id, { onDelete: 'cascade' }),
+    validUntil: defineInstantColumn().notNull(),
+    timezone: text().notNull(),
+    openingHours: jsonb().$type<DailyHours[]>(),
+  },
+  (table) => [primaryKey({ columns: [table.buildingId, table.validUntil] })],
+);

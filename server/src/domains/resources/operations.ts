@@ -11,9 +11,12 @@ import { targetMembers } from '../../socket/audience';
 import { recordActivity } from '../activity/operations';
 import type { MembershipKey } from '../members/queries';
 import { listAllResources } from './queries';
-import { RESOURCE_NAME_CONSTRAINT, resources } from './tables';
+import { RESOURCE_NAME_CONSTRAINT, resourceHistory, resources } from './tables';
 
-/** Inserts each record, or replaces the row that has its id, all in one statement. */
+/**
+ * Inserts each record, or replaces the row that has its id and keeps the replaced values in
+ * `resourceHistory`, all in one statement. Values that applied for no time at all are not kept.
+ */
 export async function saveResources(
   { db, clock, publishEvent }: BuildingTransaction,
   buildingId: string,
@@ -23,10 +26,20 @@ export async function saveResources(
   try {
     // One JSON parameter, because building and planning a VALUES list of 5,000 rows is slow.
     await db.execute(sql`
+      with saved as (
+        select * from jsonb_populate_recordset(null::${resources}, ${JSON.stringify(records)})
+      ), history as (
+        insert into ${resourceHistory} (resource_id, valid_until, type, floor, active)
+        select id, ${clock.now()}, existing.type, existing.floor, existing.active
+        from saved join ${resources} as existing using (id)
+        where (existing.type, existing.floor, existing.active)
+          <> (saved.type, saved.floor, saved.active)
+        on conflict do nothing
+      )
       insert into ${resources}
         (id, building_id, type, name, floor, capacity, equipment, active, created_at)
       select id, ${buildingId}, type, name, floor, capacity, equipment, active, ${clock.now()}
-      from jsonb_populate_recordset(null::${resources}, ${JSON.stringify(records)})
+      from saved
       on conflict (id) do update set type = excluded.type, name = excluded.name,
         floor = excluded.floor, capacity = excluded.capacity, equipment = excluded.equipment,
         active = excluded.active`);

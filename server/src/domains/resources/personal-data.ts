@@ -1,5 +1,5 @@
 import { declareUnownedTable, type PersonalData } from '../../personal-data/declaration';
-import { resources } from './tables';
+import { resourceHistory, resources } from './tables';
 
 export const resourcePersonalData: PersonalData = {
   tables: [
@@ -16,6 +16,10 @@ export const resourcePersonalData: PersonalData = {
         'active',
         'createdAt',
       ],
+    }),
+    declareUnownedTable(resourceHistory, {
+      reason: 'Earlier values of a resource. It does not record who changed them.',
+      columns: ['resourceId', 'validUntil', 'type', 'floor', 'active'],
     }),
   ],
 };

@@ -6,6 +6,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -15,6 +16,7 @@ import { buildings } from '../buildings/tables';
 
 export const RESOURCE_NAME_CONSTRAINT = 'resources_name_unique';
 
+/** Written only by `saveResources`, which also maintains `resourceHistory`. */
 export const resources = pgTable(
   'resources',
   {
@@ -28,8 +30,7 @@ export const resources = pgTable(
     capacity: integer().notNull(),
     equipment: jsonb().$type<string[]>().notNull(),
     active: boolean().notNull(),
-    /** Null if unknown. Usage then counts the resource for the whole period. */
-    createdAt: defineInstantColumn(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex(RESOURCE_NAME_CONSTRAINT).on(
@@ -40,6 +41,21 @@ export const resources = pgTable(
     ),
     index('resources_list_index').on(table.buildingId, table.type, table.name, table.id),
   ],
+);
+
+/** The values that a resource had until `validUntil`. Without a row, they never changed. */
+export const resourceHistory = pgTable(
+  'resource_history',
+  {
+    resourceId: uuid()
+      .notNull()
+      .references(() => resources.id, { onDelete: 'cascade' }),
+    validUntil: defineInstantColumn().notNull(),
+    type: text().$type<ResourceType>().notNull(),
+    floor: text().notNull(),
+    active: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.resourceId, table.validUntil] })],
 );
 
 /** The selection that yields the contract's `Resource`. */

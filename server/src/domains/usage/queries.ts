@@ -1,23 +1,53 @@
-import type { MeasuredHours, Usage, UsagePeriod } from '@lintel/core/contract/usage';
+import type { Usage, UsagePeriod } from '@lintel/core/contract/usage';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
-import { coversResource } from '@lintel/core/rules/closures';
-import { formatUnixRange, type TimeRange, type UnixRange } from '@lintel/core/rules/time-ranges';
-import { DEFAULT_MEASURED_HOURS, type BookedResource } from '@lintel/core/rules/usage';
+import type { BuildingHours } from '@lintel/core/rules/opening-hours';
+import type { TimeRange, UnixRange } from '@lintel/core/rules/time-ranges';
+import type { BookedResource, ResourceState, UsageRecords } from '@lintel/core/rules/usage';
+import { createUsageTimeline } from '@lintel/core/rules/usage-timeline';
+import type { PastVersion } from '@lintel/core/rules/versions';
+import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, between, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { bookings, isConfirmed } from '../bookings/tables';
 import { getBuildingRules } from '../buildings/queries';
-import { closures } from '../closures/tables';
-import { resources } from '../resources/tables';
+import { buildingHistory } from '../buildings/tables';
+import { listOverlappingClosures } from '../closures/queries/closures';
+import { resourceHistory, resources } from '../resources/tables';
 import { unmetParkingDemand } from './tables';
 
-export async function getMeasuredHours(db: Database, buildingId: string): Promise<MeasuredHours> {
-  const { openingHours } = await getBuildingRules(db, buildingId);
-  return openingHours ?? DEFAULT_MEASURED_HOURS;
+function listBuildingHistory(
+  db: Database,
+  buildingId: string,
+  since: Date,
+): Promise<PastVersion<BuildingHours>[]> {
+  return db
+    .select()
+    .from(buildingHistory)
+    .where(and(eq(buildingHistory.buildingId, buildingId), gt(buildingHistory.validUntil, since)))
+    .orderBy(buildingHistory.validUntil);
 }
 
-function listResourcesWithBookings(
+async function getHistoryByResourceId(
+  db: Database,
+  buildingId: string,
+  since: Date,
+): Promise<Map<string, PastVersion<ResourceState>[]>> {
+  const rows = await db
+    .select(getTableColumns(resourceHistory))
+    .from(resourceHistory)
+    .innerJoin(resources, eq(resources.id, resourceHistory.resourceId))
+    .where(and(eq(resources.buildingId, buildingId), gt(resourceHistory.validUntil, since)))
+    .orderBy(resourceHistory.validUntil);
+  const historyById = new Map<string, PastVersion<ResourceState>[]>();
+  for (const { resourceId, ...version } of rows) {
+    historyById.set(resourceId, [...(historyById.get(resourceId) ?? []), version]);
+  }
+  return historyById;
+}
+
+/** Every resource, with its versions since `range` began and its confirmed bookings in it. */
+async function listBookedResources(
   db: Database,
   buildingId: string,
   range: TimeRange,
@@ -36,41 +66,38 @@ function listResourcesWithBookings(
         gt(bookings.end, range.start),
       ),
     );
-  const { id, type, name, floor, createdAt } = resources;
-  return db
+  const { id, type, name, floor, active, createdAt } = resources;
+  const rows = await db
     .select({
       id,
       type,
       name,
       floor,
+      active,
       createdAt,
       bookedRanges: sql<UnixRange[]>`to_json(array${bookedRanges})`,
     })
     .from(resources)
-    .where(and(eq(resources.buildingId, buildingId), eq(resources.active, true)))
+    .where(eq(resources.buildingId, buildingId))
     .orderBy(type, name, id);
+  const historyById = await getHistoryByResourceId(db, buildingId, range.start);
+  return rows.map((row) => ({ history: historyById.get(row.id) ?? [], ...row }));
 }
 
-/** Every active resource, with its confirmed bookings and its closures that overlap `range`. */
-export async function listBookedResources(
+export async function getUsageRecords(
   db: Database,
   buildingId: string,
-  range: TimeRange,
-): Promise<BookedResource[]> {
-  const closureRows = await db
-    .select()
-    .from(closures)
-    .where(
-      and(
-        eq(closures.buildingId, buildingId),
-        gt(closures.end, range.start),
-        lt(closures.start, range.end),
-      ),
-    );
-  return (await listResourcesWithBookings(db, buildingId, range)).map((resource) => ({
-    ...resource,
-    closedRanges: closureRows.filter((row) => coversResource(row, resource)).map(formatUnixRange),
-  }));
+  period: UsagePeriod,
+): Promise<UsageRecords> {
+  const rules = await getBuildingRules(db, buildingId);
+  // In no time zone does a date start a whole day before it does in UTC.
+  const history = await listBuildingHistory(db, buildingId, subDays(new Date(period.from), 1));
+  const timeline = createUsageTimeline(period, { ...rules, history });
+  return {
+    timeline,
+    resources: await listBookedResources(db, buildingId, timeline.range),
+    closures: await listOverlappingClosures(db, { buildingId, ...timeline.range }),
+  };
 }
 
 export function listUnmetParking(
