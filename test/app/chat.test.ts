@@ -187,7 +187,7 @@ describe('outbox', () => {
     await pressButton('Back');
     await openTab('More');
     await pressButton('Sign out');
-    expect(screen.getByText(/2 things you wrote haven't been sent/)).toBeOnTheScreen();
+    expect(screen.getByText(/2 items haven't been sent/)).toBeOnTheScreen();
     await pressButton('Sign out');
 
     await signIn(tomas);

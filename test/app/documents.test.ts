@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { queueHelpRequest } from '@lintel/app/src/services/help';
 import { MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -7,9 +8,10 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
-import { dropRequest, dropResponse } from '../fakes/network';
+import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
 import { addDocument, uploadPdf } from '../support/documents';
 import { createBuilding } from '../support/factories';
+import { HELP_FIELDS } from '../support/help';
 import { advanceTime, fillField, pressButton, pressControl, setOnline } from './support/actions';
 import { listDeviceFiles } from './support/photos';
 import { renderAppAs, restartApp } from './support/render-app';
@@ -38,6 +40,14 @@ function mockDocumentPicker({ name = 'Lift_manual.pdf', mimeType = 'application/
     file.write(size === 0 ? '' : '%PDF-1.7\n');
     return { canceled: false, assets: [{ uri: file.uri, name, mimeType, size, lastModified: 0 }] };
   });
+}
+
+async function uploadManual() {
+  mockDocumentPicker({ size: MAX_UPLOAD_BYTES.document });
+  await pressButton('Upload');
+  await pressButton(/^Choose a file/);
+  await pressControl('radio', 'Manuals');
+  await pressButton('Upload');
 }
 
 function listFileNames() {
@@ -153,18 +163,18 @@ describe('a manager', () => {
     ['uploadMedia', dropRequest, 2],
     ['createDocument', dropResponse, 1],
   ] as const)(
-    'retries a failed %s and publishes one document',
+    'publishes one document after a failed %s and a restart',
     async (name, interceptor, expectedUploadCount) => {
       const { device, manager, buildingId } = await openDocuments('manager');
-      mockDocumentPicker({ size: MAX_UPLOAD_BYTES.document });
-      await pressButton('Upload');
-      await pressButton(/^Choose a file/);
-      await pressControl('radio', 'Manuals');
       const stopIntercepting = device.network.interceptCalls(name, interceptor);
-      await pressButton('Upload');
+      await uploadManual();
+      await setOnline(device, false);
       stopIntercepting();
+      await restartApp(device);
+      await pressButton('Documents');
+      expect(await screen.findByText('Sending…')).toBeOnTheScreen();
 
-      await pressButton('Retry');
+      await setOnline(device, true);
 
       const { items } = await manager.call('listDocuments', { buildingId, folder: 'manuals' });
       expect(items).toMatchObject([{ title: 'Lift manual' }]);
@@ -172,6 +182,32 @@ describe('a manager', () => {
       expect(listFileNames()).toEqual([]);
     },
   );
+
+  test('publishes nothing after discarding a running upload', async () => {
+    const { device } = await openDocuments('manager');
+    const { delayResponse, releaseResponse } = createResponseDelay();
+    device.network.interceptCalls('uploadMedia', delayResponse);
+    await uploadManual();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+    releaseResponse();
+    await advanceTime();
+
+    expect(device.network.listCalls('createDocument')).toEqual([]);
+    expect(listFileNames()).toEqual([]);
+  });
+
+  test('sends a help request while a document is still being uploaded', async () => {
+    const { device, buildingId } = await openDocuments('manager');
+    device.network.interceptCalls('uploadMedia', createResponseDelay().delayResponse);
+    await uploadManual();
+
+    await act(async () => queueHelpRequest(buildingId, HELP_FIELDS, []));
+    await advanceTime();
+
+    expect(device.network.listCalls('createHelpRequest')).toHaveLength(1);
+  });
 
   test('renames and moves a document', async () => {
     await openDocuments('manager');

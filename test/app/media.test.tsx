@@ -76,16 +76,17 @@ describe('the profile', () => {
     expect(listDeviceFiles().map((file) => file.name)).toEqual(['thumbnail.jpg']);
   });
 
-  test('a failed upload can be retried', async () => {
-    const { device } = await openMore();
+  test('a failed upload is repeated after a restart', async () => {
+    const { device, user } = await openMore();
     mockPhotoPicker();
     const restoreNetwork = device.network.interceptCalls('uploadMedia', dropRequest);
     await pickProfilePhoto();
+    await restartApp(device);
+
     restoreNetwork();
+    await advanceTime(5000);
 
-    await pressButton('Retry');
-
-    expect(await screen.findByText('Photo saved')).toBeOnTheScreen();
+    expect((await user.call('getProfile', {})).photoUrl).toEqual(expect.any(String));
   });
 
   test.each(['Take a photo', 'Choose from library'])(

@@ -1,7 +1,11 @@
 import type { RequestInput } from '@lintel/core/contract/api';
+import { t } from 'i18next';
+import { showToast } from '../stores/toast';
 import { callApi } from './client/api';
 import { saveSession, saveUser } from './client/session';
 import type { EventHandlers } from './client/socket';
+import type { LocalFile } from './files';
+import { defineOutboxKind, useOutboxItems, type OutboxItem } from './outbox/queue';
 
 export async function signUp(input: RequestInput<'signUp'>): Promise<void> {
   await saveSession(await callApi('signUp', input));
@@ -37,6 +41,23 @@ export async function confirmEmail(input: RequestInput<'confirmEmail'>): Promise
 
 export async function updateProfile(input: RequestInput<'updateProfile'>): Promise<void> {
   await saveUser(await callApi('updateProfile', input));
+}
+
+const profilePhotoOutbox = defineOutboxKind<null>({
+  name: 'profile-photo',
+  purpose: 'photo',
+  sendItem: async ({ fileUrls: [photoUrl] }) => {
+    await updateProfile({ photoUrl });
+    showToast(t('profile.photo.saved'));
+  },
+});
+
+export function queueProfilePhoto(photo: LocalFile): void {
+  profilePhotoOutbox.enqueue({ buildingId: null, payload: null, files: [photo] });
+}
+
+export function useQueuedProfilePhoto(): OutboxItem | undefined {
+  return useOutboxItems(profilePhotoOutbox, null).at(-1);
 }
 
 export async function reloadUser(): Promise<void> {

@@ -55,6 +55,24 @@ export function deleteLocalFile({ path }: LocalFile): Promise<void> {
   return getPorts().fileStore.deletePath(path.slice(0, path.lastIndexOf('/')));
 }
 
+export async function requireFileUri(file: LocalFile): Promise<string> {
+  const uri = await getPorts().fileStore.getUri(file);
+  if (!uri) throw new ApiError('not_found', 'file is no longer in the file store');
+  return uri;
+}
+
+/** Moves a file out of the cache, where it could be evicted before it has been uploaded. */
+export async function saveFileForUpload(
+  cachedFile: LocalFile,
+  buildingId: string,
+): Promise<LocalFile> {
+  const { mimeType } = cachedFile;
+  const savedFile = defineLocalFile({ area: 'saved', buildingId, fileName: 'upload', mimeType });
+  await getPorts().fileStore.importTemporaryFile(await requireFileUri(cachedFile), savedFile);
+  await deleteLocalFile(cachedFile);
+  return savedFile;
+}
+
 /** Streams the response of a GET endpoint into `file`. Rejects like `callApi`. */
 export async function downloadFile<Name extends EndpointName>(
   name: Name,

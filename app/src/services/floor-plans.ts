@@ -1,6 +1,8 @@
 import type { FloorPlan, PinChange } from '@lintel/core/contract/floor-plans';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import type { TransferOptions } from '../file-store';
+import { t } from 'i18next';
+import { showToast } from '../stores/toast';
+import { describePlanError } from '../utils/plan-text';
 import { compareNames } from '../utils/text';
 import { callApi } from './client/api';
 import { loadWithUpdates, updateLiveQuery } from './client/live-query';
@@ -8,8 +10,10 @@ import { invalidateQueries } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 import { applyPinChange } from '../utils/floor-plans';
-import type { LocalFile } from './files';
-import { uploadFile } from './media';
+import { saveFileForUpload, type LocalFile } from './files';
+import { defineOutboxKind, useOutboxItems, type OutboxItem } from './outbox/queue';
+
+type PlanTarget = Pick<FloorPlan, 'buildingId' | 'floor'>;
 
 /** Nested under the resources' key, because moving a resource to another floor hides its pin. */
 function getPlansKey(buildingId: string): QueryKey {
@@ -37,14 +41,25 @@ export function useFloorPlans(buildingId: string): UseQueryResult<FloorPlan[]> {
   });
 }
 
-export async function uploadFloorPlan(
-  target: Pick<FloorPlan, 'buildingId' | 'floor'>,
-  file: LocalFile,
-  options: TransferOptions,
-): Promise<void> {
-  const { url } = await uploadFile(file, 'document', options);
-  await callApi('saveFloorPlan', { ...target, imageUrl: url });
-  await reloadPlans(target);
+const planOutbox = defineOutboxKind<PlanTarget>({
+  name: 'floor-plan',
+  purpose: 'document',
+  sendItem: async ({ payload, fileUrls: [imageUrl = ''] }) => {
+    await callApi('saveFloorPlan', { ...payload, imageUrl });
+    await reloadPlans(payload);
+    showToast(t('floorPlans.image.saved'));
+  },
+  describeError: describePlanError,
+});
+
+export async function queueFloorPlan(target: PlanTarget, pickedFile: LocalFile): Promise<void> {
+  const { buildingId } = target;
+  const file = await saveFileForUpload(pickedFile, buildingId);
+  planOutbox.enqueue({ buildingId, payload: target, files: [file] });
+}
+
+export function useQueuedFloorPlans(buildingId: string): OutboxItem<PlanTarget>[] {
+  return useOutboxItems(planOutbox, buildingId);
 }
 
 export async function deleteFloorPlan({ buildingId, id }: FloorPlan): Promise<void> {

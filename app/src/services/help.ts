@@ -20,8 +20,10 @@ import type { LocalFile } from './files';
 import { reloadHome } from './home-cache';
 import { defineOutboxKind, useOutboxItems, type OutboxItem } from './outbox/queue';
 
+type HelpPayload = HelpRequestFields & { buildingId: string };
+
 /** A request that the server has not acknowledged yet. */
-export type QueuedHelpRequest = OutboxItem<HelpRequestFields>;
+export type QueuedHelpRequest = OutboxItem<HelpPayload>;
 
 type CountFilter = Omit<RequestInput<'countHelpRequests'>, 'buildingId'>;
 export type HelpQueueFilter = CountFilter & { status: HelpStatus };
@@ -48,25 +50,27 @@ function prependRequest({ pages, pageParams }: RequestPages, request: HelpReques
   };
 }
 
-const helpOutbox = defineOutboxKind<HelpRequestFields>(
-  'help-request',
-  async ({ id, buildingId, payload, photoUrls }) => {
-    const request = await callApi('createHelpRequest', { ...payload, id, buildingId, photoUrls });
-    queryClient.setQueryData<RequestPages>(getHelpKey(buildingId, 'mine'), (pages = EMPTY_PAGES) =>
+const helpOutbox = defineOutboxKind<HelpPayload>({
+  name: 'help-request',
+  purpose: 'photo',
+  sendItem: async ({ id, payload, fileUrls }) => {
+    const request = await callApi('createHelpRequest', { ...payload, id, photoUrls: fileUrls });
+    const queryKey = getHelpKey(request.buildingId, 'mine');
+    queryClient.setQueryData<RequestPages>(queryKey, (pages = EMPTY_PAGES) =>
       prependRequest(pages, request),
     );
     void reloadHelpRequests(request);
     // Otherwise the request would be missing from Home between the outbox and the next reload.
     await reloadHome(request);
   },
-);
+});
 
 export function queueHelpRequest(
   buildingId: string,
   fields: HelpRequestFields,
   photos: LocalFile[],
 ): void {
-  helpOutbox.enqueue({ buildingId, payload: fields, photos });
+  helpOutbox.enqueue({ buildingId, payload: { ...fields, buildingId }, files: photos });
 }
 
 /** The queued requests that are not among `storedRequests` yet, newest first. */

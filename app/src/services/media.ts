@@ -1,4 +1,3 @@
-import { ApiError } from '@lintel/core/contract/errors';
 import {
   getMediaId,
   type MediaFile,
@@ -12,7 +11,13 @@ import { getPorts } from '../ports';
 import { useBuildingStore } from '../stores/building';
 import { callApi } from './client/api';
 import { queryClient } from './client/query-client';
-import { defineLocalFile, deleteCachedFiles, deleteLocalFile, downloadFile } from './files';
+import {
+  defineLocalFile,
+  deleteCachedFiles,
+  deleteLocalFile,
+  downloadFile,
+  requireFileUri,
+} from './files';
 
 /** A media URL, or a file that has not been uploaded. */
 export type ImageSource = string | LocalFile;
@@ -28,19 +33,13 @@ export function getImageKey(source: ImageSource): string {
   return typeof source === 'string' ? source : source.path;
 }
 
-async function requireUri(file: LocalFile): Promise<string> {
-  const uri = await getPorts().fileStore.getUri(file);
-  if (!uri) throw new ApiError('not_found', 'file is no longer in the file store');
-  return uri;
-}
-
 /** The local file stays, so that a failed upload can be repeated; delete it once it is attached. */
 export async function uploadFile(
   file: LocalFile,
   purpose: MediaPurpose,
   { onProgress, signal }: TransferOptions = {},
 ): Promise<MediaFile> {
-  await requireUri(file);
+  await requireFileUri(file);
   const form = new FormData();
   form.append('purpose', purpose);
   await getPorts().fileStore.appendToForm(form, 'file', file);
@@ -85,7 +84,7 @@ async function loadImage(
   const cachedUri = await getPorts().fileStore.getUri(file);
   if (cachedUri) return cachedUri;
   await downloadFile('getMedia', { mediaId: getMediaId(url), variant }, file);
-  return requireUri(file);
+  return requireFileUri(file);
 }
 
 function defineImageQuery(
@@ -96,7 +95,7 @@ function defineImageQuery(
   return {
     queryKey: [IMAGE_KEY, buildingId, source, variant],
     queryFn: () =>
-      typeof source === 'string' ? loadImage(source, variant, buildingId) : requireUri(source),
+      typeof source === 'string' ? loadImage(source, variant, buildingId) : requireFileUri(source),
     networkMode: 'always',
     // The system can evict the file, and a URI is not valid after a restart.
     staleTime: 0,

@@ -1,6 +1,8 @@
 import { MAX_DOCUMENT_TITLE_LENGTH, type BuildingDocument } from '@lintel/core/contract/documents';
+import { hasErrorCode } from '@lintel/core/contract/errors';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
+import { describeError } from './errors';
 import { formatDate } from './format-time';
 import { joinDetails } from './text';
 
@@ -46,4 +48,10 @@ export function formatFileDetails(file: FileProperties): string {
 
 export function formatUploadDate({ uploadedAt }: BuildingDocument, timeZone: string): string {
   return formatDate(getLocalDate(new Date(uploadedAt), timeZone), 'dateWithYear');
+}
+
+export function describeDocumentError(error: unknown): string {
+  if (hasErrorCode(error, 'unsupported_type')) return t('documents.form.unreadable');
+  if (hasErrorCode(error, 'too_large')) return t('documents.form.tooManyPixels');
+  return describeError(error);
 }

@@ -23,7 +23,7 @@ interface MessageBubbleProps {
 }
 
 export function getPhotoSource(entry: ThreadEntry): ImageSource | undefined {
-  return isQueued(entry) ? entry.outboxItem.photos[0] : (entry.photoUrl ?? undefined);
+  return isQueued(entry) ? entry.outboxItem.files[0] : (entry.photoUrl ?? undefined);
 }
 
 export function MessageBubble({

@@ -17,7 +17,6 @@ import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
 import { IconTile } from '../ui/IconTile';
 import { ItemSummary } from '../ui/ItemSummary';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Column } from '../ui/Stack';
 import { DocumentIcon } from './DocumentIcon';
 
@@ -74,9 +73,6 @@ export function DocumentFileField({ form, document }: DocumentFileFieldProps): R
               />
             }
           />
-          {form.uploadProgress !== undefined && (
-            <ProgressBar value={form.uploadProgress} label={t('media.uploading')} />
-          )}
         </Card>
       ) : (
         <Card onPress={pick.run}>

@@ -16,7 +16,6 @@ export function DocumentFormSheet(options: DocumentFormOptions): ReactNode {
   const { t } = useTranslation();
   const { document, onClose } = options;
   const form = useDocumentForm(options);
-  const submitLabel = t(document ? 'common.save' : 'documents.form.upload');
 
   return (
     <Sheet
@@ -44,7 +43,7 @@ export function DocumentFormSheet(options: DocumentFormOptions): ReactNode {
       <Banner tone="danger" text={form.errorMessage} />
       <Column gap="sm">
         <Button
-          label={form.errorMessage ? t('common.retry') : submitLabel}
+          label={t(document ? 'common.save' : 'documents.form.upload')}
           isBusy={form.isSubmitting}
           onPress={form.submit}
         />

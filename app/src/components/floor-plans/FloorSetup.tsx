@@ -3,15 +3,17 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { MAX_PLAN_MEGABYTES, usePlanUpload } from '../../hooks/usePlanUpload';
+import { usePlanUpload } from '../../hooks/usePlanUpload';
 import { deleteFloorPlan } from '../../services/floor-plans';
 import { showToast } from '../../stores/toast';
 import { formatPlanFloor } from '../../utils/floor-plans';
+import { MAX_PLAN_MEGABYTES } from '../../utils/plan-text';
+import { UploadStatus } from '../outbox/UploadStatus';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Stack';
 import { PlanEditor } from './PlanEditor';
 
@@ -61,18 +63,18 @@ function DeletePlanButton({
 /** One floor's image and pins. */
 export function FloorSetup({ floor, plan, resources }: FloorSetupProps): ReactNode {
   const { t } = useTranslation();
-  const { progress, errorMessage, pickImage } = usePlanUpload(floor);
+  const { queuedItem, errorMessage, pickImage } = usePlanUpload(floor);
   const floorLabel = formatPlanFloor(floor, resources);
-  const uploadProps = {
-    icon: 'cloud-upload-outline',
-    isBusy: progress !== null,
-    onPress: pickImage,
-  } as const;
+  const uploadProps = { icon: 'cloud-upload-outline', onPress: pickImage } as const;
 
   return (
     <>
       <Banner tone="danger" text={errorMessage} />
-      {progress !== null && <ProgressBar value={progress} label={t('media.uploading')} />}
+      {queuedItem && (
+        <Card>
+          <UploadStatus item={queuedItem} />
+        </Card>
+      )}
       {plan ? (
         <>
           <Row gap="sm" wraps>

@@ -10,7 +10,7 @@ export function QueuedHelpRequestCard({ item }: { item: QueuedHelpRequest }): Re
   return (
     <Card>
       <ItemSummary {...getHelpSummary(item.payload)} />
-      {item.photos.length > 0 && <PhotoTiles sources={item.photos} />}
+      {item.files.length > 0 && <PhotoTiles sources={item.files} />}
       <OutboxStatus item={item} />
     </Card>
   );

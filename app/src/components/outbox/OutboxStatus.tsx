@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { retryOutboxItem, useUploadStore, type OutboxItem } from '../../services/outbox/queue';
+import { retryOutboxItem, useUploadProgress, type OutboxItem } from '../../services/outbox/queue';
 import { describeRefusal } from '../../services/outbox/worker';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { DiscardItemSheet } from './DiscardItemSheet';
+import { DiscardItemButton } from './DiscardItemButton';
 
 interface OutboxStatusProps {
   item: OutboxItem;
@@ -16,30 +16,24 @@ interface OutboxStatusProps {
 /** "Sending…" with the upload's progress, or the reason for a refusal with Retry and Discard. */
 export function OutboxStatus({ item, align = 'flex-start' }: OutboxStatusProps): ReactNode {
   const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const percent = useUploadStore(({ itemId, progress }) =>
-    itemId === item.id ? Math.round(100 * progress) : null,
-  );
+  const progress = useUploadProgress(item.id);
 
   if (!item.refusal) {
     return (
       <Text variant="caption" style={styles.progress}>
-        {percent === null ? t('outbox.sending') : t('outbox.uploading', { percent })}
+        {progress === undefined
+          ? t('outbox.sending')
+          : t('outbox.uploading', { percent: Math.round(100 * progress) })}
       </Text>
     );
   }
   return (
     <Column gap="xs" align={align}>
       <Text variant="detail" color="danger">
-        {describeRefusal(item.refusal)}
+        {describeRefusal(item, item.refusal)}
       </Text>
       <Row gap="sm">
-        <Button
-          isSmall
-          variant="outline"
-          label={t('outbox.discard.label')}
-          onPress={() => setIsDiscarding(true)}
-        />
+        <DiscardItemButton itemId={item.id} />
         <Button
           isSmall
           variant="soft"
@@ -47,7 +41,6 @@ export function OutboxStatus({ item, align = 'flex-start' }: OutboxStatusProps):
           onPress={() => retryOutboxItem(item.id)}
         />
       </Row>
-      {isDiscarding && <DiscardItemSheet itemId={item.id} onClose={() => setIsDiscarding(false)} />}
     </Column>
   );
 }

@@ -1,18 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { updateProfile } from '../../services/accounts';
+import { useQueuedProfilePhoto } from '../../services/accounts';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
-import { showToast } from '../../stores/toast';
 import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
-import { describeError } from '../../utils/errors';
-import { Banner } from '../ui/Banner';
+import { UploadStatus } from '../outbox/UploadStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ProfilePhotoButton } from './ProfilePhotoButton';
@@ -24,10 +20,7 @@ export function ProfileCard(): ReactNode {
   const user = useUser();
   const building = useBuilding();
   const [isEditing, setIsEditing] = useState(false);
-  const { photo, ...upload } = usePhotoUpload(async (photoUrl) => {
-    await updateProfile({ photoUrl });
-    showToast(t('profile.photo.saved'));
-  });
+  const queuedPhoto = useQueuedProfilePhoto();
 
   const editButton = (
     <Button
@@ -42,11 +35,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card>
       <Row gap="lg">
-        <ProfilePhotoButton
-          pendingPhoto={photo}
-          disabled={upload.isUploading}
-          onPick={upload.start}
-        />
+        <ProfilePhotoButton queuedPhoto={queuedPhoto} />
         <Column gap="sm" fills>
           <Column gap="none">
             <Text variant="heading" numberOfLines={2}>
@@ -63,14 +52,7 @@ export function ProfileCard(): ReactNode {
         </Column>
         {!isCompact && editButton}
       </Row>
-      {upload.isUploading && <ProgressBar value={upload.progress} label={t('media.uploading')} />}
-      {photo && upload.error && (
-        <Banner
-          tone="danger"
-          text={t('profile.photo.failed', { reason: describeError(upload.error) })}
-          action={{ label: t('common.retry'), onPress: () => upload.start(photo) }}
-        />
-      )}
+      {queuedPhoto && <UploadStatus item={queuedPhoto} />}
       {isCompact && editButton}
       {isEditing && <ProfileSheet onClose={() => setIsEditing(false)} />}
     </Card>

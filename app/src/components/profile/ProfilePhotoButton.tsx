@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { updateProfile } from '../../services/accounts';
+import { queueProfilePhoto, updateProfile } from '../../services/accounts';
 import type { LocalFile } from '../../services/files';
+import { removeOutboxItem, type OutboxItem } from '../../services/outbox/queue';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -17,9 +18,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface ProfilePhotoButtonProps {
   /** Shown in place of the saved photo until it has been uploaded. */
-  pendingPhoto: LocalFile | null;
-  disabled: boolean;
-  onPick(photo: LocalFile): void;
+  queuedPhoto: OutboxItem | undefined;
 }
 
 function RemovePhotoButton({ onRemoved }: { onRemoved(): void }): ReactNode {
@@ -48,22 +47,22 @@ function RemovePhotoButton({ onRemoved }: { onRemoved(): void }): ReactNode {
   );
 }
 
-export function ProfilePhotoButton({
-  pendingPhoto,
-  disabled,
-  onPick,
-}: ProfilePhotoButtonProps): ReactNode {
+export function ProfilePhotoButton({ queuedPhoto }: ProfilePhotoButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { displayName, photoUrl } = useUser();
   const [isPicking, setIsPicking] = useState(false);
-  const source = pendingPhoto ?? photoUrl;
+  const source = queuedPhoto?.files[0] ?? photoUrl;
+
+  function replaceQueuedPhoto(photo: LocalFile): void {
+    if (queuedPhoto) removeOutboxItem(queuedPhoto.id);
+    queueProfilePhoto(photo);
+  }
 
   return (
     <>
       <Touchable
         aria-label={t(photoUrl ? 'profile.photo.change' : 'profile.photo.add')}
-        disabled={disabled}
         onPress={() => setIsPicking(true)}
       >
         <Avatar name={displayName} size="large">
@@ -80,10 +79,12 @@ export function ProfilePhotoButton({
           title={t('profile.photo.title')}
           buildingId={null}
           maxCount={1}
-          onPick={([photo]) => onPick(photo)}
+          onPick={([photo]) => replaceQueuedPhoto(photo)}
           onClose={() => setIsPicking(false)}
         >
-          {photoUrl !== null && <RemovePhotoButton onRemoved={() => setIsPicking(false)} />}
+          {photoUrl !== null && !queuedPhoto && (
+            <RemovePhotoButton onRemoved={() => setIsPicking(false)} />
+          )}
         </PhotoPickerSheet>
       )}
     </>

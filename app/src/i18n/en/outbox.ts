@@ -3,8 +3,8 @@ export const outbox = {
   uploading: 'Sending… {{percent}}%',
   notSent: 'Not sent',
   refused: 'Not sent. {{reason}}',
-  signOutWarning_one: "One thing you wrote hasn't been sent yet, and will be lost.",
-  signOutWarning_other: "{{count}} things you wrote haven't been sent yet, and will be lost.",
+  signOutWarning_one: "One item hasn't been sent yet, and will be lost.",
+  signOutWarning_other: "{{count}} items haven't been sent yet, and will be lost.",
   discard: {
     label: 'Discard',
     title: 'Discard without sending?',

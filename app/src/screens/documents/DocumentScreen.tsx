@@ -5,6 +5,7 @@ import { DocumentFormSheet } from '../../components/documents/DocumentFormSheet'
 import { DocumentViewer } from '../../components/documents/DocumentViewer';
 import { DownloadButton } from '../../components/documents/DownloadButton';
 import { DownloadStatus } from '../../components/documents/DownloadStatus';
+import { QueuedDocuments } from '../../components/documents/QueuedDocuments';
 import { QueryPlaceholder } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -53,6 +54,7 @@ function DocumentPage({ document }: { document: BuildingDocument }): ReactNode {
           </Column>
         </Row>
       )}
+      <QueuedDocuments documentId={document.id} />
       <DocumentViewer document={document} />
       {isEditing && <DocumentFormSheet document={document} onClose={() => setIsEditing(false)} />}
     </Screen>

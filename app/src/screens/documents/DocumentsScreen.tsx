@@ -5,6 +5,7 @@ import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentFormSheet } from '../../components/documents/DocumentFormSheet';
 import { VIEW_ICONS } from '../../components/documents/DocumentIcon';
 import { FolderTiles, parseViewParameter } from '../../components/documents/FolderTiles';
+import { QueuedDocuments } from '../../components/documents/QueuedDocuments';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
@@ -67,6 +68,7 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
         controls={
           <>
             <FolderTiles value={view} onChange={showView} />
+            <QueuedDocuments />
             <SearchField label={t('documents.search')} value={search} onChange={setSearch} />
             <SectionHeader
               title={t(view ? `documents.views.${view}` : 'documents.all')}

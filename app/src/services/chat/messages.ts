@@ -38,11 +38,12 @@ function eraseMessage(event: SocketEvents['message:deleted']): void {
   eraseMessageInList(event);
 }
 
-const messageOutbox = defineOutboxKind<{ conversationId: string; text: string }>(
-  'message',
-  async ({ id, payload, photoUrls }) =>
-    addMessage(await sendCommand('message:send', { id, ...payload, photoUrl: photoUrls[0] })),
-);
+const messageOutbox = defineOutboxKind<{ conversationId: string; text: string }>({
+  name: 'message',
+  purpose: 'photo',
+  sendItem: async ({ id, payload, fileUrls }) =>
+    addMessage(await sendCommand('message:send', { id, ...payload, photoUrl: fileUrls[0] })),
+});
 
 /** Moves the conversation's draft to the outbox. A second call finds it empty and does nothing. */
 export function sendDraft(scope: ConversationScope): void {
@@ -51,7 +52,7 @@ export function sendDraft(scope: ConversationScope): void {
   messageOutbox.enqueue({
     buildingId: scope.buildingId,
     payload: { conversationId: scope.conversationId, text: text.trim() },
-    photos: photo ? [photo] : [],
+    files: photo ? [photo] : [],
   });
 }
 

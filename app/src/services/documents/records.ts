@@ -1,17 +1,33 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { BuildingDocument, DocumentFolder } from '@lintel/core/contract/documents';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { showToast } from '../../stores/toast';
+import { describeDocumentError } from '../../utils/document-text';
 import { isMissingRecordError } from '../../utils/errors';
 import { callApi } from '../client/api';
 import { usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import type { EventHandlers } from '../client/socket';
+import type { PickedFile } from '../file-picker';
+import { saveFileForUpload } from '../files';
+import { defineOutboxKind, useOutboxItems, type OutboxItem } from '../outbox/queue';
 
 export interface DocumentFilter {
   folder?: DocumentFolder;
   search: string;
 }
+
+interface DocumentTarget extends Pick<BuildingDocument, 'buildingId' | 'folder' | 'title'> {
+  /** The document whose file is replaced. Without it, a document is created. */
+  documentId?: string;
+}
+
+type DocumentPayload = DocumentTarget & Pick<BuildingDocument, 'mimeType' | 'sizeBytes'>;
+
+/** A file that is not published yet. */
+export type QueuedDocument = OutboxItem<DocumentPayload>;
 
 function getDocumentsKey(buildingId: string, ...parts: unknown[]): QueryKey {
   return getBuildingKey(buildingId, 'documents', ...parts);
@@ -51,12 +67,34 @@ export function useDocument(
   });
 }
 
-export async function createDocument(input: RequestInput<'createDocument'>): Promise<void> {
-  await reloadDocuments(await callApi('createDocument', input));
-}
-
 export async function updateDocument(input: RequestInput<'updateDocument'>): Promise<void> {
   await reloadDocuments(await callApi('updateDocument', input));
+}
+
+const documentOutbox = defineOutboxKind<DocumentPayload>({
+  name: 'document',
+  purpose: 'document',
+  sendItem: async ({ id, payload, fileUrls: [fileUrl = ''] }) => {
+    const { buildingId, documentId, folder, title } = payload;
+    if (documentId) await callApi('updateDocument', { buildingId, documentId, fileUrl });
+    else await callApi('createDocument', { id, buildingId, folder, title, fileUrl });
+    await reloadDocuments(payload);
+    showToast(t(`documents.form.${documentId ? 'saved' : 'uploaded'}`, { title }));
+  },
+  describeError: describeDocumentError,
+});
+
+export async function queueDocument(target: DocumentTarget, file: PickedFile): Promise<void> {
+  const { buildingId } = target;
+  documentOutbox.enqueue({
+    buildingId,
+    payload: { ...target, mimeType: file.mimeType, sizeBytes: file.sizeBytes },
+    files: [await saveFileForUpload(file, buildingId)],
+  });
+}
+
+export function useQueuedDocuments(buildingId: string): QueuedDocument[] {
+  return useOutboxItems(documentOutbox, buildingId);
 }
 
 export async function deleteDocument({ id, buildingId }: BuildingDocument): Promise<void> {

@@ -1,4 +1,5 @@
-import type { ErrorBody } from '@lintel/core/contract/errors';
+import type { ApiError, ErrorBody } from '@lintel/core/contract/errors';
+import type { MediaPurpose } from '@lintel/core/contract/media';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -10,25 +11,35 @@ export interface OutboxItem<Payload = unknown> {
   /** Also the id of the record on the server, which therefore stores a resent item once. */
   id: string;
   kind: string;
-  buildingId: string;
+  /** The item is discarded when this membership ends. Null for an item of the whole account. */
+  buildingId: string | null;
   payload: Payload;
   /** The outbox owns these files, and deletes them with the item. */
-  photos: LocalFile[];
-  /** The URLs of the `photos` that have been uploaded so far. */
-  photoUrls: string[];
+  files: LocalFile[];
+  /** The URLs of the `files` that have been uploaded so far. */
+  fileUrls: string[];
   createdAt: string;
   /** Why the item was not accepted. It is skipped until the user retries or discards it. */
   refusal?: ErrorBody;
 }
 
-/** Must be idempotent, and put the server's record into the query cache before it resolves. */
-type SendItem<Payload> = (item: OutboxItem<Payload>) => Promise<void>;
+interface KindDefinition<Payload> {
+  name: string;
+  /** What the files are uploaded as. Items are sent in order among those of the same purpose. */
+  purpose: MediaPurpose;
+  /**
+   * Runs once all of the item's files have been uploaded. Must be idempotent, and put the server's
+   * record into the query cache before it resolves.
+   */
+  sendItem(item: OutboxItem<Payload>): Promise<void>;
+  /** Replaces the general wording of a refusal. */
+  describeError?(error: ApiError): string;
+}
 
 interface OutboxKind<Payload> {
-  /** Returns the id that the record will have. */
-  enqueue(item: { buildingId: string; payload: Payload; photos?: LocalFile[] }): string;
+  enqueue(item: Pick<OutboxItem<Payload>, 'buildingId' | 'payload' | 'files'>): void;
   /** The building's unsent items of this kind, oldest first. */
-  selectItems(items: OutboxItem[], buildingId: string): OutboxItem<Payload>[];
+  selectItems(items: OutboxItem[], buildingId: string | null): OutboxItem<Payload>[];
 }
 
 export const OUTBOX_STORE_KEY = 'outbox';
@@ -37,27 +48,22 @@ export const useOutboxStore = createUserStore<{ items: OutboxItem[] }>(OUTBOX_ST
   items: [],
 });
 
-/** Not persisted, since it changes many times a second. `progress` runs from 0 to 1. */
-export const useUploadStore = create<{ itemId: string | null; progress: number }>(() => ({
-  itemId: null,
-  progress: 0,
-}));
+/** The progress of each running upload, from 0 to 1, by item id. It changes too often to persist. */
+export const useUploadStore = create<Record<string, number | undefined>>(() => ({}));
 
-const senderByKind = new Map<string, SendItem<unknown>>();
+const definitionByKind = new Map<string, KindDefinition<unknown>>();
 
-/** Call it at module level. `sendItem` runs once all of the item's photos have been uploaded. */
+/** Call it at module level, in a module that is loaded when the app starts. */
 export function defineOutboxKind<Payload>(
-  kind: string,
-  sendItem: SendItem<Payload>,
+  definition: KindDefinition<Payload>,
 ): OutboxKind<Payload> {
-  senderByKind.set(kind, sendItem as SendItem<unknown>);
+  const kind = definition.name;
+  definitionByKind.set(kind, definition);
   return {
-    enqueue: ({ buildingId, payload, photos = [] }) => {
-      const id = randomUUID();
+    enqueue: (content) => {
       const createdAt = new Date().toISOString();
-      const item = { id, kind, buildingId, payload, photos, photoUrls: [], createdAt };
+      const item = { ...content, id: randomUUID(), kind, fileUrls: [], createdAt };
       useOutboxStore.setState(({ items }) => ({ items: [...items, item] }));
-      return id;
     },
     selectItems: (items, buildingId) =>
       items.filter(
@@ -68,15 +74,20 @@ export function defineOutboxKind<Payload>(
 
 export function useOutboxItems<Payload>(
   kind: OutboxKind<Payload>,
-  buildingId: string,
+  buildingId: string | null,
 ): OutboxItem<Payload>[] {
   return useOutboxStore(useShallow(({ items }) => kind.selectItems(items, buildingId)));
 }
 
-export function getItemSender({ kind }: OutboxItem): SendItem<unknown> {
-  const sendItem = senderByKind.get(kind);
-  if (!sendItem) throw new Error(`Outbox kind ${kind} is not defined`);
-  return sendItem;
+/** Undefined unless the item's files are being uploaded. */
+export function useUploadProgress(itemId: string): number | undefined {
+  return useUploadStore((progressById) => progressById[itemId]);
+}
+
+export function getKindDefinition({ kind }: OutboxItem): KindDefinition<unknown> {
+  const definition = definitionByKind.get(kind);
+  if (!definition) throw new Error(`Outbox kind ${kind} is not defined`);
+  return definition;
 }
 
 export function findOutboxItem(itemId: string): OutboxItem | undefined {
@@ -94,7 +105,7 @@ export function retryOutboxItem(itemId: string): void {
 }
 
 export function removeOutboxItem(itemId: string): void {
-  const photos = findOutboxItem(itemId)?.photos ?? [];
+  const files = findOutboxItem(itemId)?.files ?? [];
   useOutboxStore.setState(({ items }) => ({ items: items.filter(({ id }) => id !== itemId) }));
-  for (const photo of photos) deleteLocalFile(photo).catch(reportUnexpectedError);
+  for (const file of files) deleteLocalFile(file).catch(reportUnexpectedError);
 }

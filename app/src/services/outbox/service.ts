@@ -6,13 +6,15 @@ import { startOutboxWorker } from './worker';
 
 function retainItems(buildingIds: string[]): void {
   for (const { id, buildingId } of useOutboxStore.getState().items) {
-    if (!buildingIds.includes(buildingId)) removeOutboxItem(id);
+    if (buildingId !== null && !buildingIds.includes(buildingId)) removeOutboxItem(id);
   }
 }
 
 export function startOutboxService(): Unsubscribe {
   const subscriptions = [
-    startOutboxWorker(),
+    // Two workers, so that a message never waits for the upload of a large document.
+    startOutboxWorker('photo'),
+    startOutboxWorker('document'),
     syncStoreAcrossTabs(useOutboxStore, OUTBOX_STORE_KEY),
     watchActiveBuildingIds(retainItems),
   ];

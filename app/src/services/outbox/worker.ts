@@ -1,4 +1,5 @@
 import { ApiError, hasErrorCode, type ErrorBody } from '@lintel/core/contract/errors';
+import type { MediaPurpose } from '@lintel/core/contract/media';
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { Unsubscribe } from '../../ports';
@@ -6,26 +7,36 @@ import { showToast } from '../../stores/toast';
 import { ConnectionError, describeError, reportUnexpectedError } from '../../utils/errors';
 import { useSocketStore } from '../client/socket';
 import { deliverItem } from './deliver-item';
-import { findOutboxItem, updateOutboxItem, useOutboxStore, type OutboxItem } from './queue';
+import {
+  findOutboxItem,
+  getKindDefinition,
+  updateOutboxItem,
+  useOutboxStore,
+  type OutboxItem,
+} from './queue';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 /** An item that keeps failing on the server is refused, so that it cannot block the queue. */
 const MAX_INTERNAL_ERROR_COUNT = 6;
 
-export function describeRefusal({ code, message, ...details }: ErrorBody): string {
-  return t('outbox.refused', { reason: describeError(new ApiError(code, message, details)) });
+export function describeRefusal(
+  item: OutboxItem,
+  { code, message, ...details }: ErrorBody,
+): string {
+  const describeReason = getKindDefinition(item).describeError ?? describeError;
+  return t('outbox.refused', { reason: describeReason(new ApiError(code, message, details)) });
 }
 
-function refuseItem(itemId: string, refusal: ErrorBody): void {
-  updateOutboxItem(itemId, { refusal });
-  showToast(describeRefusal(refusal), { tone: 'danger' });
+function refuseItem(item: OutboxItem, refusal: ErrorBody): void {
+  updateOutboxItem(item.id, { refusal });
+  showToast(describeRefusal(item, refusal), { tone: 'danger' });
 }
 
-/** Sends the queued items one at a time, oldest first, until the returned function is called. */
-export function startOutboxWorker(): Unsubscribe {
-  const abortController = new AbortController();
-  const { signal } = abortController;
+/** Sends the items of `purpose` one at a time, oldest first, until the returned function is called. */
+export function startOutboxWorker(purpose: MediaPurpose): Unsubscribe {
+  let isStopped = false;
+  let currentAttempt: AbortController | undefined;
   let isSending = false;
   let internalErrorCount = 0;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -33,8 +44,10 @@ export function startOutboxWorker(): Unsubscribe {
 
   function findNextItem(): OutboxItem | undefined {
     // A socket can stay open for a while after the device has gone offline.
-    if (signal.aborted || !onlineManager.isOnline()) return undefined;
-    return useOutboxStore.getState().items.find((item) => !item.refusal);
+    if (isStopped || !onlineManager.isOnline()) return undefined;
+    return useOutboxStore
+      .getState()
+      .items.find((item) => !item.refusal && getKindDefinition(item).purpose === purpose);
   }
 
   /** Returns undefined for an error after which the item should be sent again. */
@@ -50,14 +63,21 @@ export function startOutboxWorker(): Unsubscribe {
 
   /** Returns whether the item is settled: sent, refused or discarded. */
   async function attemptDelivery(item: OutboxItem): Promise<boolean> {
+    const attempt = new AbortController();
+    currentAttempt = attempt;
+    const unsubscribe = useOutboxStore.subscribe(() => {
+      if (!findOutboxItem(item.id)) attempt.abort();
+    });
     try {
-      await deliverItem(item, signal);
+      await deliverItem(item, attempt.signal);
       return true;
     } catch (error) {
-      if (signal.aborted || !findOutboxItem(item.id)) return true;
+      if (attempt.signal.aborted) return true;
       const refusal = classifyError(error);
-      if (refusal) refuseItem(item.id, refusal);
+      if (refusal) refuseItem(item, refusal);
       return refusal !== undefined;
+    } finally {
+      unsubscribe();
     }
   }
 
@@ -89,7 +109,8 @@ export function startOutboxWorker(): Unsubscribe {
   void sendQueuedItems();
 
   return () => {
-    abortController.abort();
+    isStopped = true;
+    currentAttempt?.abort();
     clearTimeout(retryTimer);
     for (const unsubscribe of subscriptions) unsubscribe();
   };
