@@ -116,8 +116,8 @@ async function authenticateDeletionCall(
   }
 }
 
-export async function authorizePublicCall(ipAddress: string): Promise<PublicCaller> {
-  await consumeProcessRateLimit(PUBLIC_CALLS_PER_IP, ipAddress);
+export function authorizePublicCall({ clock }: ServerContext, ipAddress: string): PublicCaller {
+  consumeProcessRateLimit(clock, PUBLIC_CALLS_PER_IP, ipAddress);
   return { ipAddress };
 }
 
@@ -136,7 +136,7 @@ export async function authorizeCall(
   const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
   const { userId, sessionId, deletionRequestedAt, building, membership, resourceType } =
     await authenticateToken(context, accessToken, { field, id });
-  await consumeCallLimits(procedure, userId);
+  consumeCallLimits(context.clock, procedure, userId);
   if (procedure.access === 'session') return { userId, sessionId };
 
   if (deletionRequestedAt) {

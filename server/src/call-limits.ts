@@ -1,5 +1,6 @@
 import type { Endpoint, Procedure } from '@lintel/core/contract/endpoint';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import type { Clock } from './context';
 import { consumeProcessRateLimit, type RateLimit } from './rate-limit';
 
 // Ceilings on all calls. Each process counts for itself, so they cost no query.
@@ -23,11 +24,12 @@ export const CREATIONS_PER_USER: RateLimit = {
   windowSeconds: secondsInHour,
 };
 
-export async function consumeCallLimits(
+export function consumeCallLimits(
+  clock: Clock,
   procedure: Procedure | Endpoint,
   userId: string,
-): Promise<void> {
-  await consumeProcessRateLimit(CALLS_PER_USER, userId);
+): void {
+  consumeProcessRateLimit(clock, CALLS_PER_USER, userId);
   const createsRecord = 'status' in procedure && procedure.status === 201;
-  if (createsRecord) await consumeProcessRateLimit(CREATIONS_PER_USER, userId);
+  if (createsRecord) consumeProcessRateLimit(clock, CREATIONS_PER_USER, userId);
 }

@@ -1,28 +1,35 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { getTableName, inArray, lt, sql } from 'drizzle-orm';
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { ServerContext, Transaction } from './context';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { Clock, ServerContext, Transaction } from './context';
 import { computeKeyedHash } from './crypto';
+import { requireFirstRow } from './db/errors';
+import { definePreparedQuery } from './db/prepared-query';
 import { rateLimits } from './db/tables';
 
+/** A fixed window, which starts with its first attempt. */
 export interface RateLimit {
   name: string;
   maxAttempts: number;
   windowSeconds: number;
 }
 
-function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPostgres {
-  return new RateLimiterPostgres({
-    storeClient: pool,
-    storeType: 'pool',
-    tableName: getTableName(rateLimits),
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    keyPrefix: limit.name,
-    points: limit.maxAttempts,
-    duration: limit.windowSeconds,
-  });
+interface Counter {
+  attemptCount: number;
+  expiresAtMs: number;
+}
+
+function getExpiryMs({ windowSeconds }: RateLimit, nowMs: number): number {
+  return nowMs + windowSeconds * millisecondsInSecond;
+}
+
+function assertWithinLimit(limit: RateLimit, counter: Counter, nowMs: number): void {
+  if (counter.attemptCount <= limit.maxAttempts) return;
+  throw new ApiError(
+    'try_later',
+    `Rate limit ${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowSeconds} s`,
+    { retryAfterSeconds: Math.ceil((counter.expiresAtMs - nowMs) / millisecondsInSecond) },
+  );
 }
 
 /** Subjects are e-mail addresses, IP addresses and user ids, so only their hashes are stored. */
@@ -30,44 +37,66 @@ function hashSubject({ config }: Pick<ServerContext, 'config'>, subject: string)
   return computeKeyedHash(config.secretKey, 'rate-limit', subject);
 }
 
-async function consumeAttempt(
-  limiter: RateLimiterPostgres | RateLimiterMemory,
-  limit: RateLimit,
-  key: string,
-): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    throw new ApiError(
-      'try_later',
-      `Rate limit ${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowSeconds} s`,
-      {
-        retryAfterSeconds: Math.ceil(error.msBeforeNext / millisecondsInSecond),
-      },
-    );
-  }
+function getCounterKey(context: ServerContext, limit: RateLimit, subject: string): string {
+  return `${limit.name}:${hashSubject(context, subject)}`;
 }
 
+const countAttemptQuery = definePreparedQuery((db) => {
+  const { key, points, expire } = rateLimits;
+  const isWindowOpen = gt(expire, sql.placeholder('nowMs'));
+  return db
+    .insert(rateLimits)
+    .values({ key: sql.placeholder('key'), points: 1, expire: sql.placeholder('expiresAtMs') })
+    .onConflictDoUpdate({
+      target: key,
+      set: {
+        points: sql`case when ${isWindowOpen} then ${points} + 1 else 1 end`,
+        expire: sql`case when ${isWindowOpen} then ${expire} else excluded.expire end`,
+      },
+    })
+    .returning({ attemptCount: points, expiresAtMs: sql`${expire}`.mapWith(Number) })
+    .prepare('count_rate_limit_attempt');
+});
+
 /** Counts one attempt by `subject`, and throws `try_later` beyond the limit. */
-export function consumeRateLimit(
+export async function consumeRateLimit(
   context: ServerContext,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  return consumeAttempt(createLimiter(context, limit), limit, hashSubject(context, subject));
+  const nowMs = context.clock.now().getTime();
+  const rows = await countAttemptQuery(context.db).execute({
+    key: getCounterKey(context, limit, subject),
+    nowMs,
+    expiresAtMs: getExpiryMs(limit, nowMs),
+  });
+  assertWithinLimit(limit, requireFirstRow(rows), nowMs);
 }
 
-const memoryLimiterByLimit = new Map<RateLimit, RateLimiterMemory>();
+/** Each map holds its counters by subject, in the order in which they expire. */
+const processCountersByLimit = new Map<RateLimit, Map<string, Counter>>();
+
+function startProcessCounter(limit: RateLimit, subject: string, nowMs: number): Counter {
+  const counters = processCountersByLimit.get(limit) ?? new Map<string, Counter>();
+  processCountersByLimit.set(limit, counters);
+  for (const [otherSubject, { expiresAtMs }] of counters) {
+    if (expiresAtMs > nowMs) break;
+    counters.delete(otherSubject);
+  }
+  const counter = { attemptCount: 0, expiresAtMs: getExpiryMs(limit, nowMs) };
+  counters.set(subject, counter);
+  return counter;
+}
 
 /** Like `consumeRateLimit`, but counts in this process's memory. */
-export function consumeProcessRateLimit(limit: RateLimit, subject: string): Promise<void> {
-  let limiter = memoryLimiterByLimit.get(limit);
-  if (!limiter) {
-    limiter = new RateLimiterMemory({ points: limit.maxAttempts, duration: limit.windowSeconds });
-    memoryLimiterByLimit.set(limit, limiter);
+export function consumeProcessRateLimit(clock: Clock, limit: RateLimit, subject: string): void {
+  const nowMs = clock.now().getTime();
+  let counter = processCountersByLimit.get(limit)?.get(subject);
+  if (!counter || counter.expiresAtMs <= nowMs) {
+    counter = startProcessCounter(limit, subject, nowMs);
   }
-  return consumeAttempt(limiter, limit, subject);
+  counter.attemptCount += 1;
+  assertWithinLimit(limit, counter, nowMs);
 }
 
 /** Takes back one attempt, for limits that count only failures. */
@@ -76,7 +105,11 @@ export async function refundRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  await createLimiter(context, limit).reward(hashSubject(context, subject));
+  const { key, points } = rateLimits;
+  await context.db
+    .update(rateLimits)
+    .set({ points: sql`${points} - 1` })
+    .where(and(eq(key, getCounterKey(context, limit, subject)), gt(points, 0)));
 }
 
 /** Deletes the counters of `subjects` under every limit. A key is `<limit name>:<hash>`. */
@@ -90,7 +123,6 @@ export async function deleteRateLimits(
     .where(inArray(sql`split_part(${rateLimits.key}, ':', 2)`, hashes));
 }
 
-export async function deleteExpiredRateLimits({ db }: ServerContext): Promise<void> {
-  // The library writes `expire` from the system time, not from the server's clock.
-  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+export async function deleteExpiredRateLimits({ db, clock }: ServerContext): Promise<void> {
+  await db.delete(rateLimits).where(lte(rateLimits.expire, clock.now().getTime()));
 }

@@ -10,16 +10,18 @@ import { consumeProcessRateLimit, type RateLimit } from '@lintel/server/rate-lim
 import { expect, test } from 'vitest';
 import { bookResource } from '../support/booking-scenario';
 import { insertTestBuilding } from '../support/deletion';
-import { getOutcome, runInParallel } from '../support/outcomes';
+import { countOutcomes, getOutcome, runInParallel } from '../support/outcomes';
 import { setUpServer } from '../support/set-up-server';
 import { connectSocket } from '../support/socket-client';
 import { insertTestMember, insertTestUser } from '../support/stored-users';
-import { getParisRange } from '../support/time';
+import { getParisInstant, getParisRange } from '../support/time';
 
 const server = setUpServer();
 
 function exhaustLimit(limit: RateLimit, subject: string) {
-  return runInParallel(limit.maxAttempts, () => consumeProcessRateLimit(limit, subject));
+  for (let count = 0; count < limit.maxAttempts; count += 1) {
+    consumeProcessRateLimit(server.clock, limit, subject);
+  }
 }
 
 async function getSessionRow(user: { id: string }) {
@@ -31,19 +33,50 @@ async function getSessionRow(user: { id: string }) {
 
 test('a user beyond the call limit is told when to retry', async () => {
   const user = await insertTestUser(server);
-  await exhaustLimit(CALLS_PER_USER, user.id);
+  exhaustLimit(CALLS_PER_USER, user.id);
 
   const { status, headers } = await user.send('getProfile', {});
 
   expect(status).toBe(429);
-  expect(Number(headers['retry-after'])).toBeGreaterThan(0);
+  expect(headers['retry-after']).toBe('60');
 });
+
+test.each([
+  ['07:00:59', 'try_later'],
+  ['07:01:00', 'success'],
+])(
+  "by the server's clock, a call limit reached at 07:00 gives at %s %s",
+  async (time, expected) => {
+    const user = await insertTestUser(server);
+    exhaustLimit(CALLS_PER_USER, user.id);
+
+    server.clock.set(getParisInstant(time));
+
+    expect(await getOutcome(user.call('getProfile', {}))).toBe(expected);
+  },
+);
+
+test.each([
+  ['07:14:59', { try_later: 7 }],
+  ['07:15:00', { success: 6, try_later: 1 }],
+])(
+  "by the server's clock, a stored limit reached at 07:00 gives at %s %o",
+  async (time, expected) => {
+    const { email, send } = await insertTestUser(server);
+    const requestCodes = () => runInParallel(7, () => send('requestSignInCode', { email }));
+    await requestCodes();
+
+    server.clock.set(getParisInstant(time));
+
+    expect(countOutcomes(await requestCodes())).toEqual(expected);
+  },
+);
 
 test('a user beyond the creation limit can read but not book', async () => {
   const { buildingId, addRoom } = await insertTestBuilding(server);
   const room = await addRoom();
   const member = await insertTestMember(server, buildingId);
-  await exhaustLimit(CREATIONS_PER_USER, member.id);
+  exhaustLimit(CREATIONS_PER_USER, member.id);
 
   expect(await getOutcome(bookResource(member, room, getParisRange('10:00', '11:00')))).toBe(
     'try_later',
@@ -53,7 +86,7 @@ test('a user beyond the creation limit can read but not book', async () => {
 
 test('an address beyond the limit on public calls cannot refresh, sign out or read a feed', async () => {
   const remoteAddress = '192.0.2.1';
-  await exhaustLimit(PUBLIC_CALLS_PER_IP, remoteAddress);
+  exhaustLimit(PUBLIC_CALLS_PER_IP, remoteAddress);
 
   const responses = await Promise.all([
     server.http.inject({ remoteAddress, method: 'POST', url: '/auth/refresh' }),
@@ -67,7 +100,7 @@ test('an address beyond the limit on public calls cannot refresh, sign out or re
 test('a refresh beyond the limit leaves the session unchanged', async () => {
   const user = await insertTestUser(server);
   const session = await getSessionRow(user);
-  await exhaustLimit(REFRESHES_PER_SESSION, session.id);
+  exhaustLimit(REFRESHES_PER_SESSION, session.id);
 
   expect(await getOutcome(user.call('refreshSession', user.tokens))).toBe('try_later');
   expect(await getSessionRow(user)).toEqual(session);
@@ -77,7 +110,7 @@ test('a feed beyond its limit is refused', async () => {
   const { buildingId } = await insertTestBuilding(server);
   const member = await insertTestMember(server, buildingId);
   const { url } = await member.call('createCalendarFeed', { buildingId });
-  await exhaustLimit(READS_PER_FEED, hashToken(url.split('/').at(-2)!));
+  exhaustLimit(READS_PER_FEED, hashToken(url.split('/').at(-2)!));
 
   expect((await fetch(url)).status).toBe(429);
 });

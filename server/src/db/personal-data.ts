@@ -2,7 +2,7 @@ import { declareUnownedTable, type PersonalData } from '../personal-data/declara
 import { deleteRateLimits } from '../rate-limit';
 import { rateLimits } from './tables';
 
-export const libraryPersonalData: PersonalData = {
+export const rateLimitPersonalData: PersonalData = {
   tables: [
     declareUnownedTable(rateLimits, {
       reason: 'Deleted by onErasure, which can compute the keyed hashes.',

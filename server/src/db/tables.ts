@@ -1,10 +1,9 @@
 import { bigint, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
 
-// Tables whose columns are dictated by libraries.
-
-/** Used by rate-limiter-flexible. */
 export const rateLimits = pgTable('rate_limits', {
   key: varchar({ length: 255 }).primaryKey(),
+  /** The attempts in the current window. */
   points: integer().notNull().default(0),
+  /** The end of that window, in Unix milliseconds. */
   expire: bigint({ mode: 'number' }),
 });

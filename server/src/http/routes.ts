@@ -57,7 +57,7 @@ function createRoute(
 
       const caller =
         endpoint.access === 'public'
-          ? await authorizePublicCall(request.ip)
+          ? authorizePublicCall(context, request.ip)
           : await authorizeCall(
               context,
               endpoint,

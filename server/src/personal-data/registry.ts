@@ -1,4 +1,4 @@
-import { libraryPersonalData } from '../db/personal-data';
+import { rateLimitPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { activityPersonalData } from '../domains/activity/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
@@ -24,7 +24,7 @@ import type { PersonalData } from './declaration';
 
 /** Drives the preview, the export, the request, erasure and the receipt. */
 export const personalDataMap: PersonalData[] = [
-  libraryPersonalData,
+  rateLimitPersonalData,
   accountPersonalData,
   buildingPersonalData,
   memberPersonalData,

@@ -42,10 +42,14 @@ function createErrorBody({ logger }: ServerContext, error: unknown): ErrorBody {
 }
 
 /** Counts below Socket.IO, so that handshakes and unknown events count too. */
-function limitPacketRate(connection: ClientSocket['conn']): void {
+function limitPacketRate({ clock }: ServerContext, connection: ClientSocket['conn']): void {
   const connectionId = randomUUID();
   connection.on('message', () => {
-    consumeProcessRateLimit(PACKETS_PER_CONNECTION, connectionId).catch(() => connection.close());
+    try {
+      consumeProcessRateLimit(clock, PACKETS_PER_CONNECTION, connectionId);
+    } catch {
+      connection.close();
+    }
   });
 }
 
@@ -82,7 +86,9 @@ export function acceptConnections(
   context: ServerContext,
   handlers: Handlers<SocketContext, SocketCommands>,
 ): void {
-  io.engine.on('connection', limitPacketRate);
+  io.engine.on('connection', (connection: ClientSocket['conn']) =>
+    limitPacketRate(context, connection),
+  );
 
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(

@@ -58,7 +58,7 @@ export async function readFeed(
 ): Promise<FileResponse> {
   const feed = await findFeedByTokenHash(db, hashToken(token));
   if (!feed) throw new ApiError('not_found', 'The feed token is unknown or revoked');
-  await consumeProcessRateLimit(READS_PER_FEED, feed.tokenHash);
+  consumeProcessRateLimit(clock, READS_PER_FEED, feed.tokenHash);
 
   const earliestStart = new Date(clock.now().getTime() - FEED_HISTORY_DAYS * millisecondsInDay);
   const entries = await listOwnEntries(db, feed, earliestStart);

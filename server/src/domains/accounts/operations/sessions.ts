@@ -134,7 +134,7 @@ async function rotateRefreshToken(
   }
 
   // After the reuse check, so that a flood cannot hide a reuse. A refusal rolls the rotation back.
-  await consumeProcessRateLimit(REFRESHES_PER_SESSION, session.id);
+  consumeProcessRateLimit(clock, REFRESHES_PER_SESSION, session.id);
   return {
     accessToken: await issueAccessToken(transaction, session.id),
     refreshToken: nextToken,
