@@ -6,7 +6,8 @@ const mediaPurposeSchema = z.enum(['photo', 'document']);
 /** A `photo` is its uploader's personal data. A `document` belongs to the building. */
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
 
-const mediaVariantSchema = z.enum(['full', 'thumbnail']);
+/** `dark` is a `document` image, such as a floor plan, recolored for the dark theme. */
+const mediaVariantSchema = z.enum(['full', 'thumbnail', 'dark']);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
 export const MAX_UPLOAD_BYTES: Record<MediaPurpose, number> = {

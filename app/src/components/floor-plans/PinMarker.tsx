@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { lightColors } from '../../theme/colors';
+import { View } from 'react-native';
+import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { Text } from '../ui/Text';
 
@@ -16,6 +16,7 @@ export interface PinMarkerProps {
 
 /** Besides its color, a free pin is solid, a taken one dashed and struck through, an own one square. */
 export function PinMarker({ label, variant, isSelected }: PinMarkerProps): ReactNode {
+  const styles = useStyles();
   if (label === undefined) return <View style={[styles.shape, styles.swatch, styles[variant]]} />;
   return (
     <View style={[styles.shape, styles.marker, styles[variant], isSelected && styles.selected]}>
@@ -31,9 +32,8 @@ export function PinMarker({ label, variant, isSelected }: PinMarkerProps): React
   );
 }
 
-// A plan is a light image in both color schemes, so its pins always use the light palette.
-const styles = StyleSheet.create({
-  shape: { borderWidth: spacing.xxs, borderColor: lightColors.card, borderRadius: radii.pill },
+const useStyles = defineStyles(({ colors }) => ({
+  shape: { borderWidth: spacing.xxs, borderColor: colors.card, borderRadius: radii.pill },
   swatch: { width: sizes.iconSmall, height: sizes.iconSmall },
   marker: {
     minWidth: sizes.iconHero,
@@ -42,19 +42,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    boxShadow: `0 1px 4px ${lightColors.backdrop}`,
+    boxShadow: `0 1px 4px ${colors.backdrop}`,
   },
-  free: { backgroundColor: lightColors.success },
+  free: { backgroundColor: colors.success },
   taken: {
-    backgroundColor: lightColors.neutralWash,
+    backgroundColor: colors.neutralWash,
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: lightColors.secondary,
+    borderColor: colors.secondary,
     boxShadow: 'none',
   },
-  own: { backgroundColor: lightColors.accent, borderRadius: spacing.xs },
-  placed: { backgroundColor: lightColors.accent },
-  selected: { boxShadow: `0 0 0 3px ${lightColors.accent}, 0 0 0 7px ${lightColors.accent}33` },
-  label: { color: lightColors.onAccent },
-  takenLabel: { color: lightColors.neutral, textDecorationLine: 'line-through' },
-});
+  own: { backgroundColor: colors.accent, borderRadius: spacing.xs },
+  placed: { backgroundColor: colors.accent },
+  selected: { boxShadow: `0 0 0 3px ${colors.accent}, 0 0 0 7px ${colors.accent}33` },
+  label: { color: colors.onAccent },
+  takenLabel: { color: colors.neutral, textDecorationLine: 'line-through' },
+}));

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { usePlanTransform } from '../../hooks/usePlanTransform';
-import { lightColors } from '../../theme/colors';
 import { defineStyles } from '../../theme/define-styles';
 import { sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import {
   clampTransform,
@@ -54,6 +54,7 @@ export function PlanViewer({
 }: PlanViewerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { scheme } = useTheme();
   const heightShare = MAX_WINDOW_HEIGHT_SHARE[useLayout().isCompact ? 'compact' : 'wide'];
   const maxViewport = {
     width: width - CARD_BORDERS_WIDTH,
@@ -133,7 +134,7 @@ export function PlanViewer({
               <View pointerEvents="none" style={StyleSheet.absoluteFill}>
                 <MediaImage
                   source={plan.imageUrl}
-                  variant="full"
+                  variant={scheme === 'dark' ? 'dark' : 'full'}
                   allowDownscaling={false}
                   style={StyleSheet.absoluteFill}
                 />
@@ -166,8 +167,7 @@ export function PlanViewer({
 
 const useStyles = defineStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  // White in both color schemes, because a transparent image usually has dark lines.
-  viewport: { alignItems: 'center', justifyContent: 'center', backgroundColor: lightColors.card },
+  viewport: { alignItems: 'center', justifyContent: 'center' },
   footer: {
     paddingLeft: spacing.md + spacing.xxs,
     paddingRight: spacing.xs,

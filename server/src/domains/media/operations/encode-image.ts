@@ -5,7 +5,7 @@ import {
   type MediaFile,
   type MediaPurpose,
 } from '@lintel/core/contract/media';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Matrix3x3, type Sharp } from 'sharp';
 import { OutageError } from '../../../outage';
 
 /** Admits the output of a 50-megapixel camera, 8192 × 6144. */
@@ -19,6 +19,16 @@ const THUMBNAIL_SIDE_PIXELS = 480;
 const THUMBNAIL_QUALITY = 75;
 /** Tried in order until the output is within the size limit. */
 const JPEG_QUALITIES = [85, 70, 50, 30, 10];
+/** What white and black become in a dark variant. The first is the dark theme's card color. */
+const DARK_BACKGROUND_RGB = [21, 23, 31];
+const DARK_FOREGROUND_LEVEL = 235;
+const MAX_LEVEL = 255;
+/** Rotates hues by 180 degrees at constant luminance, which undoes the hue shift of an inversion. */
+const HUE_ROTATION: Matrix3x3 = [
+  [-0.574, 1.43, 0.144],
+  [0.426, 0.43, 0.144],
+  [0.426, 1.43, -0.856],
+];
 /** sharp's errors have no code; this is how libvips words a failed system call. */
 const IO_ERROR_MESSAGE = /(unix|system) error|write error/;
 
@@ -81,6 +91,20 @@ export async function encodeImage(
     if (jpeg.sizeBytes <= maxBytes) return jpeg;
   }
   throw new ApiError('too_large', `file cannot be encoded in ${maxBytes} bytes`);
+}
+
+/** Whether the mean of an opaque image is lighter than mid-gray. */
+export async function isLightImage(path: string): Promise<boolean> {
+  const { channels } = await sharp(path).stats().catch(rethrowImageError);
+  return channels.reduce((sum, { mean }) => sum + mean, 0) / channels.length > MAX_LEVEL / 2;
+}
+
+/** Swaps light and dark and keeps the hues and the format. Transparent areas count as white. */
+export async function encodeInvertedImage(inputPath: string, outputPath: string): Promise<void> {
+  const slopes = DARK_BACKGROUND_RGB.map((level) => (level - DARK_FOREGROUND_LEVEL) / MAX_LEVEL);
+  const offsets = slopes.map(() => DARK_FOREGROUND_LEVEL);
+  const image = sharp(inputPath).flatten({ background: 'white' });
+  await writeImage(image.recomb(HUE_ROTATION).linear(slopes, offsets), outputPath);
 }
 
 export async function encodeThumbnail(inputPath: string, outputPath: string): Promise<void> {

@@ -9,6 +9,7 @@ import { findAvailableMedia } from '../queries';
 import { attachmentTypes } from '../registry';
 import { getMediaPath } from '../storage';
 import type { MediaRow } from '../tables';
+import { ensureDarkVariant } from './dark-variant';
 
 async function findVisibleMedia(
   db: Database,
@@ -41,6 +42,9 @@ export async function serveMedia(
   const media = await findVisibleMedia(db, mediaId, userId);
   if (!media) throw new ApiError('not_found', notFoundMessage);
 
+  const isDocumentImage = media.purpose === 'document' && media.width !== null;
+  if (variant === 'dark' && isDocumentImage) await ensureDarkVariant(config, mediaId);
+
   // A PDF has no thumbnail, and any file can be deleted after the query.
   const file = await open(getMediaPath(config, mediaId, variant)).catch(
     (error: NodeJS.ErrnoException) => {
@@ -48,7 +52,6 @@ export async function serveMedia(
     },
   );
   const body = file.createReadStream();
-  return variant === 'thumbnail'
-    ? { contentType: 'image/jpeg', body }
-    : { contentType: media.mimeType, sizeBytes: media.sizeBytes, body };
+  const contentType = variant === 'thumbnail' ? 'image/jpeg' : media.mimeType;
+  return { contentType, sizeBytes: variant === 'full' ? media.sizeBytes : undefined, body };
 }
