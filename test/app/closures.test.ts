@@ -1,4 +1,6 @@
 import { expect, test } from '@jest/globals';
+import { initializeI18n } from '@lintel/app/src/i18n/initialize';
+import { formatActivityTitle } from '@lintel/app/src/utils/activity-text';
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { addClosure, OFFICE_HOURS, updateSettings } from '../support/closures';
@@ -67,6 +69,63 @@ test('a manager closes a room for some hours and cancels its booking', async () 
     { resourceId: birch.id, ...getParisRange('08:00', '12:00') },
   ]);
   expect((await mira.call('listMyBookings', { buildingId })).items).toEqual([]);
+});
+
+test('a manager extends a closure and cancels the booking that it then affects', async () => {
+  const { birch, book, renderApp, ...building } = await setUpBuilding();
+  const { manager, buildingId } = building;
+  await book(birch, getParisRange('13:00', '14:00'));
+  const { id } = await addClosure(building, { note: 'Lift', ...getParisRange('08:00', '12:00') });
+  await renderApp(manager);
+  await openAdminTile('Closures');
+
+  await pressButton(/^Whole building/);
+  await pressButton('Edit closure');
+  await pickTime('Until', '15:00');
+  await pressControl('radio', 'Cancel bookings');
+  await pressButton('Save and cancel 1 booking');
+
+  const { items } = await manager.call('listClosures', { buildingId });
+  expect(items).toMatchObject([{ id, note: 'Lift', ...getParisRange('08:00', '15:00') }]);
+});
+
+test('"Give another space" preselects the most similar free space', async () => {
+  const { manager, mira, buildingId, addParkingSpace, book, renderApp } = await setUpBuilding();
+  const range = getParisRange('07:00', '17:00');
+  await book(await addParkingSpace('P01', { equipment: ['EV charger'] }), range);
+  await addParkingSpace('P02');
+  const expectedSpace = await addParkingSpace('P03', { equipment: ['EV charger'] });
+  await renderApp(manager);
+  await openAdminTile('Parking today');
+
+  await pressButton(/Mira Holt/);
+  await pressButton('Give another space');
+  await pressButton('Hold it');
+
+  const { items } = await manager.call('listClosures', { buildingId });
+  expect(items).toMatchObject([
+    { resourceId: expectedSpace.id, heldFor: { id: mira.id }, ...range },
+  ]);
+});
+
+test.each([
+  ['Closed P21', { action: 'closure_created' }],
+  ['Held P21 for Mira Holt', { action: 'hold_created', memberName: 'Mira Holt' }],
+  ['Held P21 for a visitor', { action: 'hold_created', facts: { isForVisitor: true } }],
+  ['Ended the hold on P21 for Deleted user', { action: 'hold_ended' }],
+] as const)('the activity log says "%s"', (expectedTitle, fields) => {
+  initializeI18n();
+  const entry = {
+    id: '',
+    actorName: 'Tomas Okafor',
+    memberName: null,
+    resourceName: 'P21',
+    previousResourceName: null,
+    facts: {},
+    createdAt: '2027-06-08T05:00:00Z',
+  };
+
+  expect(formatActivityTitle({ ...entry, ...fields })).toBe(expectedTitle);
 });
 
 test('Home offers to move a booking that has not started to the held space', async () => {

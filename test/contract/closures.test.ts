@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { bookResource } from '../support/booking-scenario';
-import { addClosure, OFFICE_HOURS, updateSettings } from '../support/closures';
+import { addClosure, OFFICE_HOURS, updateClosure, updateSettings } from '../support/closures';
 import { createBuilding } from '../support/factories';
 import { getOutcome } from '../support/outcomes';
 import { getParisRange } from '../support/time';
@@ -68,6 +68,17 @@ describeBackends((backend) => {
     const rooms = await mira.call('getAvailability', { buildingId, type: 'room', ...HOUR });
     expect(closures.items).toMatchObject([{ heldFor: null }]);
     expect(JSON.stringify([closures, rooms])).not.toContain(manager.id);
+  });
+
+  test('an update replaces the period and the reason, and can cancel bookings', async () => {
+    const scenario = await createScenario();
+    await bookResource(scenario.manager, scenario.room, HOUR);
+    const closure = await addClosure(scenario, getParisRange('16:00', '18:00'));
+    const changes = { reason: 'event', ...HOUR } as const;
+
+    const result = await updateClosure(scenario, closure, { cancelBookings: true, ...changes });
+
+    expect(result).toEqual({ ...closure, ...changes, cancelledCount: 1 });
   });
 
   test('a new building has no optional rule', async () => {

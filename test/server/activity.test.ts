@@ -129,7 +129,7 @@ test('records a numbered run and an import as one entry each', async () => {
   ]);
 });
 
-test('records a closure, the booking that it cancels and its end', async () => {
+test('records a closure, the booking that it cancels and its removal', async () => {
   const log = await setUpLog();
   await bookResource(log.mira, await log.addRoom(), MORNING);
 
@@ -140,8 +140,38 @@ test('records a closure, the booking that it cancels and its end', async () => {
     'resource_created',
     'booking_cancelled',
     'closure_created',
-    'closure_ended',
+    'closure_removed',
   ]);
+});
+
+test('records a hold and its end with its member', async () => {
+  const log = await setUpLog();
+  const { id: resourceId } = await log.addParkingSpace('P21');
+
+  const { id: closureId } = await addClosure(log, {
+    resourceId,
+    reason: 'member',
+    heldForUserId: log.mira.id,
+    ...getParisRange('06:00', '18:00'),
+  });
+  await log.manager.call('endClosure', { buildingId: log.buildingId, closureId });
+
+  expect((await log.listEntries()).slice(1)).toMatchObject([
+    { action: 'hold_created', resourceName: 'P21', memberName: 'Mira Holt' },
+    { action: 'hold_ended', resourceName: 'P21', memberName: 'Mira Holt' },
+  ]);
+});
+
+test('records a closure for a visitor as a hold', async () => {
+  const log = await setUpLog();
+  const { id: resourceId } = await log.addParkingSpace();
+
+  await addClosure(log, { resourceId, reason: 'visitor' });
+
+  expect((await log.listEntries()).at(-1)).toMatchObject({
+    action: 'hold_created',
+    facts: { isForVisitor: true },
+  });
 });
 
 test('records nothing for a change that is rolled back', async () => {

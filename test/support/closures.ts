@@ -1,4 +1,5 @@
 import type { RequestInput } from '@lintel/core/contract/api';
+import type { Closure } from '@lintel/core/contract/closures';
 import type { TestBuilding } from './factories';
 import { getParisRange } from './time';
 
@@ -22,6 +23,15 @@ export function addClosure(
     ...getParisRange('08:00', '18:00'),
     ...fields,
   });
+}
+
+export function updateClosure(
+  { manager, buildingId }: ManagedBuilding,
+  { id: closureId, start, end, reason, note }: Closure,
+  changes: Partial<RequestInput<'updateClosure'>>,
+) {
+  const fields = { start, end, reason, note, ...changes };
+  return manager.call('updateClosure', { buildingId, closureId, ...fields });
 }
 
 export function updateSettings(

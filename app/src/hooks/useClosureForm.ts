@@ -1,4 +1,4 @@
-import type { RequestInput } from '@lintel/core/contract/api';
+import type { RequestInput, ResponseBody } from '@lintel/core/contract/api';
 import {
   closureNoteSchema,
   type Closure,
@@ -8,12 +8,12 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { getDayRange } from '@lintel/core/rules/building-time';
 import { CLOSURE_REASONS } from '@lintel/core/rules/closures';
 import { getDefaultOpenDate } from '@lintel/core/rules/open-slots';
-import { formatIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
+import { formatIsoRange, parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createClosure, useClosureImpact } from '../services/closures';
+import { createClosure, updateClosure, useClosureImpact } from '../services/closures';
 import { useBuilding } from '../stores/building';
 import { showToast } from '../stores/toast';
 import { joinDetails } from '../utils/text';
@@ -44,6 +44,12 @@ export interface ClosurePrefill {
   heldFor?: Closure['heldFor'];
 }
 
+export interface ClosureFormOptions {
+  /** The closure to edit. Without it, the form adds one. */
+  closure?: Closure;
+  prefill?: ClosurePrefill;
+}
+
 export interface ClosureForm extends SchemaForm<ClosureFormValues, ClosureFormValues> {
   values: ClosureFormValues;
   /** Undefined until the form says what to close. */
@@ -66,38 +72,71 @@ function buildTarget(
   };
 }
 
-export function useClosureForm(prefill: ClosurePrefill, onAdded: () => void): ClosureForm {
+function getScope({ resourceId, floor }: Closure): ClosureFormValues['scope'] {
+  if (resourceId !== null) return 'resource';
+  return floor === null ? 'building' : 'floor';
+}
+
+function getFormValues(closure: Closure): ClosureFormValues {
+  const { resourceId, floor, reason, heldFor, note } = closure;
+  return {
+    scope: getScope(closure),
+    resourceId,
+    floor,
+    period: parseIsoRange(closure),
+    reason: heldFor ? 'member' : reason,
+    heldFor,
+    note,
+    bookingAction: 'keep',
+  };
+}
+
+function saveClosure(
+  buildingId: string,
+  closureId: string | undefined,
+  values: ClosureFormValues,
+): Promise<ResponseBody<'createClosure'>> {
+  const { period, reason, note, bookingAction } = values;
+  const details = { reason, note, cancelBookings: bookingAction === 'cancel' };
+  return closureId
+    ? updateClosure({ buildingId, closureId, ...formatIsoRange(period), ...details })
+    : createClosure({ ...buildTarget(buildingId, values), ...details });
+}
+
+export function useClosureForm(
+  { closure, prefill = {} }: ClosureFormOptions,
+  onSaved: () => void,
+): ClosureForm {
   const { t } = useTranslation();
   const building = useBuilding();
   const now = useNow();
 
+  const newClosureValues: ClosureFormValues = {
+    scope: 'resource',
+    resourceId: prefill.resource?.id ?? null,
+    floor: null,
+    period: prefill.period ?? getDayRange(getDefaultOpenDate(building, now), building.timezone),
+    reason: prefill.heldFor ? 'member' : 'repairs',
+    heldFor: prefill.heldFor ?? null,
+    note: '',
+    bookingAction: 'keep',
+  };
+
   const form = useSchemaForm({
     schema: closureFormSchema,
-    defaultValues: {
-      scope: 'resource',
-      resourceId: prefill.resource?.id ?? null,
-      floor: null,
-      period: prefill.period ?? getDayRange(getDefaultOpenDate(building, now), building.timezone),
-      reason: prefill.heldFor ? 'member' : 'repairs',
-      heldFor: prefill.heldFor ?? null,
-      note: '',
-      bookingAction: 'keep',
-    },
+    defaultValues: closure ? getFormValues(closure) : newClosureValues,
     onSubmit: async (values) => {
-      const { heldFor, cancelledCount, keptCount } = await createClosure({
-        ...buildTarget(building.id, values),
-        reason: values.reason,
-        note: values.note,
-        cancelBookings: values.bookingAction === 'cancel',
-      });
+      const result = await saveClosure(building.id, closure?.id, values);
+      const { heldFor, cancelledCount, keptCount } = result;
+      const savedText = t(closure ? 'closures.form.updated' : 'closures.form.added');
       showToast(
         joinDetails(
-          heldFor ? t('closures.heldFor', { name: heldFor.displayName }) : t('closures.form.added'),
+          heldFor ? t('closures.heldFor', { name: heldFor.displayName }) : savedText,
           cancelledCount > 0 && t('closures.impact.cancelled', { count: cancelledCount }),
           keptCount > 0 && t('closures.impact.kept', { count: keptCount }),
         ),
       );
-      onAdded();
+      onSaved();
     },
   });
 

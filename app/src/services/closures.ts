@@ -40,6 +40,12 @@ export function createClosure(
   return reloadAfterWrite(request.buildingId, write);
 }
 
+export function updateClosure(
+  request: RequestInput<'updateClosure'>,
+): Promise<ResponseBody<'updateClosure'>> {
+  return reloadAfterWrite(request.buildingId, callApi('updateClosure', request));
+}
+
 /** Returns the number of cancelled bookings. */
 export async function cancelClosureBookings({ id, buildingId }: Closure): Promise<number> {
   const write = callApi('cancelClosureBookings', { buildingId, closureId: id });

@@ -12,6 +12,10 @@ import { formatDate, formatLaterTime, formatTime } from './format-time';
 import { formatFloor } from './resource-text';
 import { joinDetails } from './text';
 
+export function getClosureKind({ reason, heldFor }: Closure): 'closure' | 'hold' {
+  return heldFor || reason === 'member' || reason === 'visitor' ? 'hold' : 'closure';
+}
+
 export function formatClosureScope({ resource, floor }: Closure): string {
   if (resource) return resource.name;
   return floor === null ? t('closures.wholeBuilding') : formatFloor({ floor });

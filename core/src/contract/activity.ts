@@ -27,7 +27,13 @@ export const SUBJECT_BY_ACTION = {
   resources_created: 'resources',
   resources_imported: 'resources',
   closure_created: 'resources',
+  closure_updated: 'resources',
   closure_ended: 'resources',
+  closure_removed: 'resources',
+  hold_created: 'resources',
+  hold_updated: 'resources',
+  hold_ended: 'resources',
+  hold_removed: 'resources',
 } as const satisfies Record<string, ActivitySubject>;
 export type ActivityAction = keyof typeof SUBJECT_BY_ACTION;
 
@@ -36,10 +42,12 @@ const isoRangeSchema = z.object({ start: z.string(), end: z.string() });
 /** Never a person's name, or text that a person wrote about a booking. */
 const activityFactsSchema = z.object({
   range: isoRangeSchema.optional(),
-  /** The time of a booking before it was moved. */
+  /** The time of a booking before it was moved, or of a closure before it was changed. */
   previousRange: isoRangeSchema.optional(),
   /** The floor that a closure covers. */
   floor: z.string().optional(),
+  /** Set on a hold that has no member. */
+  isForVisitor: z.literal(true).optional(),
   /** The number of resources that a numbered run or an import saved. */
   count: z.int().optional(),
 });

@@ -86,6 +86,15 @@ export type ClosureImpact = z.input<typeof closureImpactSchema>;
 
 const closureKeySchema = buildingScopeSchema.extend({ closureId: idSchema });
 
+const closureDetailFields = {
+  reason: closureReasonSchema,
+  note: closureNoteSchema.default(''),
+  /** Cancels the affected bookings that have not started. Either way, owners are notified. */
+  cancelBookings: z.boolean().default(false),
+};
+
+const savedClosureSchema = closureSchema.extend({ cancelledCount: z.int(), keptCount: z.int() });
+
 export const closureEndpoints = {
   listClosures: {
     summary: 'Lists the closures between `start` (by default now) and `end`, earliest first.',
@@ -115,15 +124,23 @@ export const closureEndpoints = {
     path: '/buildings/:buildingId/closures',
     status: 201,
     access: 'manager',
-    input: closureTargetSchema.safeExtend({
-      id: idSchema.optional(),
-      reason: closureReasonSchema,
-      note: closureNoteSchema.default(''),
-      /** Cancels the affected bookings that have not started. Either way, owners are notified. */
-      cancelBookings: z.boolean().default(false),
-    }),
-    output: closureSchema.extend({ cancelledCount: z.int(), keptCount: z.int() }),
+    input: closureTargetSchema.safeExtend({ id: idSchema.optional(), ...closureDetailFields }),
+    output: savedClosureSchema,
     errors: ['not_found', 'off_grid', 'in_the_past', 'hold_conflict', 'id_conflict'],
+  },
+  updateClosure: {
+    summary: 'Replaces the period, reason and note of a closure. Its scope and its member stay.',
+    method: 'PUT',
+    path: '/buildings/:buildingId/closures/:closureId',
+    access: 'manager',
+    input: closureKeySchema
+      .extend({ start: instantSchema, end: instantSchema, ...closureDetailFields })
+      .refine(({ start, end }) => start < end, {
+        path: ['end'],
+        error: 'Expected end after start',
+      }),
+    output: savedClosureSchema,
+    errors: ['not_found', 'closure_ended', 'off_grid', 'in_the_past', 'hold_conflict'],
   },
   cancelClosureBookings: {
     summary: 'Cancels the bookings that a closure affects and that have not started.',

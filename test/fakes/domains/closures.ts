@@ -58,6 +58,25 @@ function getClosure(context: FakeContext, { buildingId, closureId }: ParsedInput
   return closure;
 }
 
+function saveClosure(
+  context: FakeContext,
+  caller: MemberCaller,
+  closure: StoredClosure,
+  cancelBookings: boolean,
+) {
+  const { buildingId } = caller;
+  const cancellableCount = cancelBookings ? listUpcomingBookings(context, closure).length : 0;
+  const keptCount = listAffectedBookings(context, closure).length - cancellableCount;
+  if (closure.heldForUserId && keptCount > 0) {
+    throw new ApiError('hold_conflict', `Another member has booked ${closure.resourceId}`);
+  }
+
+  getClosures(context).set(closure.id, closure);
+  const cancelledCount = cancelBookings ? cancelAffectedBookings(context, closure) : 0;
+  context.publishEvent({ buildingId }, 'closures:changed', { buildingId });
+  return { ...serializeClosure(context, caller, closure), cancelledCount, keptCount };
+}
+
 export const fakeClosureHandlers: FakeHandlers<typeof closureEndpoints> = {
   listClosures: (context, caller, { start = context.clock.now(), end, ...page }) => {
     const closures = listClosures(context, caller.buildingId)
@@ -81,19 +100,12 @@ export const fakeClosureHandlers: FakeHandlers<typeof closureEndpoints> = {
     return { bookings, upcomingCount, startedCount: bookings.length - upcomingCount };
   },
 
-  createClosure: (context, caller, { id = randomUUID(), cancelBookings, ...fields }) => {
-    const { buildingId } = caller;
-    const closure = { id, ...fields };
-    const cancellableCount = cancelBookings ? listUpcomingBookings(context, closure).length : 0;
-    const keptCount = listAffectedBookings(context, closure).length - cancellableCount;
-    if (closure.heldForUserId && keptCount > 0) {
-      throw new ApiError('hold_conflict', `Another member has booked ${closure.resourceId}`);
-    }
+  createClosure: (context, caller, { id = randomUUID(), cancelBookings, ...fields }) =>
+    saveClosure(context, caller, { id, ...fields }, cancelBookings),
 
-    getClosures(context).set(id, closure);
-    const cancelledCount = cancelBookings ? cancelAffectedBookings(context, closure) : 0;
-    context.publishEvent({ buildingId }, 'closures:changed', { buildingId });
-    return { ...serializeClosure(context, caller, closure), cancelledCount, keptCount };
+  updateClosure: (context, caller, { buildingId, closureId, cancelBookings, ...changes }) => {
+    const closure = { ...getClosure(context, { buildingId, closureId }), ...changes };
+    return saveClosure(context, caller, closure, cancelBookings);
   },
 
   cancelClosureBookings: (context, _caller, key) => ({

@@ -1,7 +1,8 @@
-import { getEarliestStart, hasStarted } from '@lintel/core/rules/booking-rules';
+import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ClosurePrefill } from '../../hooks/useClosureForm';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
 import type { MemberBooking } from '../../utils/board-rows';
@@ -17,6 +18,7 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CancelMemberBookingSheet } from './CancelMemberBookingSheet';
+import { GiveSpaceButton } from './GiveSpaceButton';
 import { MoveMemberBookingSheet } from './MoveMemberBookingSheet';
 
 /** What a manager sees of someone's booking, and can do with it. */
@@ -24,20 +26,15 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const now = useNow();
-  const [action, setAction] = useState<'move' | 'cancel' | 'hold'>();
+  const [action, setAction] = useState<'move' | 'cancel'>();
+  const [holdPrefill, setHoldPrefill] = useState<ClosurePrefill>();
   const { booking, onClose } = props;
   const { resource, userId, ownerName, title, plate, end } = booking;
   const isRunningParking = resource.type === 'parking' && hasStarted(booking, now) && now < end;
 
   if (action === 'move') return <MoveMemberBookingSheet {...props} />;
   if (action === 'cancel') return <CancelMemberBookingSheet {...props} />;
-  if (action === 'hold' && userId) {
-    const prefill = {
-      heldFor: { id: userId, displayName: ownerName },
-      period: { start: getEarliestStart(now), end },
-    };
-    return <ClosureFormSheet prefill={prefill} onClose={onClose} />;
-  }
+  if (holdPrefill) return <ClosureFormSheet prefill={holdPrefill} onClose={onClose} />;
   return (
     <Sheet
       leading={<Avatar name={ownerName} />}
@@ -65,10 +62,11 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
         )}
       </RowGroup>
       {isRunningParking && userId !== null && (
-        <Button
-          variant="outline"
-          label={t('board.giveAnotherSpace')}
-          onPress={() => setAction('hold')}
+        <GiveSpaceButton
+          booking={booking}
+          onPress={(proposal) =>
+            setHoldPrefill({ ...proposal, heldFor: { id: userId, displayName: ownerName } })
+          }
         />
       )}
       {hasStarted(booking, now) ? (

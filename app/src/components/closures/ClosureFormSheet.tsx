@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClosureForm, type ClosurePrefill } from '../../hooks/useClosureForm';
+import { useClosureForm, type ClosureFormOptions } from '../../hooks/useClosureForm';
+import { formatClosureScope, getClosureKind } from '../../utils/closure-text';
+import { joinDetails } from '../../utils/text';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
@@ -15,36 +18,62 @@ import { ScopeFields } from './ScopeFields';
 
 const BOOKING_ACTIONS = ['keep', 'cancel'] as const;
 
-interface ClosureFormSheetProps {
-  prefill?: ClosurePrefill;
+interface ClosureFormSheetProps extends ClosureFormOptions {
   onClose(): void;
 }
 
-export function ClosureFormSheet({ prefill = {}, onClose }: ClosureFormSheetProps): ReactNode {
+export function ClosureFormSheet({ closure, prefill, onClose }: ClosureFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useClosureForm(prefill, onClose);
+  const form = useClosureForm({ closure, prefill }, onClose);
   const { impactQuery, cancelCount } = form;
   const { period, reason, bookingAction } = form.values;
   const isHold = reason === 'member';
+  const hasFixedMember = Boolean((closure ?? prefill)?.heldFor);
   const hasUpcomingBookings = Boolean(impactQuery?.data?.upcomingCount);
   const isImpactShown = !impactQuery || (impactQuery.isSuccess && !impactQuery.isPlaceholderData);
+  const texts = closure
+    ? {
+        title: t(`closures.actions.${getClosureKind(closure)}.edit`),
+        subtitle: joinDetails(formatClosureScope(closure), closure.heldFor?.displayName),
+        submit: t('closures.form.save'),
+        submitAndCancel: t('closures.form.saveAndCancel', { count: cancelCount }),
+      }
+    : {
+        title: prefill?.heldFor
+          ? t('closures.form.holdFor', { name: prefill.heldFor.displayName })
+          : t(isHold ? 'closures.form.holdTitle' : 'closures.add'),
+        subtitle: t(isHold ? 'closures.form.holdSubtitle' : 'closures.form.subtitle'),
+        submit: t(isHold ? 'closures.form.hold' : 'closures.add'),
+        submitAndCancel: t(
+          isHold ? 'closures.form.holdAndCancel' : 'closures.form.closeAndCancel',
+          {
+            count: cancelCount,
+          },
+        ),
+      };
 
   return (
     <Sheet
       leading={<ClosureIcon reason={reason} />}
-      title={t(isHold ? 'closures.form.holdTitle' : 'closures.add')}
-      subtitle={t(isHold ? 'closures.form.holdSubtitle' : 'closures.form.subtitle')}
+      title={texts.title}
+      subtitle={texts.subtitle}
       hasUnsavedChanges={form.isDirty}
       onClose={onClose}
     >
       <Column gap="sm">
-        <ScopeFields form={form} />
+        {!closure && <ScopeFields form={form} isResourceOnly={hasFixedMember} />}
         <PeriodFields
           period={period}
           onChange={(nextPeriod) => form.setValue('period', nextPeriod, { shouldDirty: true })}
         />
       </Column>
-      <ReasonFields form={form} />
+      {!hasFixedMember && <ReasonFields form={form} allowsMember={!closure} />}
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('closures.form.note')}
+        hint={t('closures.form.noteHint')}
+      />
       {impactQuery && <AffectedBookings query={impactQuery} />}
       {hasUpcomingBookings && (
         <Column gap="sm">
@@ -63,11 +92,7 @@ export function ClosureFormSheet({ prefill = {}, onClose }: ClosureFormSheetProp
       <Banner tone="danger" text={form.errorMessage} />
       <Button
         variant={cancelCount > 0 ? 'danger' : 'primary'}
-        label={
-          cancelCount > 0
-            ? t('closures.form.closeAndCancel', { count: cancelCount })
-            : t(isHold ? 'closures.form.hold' : 'closures.add')
-        }
+        label={cancelCount > 0 ? texts.submitAndCancel : texts.submit}
         // Nothing is cancelled before the manager has seen how many bookings that is.
         disabled={bookingAction === 'cancel' && !isImpactShown}
         isBusy={form.isSubmitting}

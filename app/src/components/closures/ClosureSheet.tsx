@@ -11,6 +11,7 @@ import {
   formatClosurePeriod,
   formatClosureReason,
   formatClosureScope,
+  getClosureKind,
 } from '../../utils/closure-text';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -18,6 +19,7 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AffectedBookings } from './AffectedBookings';
+import { ClosureFormSheet } from './ClosureFormSheet';
 import { ClosureIcon } from './ClosureIcon';
 
 interface ClosureSheetProps {
@@ -25,21 +27,23 @@ interface ClosureSheetProps {
   onClose(): void;
 }
 
-/** A manager's view of a closure: the bookings that still overlap it, and the way to end it. */
+/** A manager's view of a closure: the bookings that still overlap it, and ways to edit or end it. */
 export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const now = useNow();
   const [question, setQuestion] = useState<'end' | 'cancelBookings'>();
+  const [isEditing, setIsEditing] = useState(false);
   const { buildingId, resourceId, floor, start, end, heldFor } = closure;
   const target = { buildingId, resourceId, floor, start, end, heldForUserId: heldFor?.id };
   const impactQuery = useClosureImpact(buildingId, target);
   const count = impactQuery.data?.upcomingCount ?? 0;
   const state = getClosureState(closure, now);
+  const kind = getClosureKind(closure);
 
   const ending = useAction(async () => {
     await endClosure(closure);
-    showToast(t(`closures.end.${state}.done`));
+    showToast(t(`closures.actions.${kind}.${state}.done`));
     onClose();
   });
   const cancellation = useAction(async () => {
@@ -47,6 +51,7 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
     setQuestion(undefined);
   });
 
+  if (isEditing) return <ClosureFormSheet closure={closure} onClose={onClose} />;
   return (
     <Sheet
       leading={<ClosureIcon reason={closure.reason} />}
@@ -59,6 +64,7 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
         <>
           <AffectedBookings query={impactQuery} />
           <Column gap="sm">
+            <Button label={t(`closures.actions.${kind}.edit`)} onPress={() => setIsEditing(true)} />
             {count > 0 && (
               <Button
                 variant="dangerOutline"
@@ -68,7 +74,7 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
             )}
             <Button
               variant="outline"
-              label={t(`closures.end.${state}.label`)}
+              label={t(`closures.actions.${kind}.${state}.label`)}
               onPress={() => setQuestion('end')}
             />
           </Column>
@@ -87,10 +93,10 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
       )}
       {question === 'end' && (
         <ConfirmSheet
-          title={t(`closures.end.${state}.title`)}
-          message={t('closures.end.message')}
-          confirmLabel={t(`closures.end.${state}.label`)}
-          cancelLabel={t('closures.end.keep')}
+          title={t(`closures.actions.${kind}.${state}.title`)}
+          message={t('closures.actions.endMessage')}
+          confirmLabel={t(`closures.actions.${kind}.${state}.label`)}
+          cancelLabel={t(`closures.actions.${kind}.keep`)}
           isBusy={ending.isPending}
           onConfirm={ending.run}
           onClose={() => setQuestion(undefined)}

@@ -5,15 +5,20 @@ import type { ClosureForm } from '../../hooks/useClosureForm';
 import { MemberPicker } from '../board/MemberPicker';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FormChoiceField } from '../ui/FormChoiceField';
-import { FormTextField } from '../ui/FormTextField';
 import { SheetField } from '../ui/SheetField';
 import { Text } from '../ui/Text';
 
-export function ReasonFields({ form }: { form: ClosureForm }): ReactNode {
+interface ReasonFieldsProps {
+  form: ClosureForm;
+  /** Whether the closure can become a hold for a member. */
+  allowsMember: boolean;
+}
+
+export function ReasonFields({ form, allowsMember }: ReasonFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { scope, reason } = form.values;
   const reasonOptions = CLOSURE_REASONS.filter(
-    (value) => value !== 'member' || scope === 'resource',
+    (value) => value !== 'member' || (allowsMember && scope === 'resource'),
   ).map((value) => ({ value, label: t(`closures.form.reasons.${value}`) }));
 
   return (
@@ -51,12 +56,6 @@ export function ReasonFields({ form }: { form: ClosureForm }): ReactNode {
           )}
         </FormChoiceField>
       )}
-      <FormTextField
-        form={form}
-        name="note"
-        label={t('closures.form.note')}
-        hint={t('closures.form.noteHint')}
-      />
     </>
   );
 }

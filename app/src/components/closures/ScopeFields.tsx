@@ -66,8 +66,13 @@ function ResourceSearch({ values, onChange }: ResourceSearchProps): ReactNode {
   );
 }
 
+interface ScopeFieldsProps {
+  form: ClosureForm;
+  isResourceOnly: boolean;
+}
+
 /** Picks what to close: one resource, one floor or the building. */
-export function ScopeFields({ form }: { form: ClosureForm }): ReactNode {
+export function ScopeFields({ form, isResourceOnly }: ScopeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { data: resources = [] } = useResources(useBuilding().id);
   const { scope, reason } = form.values;
@@ -82,12 +87,14 @@ export function ScopeFields({ form }: { form: ClosureForm }): ReactNode {
 
   return (
     <Column gap="sm">
-      <SegmentedControl
-        label={t('closures.form.scope')}
-        options={scopes.map((value) => ({ value, label: t(`closures.form.scopes.${value}`) }))}
-        value={scope}
-        onChange={changeScope}
-      />
+      {!isResourceOnly && (
+        <SegmentedControl
+          label={t('closures.form.scope')}
+          options={scopes.map((value) => ({ value, label: t(`closures.form.scopes.${value}`) }))}
+          value={scope}
+          onChange={changeScope}
+        />
+      )}
       {scope === 'resource' && (
         <FormChoiceField
           form={form}

@@ -19,6 +19,7 @@ export const closures = {
   form: {
     subtitle: 'Nobody can book it during that time.',
     holdTitle: 'Hold for a member',
+    holdFor: 'Hold for {{name}}',
     holdSubtitle: 'It is theirs alone during that time.',
     scope: 'What to close',
     scopes: { resource: 'One place', floor: 'A floor', building: 'Building' },
@@ -52,7 +53,13 @@ export const closures = {
     hold: 'Hold it',
     closeAndCancel_one: 'Close and cancel {{count}} booking',
     closeAndCancel_other: 'Close and cancel {{count}} bookings',
+    holdAndCancel_one: 'Hold and cancel {{count}} booking',
+    holdAndCancel_other: 'Hold and cancel {{count}} bookings',
     added: 'Closure added',
+    save: 'Save changes',
+    saveAndCancel_one: 'Save and cancel {{count}} booking',
+    saveAndCancel_other: 'Save and cancel {{count}} bookings',
+    updated: 'Closure saved',
   },
   impact: {
     title_one: '{{count}} booking affected',
@@ -79,16 +86,26 @@ export const closures = {
     kept_one: '{{count}} booking stays',
     kept_other: '{{count}} bookings stay',
   },
-  end: {
-    running: { label: 'End now', title: 'End this closure now?', done: 'Closure ended' },
-    upcoming: { label: 'Remove closure', title: 'Remove this closure?', done: 'Closure removed' },
-    message: 'Anyone can book that time again. Parking goes to the waiting list first.',
-    keep: 'Keep closure',
+  actions: {
+    closure: {
+      edit: 'Edit closure',
+      running: { label: 'End now', title: 'End this closure now?', done: 'Closure ended' },
+      upcoming: { label: 'Remove closure', title: 'Remove this closure?', done: 'Closure removed' },
+      keep: 'Keep closure',
+    },
+    hold: {
+      edit: 'Edit hold',
+      running: { label: 'End now', title: 'End this hold now?', done: 'Hold ended' },
+      upcoming: { label: 'Remove hold', title: 'Remove this hold?', done: 'Hold removed' },
+      keep: 'Keep hold',
+    },
+    endMessage: 'Anyone can book that time again. Parking goes to the waiting list first.',
   },
   booking: { stays: '{{status}} during your booking, which was not cancelled.' },
   hold: {
     title: '{{name}} is held for you',
     status: 'Held for you',
+    noSimilarSpace: 'No similar space is free for the rest of this booking.',
     use: 'Nobody else can book it, so you can simply use it.',
     useInstead: "Use it instead of {{name}}. There's nothing to book.",
     move: 'You have {{name}} booked then. Move here to free it.',
@@ -96,6 +113,7 @@ export const closures = {
 };
 
 export const closureErrors = {
+  closure_ended: "This has already ended, so it can't be changed. Add a new one instead.",
   hold_conflict:
     "It's booked or closed during that time, so it can't be held. Pick another one, or another time.",
   resource_closed: "That's closed at this time",

@@ -43,6 +43,14 @@ export const closureNotificationKinds = {
     },
     getPath: () => 'bookings',
   }),
+  hold_changed: defineNotificationKind<HoldFacts>({
+    category: 'bookings',
+    text: {
+      title: '{{resourceName}} is held for you at a new time',
+      body: '{{actor}} changed when it is set aside. My bookings shows the new time.',
+    },
+    getPath: () => 'bookings',
+  }),
   hold_ended: defineNotificationKind<HoldFacts>({
     category: 'bookings',
     text: {

@@ -5,6 +5,7 @@ import { runBuildingTransaction } from '../bookings/operations/building-transact
 import { cancelAffectedBookings, previewClosure } from './operations/affected-bookings';
 import { createClosure } from './operations/create-closure';
 import { endClosure } from './operations/end-closure';
+import { updateClosure } from './operations/update-closure';
 import { getClosureRow, listClosures } from './queries/closures';
 
 export const closureHandlers: Handlers<ServerContext, typeof closureEndpoints> = {
@@ -15,6 +16,11 @@ export const closureHandlers: Handlers<ServerContext, typeof closureEndpoints> =
   createClosure: (context, caller, input) =>
     runBuildingTransaction(context, caller.buildingId, (transaction) =>
       createClosure(transaction, caller, input),
+    ),
+
+  updateClosure: (context, caller, input) =>
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      updateClosure(transaction, caller, input),
     ),
 
   cancelClosureBookings: (context, caller, { buildingId, closureId }) =>

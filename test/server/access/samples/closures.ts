@@ -25,6 +25,14 @@ export const closureSamples: AccessSamples = {
       return { buildingId, resourceId: room.id, reason: 'repairs', ...PERIOD };
     },
   },
+  updateClosure: {
+    allowed: 'managers',
+    createInput: async (building) => ({
+      ...(await createClosureKey(building)),
+      reason: 'cleaning',
+      ...PERIOD,
+    }),
+  },
   cancelClosureBookings: { allowed: 'managers', createInput: createClosureKey },
   endClosure: { allowed: 'managers', createInput: createClosureKey },
 };

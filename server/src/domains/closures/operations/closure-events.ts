@@ -1,4 +1,5 @@
-import { formatIsoRange } from '@lintel/core/rules/time-ranges';
+import type { ActivityFacts } from '@lintel/core/contract/activity';
+import { formatIsoRange, isSameRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction } from '../../../context';
 import { recordActivity } from '../../activity/operations';
 import type { MembershipKey } from '../../members/queries';
@@ -6,10 +7,10 @@ import { sendNotification } from '../../notifications/operations/send-notificati
 import { getResource } from '../../resources/queries';
 import type { ClosureRow } from '../tables';
 
-/** The member's inbox holds one entry per hold, so `hold_ended` replaces `resource_held`. */
+/** The member's inbox holds one entry per hold, so each notification replaces the last. */
 export async function notifyHeldForMember(
   transaction: BuildingTransaction,
-  kind: 'resource_held' | 'hold_ended',
+  kind: 'resource_held' | 'hold_changed' | 'hold_ended',
   { id, buildingId, resourceId, heldForUserId, start }: ClosureRow,
   actorId: string,
 ): Promise<void> {
@@ -26,12 +27,20 @@ export async function notifyHeldForMember(
   });
 }
 
+/** A closure for a member or a visitor is recorded as a hold. */
 export function recordClosureActivity(
   transaction: BuildingTransaction,
   manager: MembershipKey,
-  action: 'closure_created' | 'closure_ended',
+  change: 'created' | 'updated' | 'ended' | 'removed',
   closure: ClosureRow,
+  previousRange: TimeRange = closure,
 ): Promise<void> {
-  const facts = { floor: closure.floor ?? undefined, range: formatIsoRange(closure) };
-  return recordActivity(transaction, manager, [{ action, resourceId: closure.resourceId, facts }]);
+  const { resourceId, floor, reason, heldForUserId: memberId } = closure;
+  const facts: ActivityFacts = { floor: floor ?? undefined, range: formatIsoRange(closure) };
+  if (!isSameRange(closure, previousRange)) facts.previousRange = formatIsoRange(previousRange);
+  if (reason === 'visitor' && !memberId) facts.isForVisitor = true;
+  const kind = memberId || facts.isForVisitor ? 'hold' : 'closure';
+  return recordActivity(transaction, manager, [
+    { action: `${kind}_${change}`, memberId, resourceId, facts },
+  ]);
 }

@@ -29,10 +29,16 @@ export async function endClosure(
 ): Promise<void> {
   const { buildingId } = manager;
   const closure = await getClosureRow(transaction.db, buildingId, closureId);
-  if (closure.end <= transaction.clock.now()) return;
+  const now = transaction.clock.now();
+  if (closure.end <= now) return;
   await endMatchingClosures(transaction, buildingId, eq(closures.id, closureId));
   await notifyHeldForMember(transaction, 'hold_ended', closure, manager.userId);
-  await recordClosureActivity(transaction, manager, 'closure_ended', closure);
+  await recordClosureActivity(
+    transaction,
+    manager,
+    closure.start > now ? 'removed' : 'ended',
+    closure,
+  );
 }
 
 export function endMemberHolds(
