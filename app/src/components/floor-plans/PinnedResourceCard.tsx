@@ -8,6 +8,7 @@ import { ResourceIcon } from '../resources/ResourceIcon';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ItemSummary } from '../ui/ItemSummary';
+import { usePhoneAnnouncement } from '../ui/usePhoneAnnouncement';
 
 interface PinnedResourceCardProps {
   pinnedResource: PinnedResource;
@@ -17,6 +18,7 @@ interface PinnedResourceCardProps {
 export function PinnedResourceCard({ pinnedResource, onBook }: PinnedResourceCardProps): ReactNode {
   const { t } = useTranslation();
   const { resource, status, statusText, ownBookingId } = pinnedResource;
+  usePhoneAnnouncement(joinDetails(resource.name, statusText));
 
   function renderAction(): ReactNode {
     if (ownBookingId) {

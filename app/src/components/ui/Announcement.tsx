@@ -1,11 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import type { AnnouncementProps } from './announcement-props';
+import { usePhoneAnnouncement } from './usePhoneAnnouncement';
 
 /** Has a screen reader speak `text`, and shows nothing. */
 export function Announcement({ id, text }: AnnouncementProps): ReactNode {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-  }, [id, text]);
+  usePhoneAnnouncement(text, id);
   return null;
 }

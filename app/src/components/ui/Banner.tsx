@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { TextLink, type LinkAction } from './TextLink';
+import { usePhoneAnnouncement } from './usePhoneAnnouncement';
 
 interface BannerProps {
   /** Without text, nothing is rendered. */
@@ -23,6 +24,7 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  usePhoneAnnouncement(tone === 'danger' ? text : undefined);
   if (!text) return null;
   return (
     <Row

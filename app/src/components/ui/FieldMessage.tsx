@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from './Text';
+import { usePhoneAnnouncement } from './usePhoneAnnouncement';
 
 interface FieldMessageProps {
   id?: string;
@@ -9,6 +10,7 @@ interface FieldMessageProps {
 
 /** The line under a field: its error or, without one, its hint. */
 export function FieldMessage({ id, error, hint }: FieldMessageProps): ReactNode {
+  usePhoneAnnouncement(error);
   if (error) {
     return (
       <Text id={id} role="alert" variant="detail" color="danger">

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { useIsCovered } from './overlay/useIsCovered';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { usePhoneAnnouncement } from './usePhoneAnnouncement';
 
 const VISIBLE_DURATION_MS = 4500;
 
@@ -59,8 +60,8 @@ function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
       visibilityTime: VISIBLE_DURATION_MS,
       onHide: dismissToast,
     });
-    AccessibilityInfo.announceForAccessibility(joinDetails(toast.text, toast.detail));
   }, [toast]);
+  usePhoneAnnouncement(joinDetails(toast.text, toast.detail));
   return <Toast config={TOAST_CONFIG} type="none" topOffset={insets.top + spacing.md} />;
 }
 
