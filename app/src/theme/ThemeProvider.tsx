@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { useAppearanceStore } from '../stores/appearance';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -36,6 +36,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const theme = isDark ? darkTheme : lightTheme;
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
+
+  // The system draws the keyboard, the pickers, the share sheet and Android's navigation bar.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

@@ -13,10 +13,10 @@ import { typography } from '../../theme/typography';
 import { reportUnexpectedError } from '../../utils/errors';
 import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
 import { PhotoTiles } from '../media/PhotoTiles';
+import { FieldMessage } from '../ui/FieldMessage';
 import { Icon } from '../ui/Icon';
 import { MessageInput } from '../ui/MessageInput';
 import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface ComposerProps {
@@ -26,7 +26,7 @@ interface ComposerProps {
 
 export function Composer({ scope, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { text, photo } = useDraft(scope);
   const [isFocused, setIsFocused] = useState(false);
@@ -50,9 +50,7 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
     <Column gap="sm">
       {photo && <PhotoTiles sources={[photo]} onRemove={() => replacePhoto(undefined)} />}
       {excessLength > 0 && (
-        <Text role="alert" variant="detail" color="danger">
-          {t('chat.composer.tooLong', { count: excessLength })}
-        </Text>
+        <FieldMessage error={t('chat.composer.tooLong', { count: excessLength })} />
       )}
       <Row gap="sm" align="flex-end">
         <Touchable
@@ -67,7 +65,6 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
             aria-label={t('chat.composer.label')}
             placeholder={t('chat.composer.label')}
             placeholderTextColor={colors.secondary}
-            keyboardAppearance={scheme}
             value={text}
             onChangeText={(newText) => saveDraft(scope, { text: newText })}
             onFocus={() => setIsFocused(true)}

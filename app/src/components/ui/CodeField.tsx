@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 // Long enough for a pasted code with spaces around and between its digits.
 const MAX_CELL_LENGTH = 32;
+// A larger digit does not fit its cell.
+const MAX_FONT_SCALE = 1.4;
 
 interface CodeFieldProps {
   label: string;
@@ -66,6 +68,7 @@ export function CodeField({ label, length, value, onChange, error }: CodeFieldPr
         aria-label={label}
         inputCount={length}
         maxLength={MAX_CELL_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoFocus
         autoComplete="one-time-code"
         keyboardType="number-pad"
@@ -91,6 +94,7 @@ const useStyles = defineStyles(({ colors }) => ({
     minWidth: 0,
     height: sizes.control,
     margin: 0,
+    padding: 0,
     borderWidth: 1,
     borderBottomWidth: 1,
     borderRadius: radii.control,

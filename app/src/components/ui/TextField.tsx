@@ -1,15 +1,15 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 import { TextLink, type LinkAction } from './TextLink';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -23,7 +23,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The height of an empty multiline field. */
   minLineCount?: number;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -41,7 +40,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
@@ -60,8 +58,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? messageId : undefined}
-          placeholderTextColor={colors.secondary}
-          keyboardAppearance={scheme}
+          // Phones ignore `aria-invalid` and `aria-describedby`.
+          accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={[
             styles.input,

@@ -1,18 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { sizes, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
 import { useTileStyles } from './FieldTile';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
 /** A text input in the shape of a `FieldTile`, for an optional value in a row of pickers. */
 export function TextTile({
   label,
   ...inputProps
 }: { label: string } & Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'>): ReactNode {
-  const { colors, scheme } = useTheme();
   const tileStyles = useTileStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -23,8 +22,6 @@ export function TextTile({
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.secondary}
-        keyboardAppearance={scheme}
         style={styles.input}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
