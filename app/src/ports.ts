@@ -70,6 +70,8 @@ export interface Ports {
   pushGateway?: PushGateway;
   /** Reports the current state, then every change. */
   watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Has the browser's Back call `listener` instead. Android's modals get Back by themselves. */
+  interceptBack?(listener: () => void): Unsubscribe;
   /** Formats in the device's locale. */
   createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat;
   reportError(error: unknown): void;

@@ -3,6 +3,7 @@ import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
 import { createCommonPorts } from '../common-ports';
 import { describeBrowser } from './device';
 import { browserFileStore } from './file-store';
+import { interceptBack } from './intercept-back';
 
 /** After a reload, the refresh cookie yields a new access token. */
 function createMemoryTokenStore(): TokenStore {
@@ -43,6 +44,7 @@ export function createBrowserPorts(apiUrl: string): Ports {
     tabStorage,
     fileStore: browserFileStore,
     device: describeBrowser(),
+    interceptBack: 'navigation' in window ? interceptBack : undefined,
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
   };
 }

@@ -1,0 +1,36 @@
+import type { Unsubscribe } from '../../ports';
+
+function getCurrentIndex(): number {
+  return navigation.currentEntry?.index ?? 0;
+}
+
+/** A Back that leaves the document cannot be cancelled, so its first entry gets a duplicate. */
+function duplicateFirstEntry(): void {
+  const firstIndex = getCurrentIndex();
+  if (navigation.entries()[firstIndex - 1]?.sameDocument) return;
+  // React Navigation identifies an entry by its state, so it takes the two for one.
+  history.pushState(history.state, '');
+
+  function skipFirstEntry(): void {
+    if (getCurrentIndex() !== firstIndex) return;
+    window.removeEventListener('popstate', skipFirstEntry);
+    history.back();
+  }
+  window.addEventListener('popstate', skipFirstEntry);
+}
+
+/** Uses the Navigation API, which lets a page cancel one Back per interaction of the user. */
+export function interceptBack(listener: () => void): Unsubscribe {
+  function cancelBack(event: NavigateEvent): void {
+    const isBack =
+      event.navigationType === 'traverse' && event.destination.index < getCurrentIndex();
+    // React Navigation also traverses the history, after it has closed a screen.
+    if (!isBack || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    listener();
+  }
+
+  duplicateFirstEntry();
+  navigation.addEventListener('navigate', cancelBack);
+  return () => navigation.removeEventListener('navigate', cancelBack);
+}
