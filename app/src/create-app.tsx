@@ -5,16 +5,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { PortalHost } from './components/ui/overlay/Portal';
 import { ToastHost } from './components/ui/ToastHost';
 import { useAppStartup } from './hooks/useAppStartup';
 import { initializeI18n } from './i18n/initialize';
 import { AppNavigation } from './navigation/AppNavigation';
+import { useRouteAccess } from './navigation/useRouteAccess';
 import { installPorts, type Ports } from './ports';
 import { queryClient } from './services/client/query-client';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 function App(): ReactNode {
   const isReady = useAppStartup();
+  const { resetKey } = useRouteAccess();
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
@@ -23,7 +26,9 @@ function App(): ReactNode {
           <ThemeProvider>
             <ErrorBoundary>
               <QueryClientProvider client={queryClient}>
-                <AppNavigation />
+                <PortalHost resetKey={resetKey}>
+                  <AppNavigation />
+                </PortalHost>
               </QueryClientProvider>
             </ErrorBoundary>
             <ToastHost />

@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createResponseDelay } from '../fakes/network';
 import { createBuilding } from '../support/factories';
@@ -145,6 +146,42 @@ test('keeps the title when Confirm fails offline', async () => {
   await pressButton('Confirm');
 
   expect(await listBookings()).toMatchObject([{ title: 'Design review' }]);
+});
+
+test('has the screen reader speak a failure', async () => {
+  const { device } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+  await setOnline(device, false);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  await pressButton('Confirm');
+
+  expect(announce.mock.calls).toEqual([["You're offline", { queue: true }]]);
+});
+
+test('Back asks before it discards a title, and iOS presents no native modal for that', async () => {
+  await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+  await fillField('Title (optional)', 'Design review');
+
+  const backEvent = Platform.OS === 'android' ? 'requestClose' : 'accessibilityEscape';
+  await fireEventAsync(await findButton(/^Confirm$/), backEvent);
+
+  expect(await findButton(/^Keep editing$/)).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 2 : 0);
+});
+
+test('closes Confirm when the membership ends', async () => {
+  const { buildingId, manager, employee } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+
+  await manager.call('updateMember', { buildingId, userId: employee.id, status: 'removed' });
+
+  expect(await screen.findByText(/no longer/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
 });
 
 test('changes the time and the room of a booking', async () => {

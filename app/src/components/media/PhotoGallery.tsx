@@ -1,16 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Gallery, { type GalleryRef, type RenderItemInfo } from 'react-native-awesome-gallery';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getImageKey, type ImageSource } from '../../services/media';
 import { darkColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';
+import { ModalWindow } from '../ui/overlay/ModalWindow';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
+import { usePhoneAnnouncement } from '../ui/usePhoneAnnouncement';
 import { MagnifiedView } from './MagnifiedView';
 import { MediaImage } from './MediaImage';
 
@@ -59,6 +60,8 @@ export function PhotoGallery({
   const [scale, setScale] = useState(1);
   const imageLabel = label ?? t('media.photo');
   const currentSource = sources[index];
+  const position = t('media.gallery.position', { number: index + 1, total: sources.length });
+  usePhoneAnnouncement(sources.length > 1 ? position : undefined);
 
   function showImage(nextIndex: number): void {
     galleryRef.current?.setIndex(nextIndex);
@@ -71,16 +74,9 @@ export function PhotoGallery({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={imageLabel}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={imageLabel} onClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.page}>
+      <View style={styles.page}>
         {/* The gallery zooms by gesture only, so the zoom buttons use a view of their own. */}
         {scale > 1 && currentSource ? (
           <MagnifiedView scale={scale}>
@@ -123,10 +119,8 @@ export function PhotoGallery({
                 disabled={index === 0}
                 onPress={() => showImage(index - 1)}
               />
-              <View aria-live="polite">
-                <Pill
-                  label={t('media.gallery.position', { number: index + 1, total: sources.length })}
-                />
+              <View role="status">
+                <Pill label={position} />
               </View>
               <IconButton
                 icon="chevron-forward"
@@ -137,8 +131,8 @@ export function PhotoGallery({
             </Row>
           )}
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalWindow>
   );
 }
 

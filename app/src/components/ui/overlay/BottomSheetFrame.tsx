@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../../theme/define-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import { useFocusedFieldReveal } from './useFocusedFieldReveal';
 
 const ANIMATION = { duration: 220 };
 
@@ -24,6 +25,7 @@ export function BottomSheetFrame({
 }: PropsWithChildren<BottomSheetFrameProps>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
   return (
     <View style={styles.container}>
       <BottomSheet
@@ -45,8 +47,15 @@ export function BottomSheetFrame({
         onClose={onClose}
         style={styles.sheet}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+        >
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          >
             {children}
           </View>
         </BottomSheetScrollView>

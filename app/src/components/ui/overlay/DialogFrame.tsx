@@ -1,15 +1,25 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../../theme/define-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import { useFocusedFieldReveal } from './useFocusedFieldReveal';
 
 export function DialogFrame({ children }: PropsWithChildren): ReactNode {
   const styles = useDialogStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingVertical: Math.max(top, bottom, spacing.xxl) }]}>
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+        >
+          <View ref={contentRef} style={styles.content}>
+            {children}
+          </View>
         </ScrollView>
       </View>
     </View>

@@ -1,47 +1,31 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../../theme/define-styles';
-import { ToastRegion } from '../ToastHost';
-import { useIsCovered } from './useIsCovered';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
-interface ModalLayerProps extends PropsWithChildren {
-  label: string;
-  onShow?(): void;
-  onClose(): void;
-}
-
-/** Puts `children` over a backdrop. `Modal` provides the focus trap, Escape and Android's Back. */
-export function ModalLayer({ label, onShow, onClose, children }: ModalLayerProps): ReactNode {
+/** Puts `children` over a backdrop, clear of the keyboard. */
+export function ModalLayer({ children, ...windowProps }: ModalWindowProps): ReactNode {
   const styles = useStyles();
-  const isCovered = useIsCovered();
+  const { left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      // Phones hide a covered modal from screen readers by themselves.
-      aria-hidden={Platform.OS === 'web' && isCovered}
-      onShow={onShow}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        {/* Takes the first focus: focusing a control of the sliding sheet would scroll the page. */}
-        <View
-          tabIndex={-1}
-          style={styles.backdrop}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          {children}
-        </KeyboardAvoidingView>
-        <ToastRegion isCovered={isCovered} />
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalWindow {...windowProps}>
+      {/* Takes the first focus: focusing a control of the sliding sheet would scroll the page. */}
+      <View
+        tabIndex={-1}
+        style={styles.backdrop}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={windowProps.onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.container, { paddingLeft: left, paddingRight: right }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </ModalWindow>
   );
 }
 

@@ -1,10 +1,10 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { usePhoneAnnouncement } from '../usePhoneAnnouncement';
 import { BottomSheetFrame } from './BottomSheetFrame';
 import { DialogFrame } from './DialogFrame';
 import { ModalLayer } from './ModalLayer';
@@ -26,12 +26,9 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = use(NavigationContext);
   // Fixed while open: another frame would remount the content, which loses its state and focus.
   const [isBottomSheet] = useState(useLayout().isCompact);
-
-  // A screen stays mounted behind the next one, which its modal would cover.
-  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+  usePhoneAnnouncement(title);
 
   const content = (
     <Column gap="lg">
