@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { PhotoField } from '@lintel/app/src/components/media/PhotoField';
+import { PortalHost } from '@lintel/app/src/components/ui/overlay/Portal';
 import { initializeI18n } from '@lintel/app/src/i18n/initialize';
 import { installPorts } from '@lintel/app/src/ports';
 import { defineLocalFile, downloadFile, exportFile } from '@lintel/app/src/services/files';
@@ -62,6 +63,16 @@ describe('the profile', () => {
     mockPhotoPicker();
 
     await pickProfilePhoto(sourceLabel);
+
+    const { photoUrl } = await user.call('getProfile', {});
+    expect(readDisplayedImage()).toBe(`thumbnail of ${getMediaId(photoUrl!)}`);
+  });
+
+  test('offers the photo during whose capture Android ended the app', async () => {
+    const { user } = await openMore();
+    mockPhotoPicker({ wasInterrupted: true });
+
+    await pickProfilePhoto('Use the photo from just now');
 
     const { photoUrl } = await user.call('getProfile', {});
     expect(readDisplayedImage()).toBe(`thumbnail of ${getMediaId(photoUrl!)}`);
@@ -185,7 +196,9 @@ describe('the photo field of a form', () => {
     await renderAsync(
       <ThemeProvider>
         <QueryClientProvider client={new QueryClient()}>
-          <PhotoForm />
+          <PortalHost resetKey="test">
+            <PhotoForm />
+          </PortalHost>
         </QueryClientProvider>
       </ThemeProvider>,
     );

@@ -2,6 +2,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import { MAX_PHOTO_SIDE_PIXELS, MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -21,6 +22,11 @@ interface Size {
 }
 
 export type LocalPhoto = LocalFile & Size;
+
+interface PickOptions {
+  buildingId: string | null;
+  maxCount: number;
+}
 
 /** Tried in order until the photo is within the upload limit. */
 const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3, 0.1];
@@ -84,18 +90,28 @@ export async function requestPhotoAccess(source: PhotoSource): Promise<boolean> 
 }
 
 /** Returns reduced copies in the file store, which the caller deletes; none if the user cancels. */
-export async function pickPhotos(
-  source: PhotoSource,
-  { buildingId, maxCount }: { buildingId: string | null; maxCount: number },
-): Promise<LocalPhoto[]> {
+export async function pickPhotos(source: PhotoSource, options: PickOptions): Promise<LocalPhoto[]> {
   const { assets } = await (source === 'camera'
     ? launchCameraAsync({ mediaTypes: 'images' })
     : launchImageLibraryAsync({
         mediaTypes: 'images',
-        allowsMultipleSelection: maxCount > 1,
-        selectionLimit: maxCount,
+        allowsMultipleSelection: options.maxCount > 1,
+        selectionLimit: options.maxCount,
       }));
-  if (!assets) return [];
+  return storePhotos(assets ?? [], options);
+}
+
+/** Returns, once, the result of a picker during which Android ended the app to free memory. */
+export async function takeInterruptedPick(): Promise<ImagePickerAsset[] | null> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? result.assets : null;
+}
+
+/** Moves reduced copies of `assets` into the file store. */
+export async function storePhotos(
+  assets: ImagePickerAsset[],
+  { buildingId, maxCount }: PickOptions,
+): Promise<LocalPhoto[]> {
   // Browsers and older Android pickers ignore `selectionLimit`.
   if (assets.length > maxCount) {
     showToast(t('media.picker.overLimit', { count: maxCount }), { tone: 'info' });

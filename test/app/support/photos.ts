@@ -9,6 +9,8 @@ interface Size {
 
 interface PickerOptions {
   isGranted?: boolean;
+  /** A result from before the app's restart is pending. */
+  wasInterrupted?: boolean;
   photoCount?: number;
   /** The size of each photo after its EXIF rotation. */
   uprightSize?: Size;
@@ -45,6 +47,7 @@ function createManipulatorContext(uprightSize: Size, fullQualityBytes: number) {
 /** Stands in for the native camera, photo library and image editor. */
 export function mockPhotoPicker({
   isGranted = true,
+  wasInterrupted = false,
   photoCount = 1,
   uprightSize = { width: 3024, height: 4032 },
   reportedSize = uprightSize,
@@ -61,6 +64,7 @@ export function mockPhotoPicker({
   Object.assign(jest.requireActual<object>('expo-image-picker'), {
     requestCameraPermissionsAsync: requestPermission,
     requestMediaLibraryPermissionsAsync: requestPermission,
+    getPendingResultAsync: async () => (wasInterrupted ? launchPicker() : null),
     launchCameraAsync: launchPicker,
     launchImageLibraryAsync: launchPicker,
   });

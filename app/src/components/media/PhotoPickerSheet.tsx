@@ -1,13 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useAction } from '../../hooks/useAction';
 import {
   pickPhotos,
   requestPhotoAccess,
+  storePhotos,
+  takeInterruptedPick,
   type LocalPhoto,
   type PhotoSource,
 } from '../../services/photo-picker';
+import { reportUnexpectedError } from '../../utils/errors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -28,7 +33,7 @@ interface PhotoPickerSheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Stays open under the system's picker: iOS cannot present one from a modal that is closing. */
+/** Stays open under the system's picker, to show a denial or a failure. */
 export function PhotoPickerSheet({
   title,
   buildingId,
@@ -39,17 +44,27 @@ export function PhotoPickerSheet({
 }: PhotoPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const [interruptedPick, setInterruptedPick] = useState<ImagePickerAsset[] | null>(null);
 
-  async function pickFromSource(source: PhotoSource): Promise<void> {
-    const isGranted = await requestPhotoAccess(source);
-    setDeniedSource(isGranted ? null : source);
-    if (!isGranted) return;
-    const [firstPhoto, ...otherPhotos] = await pickPhotos(source, { buildingId, maxCount });
+  useEffect(() => {
+    takeInterruptedPick().then(setInterruptedPick, reportUnexpectedError);
+  }, []);
+
+  function acceptPhotos([firstPhoto, ...otherPhotos]: LocalPhoto[]): void {
     if (!firstPhoto) return;
     onPick([firstPhoto, ...otherPhotos]);
     onClose();
   }
+
+  async function pickFromSource(source: PhotoSource): Promise<void> {
+    const isGranted = await requestPhotoAccess(source);
+    setDeniedSource(isGranted ? null : source);
+    if (isGranted) acceptPhotos(await pickPhotos(source, { buildingId, maxCount }));
+  }
   const picking = useMutation({ mutationFn: pickFromSource });
+  const recovery = useAction((assets: ImagePickerAsset[]) =>
+    storePhotos(assets, { buildingId, maxCount }).then(acceptPhotos),
+  );
 
   return (
     <Sheet title={title ?? t('media.picker.title', { count: maxCount })} onClose={onClose}>
@@ -68,6 +83,13 @@ export function PhotoPickerSheet({
         </Column>
       )}
       <Column gap="sm">
+        {interruptedPick && (
+          <Button
+            label={t('media.picker.useInterrupted', { count: interruptedPick.length })}
+            isBusy={recovery.isPending}
+            onPress={() => recovery.run(interruptedPick)}
+          />
+        )}
         {SOURCE_OPTIONS.map(({ source, icon }) => (
           <Button
             key={source}

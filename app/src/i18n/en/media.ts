@@ -9,6 +9,8 @@ export const media = {
     title_one: 'Add a photo',
     title_other: 'Add up to {{count}} photos',
     sources: { camera: 'Take a photo', library: 'Choose from library' },
+    useInterrupted_one: 'Use the photo from just now',
+    useInterrupted_other: 'Use the {{count}} photos from just now',
     denied: {
       camera:
         "Lintel isn't allowed to use your camera. Allow it in Settings, or go on without a photo.",
