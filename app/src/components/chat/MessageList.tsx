@@ -74,6 +74,15 @@ export function MessageList({ conversation, entries, sentCount }: MessageListPro
     if (sentCount > 0) listRef.current?.scrollToEnd({ animated: false });
   }, [sentCount]);
 
+  // The keyboard can shrink the list by more than the threshold at once.
+  useEffect(() => {
+    if (isScrolledBack) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      listRef.current?.scrollToEnd({ animated: false }),
+    );
+    return () => subscription.remove();
+  }, [isScrolledBack]);
+
   function trackScrollPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;

@@ -14,7 +14,7 @@ export function StandaloneScreen({
   const { isCompact } = useLayout();
   return (
     <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Column style={[styles.column, isWide && styles.wide, isCompact && styles.fullHeight]}>
           {children}
         </Column>
