@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { breakpoints, sizes, spacing } from './metrics';
 
 type NavigationKind = 'tabBar' | 'rail' | 'sidebar';
@@ -6,7 +7,7 @@ type NavigationKind = 'tabBar' | 'rail' | 'sidebar';
 interface Layout {
   navigation: NavigationKind;
   isCompact: boolean;
-  /** The width that remains for a screen beside the navigation. */
+  /** The width that remains for a screen beside the navigation and a landscape phone's notch. */
   screenWidth: number;
   /** `screenWidth` without the gutters, up to `sizes.content`. */
   contentWidth: number;
@@ -25,9 +26,10 @@ function getNavigationKind(windowWidth: number): NavigationKind {
 
 export function useLayout(): Layout {
   const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   const navigation = getNavigationKind(width);
   const isCompact = navigation === 'tabBar';
-  const screenWidth = width - NAVIGATION_WIDTHS[navigation];
+  const screenWidth = width - left - right - NAVIGATION_WIDTHS[navigation];
   const gutter = isCompact ? spacing.lg : spacing.xxl;
   return {
     navigation,
