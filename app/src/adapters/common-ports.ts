@@ -1,15 +1,7 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import type { Ports, Unsubscribe } from '../ports';
+import type { Ports } from '../ports';
+import { watchNetwork } from './network';
 import { createErrorReporter } from './sentry';
 import { createSocketTransport } from './socket-io';
-
-function watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe {
-  // Not `isInternetReachable`: the server can be on an intranet.
-  const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
-  void getNetworkStateAsync().then(reportState);
-  const subscription = addNetworkStateListener(reportState);
-  return () => subscription.remove();
-}
 
 export function createCommonPorts(
   apiUrl: string,

@@ -8,6 +8,8 @@ import type { DownloadRequest, FileStore, LocalFile } from '../../file-store';
 import { ConnectionError } from '../../utils/errors';
 
 const ROOT_NAME = 'lintel';
+/** Where Expo's modules leave a picked file if the app is ended before it has taken it. */
+const PICKER_CACHE_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 /** expo-file-system reports an HTTP error status only in the error's message. */
 const STATUS_IN_MESSAGE = /status:? (\d{3})/;
@@ -84,7 +86,8 @@ export const phoneFileStore: FileStore = {
   importTemporaryFile,
   readTemporaryFile: (uri) => new File(uri).arrayBuffer(),
   deleteTemporaryFile: deleteEntry,
-  share: shareFile,
+  // Android's calendars import a file that they open, and are not in the share sheet.
+  share: (file) => (file.mimeType === 'text/calendar' ? openFile(file) : shareFile(file)),
   open: openFile,
   getUri: async ({ path }) => {
     const file = new File(resolveUri(path));
@@ -100,6 +103,9 @@ export const phoneFileStore: FileStore = {
   deleteOlderFiles: async (directory, cutoffMs) =>
     deleteOlderFiles(resolveUri(directory), cutoffMs),
   clear: async () => {
-    for (const parent of [Paths.cache, Paths.document]) deleteEntry(Paths.join(parent, ROOT_NAME));
+    deleteEntry(Paths.join(Paths.document, ROOT_NAME));
+    for (const name of [ROOT_NAME, ...PICKER_CACHE_NAMES]) {
+      deleteEntry(Paths.join(Paths.cache, name));
+    }
   },
 };

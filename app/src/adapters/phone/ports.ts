@@ -3,8 +3,10 @@ import { createPlatformDateFormat } from './platform-date-format';
 import './intl-polyfills';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import type { Ports } from '../../ports';
 import { createCommonPorts } from '../common-ports';
+import { androidStorage } from './android-storage';
 import { describePhone } from './device';
 import { phoneFileStore } from './file-store';
 import { createSecureTokenStore } from './secure-token-store';
@@ -14,7 +16,7 @@ export function createPhonePorts(apiUrl: string): Ports {
     ...createCommonPorts(apiUrl),
     webOrigin: apiUrl,
     tokenStore: createSecureTokenStore(),
-    storage: AsyncStorage,
+    storage: Platform.OS === 'android' ? androidStorage : AsyncStorage,
     fileStore: phoneFileStore,
     device: describePhone(),
     createDateFormat: createPlatformDateFormat,
