@@ -1,6 +1,6 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-/** Extends app.json so that the phone app opens the server's links, such as an invite link. */
+/** Extends app.json for the phone app, which opens the server's links, such as an invite link. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   // The web build has no EXPO_PUBLIC_API_URL.
@@ -8,6 +8,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   const { hostname } = new URL(apiUrl);
   return {
     ...config,
+    plugins: [...(config.plugins ?? []), './plugins/exclude-documents-from-backup.cjs'],
     ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
     android: {
       ...config.android,
