@@ -12,6 +12,6 @@ registerRootComponent(
   createApp({
     ...createPhonePorts(getDevApiUrl(bundlerUrl)),
     webOrigin: bundlerUrl.origin,
-    pushGateway: isRunningInExpoGo() ? undefined : createLocalPushGateway(createPhoneNotifier()),
+    pushGateway: isRunningInExpoGo() ? undefined : createLocalPushGateway(createPhoneNotifier),
   }),
 );

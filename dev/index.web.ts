@@ -11,6 +11,6 @@ const apiUrl = pageUrl.protocol === 'https:' ? pageUrl.origin : getDevApiUrl(pag
 
 // Safari on iOS has no Notification API.
 const pushGateway =
-  'Notification' in window ? createLocalPushGateway(createBrowserNotifier()) : undefined;
+  'Notification' in window ? createLocalPushGateway(createBrowserNotifier) : undefined;
 
 registerRootComponent(createApp({ ...createBrowserPorts(apiUrl), pushGateway }));

@@ -5,12 +5,14 @@ import { showAlertToast, watchAlerts } from '@lintel/app/src/services/notificati
 import { reportUnexpectedError } from '@lintel/app/src/utils/errors';
 import { Platform } from 'react-native';
 
+export type PressListener = (notification: PushNotification) => void;
+
 /** A platform's API for local notifications. */
 export interface Notifier {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<unknown>;
   /** Replaces a notification with the same id. */
-  showNotification(notification: PushNotification, onPress: () => void): Promise<void>;
+  showNotification(notification: PushNotification): Promise<void>;
   clearNotifications(): Promise<void>;
 }
 
@@ -18,16 +20,23 @@ export interface Notifier {
  * Stands in for a push vendor: each alert that arrives over the app's socket becomes an in-app
  * banner and a local notification. It therefore cannot reach a closed app.
  */
-export function createLocalPushGateway(notifier: Notifier): PushGateway {
-  const handlers = new Set<(notification: PushNotification) => void>();
+export function createLocalPushGateway(
+  createNotifier: (onPress: PressListener) => Notifier,
+): PushGateway {
+  const handlers = new Set<PressListener>();
+  /** A press that launches the app arrives before the session is restored. */
+  let unhandledPress: PushNotification | undefined;
   let stopDelivery: Unsubscribe | undefined;
   let permissionRequest: Promise<unknown> | undefined;
 
+  const notifier = createNotifier((notification) => {
+    if (handlers.size === 0) unhandledPress = notification;
+    for (const handler of handlers) handler(notification);
+  });
+
   function deliverNotification(notification: PushNotification): void {
     showAlertToast(notification);
-    notifier
-      .showNotification(notification, () => handlers.forEach((handler) => handler(notification)))
-      .catch(reportUnexpectedError);
+    notifier.showNotification(notification).catch(reportUnexpectedError);
   }
 
   return {
@@ -49,6 +58,8 @@ export function createLocalPushGateway(notifier: Notifier): PushGateway {
 
     onNotification: (handler) => {
       handlers.add(handler);
+      if (unhandledPress) handler(unhandledPress);
+      unhandledPress = undefined;
       return () => handlers.delete(handler);
     },
   };

@@ -1,13 +1,17 @@
 import { expect, jest, test } from '@jest/globals';
 import type { PushPermission } from '@lintel/app/src/push-gateway';
-import { createLocalPushGateway, type Notifier } from '@lintel/dev/client/local-push-gateway';
+import {
+  createLocalPushGateway,
+  type Notifier,
+  type PressListener,
+} from '@lintel/dev/client/local-push-gateway';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createFakeDevice } from '../fakes/device';
 import { createBuilding } from '../support/factories';
 import { advanceTime, pressButton, pressControl, setOnline } from './support/actions';
-import { renderAppAs, restartApp } from './support/render-app';
+import { renderApp, renderAppAs, restartApp } from './support/render-app';
 
 /** Signs an employee in, with the local gateway over a notifier that reports `permission`. */
 async function renderWithGateway(permission: PushPermission) {
@@ -20,7 +24,8 @@ async function renderWithGateway(permission: PushPermission) {
     showNotification: jest.fn<Notifier['showNotification']>(async () => {}),
     clearNotifications: async () => {},
   };
-  const device = createFakeDevice(backend, { pushGateway: createLocalPushGateway(notifier) });
+  const createNotifier = jest.fn((_onPress: PressListener) => notifier);
+  const device = createFakeDevice(backend, { pushGateway: createLocalPushGateway(createNotifier) });
   await renderAppAs(backend, employee, device);
 
   async function promoteEmployee() {
@@ -29,7 +34,12 @@ async function renderWithGateway(permission: PushPermission) {
   }
   const removeEmployee = () =>
     manager.call('updateMember', { buildingId, userId: employee.id, status: 'removed' });
-  return { device, notifier, promoteEmployee, removeEmployee };
+  function pressLastNotification() {
+    const [onPress] = createNotifier.mock.lastCall!;
+    const [notification] = notifier.showNotification.mock.lastCall!;
+    onPress(notification);
+  }
+  return { device, notifier, promoteEmployee, removeEmployee, pressLastNotification };
 }
 
 test('offers the system settings on Home when the permission is denied', async () => {
@@ -43,11 +53,21 @@ test('offers the system settings on Home when the permission is denied', async (
 });
 
 test('opens the subject of a local notification that is pressed', async () => {
-  const { notifier, promoteEmployee } = await renderWithGateway('granted');
+  const { promoteEmployee, pressLastNotification } = await renderWithGateway('granted');
   await promoteEmployee();
-  const [[, pressNotification]] = notifier.showNotification.mock.calls;
 
-  await act(async () => pressNotification());
+  await act(async () => pressLastNotification());
+
+  expect(await screen.findByRole('heading', { name: 'Admin' })).toBeOnTheScreen();
+});
+
+test('opens the subject of a local notification that launches the app', async () => {
+  const { device, promoteEmployee, pressLastNotification } = await renderWithGateway('granted');
+  await promoteEmployee();
+  await screen.unmountAsync();
+
+  pressLastNotification();
+  await renderApp(device);
 
   expect(await screen.findByRole('heading', { name: 'Admin' })).toBeOnTheScreen();
 });

@@ -1,5 +1,13 @@
+import type { Page } from '@playwright/test';
 import { createBuilding } from '../support/factories';
 import { DESKTOP, expect, test } from './support/fixtures';
+
+/** `page.goBack` would wait forever for a navigation that the app cancels. */
+async function pressBrowserBack(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
 
 test("unsaved text in a sheet survives a resize and the browser's Back", async ({
   server,
@@ -27,17 +35,22 @@ test("unsaved text in a sheet survives a resize and the browser's Back", async (
   await expect(page).toHaveTitle('Home · Lintel');
 });
 
-test("a sheet closes when the browser's Back leaves its tab", async ({ server, openAppAs }) => {
+test("the browser's Back closes a sheet first, and then its screen", async ({
+  server,
+  openAppAs,
+}) => {
   const { manager } = await createBuilding(server);
   const page = await openAppAs(manager);
   await page.getByRole('link', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
 
-  await page.goBack();
-
-  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
+  await pressBrowserBack(page);
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(/more$/);
+
+  await pressBrowserBack(page);
+  await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
 });
 
 test("the browser's Back returns to a tab that was left from a screen above it", async ({

@@ -52,19 +52,24 @@ export function AppNavigation(): ReactNode {
   const { colors, scheme } = useTheme();
   const { levels, resetKey } = useRouteAccess();
   const [linking] = useState(createLinkingOptions);
+  const [isReady, setIsReady] = useState(false);
   const requestedPath = useLocationStore((state) => state.requestedPath);
 
   useEffect(() => void loadDeferredScreens(), []);
   useEffect(() => openDeferredLink(levels), [levels]);
   useEffect(() => {
-    if (requestedPath !== null) openRequestedPath(requestedPath, levels);
-  }, [requestedPath, levels]);
+    // A notification that launches the app requests its path before the navigator has mounted.
+    if (isReady && requestedPath !== null) openRequestedPath(requestedPath, levels);
+  }, [isReady, requestedPath, levels]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      onReady={recordCurrentPath}
+      onReady={() => {
+        recordCurrentPath();
+        setIsReady(true);
+      }}
       onStateChange={recordCurrentPath}
       theme={{
         ...DefaultTheme,
