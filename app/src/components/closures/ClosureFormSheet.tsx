@@ -86,7 +86,11 @@ export function ClosureFormSheet({ closure, prefill, onClose }: ClosureFormSheet
             value={bookingAction}
             onChange={(value) => form.setValue('bookingAction', value)}
           />
-          <Text variant="detail">{t(`closures.impact.${bookingAction}Hint`)}</Text>
+          <Text variant="detail">
+            {isHold && bookingAction === 'keep'
+              ? t('closures.impact.blocksHoldHint')
+              : t(`closures.impact.${bookingAction}Hint`)}
+          </Text>
         </Column>
       )}
       <Banner tone="danger" text={form.errorMessage} />

@@ -59,7 +59,7 @@ export const closures = {
     save: 'Save changes',
     saveAndCancel_one: 'Save and cancel {{count}} booking',
     saveAndCancel_other: 'Save and cancel {{count}} bookings',
-    updated: 'Closure saved',
+    updated: 'Changes saved',
   },
   impact: {
     title_one: '{{count}} booking affected',
@@ -76,6 +76,8 @@ export const closures = {
     keep: 'Keep bookings',
     cancel: 'Cancel bookings',
     keepHint: 'We tell the owners, who can move or cancel them.',
+    blocksHoldHint:
+      "It can't be held while someone else has it booked. Cancel, or change the time.",
     cancelHint: 'We tell the owners why. Ending the closure does not bring the bookings back.',
     cancelCount_one: 'Cancel {{count}} booking',
     cancelCount_other: 'Cancel {{count}} bookings',
