@@ -8,11 +8,9 @@ import { showToast } from '../../stores/toast';
 import type { MemberBooking } from '../../utils/board-rows';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { joinDetails } from '../../utils/text';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
 
 export function CancelMemberBookingSheet({
   booking,
@@ -34,10 +32,15 @@ export function CancelMemberBookingSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('bookings.cancel.title')}
       subtitle={joinDetails(booking.resource.name, formatDateAndTimeRange(booking, timezone))}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={t('board.cancel.label')}
+      isDestructive
+      secondaryButton={
+        <Button variant="outline" label={t('bookings.cancel.keep')} onPress={onClose} />
+      }
       onClose={onClose}
     >
       <FormTextField
@@ -46,16 +49,6 @@ export function CancelMemberBookingSheet({
         label={t('board.reason.label')}
         hint={t('board.reason.hint', { name: booking.ownerName })}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Column gap="sm">
-        <Button
-          variant="danger"
-          label={t('board.cancel.label')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-        <Button variant="outline" label={t('bookings.cancel.keep')} onPress={onClose} />
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,12 +3,9 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDocumentForm, type DocumentFormOptions } from '../../hooks/useDocumentForm';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
 import { DeleteDocumentButton } from './DeleteDocumentButton';
 import { DocumentFileField } from './DocumentFileField';
 
@@ -18,9 +15,11 @@ export function DocumentFormSheet(options: DocumentFormOptions): ReactNode {
   const form = useDocumentForm(options);
 
   return (
-    <Sheet
+    <FormSheet
       title={t(document ? 'documents.form.editTitle' : 'documents.form.uploadTitle')}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={t(document ? 'common.save' : 'documents.form.upload')}
+      secondaryButton={document && <DeleteDocumentButton document={document} onDeleted={onClose} />}
       onClose={onClose}
     >
       <DocumentFileField form={form} document={document} />
@@ -40,15 +39,6 @@ export function DocumentFormSheet(options: DocumentFormOptions): ReactNode {
           />
         )}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Column gap="sm">
-        <Button
-          label={t(document ? 'common.save' : 'documents.form.upload')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-        {document && <DeleteDocumentButton document={document} onDeleted={onClose} />}
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,9 +8,8 @@ import { updateHelpRequest } from '../../services/help';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 import { getHelpSummary } from './help-summary';
 
 const noteFormSchema = z.object({ note: helpNoteSchema });
@@ -43,11 +42,12 @@ export function StatusChangeSheet({ request, status, onClose }: StatusChangeShee
   });
 
   return (
-    <Sheet
+    <FormSheet
       leading={leading}
       title={t(`help.change.${status}.action`)}
       subtitle={detail}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={t('common.confirm')}
       onClose={onClose}
     >
       {status === 'closed' && (
@@ -61,8 +61,6 @@ export function StatusChangeSheet({ request, status, onClose }: StatusChangeShee
         placeholder={t(`help.change.${status}.noteExample`)}
         hint={t('help.change.noteHint')}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

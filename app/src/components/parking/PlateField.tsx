@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateProfile } from '../../services/accounts';
 import { useUser } from '../../stores/session';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FieldTile } from '../ui/FieldTile';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 
 const plateFormSchema = endpoints.updateProfile.input.pick({ plate: true });
@@ -24,7 +22,7 @@ function PlateSheet({ onClose }: { onClose(): void }): ReactNode {
     },
   });
   return (
-    <Sheet title={t('parking.plate.title')} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+    <FormSheet title={t('parking.plate.title')} form={form} onClose={onClose}>
       <FormTextField
         form={form}
         name="plate"
@@ -33,9 +31,7 @@ function PlateSheet({ onClose }: { onClose(): void }): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

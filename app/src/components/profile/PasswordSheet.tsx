@@ -6,9 +6,7 @@ import { setPassword } from '../../services/account-security';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { PasswordField } from '../accounts/AccountFields';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 
 export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -27,10 +25,10 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(hasPassword ? 'profile.password.change' : 'profile.password.set')}
       subtitle={t('profile.password.consequence')}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
       onClose={onClose}
     >
       {hasPassword && (
@@ -44,8 +42,6 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
         />
       )}
       <PasswordField isNew form={form} name="password" label={t('accounts.newPassword')} />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

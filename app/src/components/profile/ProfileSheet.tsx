@@ -7,10 +7,8 @@ import { updateProfile } from '../../services/accounts';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { NameField } from '../accounts/AccountFields';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 
 const profileSchema = z.object({ displayName: displayNameSchema, plate: plateSchema });
 
@@ -28,7 +26,7 @@ export function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
   });
 
   return (
-    <Sheet title={t('profile.edit')} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+    <FormSheet title={t('profile.edit')} form={form} onClose={onClose}>
       <NameField form={form} name="displayName" />
       <FormTextField
         form={form}
@@ -40,8 +38,6 @@ export function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
         autoComplete="off"
         autoCorrect={false}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -13,10 +13,9 @@ import { createNumberedResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 import {
   getDefaultDetails,
@@ -80,11 +79,14 @@ export function NumberedRunSheet({ type, resources, onClose }: NumberedRunSheetP
   const skippedCount = names.length - newNames.length;
 
   return (
-    <Sheet
+    <FormSheet
       leading={<ResourceIcon type={type} />}
       title={t(`numberedRun.title.${type}`)}
       subtitle={t('numberedRun.subtitle')}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={
+        newNames.length > 0 ? t('numberedRun.confirm', { count: newNames.length }) : t('common.add')
+      }
       onClose={onClose}
     >
       <Row align="flex-start">
@@ -114,16 +116,6 @@ export function NumberedRunSheet({ type, resources, onClose }: NumberedRunSheetP
       {skippedCount > 0 && (
         <FieldMessage hint={t('numberedRun.skipped', { count: skippedCount })} />
       )}
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button
-        label={
-          newNames.length > 0
-            ? t('numberedRun.confirm', { count: newNames.length })
-            : t('common.add')
-        }
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,11 +10,8 @@ import { createResource, updateResource } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { ActivationButton } from '../admin/ActivationButton';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
 import {
   getDefaultDetails,
   ResourceDetailFields,
@@ -53,10 +50,20 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
   }
 
   return (
-    <Sheet
+    <FormSheet
       leading={<ResourceIcon type={type} />}
       title={t(`resources.${resource ? 'edit' : 'add'}.${type}`)}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      secondaryButton={
+        resource && (
+          <ActivationButton
+            name={resource.name}
+            isActive={resource.active}
+            consequence={t('resources.deactivate.message')}
+            onChange={(active) => setActive(resource, active)}
+          />
+        )
+      }
       onClose={onClose}
     >
       <FormTextField
@@ -66,18 +73,6 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
         placeholder={t(`resources.nameExample.${type}`)}
       />
       <ResourceDetailFields form={form} type={type} />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Column gap="sm">
-        <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {resource && (
-          <ActivationButton
-            name={resource.name}
-            isActive={resource.active}
-            consequence={t('resources.deactivate.message')}
-            onChange={(active) => setActive(resource, active)}
-          />
-        )}
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }

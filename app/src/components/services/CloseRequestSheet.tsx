@@ -8,10 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { closeServiceRequest } from '../../services/service-requests';
 import { showToast } from '../../stores/toast';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { InsetPanel } from './InsetPanel';
 
@@ -40,9 +38,11 @@ export function CloseRequestSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`serviceRequests.close.${status}.title`)}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={t(`serviceRequests.close.${status}.label`)}
+      isDestructive={status !== 'done'}
       onClose={onClose}
     >
       <InsetPanel title={request.serviceName}>
@@ -55,13 +55,6 @@ export function CloseRequestSheet({
         label={t('serviceRequests.optionalReply')}
         hint={t('serviceRequests.replyHint', { name: request.userName })}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button
-        variant={status === 'done' ? 'primary' : 'danger'}
-        label={t(`serviceRequests.close.${status}.label`)}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,10 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createServiceRequest } from '../../services/service-requests';
 import { showToast } from '../../stores/toast';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
 import { ServiceIcon } from './ServiceIcon';
 
 const requestFormSchema = serviceRequestEndpoints.createServiceRequest.input.pick({ text: true });
@@ -35,11 +33,12 @@ export function RequestFormSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       leading={<ServiceIcon kind={service.kind} />}
       title={t('serviceRequests.request')}
       subtitle={service.name}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      submitLabel={t('serviceRequests.send')}
       onClose={onClose}
     >
       <FormTextField
@@ -49,8 +48,6 @@ export function RequestFormSheet({
         label={t('serviceRequests.text')}
         hint={t('serviceRequests.textHint', { limit: MAX_SERVICE_REQUEST_LENGTH })}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('serviceRequests.send')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

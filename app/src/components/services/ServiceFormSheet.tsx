@@ -11,14 +11,11 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createService, updateService } from '../../services/services';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { ActivationButton } from '../admin/ActivationButton';
 import { Checkbox } from '../ui/Checkbox';
 import { ChipGroup } from '../ui/ChipGroup';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
-import { ActivationButton } from '../admin/ActivationButton';
 import { ServiceIcon } from './ServiceIcon';
 import { getInfoTitleKey } from './ServiceInfo';
 
@@ -71,10 +68,20 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
   }
 
   return (
-    <Sheet
+    <FormSheet
       leading={<ServiceIcon kind={kind} />}
       title={t(service ? 'services.edit' : 'services.add')}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      secondaryButton={
+        service && (
+          <ActivationButton
+            name={service.name}
+            isActive={service.active}
+            consequence={t('services.deactivationMessage')}
+            onChange={(active) => setActive(service, active)}
+          />
+        )
+      }
       onClose={onClose}
     >
       <ChipGroup
@@ -109,18 +116,6 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
         isChecked={acceptsRequests}
         onChange={(isChecked) => form.setValue('acceptsRequests', isChecked, { shouldDirty: true })}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Column gap="sm">
-        <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {service && (
-          <ActivationButton
-            name={service.name}
-            isActive={service.active}
-            consequence={t('services.deactivationMessage')}
-            onChange={(active) => setActive(service, active)}
-          />
-        )}
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }

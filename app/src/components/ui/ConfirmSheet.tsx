@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Overlay } from './overlay/Overlay';
-import { Column } from './Stack';
+import { SheetActions } from './SheetActions';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -34,10 +34,10 @@ export function ConfirmSheet({
     <Overlay title={title} onClose={onClose}>
       {children}
       <Text color="secondary">{message}</Text>
-      <Column gap="sm">
+      <SheetActions>
         <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
         <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-      </Column>
+      </SheetActions>
     </Overlay>
   );
 }

@@ -3,7 +3,7 @@ import { use, useEffect, useState, type ReactNode } from 'react';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Overlay, type OverlayProps } from './overlay/Overlay';
 
-interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
+export interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
   /** Closing the sheet, or leaving its screen, then asks first. */
   hasUnsavedChanges?: boolean;
 }

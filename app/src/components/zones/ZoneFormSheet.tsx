@@ -6,12 +6,9 @@ import { createZone, updateZone } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { ActivationButton } from '../admin/ActivationButton';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { IconTile } from '../ui/IconTile';
-import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
 import { ZONE_ICON } from './ZoneSummary';
 
 interface ZoneFormSheetProps {
@@ -42,10 +39,20 @@ export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode 
   }
 
   return (
-    <Sheet
+    <FormSheet
       leading={<IconTile {...ZONE_ICON} />}
       title={t(zone ? 'zones.edit' : 'zones.add')}
-      hasUnsavedChanges={form.isDirty}
+      form={form}
+      secondaryButton={
+        zone && (
+          <ActivationButton
+            name={zone.name}
+            isActive={zone.active}
+            consequence={t('zones.deactivationConsequence')}
+            onChange={(active) => setActive(zone, active)}
+          />
+        )
+      }
       onClose={onClose}
     >
       <FormTextField
@@ -55,18 +62,6 @@ export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode 
         placeholder={t('zones.nameExample')}
       />
       <FormTextField form={form} name="floor" label={t('zones.floor')} />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Column gap="sm">
-        <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {zone && (
-          <ActivationButton
-            name={zone.name}
-            isActive={zone.active}
-            consequence={t('zones.deactivationConsequence')}
-            onChange={(active) => setActive(zone, active)}
-          />
-        )}
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }
