@@ -53,6 +53,6 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
     boxShadow: shadows.card,
   },
-  disabled: { backgroundColor: colors.inset },
+  disabled: { backgroundColor: colors.disabledCard },
   highlighted: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

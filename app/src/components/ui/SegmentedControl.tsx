@@ -42,7 +42,7 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     borderRadius: radii.control,
-    backgroundColor: colors.track,
+    backgroundColor: colors.segmentTrack,
   },
   target: { flex: 1, padding: spacing.xs, borderRadius: radii.control },
   segment: {
@@ -51,5 +51,5 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     padding: spacing.xs,
     borderRadius: radii.inner,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.raised },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.raised },
 }));
