@@ -5,7 +5,7 @@ import { formatFloor } from '../../utils/resource-text';
 import { toggleItem } from '../../utils/toggle-item';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { ChipGroup, ChipRow } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -50,7 +50,7 @@ export function FilterButton({ search }: { search: ResourceSearch }): ReactNode 
           </Section>
           {filterOptions.equipment.length > 0 && (
             <Section title={t('resources.equipment')}>
-              <Row gap="xs" wraps>
+              <ChipRow>
                 {filterOptions.equipment.map((item) => (
                   <Chip
                     key={item}
@@ -59,7 +59,7 @@ export function FilterButton({ search }: { search: ResourceSearch }): ReactNode 
                     onPress={() => setFilters({ equipment: toggleItem(filters.equipment, item) })}
                   />
                 ))}
-              </Row>
+              </ChipRow>
             </Section>
           )}
           <Row gap="sm">

@@ -5,9 +5,9 @@ import { useAction } from '../../hooks/useAction';
 import { reportMessage } from '../../services/chat/moderation';
 import { showToast } from '../../stores/toast';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { Sheet } from '../ui/Sheet';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import type { MessageSheetProps } from './ModerationSheets';
 
@@ -25,17 +25,15 @@ export function ReportMessageSheet({ message, onClose }: MessageSheetProps): Rea
       <Text color="secondary">{t('chat.report.explanation')}</Text>
       <Column gap="xs">
         <Text variant="label">{t('chat.report.reason')}</Text>
-        <Row role="radiogroup" aria-label={t('chat.report.reason')} gap="xs" wraps>
-          {REPORT_REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              role="radio"
-              label={t(`chat.report.reasons.${reason}`)}
-              isSelected={reason === selectedReason}
-              onPress={() => setSelectedReason(reason)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('chat.report.reason')}
+          options={REPORT_REASONS.map((value) => ({
+            value,
+            label: t(`chat.report.reasons.${value}`),
+          }))}
+          value={selectedReason}
+          onChange={(reason) => setSelectedReason(reason)}
+        />
       </Column>
       <Button label={t('chat.report.submit')} isBusy={report.isPending} onPress={report.run} />
     </Sheet>

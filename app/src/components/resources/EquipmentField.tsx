@@ -7,8 +7,9 @@ import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -66,7 +67,7 @@ export function EquipmentField({
       <Text variant="label" aria-hidden>
         {t('resources.equipment')}
       </Text>
-      <Row gap="xs" wraps>
+      <ChipRow>
         {[...choices].map((item) => (
           <Chip
             key={item}
@@ -75,7 +76,7 @@ export function EquipmentField({
             onPress={() => toggleItem(item)}
           />
         ))}
-      </Row>
+      </ChipRow>
       <TextField
         label={t('resources.otherEquipment')}
         placeholder={t('resources.otherEquipment')}

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../../theme/metrics';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
-import { Row } from './Stack';
+
+/** Chips that wrap. Their touch targets already keep the lines apart. */
+export function ChipRow(props: Omit<ViewProps, 'style'>): ReactNode {
+  return <View {...props} style={styles.row} />;
+}
 
 /** One choice among a few, as chips that wrap. */
 export function ChipGroup<Value extends string | null>({
@@ -11,7 +17,7 @@ export function ChipGroup<Value extends string | null>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <Row gap="xs" wraps role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -21,6 +27,10 @@ export function ChipGroup<Value extends string | null>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + spacing.xxs },
+});
