@@ -34,7 +34,10 @@ export const sendCodeJob = {
   payloadSchema: z.object({ codeId: idSchema }),
 };
 
-function hashCode({ secretKey }: ServerConfig, { email, purpose, code }: CodeAttempt): string {
+export function hashCode(
+  { secretKey }: ServerConfig,
+  { email, purpose, code }: CodeAttempt,
+): string {
   return computeKeyedHash(secretKey, `code:${purpose}`, `${email}\n${code}`);
 }
 
