@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { SheetActions } from './SheetActions';
 
-interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
-  SheetProps,
-  'hasUnsavedChanges'
-> {
-  form: SchemaForm<Values, Output>;
+interface FormSheetProps extends Omit<SheetProps, 'hasUnsavedChanges'> {
+  form: { isDirty: boolean; isSubmitting: boolean; errorMessage?: string; submit(): void };
   /** Defaults to "Save". */
   submitLabel?: string;
   isDestructive?: boolean;
@@ -20,7 +15,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 }
 
 /** A sheet whose `children` are the fields of `form`. It asks before it discards changes. */
-export function FormSheet<Values extends FieldValues, Output>({
+export function FormSheet({
   form,
   submitLabel,
   isDestructive,
@@ -28,7 +23,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   secondaryButton,
   children,
   ...sheet
-}: FormSheetProps<Values, Output>): ReactNode {
+}: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet {...sheet} hasUnsavedChanges={form.isDirty}>
