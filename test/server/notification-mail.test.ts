@@ -30,6 +30,15 @@ test('mails an approval with a link to its notification', async () => {
   expect(text).toContain(`${server.url}/app/notifications/${items[0].id}`);
 });
 
+test('mails a manager once about several unread join requests', async () => {
+  const { manager, addApplicant } = await createConfirmedManager();
+
+  await addApplicant();
+  await addApplicant();
+
+  expect(await listMailSubjects(manager)).toEqual(['New request to join']);
+});
+
 test('keeps markup and template syntax in a building name as text', async () => {
   const name = '<b>A&B</b> {{count}} $t(x) $&';
   const { buildingId, manager } = await createConfirmedManager(name);

@@ -25,7 +25,7 @@ const definitions = {
   membership: { group: 'building', defaults: { alert: true, email: true } },
   directMessages: { group: 'chat', defaults: { alert: true, email: false } },
   channelMessages: { group: 'chat', defaults: { alert: false, email: false }, isOptIn: true },
-  joinRequests: { group: 'managing', defaults: { alert: true, email: false } },
+  joinRequests: { group: 'managing', defaults: { alert: true, email: true } },
   moderation: { group: 'managing', defaults: { alert: true, email: false } },
 } satisfies Record<string, CategoryDefinition>;
 
