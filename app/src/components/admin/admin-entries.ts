@@ -6,6 +6,7 @@ import { useOpenHelpRequestCount } from '../../services/help';
 import { usePendingMemberCount } from '../../services/members';
 import type { Destination, StaticScreenName } from '../../services/navigation';
 import { useOpenServiceRequestCount } from '../../services/service-requests';
+import { subjectTones } from '../../theme/colors';
 import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
 import { HELP_ICON } from '../help/help-summary';
 import { ZONE_ICON } from '../zones/ZoneSummary';
@@ -72,8 +73,31 @@ export const DAILY_LINKS: AdminLink[] = [
   { screen: 'ParkingList', labelKey: 'board.parkingList.title', icon: 'car-outline', tone: 'info' },
   { screen: 'Closures', labelKey: 'closures.title', icon: 'ban-outline', tone: 'danger' },
   { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
+  {
+    screen: 'Documents',
+    labelKey: 'documents.title',
+    icon: 'folder-open-outline',
+    tone: subjectTones.documents,
+  },
   { screen: 'FeedbackResults', labelKey: 'feedback.title', ...FEEDBACK_ICON },
-  { screen: 'Usage', labelKey: 'usage.title', icon: 'stats-chart-outline', tone: 'pink' },
+];
+
+/** The rows under "Looking back". */
+export const HISTORY_LINKS: (AdminLink & { detailKey: ParseKeys })[] = [
+  {
+    screen: 'Usage',
+    labelKey: 'usage.title',
+    detailKey: 'admin.usageDetail',
+    icon: 'stats-chart-outline',
+    tone: 'pink',
+  },
+  {
+    screen: 'Activity',
+    labelKey: 'activity.title',
+    detailKey: 'activity.subtitle',
+    icon: 'time-outline',
+    tone: 'neutral',
+  },
 ];
 
 /** The tiles under "Set up". */

@@ -20,6 +20,14 @@ interface WorkplaceLink extends Pick<IconTileProps, 'icon' | 'tone'> {
 
 const WORKPLACE_LINKS: WorkplaceLink[] = [
   {
+    screen: 'Admin',
+    icon: 'shield-checkmark-outline',
+    tone: 'neutral',
+    titleKey: 'admin.title',
+    detailKey: 'more.adminDetail',
+    isManagerOnly: true,
+  },
+  {
     screen: 'MyBookings',
     icon: 'calendar-outline',
     titleKey: 'bookings.mine.title',
@@ -46,14 +54,6 @@ const WORKPLACE_LINKS: WorkplaceLink[] = [
     tone: subjectTones.documents,
     titleKey: 'documents.title',
     detailKey: 'documents.summary',
-  },
-  {
-    screen: 'Admin',
-    icon: 'shield-checkmark-outline',
-    tone: 'neutral',
-    titleKey: 'admin.title',
-    detailKey: 'more.adminDetail',
-    isManagerOnly: true,
   },
 ];
 

@@ -6,4 +6,6 @@ export const admin = {
   waitingForApproval: 'Waiting for approval',
   daily: 'Day to day',
   setUp: 'Set up',
+  history: 'Looking back',
+  usageDetail: 'What gets booked, and when',
 };

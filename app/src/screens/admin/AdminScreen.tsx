@@ -1,7 +1,12 @@
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ADMIN_QUEUES, DAILY_LINKS, SET_UP_LINKS } from '../../components/admin/admin-entries';
+import {
+  ADMIN_QUEUES,
+  DAILY_LINKS,
+  HISTORY_LINKS,
+  SET_UP_LINKS,
+} from '../../components/admin/admin-entries';
 import { AdminTiles } from '../../components/admin/AdminTiles';
 import { QueueRow } from '../../components/admin/QueueRow';
 import { DayFigures } from '../../components/board/DayFigures';
@@ -54,10 +59,7 @@ export function AdminScreen(): ReactNode {
           </Section>
         </>
         <>
-          <Section
-            title={t('admin.daily')}
-            action={{ label: t('activity.title'), onPress: () => navigateTo('Activity') }}
-          >
+          <Section title={t('admin.daily')}>
             <AdminTiles links={DAILY_LINKS} />
           </Section>
           <Section title={t('admin.setUp')}>
@@ -65,6 +67,20 @@ export function AdminScreen(): ReactNode {
           </Section>
         </>
       </SplitColumns>
+      <Section title={t('admin.history')}>
+        <SplitColumns>
+          {HISTORY_LINKS.map(({ screen, labelKey, detailKey, icon, tone }) => (
+            <RowGroup key={screen}>
+              <GroupRow
+                leading={<IconTile icon={icon} tone={tone} />}
+                title={t(labelKey)}
+                detail={t(detailKey)}
+                onPress={() => navigateTo(screen)}
+              />
+            </RowGroup>
+          ))}
+        </SplitColumns>
+      </Section>
     </Screen>
   );
 }
