@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createBuilding } from '../support/factories';
 import { fillField, openTab, pressButton, pressControl } from './support/actions';
@@ -22,6 +23,34 @@ test('"Select all" covers more join requests than the default page size', async 
   await pressButton('Approve 60 selected');
 
   expect(await manager.call('countMembers', { buildingId })).toEqual({ active: 61, pending: 0 });
+});
+
+test("the invite step on Home shares the building's link", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const backend = createFakeBackend();
+  const { manager, inviteCode } = await createBuilding(backend);
+  await renderAppAs(backend, manager);
+
+  await pressButton(/Invite your colleagues/);
+  await pressButton('Share invitation');
+
+  expect(share.mock.lastCall?.[0].message).toContain(`/join/${inviteCode}`);
+});
+
+test('the last manager hands the building over when leaving', async () => {
+  const backend = createFakeBackend();
+  const { buildingId, manager, addEmployee } = await createBuilding(backend);
+  const employee = await addEmployee({ displayName: 'Ada Lind' });
+  await renderAppAs(backend, manager);
+  await openTab('More');
+  await pressButton(/Leave building/);
+  await pressButton('Leave building');
+
+  await pressButton(/Ada Lind/);
+  await pressButton('Leave building');
+
+  const { items } = await employee.call('listMembers', { buildingId, status: 'active' });
+  expect(items).toMatchObject([{ displayName: 'Ada Lind', role: 'manager' }]);
 });
 
 test('deactivating a resource keeps its form open while it has unsaved edits', async () => {

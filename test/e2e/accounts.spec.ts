@@ -22,7 +22,8 @@ test('a visitor follows an invite link, reloads, signs up and confirms the addre
   const email = generateEmail();
   const page = await openApp(`join/${inviteCode}`);
 
-  await page.getByRole('button', { name: 'Create an account' }).click();
+  await expect(page.getByText("You're invited to a building")).toBeVisible();
+  await page.getByRole('button', { name: 'Sign up' }).click();
   await page.waitForURL(/sign-up/);
   await page.reload();
   await page.getByRole('textbox', { name: 'Name' }).click();

@@ -14,6 +14,8 @@ interface JoinRequestReview {
   setIdsToReject(userIds: string[]): void;
   approveUsers(userIds: string[]): void;
   confirmRejection(): void;
+  /** The values for a text that names one user, or counts several. */
+  describeUsers(userIds: string[]): { count: number; name: string };
   isPending: boolean;
 }
 
@@ -25,17 +27,20 @@ export function useJoinRequestReview(
   const { t } = useTranslation();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [idsToReject, setIdsToReject] = useState<string[]>([]);
+
+  function describeUsers(userIds: string[]): { count: number; name: string } {
+    const member = listedMembers.find(({ userId }) => userId === userIds[0]);
+    return { count: userIds.length, name: member?.displayName || (member?.email ?? '') };
+  }
+
   const review = useAction(
     async (decision: { userIds: string[]; status: 'active' | 'removed' }) => {
-      const count = await reviewJoinRequests({ buildingId, ...decision });
+      const reviewedIds = await reviewJoinRequests({ buildingId, ...decision });
       setIdsToReject([]);
       onReviewed(decision.userIds);
-      if (count > 0) {
-        showToast(
-          t(decision.status === 'active' ? 'members.approve.done' : 'members.reject.done', {
-            count,
-          }),
-        );
+      if (reviewedIds.length > 0) {
+        const action = decision.status === 'active' ? 'approve' : 'reject';
+        showToast(t(`members.${action}.done`, describeUsers(reviewedIds)));
       }
     },
   );
@@ -49,6 +54,7 @@ export function useJoinRequestReview(
     setIdsToReject,
     approveUsers: (userIds) => review.run({ userIds, status: 'active' }),
     confirmRejection: () => review.run({ userIds: idsToReject, status: 'removed' }),
+    describeUsers,
     isPending: review.isPending,
   };
 }

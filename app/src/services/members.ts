@@ -46,13 +46,13 @@ export async function updateMember(input: RequestInput<'updateMember'>): Promise
   await Promise.all([reloadMembers(input), reloadBuildings()]);
 }
 
-/** Returns the number of requests that were still pending. */
+/** Returns the ids of the users whose request was still pending. */
 export async function reviewJoinRequests(
   input: RequestInput<'reviewJoinRequests'>,
-): Promise<number> {
+): Promise<string[]> {
   const { userIds } = await callApi('reviewJoinRequests', input);
   await reloadMembers(input);
-  return userIds.length;
+  return userIds;
 }
 
 export const memberEventHandlers: EventHandlers = { 'members:changed': reloadMembers };

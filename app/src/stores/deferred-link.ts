@@ -6,3 +6,7 @@ interface DeferredLink {
 }
 
 export const useDeferredLinkStore = create<DeferredLink>(() => ({ path: null }));
+
+export function useHasDeferredInvite(): boolean {
+  return useDeferredLinkStore(({ path }) => path?.split('/').includes('join') ?? false);
+}

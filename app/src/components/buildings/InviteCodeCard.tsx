@@ -46,9 +46,7 @@ export function InviteCodeCard(): ReactNode {
           />
         </Row>
       </Row>
-      {openSheet === 'link' && (
-        <InviteLinkSheet inviteCode={inviteCode} onClose={() => setOpenSheet(null)} />
-      )}
+      {openSheet === 'link' && <InviteLinkSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'regenerate' && (
         <ConfirmSheet
           title={t('buildings.invite.regenerateTitle')}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, Share, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { useAction } from '../../hooks/useAction';
 import { copyText } from '../../services/clipboard';
 import { buildAppLink } from '../../services/navigation';
+import { useBuilding } from '../../stores/building';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -12,15 +14,13 @@ import { Text } from '../ui/Text';
 
 const QR_CODE_SIZE = 220;
 
-export function InviteLinkSheet({
-  inviteCode,
-  onClose,
-}: {
-  inviteCode: string;
-  onClose(): void;
-}): ReactNode {
+export function InviteLinkSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { name, inviteCode } = useBuilding();
   const link = buildAppLink(`join/${inviteCode}`);
+  const invitation = t('buildings.invite.message', { name, link, inviteCode });
+  const share = useAction(() => Share.share({ message: invitation }));
+
   return (
     <Sheet
       title={t('buildings.invite.linkTitle')}
@@ -35,11 +35,23 @@ export function InviteLinkSheet({
           {link}
         </Text>
       </Column>
-      <Button
-        icon="link-outline"
-        label={t('buildings.invite.copyLink')}
-        onPress={() => void copyText(link)}
-      />
+      <Column gap="sm">
+        {Platform.OS === 'web' ? (
+          <Button
+            icon="copy-outline"
+            label={t('buildings.invite.copyMessage')}
+            onPress={() => void copyText(invitation)}
+          />
+        ) : (
+          <Button icon="share-outline" label={t('buildings.invite.share')} onPress={share.run} />
+        )}
+        <Button
+          variant="outline"
+          icon="link-outline"
+          label={t('buildings.invite.copyLink')}
+          onPress={() => void copyText(link)}
+        />
+      </Column>
     </Sheet>
   );
 }

@@ -1,28 +1,74 @@
 import type { Building } from '@lintel/core/contract/buildings';
-import type { ReactNode } from 'react';
+import type { Successor } from '@lintel/core/contract/deletion';
+import { hasErrorCode } from '@lintel/core/contract/errors';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { leaveBuilding } from '../../services/buildings';
+import { updateMember, useMemberCounts } from '../../services/members';
+import { navigateTo } from '../../services/navigation';
+import { showToast } from '../../stores/toast';
+import { SuccessorSheet } from '../deletion/SuccessorSheet';
+import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
-export function LeaveBuildingSheet({
-  building,
-  onClose,
-}: {
+interface LeaveBuildingSheetProps {
   building: Building;
   onClose(): void;
-}): ReactNode {
+}
+
+/** Ends a membership or a request to join. The last manager chooses a successor first. */
+export function LeaveBuildingSheet({ building, onClose }: LeaveBuildingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const leave = useAction(() => leaveBuilding(building.id));
+  const { id: buildingId, name } = building;
   const action = building.status === 'pending' ? 'withdraw' : 'leave';
+  const isOnlyMember = useMemberCounts(building).data?.active === 1;
+  const [needsSuccessor, setNeedsSuccessor] = useState(false);
+  const [successor, setSuccessor] = useState<Successor | null>(null);
+
+  const leave = useAction(async () => {
+    if (successor) await updateMember({ buildingId, userId: successor.userId, role: 'manager' });
+    try {
+      await leaveBuilding(buildingId);
+      showToast(t(`buildings.${action}.done`, { name }));
+    } catch (error) {
+      if (!hasErrorCode(error, 'last_manager')) throw error;
+      setNeedsSuccessor(true);
+    }
+  });
+
+  if (isOnlyMember && !successor) {
+    return (
+      <Sheet title={t('buildings.leave.onlyMember.title')} onClose={onClose}>
+        <Text color="secondary">{t('buildings.leave.onlyMember.message', { name })}</Text>
+        <Button
+          label={t('buildings.invite.linkTitle')}
+          onPress={() => navigateTo('Members', { sheet: 'invite' })}
+        />
+      </Sheet>
+    );
+  }
+  if (needsSuccessor && !successor) {
+    return (
+      <SuccessorSheet
+        succession={{ buildingId, buildingName: name, successor }}
+        onSelect={setSuccessor}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <ConfirmSheet
-      title={t(`buildings.${action}.title`, { name: building.name })}
+      title={t(`buildings.${action}.title`, { name })}
       message={t(`buildings.${action}.message`)}
       confirmLabel={t(`buildings.${action}.label`)}
       isBusy={leave.isPending}
       onConfirm={leave.run}
       onClose={onClose}
-    />
+    >
+      {successor && <Text>{t('buildings.leave.successor', { name: successor.displayName })}</Text>}
+    </ConfirmSheet>
   );
 }

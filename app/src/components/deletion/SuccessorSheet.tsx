@@ -33,7 +33,11 @@ export function SuccessorSheet({
   const candidates = members.data?.filter(({ userId }) => userId !== getCurrentUserId()) ?? [];
 
   return (
-    <Sheet title={t('deletion.successor.choose')} subtitle={buildingName} onClose={onClose}>
+    <Sheet
+      title={t('deletion.successor.choose')}
+      subtitle={t('deletion.successor.reason', { name: buildingName })}
+      onClose={onClose}
+    >
       <SearchField
         label={t('deletion.successor.search')}
         value={searchText}

@@ -5,6 +5,7 @@ import { hideSetup, useIsSetupHidden } from '../../services/home';
 import { navigateTo, type Destination } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { subjectTones } from '../../theme/colors';
+import { AccountBanners } from '../accounts/AccountBanners';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { Pill } from '../ui/Pill';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
@@ -19,7 +20,11 @@ const STEP_LINKS: Record<SetupStep, IconTileProps & { destination: Destination }
     tone: subjectTones.documents,
     destination: ['Documents', { folder: 'safety' }],
   },
-  members: { icon: 'person-add-outline', tone: 'info', destination: ['Admin'] },
+  members: {
+    icon: 'person-add-outline',
+    tone: 'info',
+    destination: ['Members', { sheet: 'invite' }],
+  },
 };
 
 /** The steps that set a new building up, until all are complete or the manager hides them. */
@@ -53,6 +58,8 @@ export function SetupSection({ completedSteps }: Pick<ManagerTasks, 'completedSt
           );
         })}
       </RowGroup>
+      {/* Until their address is confirmed, a manager gets no mail about requests. */}
+      <AccountBanners />
     </Section>
   );
 }

@@ -18,6 +18,7 @@ interface MemberListProps {
   status: 'active' | 'pending';
   query: PagedQuery<Member>;
   isSearching: boolean;
+  actions: ReactNode;
   controls: ReactNode;
   renderCard(member: Member): ReactNode;
   renderNameCell(member: Member): ReactNode;

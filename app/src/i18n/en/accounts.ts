@@ -14,10 +14,12 @@ export const accounts = {
     withCode: 'Sign in with a code',
     forgotPassword: 'Forgot password?',
     newHere: 'New here?',
+    invited: "You're invited to a building. To join, sign in or sign up.",
   },
   signUp: {
     title: 'Create an account',
     subtitle: 'Then join your building, or set one up.',
+    invited: 'Then ask to join. Your invite code will be filled in.',
     submit: 'Sign up',
     haveAccount: 'Already have an account?',
   },
@@ -50,8 +52,9 @@ export const accounts = {
   },
   confirm: {
     title: 'Confirm your e-mail',
-    subtitle: 'Enter the code we sent to {{email}}.',
-    banner: 'Confirm your e-mail address.',
+    subtitle:
+      'Enter the code we sent to {{email}}. If it is over {{minutes}} minutes old, send a new one.',
+    banner: 'Confirm your address to get updates by e-mail.',
     open: 'Enter code',
     done: 'Your e-mail address is confirmed',
   },

@@ -32,14 +32,23 @@ export const buildings = {
     label: 'Withdraw request',
     title: 'Withdraw your request?',
     message: 'You can ask again with the invite code.',
+    done: 'Your request to join {{name}} was withdrawn',
   },
   leave: {
     label: 'Leave building',
     title: 'Leave {{name}}?',
     message:
       'Your upcoming bookings are cancelled. To come back, you need the invite code and a new approval.',
+    successor: '{{name}} becomes manager in your place.',
+    done: 'You left {{name}}',
+    onlyMember: {
+      title: 'Nobody can take over yet',
+      message:
+        "{{name}} needs a manager, and you're its only member. You can leave once someone else has joined.",
+    },
   },
   invite: {
+    label: 'Invite',
     title: 'Invite code',
     copyCode: 'Copy invite code',
     showLink: 'Show invite link and QR code',
@@ -47,6 +56,10 @@ export const buildings = {
     linkSubtitle: 'They scan the code or open the link; you approve them.',
     qrCode: 'QR code of the invite link',
     copyLink: 'Copy link',
+    copyMessage: 'Copy invitation',
+    share: 'Share invitation',
+    message:
+      'Join {{name}} on Lintel to book rooms, desks and parking: {{link}}\nOr enter the invite code {{inviteCode}} in the app.',
     regenerate: 'Regenerate code',
     regenerateTitle: 'Regenerate the invite code?',
     regenerateMessage:

@@ -40,6 +40,7 @@ export const deletion = {
     role: 'Becomes manager of {{name}}',
     change: 'Change',
     choose: 'Choose the new manager',
+    reason: "You're the only manager of {{name}}.",
     search: 'Search members',
     searchForMore: 'Search to find other members.',
   },
@@ -60,7 +61,7 @@ export const deletion = {
   },
   erasing: {
     title: 'Your data is being erased',
-    subtitle: 'We will e-mail you a receipt when it is done.',
+    subtitle: 'You are signed out. There is nothing more to do.',
   },
   pending: {
     days_one: 'Your data will be erased in {{count}}\u00a0day',

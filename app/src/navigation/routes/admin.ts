@@ -7,7 +7,7 @@ declare global {
   interface ScreenParams {
     Admin: undefined;
     ManagerBoard: BoardParams | undefined;
-    Members: { status?: string } | undefined;
+    Members: { status?: string; sheet?: string } | undefined;
     Resources: { type?: string } | undefined;
   }
 }

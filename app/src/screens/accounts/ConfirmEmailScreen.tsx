@@ -1,3 +1,4 @@
+import { VERIFICATION_CODE_TTL_MINUTES } from '@lintel/core/contract/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../components/accounts/CodeForm';
@@ -24,7 +25,9 @@ export function ConfirmEmailScreen(): ReactNode {
       icon="mail-unread-outline"
       title={t('accounts.confirm.title')}
       subtitle={
-        emailConfirmed ? t('accounts.confirm.done') : t('accounts.confirm.subtitle', { email })
+        emailConfirmed
+          ? t('accounts.confirm.done')
+          : t('accounts.confirm.subtitle', { email, minutes: VERIFICATION_CODE_TTL_MINUTES })
       }
     >
       {!emailConfirmed && (

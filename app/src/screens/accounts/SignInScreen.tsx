@@ -14,9 +14,11 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestSignInCode, signInWithPassword } from '../../services/accounts';
 import { navigateTo } from '../../services/navigation';
 import { useAuthDraftStore } from '../../stores/auth-draft';
+import { useHasDeferredInvite } from '../../stores/deferred-link';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const isInvited = useHasDeferredInvite();
   const form = useSchemaForm({
     schema: endpoints.signInWithPassword.input,
     defaultValues: { email: '', password: '' },
@@ -43,6 +45,14 @@ export function SignInScreen(): ReactNode {
       pageTitle={t('accounts.signIn.title')}
       subtitle={t('common.tagline')}
     >
+      {isInvited && (
+        <Banner
+          tone="info"
+          icon="person-add-outline"
+          text={t('accounts.signIn.invited')}
+          action={{ label: t('accounts.signUp.submit'), onPress: () => openWithEmail('SignUp') }}
+        />
+      )}
       <EmailField
         form={form}
         name="email"

@@ -13,12 +13,14 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signUp } from '../../services/accounts';
 import { goBack } from '../../services/navigation';
 import { useAuthDraftStore } from '../../stores/auth-draft';
+import { useHasDeferredInvite } from '../../stores/deferred-link';
 
 const signUpSchema = endpoints.signUp.input.extend({ displayName: displayNameSchema });
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
   const email = useAuthDraftStore((draft) => draft.email);
+  const isInvited = useHasDeferredInvite();
   const form = useSchemaForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email, password: '' },
@@ -30,7 +32,7 @@ export function SignUpScreen(): ReactNode {
     <CardScreen
       icon="person-add-outline"
       title={t('accounts.signUp.title')}
-      subtitle={t('accounts.signUp.subtitle')}
+      subtitle={t(isInvited ? 'accounts.signUp.invited' : 'accounts.signUp.subtitle')}
     >
       <NameField
         form={form}

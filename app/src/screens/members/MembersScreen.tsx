@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InviteLinkSheet } from '../../components/buildings/InviteLinkSheet';
 import { MemberList } from '../../components/members/MemberList';
 import { MemberSheet } from '../../components/members/MemberSheet';
 import { MemberPills, MemberSummary } from '../../components/members/MemberSummary';
@@ -142,6 +143,14 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         status={status}
         query={query}
         isSearching={appliedSearch !== ''}
+        actions={
+          <Button
+            isSmall
+            icon="person-add-outline"
+            label={t('buildings.invite.label')}
+            onPress={() => navigation.setParams({ sheet: 'invite' })}
+          />
+        }
         controls={controls}
         renderCard={renderCard}
         renderNameCell={(member) => (
@@ -166,10 +175,13 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
           )
         }
       />
+      {route.params?.sheet === 'invite' && (
+        <InviteLinkSheet onClose={() => navigation.setParams({ sheet: undefined })} />
+      )}
       {openMember && <MemberSheet member={openMember} onClose={() => setOpenMember(null)} />}
       {idsToReject.length > 0 && (
         <ConfirmSheet
-          title={t('members.reject.title', { count: idsToReject.length })}
+          title={t('members.reject.title', review.describeUsers(idsToReject))}
           message={t('members.reject.message')}
           confirmLabel={t('members.reject.label')}
           isBusy={review.isPending}
