@@ -29,6 +29,11 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+/** For a surface that is dark in both themes. */
+export function DarkTheme({ children }: PropsWithChildren): ReactNode {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const preference = useAppearanceStore((state) => state.theme);
   const systemScheme = useColorScheme();

@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { DarkTheme } from '../../theme/ThemeProvider';
 import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from './Icon';
 import { useIsCovered } from './overlay/useIsCovered';
@@ -47,11 +48,21 @@ function ToastCard({ tone, text, detail, onPress }: ToastMessage): ReactNode {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  message: ({ props }) => <ToastCard {...(props as ToastMessage)} />,
+  message: ({ props }) => (
+    <DarkTheme>
+      <ToastCard {...(props as ToastMessage)} />
+    </DarkTheme>
+  ),
   none: () => null,
 };
 
-function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
+function VisibleToast({
+  toast,
+  position,
+}: {
+  toast: ToastMessage;
+  position: ToastPosition;
+}): ReactNode {
   const insets = useSafeAreaInsets();
   useEffect(() => {
     Toast.show({
@@ -62,14 +73,28 @@ function VisibleToast({ toast }: { toast: ToastMessage }): ReactNode {
     });
   }, [toast]);
   usePhoneAnnouncement(joinDetails(toast.text, toast.detail));
-  return <Toast config={TOAST_CONFIG} type="none" topOffset={insets.top + spacing.md} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="none"
+      position={position}
+      topOffset={insets.top + spacing.md}
+      bottomOffset={insets.bottom + sizes.bottomBar + spacing.md}
+    />
+  );
 }
 
 /**
  * Shows the current toast unless `isCovered`. The root and every overlay have one, so a toast is
  * neither covered by an overlay nor closed with it.
  */
-export function ToastRegion({ isCovered }: { isCovered: boolean }): ReactNode {
+export function ToastRegion({
+  isCovered,
+  position,
+}: {
+  isCovered: boolean;
+  position: ToastPosition;
+}): ReactNode {
   const styles = useStyles();
   const toast = useToastStore((state) => (isCovered ? null : state.toast));
 
@@ -78,14 +103,14 @@ export function ToastRegion({ isCovered }: { isCovered: boolean }): ReactNode {
       role="status"
       style={[styles.host, toast?.onPress ? styles.interactive : styles.passThrough]}
     >
-      {toast && <VisibleToast toast={toast} />}
+      {toast && <VisibleToast toast={toast} position={position} />}
     </View>
   );
 }
 
-/** The root's toast region, below all overlays. */
+/** The root's toast region, below all overlays. It leaves the screen's header uncovered. */
 export function ToastHost(): ReactNode {
-  return <ToastRegion isCovered={useIsCovered()} />;
+  return <ToastRegion isCovered={useIsCovered()} position="bottom" />;
 }
 
 const useStyles = defineStyles(({ colors, shadows }) => ({
@@ -99,9 +124,9 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.control,
-    backgroundColor: colors.card,
+    backgroundColor: colors.track,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },

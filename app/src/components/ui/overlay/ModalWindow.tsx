@@ -31,7 +31,7 @@ export function ModalWindow({ label, onShow, onClose, children }: ModalWindowPro
   const content = (
     <GestureHandlerRootView>
       {children}
-      <ToastRegion isCovered={isCovered} />
+      <ToastRegion position="top" isCovered={isCovered} />
     </GestureHandlerRootView>
   );
 
