@@ -27,6 +27,13 @@
       #root:empty {
         background: url('/app/icons/icon-192.png') center / 80px no-repeat;
       }
+      /* As on a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
     <script src="/app/initial-theme.js"></script>
   </head>

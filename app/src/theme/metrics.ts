@@ -14,6 +14,8 @@ export const sizes = {
   tile: 42,
   tileLarge: 72,
   photoTile: 88,
+  wideField: 112,
+  dateField: 148,
   /** The height that the tab bar or the chat's composer takes at the bottom of a screen. */
   bottomBar: 80,
   rail: 72,

@@ -1,7 +1,6 @@
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useDaySummary } from '../../services/board';
 import { useBuilding } from '../../stores/building';
@@ -13,8 +12,6 @@ import { FigureCard } from '../ui/FigureCard';
 import { Grid } from '../ui/Grid';
 
 const MIN_FOUR_COLUMN_WIDTH = 900;
-/** Two cards of this total width fit an icon beside "200/200", at the default text size. */
-const MIN_ICON_WIDTH = 350;
 
 /** Keeps the cards' size while the figures are loading or cannot be loaded. */
 const NO_VALUE = '–';
@@ -24,7 +21,6 @@ export function DayFigures({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { isCompact, contentWidth } = useLayout();
-  const hidesIcon = contentWidth / useWindowDimensions().fontScale < MIN_ICON_WIDTH;
   const isToday = date === getLocalDate(useNow(), building.timezone);
   const summary = useDaySummary(building, date).data;
   const waitingCount = isToday ? summary?.nextDayWaitingCount : summary?.waitingCount;
@@ -36,7 +32,7 @@ export function DayFigures({ date }: { date: LocalDate }): ReactNode {
       <FigureCard
         icon={RESOURCE_ICONS.room}
         tone={subjectTones.room}
-        hidesIcon={hidesIcon}
+
         value={summary ? formatShare(summary.roomShare) : NO_VALUE}
         label={t(isCompact ? `${shortLabels}.room` : 'board.figures.room')}
       />
@@ -51,7 +47,7 @@ export function DayFigures({ date }: { date: LocalDate }): ReactNode {
       <FigureCard
         icon={RESOURCE_ICONS.parking}
         tone={subjectTones.parking}
-        hidesIcon={hidesIcon}
+
         value={summary ? t(fractionKey, summary.parking) : NO_VALUE}
         label={t(isCompact ? `${shortLabels}.parking` : 'board.figures.parking')}
       />

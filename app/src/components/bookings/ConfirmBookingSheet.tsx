@@ -17,9 +17,10 @@ import { PlateField } from '../parking/PlateField';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FieldRow } from '../ui/FieldRow';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ConflictOptions, getConflictCode } from './ConflictOptions';
 import { RecurrenceFields, RepeatField } from './RecurrenceFields';
@@ -91,7 +92,7 @@ export function ConfirmBookingSheet({
           onChange={(nextSlot) => updateDraft({ slot: nextSlot })}
           onExpand={draft.isEditingTime ? undefined : () => updateDraft({ isEditingTime: true })}
         />
-        <Row gap="sm" align="stretch">
+        <FieldRow>
           {type === 'parking' ? (
             <PlateField />
           ) : (
@@ -102,7 +103,7 @@ export function ConfirmBookingSheet({
             />
           )}
           <RepeatField form={form} />
-        </Row>
+        </FieldRow>
         <RecurrenceFields form={form} />
       </Column>
       {seriesRequest ? (

@@ -9,7 +9,7 @@ import { ChipGroup, ChipRow } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
+import { SheetActions } from '../ui/SheetActions';
 
 /** Opens the floor and equipment filters, which apply as they are chosen. */
 export function FilterButton({ search }: { search: ResourceSearch }): ReactNode {
@@ -62,15 +62,14 @@ export function FilterButton({ search }: { search: ResourceSearch }): ReactNode 
               </ChipRow>
             </Section>
           )}
-          <Row gap="sm">
+          <SheetActions>
+            <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
             <Button
               variant="outline"
-              fills
               label={t('bookings.filters.clear')}
               onPress={() => setFilters({ floor: null, equipment: [] })}
             />
-            <Button fills label={t('common.done')} onPress={() => setIsOpen(false)} />
-          </Row>
+          </SheetActions>
         </Sheet>
       )}
     </>

@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
+import { sizes } from '../../theme/metrics';
 import { listLastDates } from '../../utils/booking-draft';
 import { formatDate } from '../../utils/format-time';
+import { FieldCell } from '../ui/FieldRow';
 import { SelectField } from '../ui/SelectField';
-import { Column } from '../ui/Stack';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const NO_RECURRENCE = 0;
@@ -19,7 +20,7 @@ const INTERVAL_OPTIONS = [
   { value: 2, name: 'biweekly' },
 ] as const;
 
-/** Turns the recurrence on and off. A cell for a row. */
+/** Turns the recurrence on and off. A cell for a `FieldRow`. */
 export function RepeatField({ form: { draft, updateDraft } }: { form: BookingForm }): ReactNode {
   const { t } = useTranslation();
   const firstDate = getLocalDate(draft.slot.start, useBuilding().timezone);
@@ -28,7 +29,7 @@ export function RepeatField({ form: { draft, updateDraft } }: { form: BookingFor
     lastDate: addLocalDays(firstDate, BOOKING_WINDOW_DAYS),
   };
   return (
-    <Column fills>
+    <FieldCell minWidth={sizes.wideField}>
       <SelectField
         label={t('series.repeat')}
         options={INTERVAL_OPTIONS.map(({ value, name }) => ({
@@ -45,7 +46,7 @@ export function RepeatField({ form: { draft, updateDraft } }: { form: BookingFor
           })
         }
       />
-    </Column>
+    </FieldCell>
   );
 }
 
@@ -66,6 +67,7 @@ export function RecurrenceFields({ form }: { form: BookingForm }): ReactNode {
         onChange={(weekdays) => updateDraft({ recurrence: { ...recurrence, weekdays } })}
       />
       <SelectField
+        showsChevron
         label={t('series.until')}
         options={lastDates.map((date) => ({ value: date, label: formatDate(date, 'longDate') }))}
         value={seriesRequest.lastDate}

@@ -4,12 +4,15 @@ import { moveSlotToDate } from '@lintel/core/rules/slots';
 import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
+import { spacing } from '../../theme/metrics';
 import { createDayScale } from '../../utils/day-scale';
 import { formatDateAndTimeRange, formatDuration } from '../../utils/format-time';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { Card } from '../ui/Card';
+import { FieldRow } from '../ui/FieldRow';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
@@ -40,7 +43,7 @@ export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps
     <Column gap="sm">
       <Card>
         <Row>
-          <Row gap="sm" align="baseline" fills wraps>
+          <Row gap="none" align="baseline" fills wraps style={styles.summary}>
             <Text variant="strong">{formatDateAndTimeRange(slot, timezone)}</Text>
             <Text variant="detail">{formatDuration(getDurationMinutes(slot))}</Text>
           </Row>
@@ -60,11 +63,13 @@ export function SlotCard({ slot, busyRanges, onChange, onExpand }: SlotCardProps
             value={getLocalDate(slot.start, timezone)}
             onChange={(date) => pickSlot(moveSlotToDate(slot, date, now, timezone))}
           />
-          <Row gap="sm" align="stretch">
+          <FieldRow>
             <SlotFields slot={slot} onChange={onChange} />
-          </Row>
+          </FieldRow>
         </>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ summary: { columnGap: spacing.sm } });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
 import { formatDuration, formatLaterTime, formatTime } from '../../utils/format-time';
-import { Column } from '../ui/Stack';
+import { FieldCell } from '../ui/FieldRow';
 import { TimeField } from '../ui/TimeField';
 
 interface SlotFieldsProps {
@@ -16,7 +16,7 @@ interface SlotFieldsProps {
   keepsEnd?: boolean;
 }
 
-/** The From and To fields, as two cells for a row. */
+/** The From and To fields, as two cells for a `FieldRow`. */
 export function SlotFields({ slot, onChange, keepsEnd }: SlotFieldsProps): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
@@ -41,7 +41,7 @@ export function SlotFields({ slot, onChange, keepsEnd }: SlotFieldsProps): React
 
   return (
     <>
-      <Column fills>
+      <FieldCell>
         <TimeField
           label={t('bookings.book.from')}
           timeZone={timezone}
@@ -49,8 +49,8 @@ export function SlotFields({ slot, onChange, keepsEnd }: SlotFieldsProps): React
           value={slot.start}
           onChange={changeStart}
         />
-      </Column>
-      <Column fills>
+      </FieldCell>
+      <FieldCell>
         <TimeField
           label={t('bookings.book.to')}
           timeZone={timezone}
@@ -58,7 +58,7 @@ export function SlotFields({ slot, onChange, keepsEnd }: SlotFieldsProps): React
           value={slot.end}
           onChange={(end) => onChange({ start: slot.start, end })}
         />
-      </Column>
+      </FieldCell>
     </>
   );
 }

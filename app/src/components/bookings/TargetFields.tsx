@@ -9,11 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
+import { sizes } from '../../theme/metrics';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { ClosedBanner } from '../closures/ClosedBanner';
 import { Banner } from '../ui/Banner';
+import { FieldCell, FieldRow } from '../ui/FieldRow';
 import { SelectField } from '../ui/SelectField';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Alternatives } from './Alternatives';
 import { SlotCard } from './SlotCard';
 
@@ -66,9 +68,10 @@ export function TargetFields({
           busyRanges={getBusyRanges(schedules, resource.id)}
           onChange={(nextSlot) => onChange({ resource, slot: nextSlot })}
         />
-        <Row gap="sm" align="stretch">
-          <Column fills>
+        <FieldRow>
+          <FieldCell minWidth={sizes.wideField}>
             <SelectField
+              showsChevron
               label={t(`resources.types.${type}`)}
               options={selectableResources.map((option) => ({
                 value: option.id,
@@ -78,9 +81,9 @@ export function TargetFields({
               value={resource.id}
               onChange={selectResource}
             />
-          </Column>
+          </FieldCell>
           {children}
-        </Row>
+        </FieldRow>
       </Column>
       {query.data && !isAvailable && (
         <>

@@ -1,7 +1,8 @@
 import { bookingTitleSchema } from '@lintel/core/contract/bookings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../ui/Stack';
+import { sizes } from '../../theme/metrics';
+import { FieldCell } from '../ui/FieldRow';
 import { TextTile } from '../ui/TextTile';
 
 interface TitleFieldProps {
@@ -10,11 +11,11 @@ interface TitleFieldProps {
   onSubmit(): void;
 }
 
-/** A cell for a row. */
+/** A cell for a `FieldRow`. */
 export function TitleField({ value, onChange, onSubmit }: TitleFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column fills>
+    <FieldCell minWidth={sizes.wideField}>
       <TextTile
         label={t('bookings.confirm.title')}
         placeholder={t('bookings.confirm.titlePlaceholder')}
@@ -24,6 +25,6 @@ export function TitleField({ value, onChange, onSubmit }: TitleFieldProps): Reac
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
       />
-    </Column>
+    </FieldCell>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes } from '../../theme/metrics';
+import { useFontScale } from '../../theme/useFontScale';
 import { formatWeekday, ISO_WEEKDAYS } from '../../utils/recurrence-text';
 import { toggleItem } from '../../utils/toggle-item';
 import { Row } from '../ui/Stack';
@@ -17,6 +18,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const minWidth = sizes.touchTarget * Math.max(1, useFontScale());
 
   function toggleWeekday(weekday: number): void {
     const weekdays = toggleItem(value, weekday);
@@ -33,7 +35,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNod
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.weekday, isSelected && styles.selected]}
+            style={[styles.weekday, { minWidth }, isSelected && styles.selected]}
           >
             <Text
               variant={isSelected ? 'label' : 'detail'}
@@ -51,7 +53,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNod
 const useStyles = defineStyles(({ colors }) => ({
   weekday: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

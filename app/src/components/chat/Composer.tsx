@@ -104,7 +104,7 @@ const useStyles = defineStyles(({ colors }) => ({
   input: {
     ...typography.input,
     lineHeight: typography.prose.lineHeight,
-    minHeight: sizes.tile,
+    minHeight: sizes.touchTarget,
     maxHeight: 3 * sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm + spacing.xxs,

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
+import { sizes } from '../../theme/metrics';
 import {
   coversWholeDays,
   createPeriod,
@@ -24,7 +25,8 @@ import { formatTime } from '../../utils/format-time';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { Checkbox } from '../ui/Checkbox';
 import { DateField } from '../ui/DateField';
-import { Column, Row } from '../ui/Stack';
+import { FieldCell, FieldRow } from '../ui/FieldRow';
+import { Column } from '../ui/Stack';
 import { TimeField } from '../ui/TimeField';
 
 const DEFAULT_START_MINUTE = 8 * 60;
@@ -68,8 +70,8 @@ export function PeriodFields({ period, onChange }: PeriodFieldsProps): ReactNode
 
   return (
     <Column gap="xs">
-      <Row gap="sm" align="stretch">
-        <Column gap="sm" fills>
+      <FieldRow>
+        <FieldCell minWidth={sizes.dateField}>
           <DateField
             label={t('closures.form.firstDay')}
             value={firstDate}
@@ -85,8 +87,8 @@ export function PeriodFields({ period, onChange }: PeriodFieldsProps): ReactNode
               onChange={(start) => onChange(createPeriod(start, period.end, timezone))}
             />
           )}
-        </Column>
-        <Column gap="sm" fills>
+        </FieldCell>
+        <FieldCell minWidth={sizes.dateField}>
           <DateField
             label={t('closures.form.lastDay')}
             value={lastDate}
@@ -102,8 +104,8 @@ export function PeriodFields({ period, onChange }: PeriodFieldsProps): ReactNode
               onChange={(end) => onChange({ start: period.start, end })}
             />
           )}
-        </Column>
-      </Row>
+        </FieldCell>
+      </FieldRow>
       <Checkbox label={t('closures.form.allDay')} isChecked={isAllDay} onChange={changeAllDay} />
       <TimeZoneNote instants={[period.start, period.end]} />
     </Column>

@@ -6,15 +6,18 @@ import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { exportBookings } from '../../services/csv-export';
 import { useBuilding } from '../../stores/building';
+import { sizes } from '../../theme/metrics';
 import { getNamedPeriods, PERIOD_NAMES, type DatePeriod } from '../../utils/date-periods';
+import { formatTimeZone } from '../../utils/time-zones';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateField';
 import { FieldMessage } from '../ui/FieldMessage';
+import { FieldCell, FieldRow } from '../ui/FieldRow';
 import { IconTile } from '../ui/IconTile';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 
 const DATE_FIELDS = ['firstDate', 'lastDate'] as const;
 
@@ -65,19 +68,20 @@ export function BookingExportSheet({ initialPeriod, onClose }: BookingExportShee
           value={periodName ?? null}
           onChange={(name) => name && setPeriod(namedPeriods[name])}
         />
-        <Row gap="sm" wraps>
+        <FieldRow>
           {DATE_FIELDS.map((field) => (
-            <DateField
-              key={field}
-              label={t(`csvExport.bookings.${field}`)}
-              value={period[field]}
-              onChange={(date) => setPeriod({ ...period, [field]: date })}
-            />
+            <FieldCell key={field} minWidth={sizes.dateField}>
+              <DateField
+                label={t(`csvExport.bookings.${field}`)}
+                value={period[field]}
+                onChange={(date) => setPeriod({ ...period, [field]: date })}
+              />
+            </FieldCell>
           ))}
-        </Row>
+        </FieldRow>
         <FieldMessage
           error={isReversed ? t('csvExport.bookings.reversed') : undefined}
-          hint={t('csvExport.bookings.note', { timeZone: timezone })}
+          hint={t('csvExport.bookings.note', { timeZone: formatTimeZone(timezone) })}
         />
       </Column>
       <Button

@@ -29,7 +29,7 @@ function WeekColumn({ week }: { week: TrendWeek }): ReactNode {
       role="img"
       aria-label={describeAverage(t('feedback.zone.week', { date }), week)}
     >
-      <Text variant="captionStrong" isCentered>
+      <Text variant="captionStrong" isCentered allowFontScaling={false}>
         {average === null ? '–' : formatAverage(average)}
       </Text>
       <View style={styles.track}>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateProfile } from '../../services/accounts';
 import { useUser } from '../../stores/session';
+import { sizes } from '../../theme/metrics';
+import { FieldCell } from '../ui/FieldRow';
 import { FieldTile } from '../ui/FieldTile';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { Column } from '../ui/Stack';
 
 const plateFormSchema = endpoints.updateProfile.input.pick({ plate: true });
 
@@ -41,13 +42,13 @@ export function PlateField(): ReactNode {
   const { plate } = useUser();
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Column fills>
+    <FieldCell minWidth={sizes.wideField}>
       <FieldTile
         label={t('parking.plate.label')}
         value={plate || t('common.add')}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <PlateSheet onClose={() => setIsEditing(false)} />}
-    </Column>
+    </FieldCell>
   );
 }

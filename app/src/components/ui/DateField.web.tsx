@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
 import type { DateFieldProps } from './date-field-props';
@@ -10,7 +11,11 @@ const INPUT_STYLE: CSSProperties = {
   fontFamily: typography.strong.fontFamily,
   fontSize: typography.input.fontSize,
   width: '100%',
-  padding: 0,
+  // The negative margin gives the input a full touch target without making the tile taller.
+  position: 'relative',
+  marginBlock: -spacing.md,
+  paddingBlock: spacing.md,
+  paddingInline: 0,
   border: 0,
   outline: 0,
   background: 'none',

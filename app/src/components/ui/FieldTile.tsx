@@ -28,7 +28,9 @@ export function FieldTile({
   const lines = (
     <>
       <Text variant="caption">{label}</Text>
-      <Text variant="strong">{value}</Text>
+      <Text variant="strong" numberOfLines={2}>
+        {value}
+      </Text>
     </>
   );
   const content = showsChevron ? (

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { Column, Row } from './Stack';
+import { spacing } from '../../theme/metrics';
+import { useFontScale } from '../../theme/useFontScale';
+import { Row } from './Stack';
 import { Text } from './Text';
+
+/** At the default text size. */
+const MAX_LINE_COUNT = 2;
 
 export interface ItemSummaryProps {
   title: string;
@@ -20,26 +25,43 @@ export function ItemSummary({
   leading,
   trailing,
 }: ItemSummaryProps): ReactNode {
+  const maxLineCount = Math.round(MAX_LINE_COUNT * useFontScale());
+  // An e-mail address has no space at which it could wrap.
+  const detailLineCount = detail?.includes(' ') ? maxLineCount : 1;
   return (
     <Row>
       {leading}
-      <Column gap="none" fills>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(detail) && (
-          <Text variant="detail" numberOfLines={2}>
-            {detail}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="strong" color={titleColor} numberOfLines={maxLineCount}>
+            {title}
           </Text>
+          {Boolean(detail) && (
+            <Text variant="detail" numberOfLines={detailLineCount}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {trailing && (
+          <Row gap="sm" style={styles.trailing}>
+            {trailing}
+          </Row>
         )}
-      </Column>
-      {trailing && (
-        <Row gap="sm" style={styles.trailing}>
-          {trailing}
-        </Row>
-      )}
+      </View>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { maxWidth: '55%' } });
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  // A status that would leave the text less than this moves below it.
+  text: { flexGrow: 1, flexBasis: '45%' },
+  trailing: { maxWidth: '100%' },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
+import { useFontScale } from '../../theme/useFontScale';
 import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +14,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useFontScale() > 1;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -23,7 +25,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !hasLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'accent' : 'secondary'} isCentered>
@@ -41,10 +43,12 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
   track: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.control,
     backgroundColor: colors.segmentTrack,
   },
-  target: { flex: 1, padding: spacing.xs, borderRadius: radii.control },
+  target: { flexGrow: 1, flexShrink: 1, padding: spacing.xs, borderRadius: radii.control },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -17,6 +17,7 @@ export function SheetField({ label, valueLabel, children }: SheetFieldProps): Re
   return (
     <>
       <FieldTile
+        showsChevron
         label={label}
         value={valueLabel ?? t('pickers.choose')}
         onPress={() => setIsOpen(true)}

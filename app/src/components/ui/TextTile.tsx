@@ -22,7 +22,7 @@ export function TextTile({
       </Text>
       <TextInput
         aria-label={label}
-        style={styles.input}
+        style={[styles.input, Boolean(inputProps.value) && styles.filled]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...inputProps}
@@ -44,4 +44,5 @@ const useStyles = defineStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  filled: { fontFamily: typography.strong.fontFamily },
 }));

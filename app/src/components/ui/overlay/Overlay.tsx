@@ -1,5 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
@@ -8,6 +10,9 @@ import { usePhoneAnnouncement } from '../usePhoneAnnouncement';
 import { BottomSheetFrame } from './BottomSheetFrame';
 import { DialogFrame } from './DialogFrame';
 import { ModalLayer } from './ModalLayer';
+
+/** A longer title, which contains a name, would fill half of a phone's screen as a heading. */
+const MAX_HEADING_LENGTH = 40;
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -35,12 +40,18 @@ export function Overlay({
       <Row>
         {leading}
         <Column gap="none" fills>
-          <Text variant="heading" headingLevel={2} aria-live="polite">
+          <Text
+            variant={title.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
+            headingLevel={2}
+            aria-live="polite"
+          >
             {title}
           </Text>
           {Boolean(subtitle) && <Text variant="detail">{subtitle}</Text>}
         </Column>
-        <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
+        <View style={styles.closeButton}>
+          <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
       </Row>
       {children}
     </Column>
@@ -58,3 +69,8 @@ export function Overlay({
     </ModalLayer>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin aligns the icon, rather than its touch target, with the content.
+  closeButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.md },
+});
