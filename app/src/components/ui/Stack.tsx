@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapToStyles } from '../../theme/define-styles';
 import { spacing, type Spacing } from '../../theme/metrics';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the space that its siblings leave. */
   fills?: boolean;
 }
@@ -18,7 +19,7 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactNode {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
   return <View style={[layout, fills && styles.fills, style]} {...props} />;
 }
 
@@ -30,6 +31,23 @@ export function Row({
 }: StackProps & { wraps?: boolean }): ReactNode {
   return <Column align={align} style={[styles.row, wraps && styles.wraps, style]} {...props} />;
 }
+
+const gapStyles = StyleSheet.create(mapToStyles(spacing, (gap) => ({ gap })));
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'flex-start': { justifyContent: 'flex-start' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

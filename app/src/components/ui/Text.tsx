@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { useTheme } from '../../theme/ThemeProvider';
+import { defineStyles, mapToStyles } from '../../theme/define-styles';
 import { typography, type TextVariant } from '../../theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -22,7 +22,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useTextColorStyles();
   const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text');
   return (
     <NativeText
@@ -33,13 +33,17 @@ export function Text({
         styles.base,
         styles[variant],
         isCentered && styles.centered,
-        { color: colors[colorName] },
+        colorStyles[colorName],
         style,
       ]}
       {...props}
     />
   );
 }
+
+export const useTextColorStyles = defineStyles(({ colors }) =>
+  mapToStyles(colors, (color) => ({ color })),
+);
 
 const styles = StyleSheet.create({
   ...typography,
