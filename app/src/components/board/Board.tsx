@@ -1,6 +1,7 @@
 import type { Closure } from '@lintel/core/contract/closures';
 import { createBoardScale, proposeSlot } from '@lintel/core/rules/board-layout';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoardView } from '../../hooks/useBoardView';
@@ -85,8 +86,8 @@ export function Board({
 
   function getRowProps(row: BoardRow): BoardRowProps {
     const { resource } = row;
-    function bookSlot(slot = proposeSlot(row, date, now, building.timezone)): void {
-      onBook({ resource, slot });
+    function bookSlot(slot?: TimeRange): void {
+      onBook({ resource, slot: slot ?? proposeSlot(row, date, now, building.timezone) });
     }
     return {
       row,

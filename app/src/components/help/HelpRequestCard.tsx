@@ -18,17 +18,14 @@ interface HelpRequestCardProps {
   onPress?(): void;
 }
 
-export function HelpRequestCard({
-  request,
-  isSelected,
-  onPress = () => navigateTo('HelpRequest', { requestId: request.id }),
-}: HelpRequestCardProps): ReactNode {
+export function HelpRequestCard({ request, isSelected, onPress }: HelpRequestCardProps): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const timestamp = useTimestamp(request.createdAt);
   const { userId, requesterName, assigneeName } = request;
+  const openRequest = (): void => navigateTo('HelpRequest', { requestId: request.id });
   return (
-    <Card isHighlighted={isSelected} onPress={onPress}>
+    <Card isHighlighted={isSelected} onPress={onPress ?? openRequest}>
       <ItemSummary {...getHelpSummary(request)} />
       <Row>
         <Column fills>

@@ -9,6 +9,8 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const CHEVRON = <Icon name="chevron-forward" color="secondary" />;
+
 /** A card of `GroupRow`s that are separated by hairlines. */
 export function RowGroup({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
@@ -32,7 +34,7 @@ export function GroupRow({
       </View>
     );
   }
-  const { trailing = <Icon name="chevron-forward" color="secondary" /> } = summary;
+  const { trailing = CHEVRON } = summary;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <ItemSummary {...summary} trailing={trailing} />
