@@ -1,6 +1,7 @@
 import {
   addLocalDays,
   getLocalDate,
+  getMinuteOfDay,
   getWallClock,
   type LocalDate,
 } from '@lintel/core/rules/building-time';
@@ -27,6 +28,7 @@ type FormatName = keyof typeof FORMAT_OPTIONS;
 type DateFormatName = Exclude<FormatName, 'time' | 'hour'>;
 
 const cachedFormats: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
+const cachedTimes: Record<number, string> = {};
 
 function formatWallClock(wallClock: Date, formatName: FormatName): string {
   cachedFormats[formatName] ??= getPorts().createDateFormat({
@@ -36,8 +38,11 @@ function formatWallClock(wallClock: Date, formatName: FormatName): string {
   return cachedFormats[formatName].format(wallClock);
 }
 
+/** Cached, because the From and To fields format 136 times on every change. */
 export function formatTime(instant: Date, timeZone: string): string {
-  return formatWallClock(getWallClock(instant, timeZone), 'time');
+  const minuteOfDay = getMinuteOfDay(instant, timeZone);
+  cachedTimes[minuteOfDay] ??= formatWallClock(getWallClock(instant, timeZone), 'time');
+  return cachedTimes[minuteOfDay];
 }
 
 /** The bare hour on the device's 12-hour or 24-hour clock, for the ticks of a scale. */

@@ -7,25 +7,11 @@ import { ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useClosures } from '../../services/closures';
 import { useBuilding } from '../../stores/building';
-import type { Tone } from '../../theme/colors';
-import { defineStyles } from '../../theme/define-styles';
-import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { isClosedDate } from '../../utils/closure-search';
-import { formatDate } from '../../utils/format-time';
-import { joinDetails } from '../../utils/text';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-
-const MIN_DAY_WIDTH = 58;
-const MAX_DAY_WIDTH = 96;
-
-export interface DateCaption {
-  text: string;
-  tone: Tone;
-}
+import { DateButton, type DateCaption } from './DateButton';
 
 interface DateStripProps {
   value: LocalDate;
@@ -37,7 +23,6 @@ interface DateStripProps {
 export function DateStrip({ value, onChange, getCaption }: DateStripProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const styles = useStyles();
   const building = useBuilding();
   const { data: closures = [] } = useClosures(building.id);
   const dates = listBookableDates(useNow(), building.timezone);
@@ -60,6 +45,8 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
     if (!isClosedDate(building, closures, date)) return undefined;
     return { text: t('closures.closed'), tone: 'neutral' };
   }
+
+  const captions = dates.map((date) => getCaption?.(date) ?? getDefaultCaption(date));
 
   function scrollByWeeks(weekCount: number): void {
     scrollViewRef.current?.scrollTo({
@@ -88,33 +75,17 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
         }}
       >
         <Row gap="sm" align="stretch" role="radiogroup" aria-label={t('bookings.book.date')}>
-          {dates.map((date, index) => {
-            const isSelected = date === value;
-            const color = isSelected ? 'onAccent' : undefined;
-            const caption = getCaption?.(date) ?? getDefaultCaption(date);
-            return (
-              <Touchable
-                key={date}
-                role="radio"
-                aria-label={joinDetails(formatDate(date, 'longDate'), caption?.text)}
-                aria-checked={isSelected}
-                onPress={() => onChange(date)}
-                style={[styles.day, isSelected && styles.selected]}
-              >
-                <Text variant="caption" color={color}>
-                  {index === 0 ? t('time.today') : formatDate(date, 'weekday')}
-                </Text>
-                <Text variant="figure" color={color}>
-                  {new Date(date).getUTCDate()}
-                </Text>
-                {caption && (
-                  <Text variant="captionStrong" color={color ?? caption.tone} numberOfLines={1}>
-                    {caption.text}
-                  </Text>
-                )}
-              </Touchable>
-            );
-          })}
+          {dates.map((date, index) => (
+            <DateButton
+              key={date}
+              date={date}
+              dayName={index === 0 ? t('time.today') : undefined}
+              captionText={captions[index]?.text}
+              captionTone={captions[index]?.tone}
+              isSelected={date === value}
+              onSelect={onChange}
+            />
+          ))}
         </Row>
       </ScrollView>
       {!isCompact && (
@@ -127,21 +98,3 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
     </Row>
   );
 }
-
-const useStyles = defineStyles(({ colors }) => ({
-  day: {
-    minWidth: MIN_DAY_WIDTH,
-    justifyContent: 'center',
-    maxWidth: MAX_DAY_WIDTH,
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm + spacing.xxs,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radii.control,
-    backgroundColor: colors.card,
-    outlineOffset: -spacing.xxs,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));

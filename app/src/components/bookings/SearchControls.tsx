@@ -4,29 +4,32 @@ import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { useLayout } from '../../theme/useLayout';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { FeatureChips } from '../parking/FeatureChips';
-import { ParkingDateStrip } from '../parking/ParkingDateStrip';
 import { PlateField } from '../parking/PlateField';
 import { ResourceTypeSwitch } from '../resources/ResourceTypeSwitch';
 import { SplitColumns } from '../ui/SplitColumns';
 import { Column, Row } from '../ui/Stack';
 import { CapacityField } from './CapacityField';
-import { DateStrip } from './DateStrip';
 import { FilterButton } from './FilterButton';
+import { SearchDateStrip } from './SearchDateStrip';
 import { SlotFields } from './SlotFields';
 
 interface SearchControlsProps {
   search: ResourceSearch;
+  /** The search whose results are on screen. */
+  deferredSearch: ResourceSearch;
   onChangeType(type: ResourceType): void;
 }
 
-export function SearchControls({ search, onChangeType }: SearchControlsProps): ReactNode {
+export function SearchControls({
+  search,
+  deferredSearch,
+  onChangeType,
+}: SearchControlsProps): ReactNode {
   const { isCompact } = useLayout();
   const { type, slot, filters, setFilters } = search;
   const isParking = type === 'parking';
-  const dateStrip = isParking ? (
-    <ParkingDateStrip search={search} />
-  ) : (
-    <DateStrip value={search.date} onChange={search.setDate} />
+  const dateStrip = (
+    <SearchDateStrip value={search.date} onChange={search.setDate} search={deferredSearch} />
   );
 
   return (

@@ -16,6 +16,7 @@ import { SearchAlternatives } from './SearchAlternatives';
 interface SearchSummaryProps {
   search: ResourceSearch;
   onPick(draft: BookingDraft): void;
+  onPickAnySpace(): void;
   /** Replaces the list's heading. */
   plan?: ReactNode;
   /** Omit it if no floor plan shows a match. */
@@ -23,7 +24,13 @@ interface SearchSummaryProps {
 }
 
 /** Between the controls and the results: the quickest way to a booking, and the free count. */
-export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummaryProps): ReactNode {
+export function SearchSummary({
+  search,
+  onPick,
+  onPickAnySpace,
+  plan,
+  onShowPlan,
+}: SearchSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const { type, schedules, matches, freeCount } = search;
@@ -38,7 +45,7 @@ export function SearchSummary({ search, onPick, plan, onShowPlan }: SearchSummar
       <MyHolds filter={{ type, range: getDayRange(search.date, timezone) }} />
       {type === 'parking' && (
         <>
-          <ParkingDayCard search={search} onPick={onPick} />
+          <ParkingDayCard search={search} onPickAnySpace={onPickAnySpace} />
           <WaitlistSection />
         </>
       )}

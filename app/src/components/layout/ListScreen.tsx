@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
@@ -26,6 +26,8 @@ interface ListScreenProps<Item> extends ScreenHeaderProps {
   renderCard(item: Item, index: number): ReactNode;
   /** The number of cards side by side. */
   cardColumnCount?: number;
+  /** Names the kind of card, if `renderCard` changes together with `cardColumnCount`. */
+  cardType?: string;
   /** On wide screens, a table with these columns replaces the cards. */
   tableColumns?: ListColumn<Item>[];
   /** Filters and summaries between the header and the items. */
@@ -41,6 +43,7 @@ export function ListScreen<Item>({
   getKey,
   renderCard,
   cardColumnCount = 1,
+  cardType,
   tableColumns,
   controls,
   emptyState,
@@ -51,6 +54,9 @@ export function ListScreen<Item>({
   const refreshControl = useRefreshControl();
   const columns = useLayout().isCompact ? undefined : tableColumns;
   const columnCount = columns ? 1 : cardColumnCount;
+  // FlashList applies a column count only after a render, in which it would mount as many new
+  // cards as it had old ones. That render gets no items, and the next follows before the paint.
+  const [appliedCardType, setAppliedCardType] = useState(cardType);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if (columns) {
@@ -74,7 +80,8 @@ export function ListScreen<Item>({
   return (
     <View style={screenStyles.container}>
       <VirtualList
-        data={items}
+        data={cardType === appliedCardType ? items : []}
+        onCommitLayoutEffect={() => setAppliedCardType(cardType)}
         keyExtractor={getKey}
         renderItem={renderItem}
         numColumns={columnCount}

@@ -8,7 +8,6 @@ import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { useWeeklyParkingLimit } from '../../hooks/useWeeklyParkingLimit';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import type { BookingDraft } from '../../utils/booking-draft';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -19,11 +18,11 @@ import { WaitlistForm, WaitlistIcon } from './WaitlistForm';
 
 interface ParkingDayCardProps {
   search: ResourceSearch;
-  onPick(draft: BookingDraft): void;
+  onPickAnySpace(): void;
 }
 
 /** The main action of the chosen day: see the space that is held, book any, or join the waitlist. */
-export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNode {
+export function ParkingDayCard({ search, onPickAnySpace }: ParkingDayCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone, maxParkingDaysPerWeek: maxDays } = useBuilding();
   const { date, slot, schedules } = search;
@@ -75,7 +74,7 @@ export function ParkingDayCard({ search, onPick }: ParkingDayCardProps): ReactNo
             isSmall
             label={t('bookings.book.action')}
             accessibilityLabel={t('parking.bookAnySpace')}
-            onPress={() => onPick({ resource: null, feature, slot })}
+            onPress={onPickAnySpace}
           />
         ),
       };

@@ -55,8 +55,9 @@ export function SelectField<Value extends string | number>({
             {placeholder}
           </option>
         )}
-        {options.map((option) => (
-          <option key={option.value} value={option.value}>
+        {/* Keyed by index, because another date changes the value of every time. */}
+        {options.map((option, index) => (
+          <option key={index} value={option.value}>
             {joinDetails(option.label, option.detail)}
           </option>
         ))}

@@ -1,6 +1,6 @@
 import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
 import { hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardButton } from '../../components/board/BoardButton';
 import { AvailabilityCard } from '../../components/bookings/AvailabilityCard';
@@ -27,24 +27,26 @@ import { createDayScale } from '../../utils/day-scale';
 const MIN_CARD_WIDTH = 350;
 const MIN_TILE_WIDTH = { compact: 84, wide: 120 };
 
+/** The rest of the draft comes from the controls, which can be ahead of the results. */
+type PartialDraft = Pick<BookingDraft, 'resource'> & Partial<BookingDraft>;
+
 export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const { isCompact, contentWidth } = useLayout();
-  const type = parseTypeParameter(route.params?.type);
-  const search = useResourceSearch(type, route.params);
-  const { slot, filters } = search;
-  const ownParking = useOwnParking().bookingByDate.get(search.date);
-  const { floors, unplacedMatches } = usePlanAvailability(search);
-  const [draft, setDraft] = useState<BookingDraft>();
+  const search = useResourceSearch(parseTypeParameter(route.params?.type), route.params);
+  // A changed control paints at once, and the results follow in an interruptible render.
+  const deferredSearch = useDeferredValue(search);
+  const { type, date, slot, setSlot, schedules, matches, filterOptions } = deferredSearch;
+  const ownParking = useOwnParking().bookingByDate.get(date);
+  const { floors, unplacedMatches } = usePlanAvailability(deferredSearch);
+  const [draft, setDraft] = useState<PartialDraft>();
   const [isAddingResource, setIsAddingResource] = useState(false);
 
-  const linkedSchedule = search.schedules.find(
-    ({ resource }) => resource.id === route.params?.resourceId,
-  );
+  const linkedSchedule = schedules.find(({ resource }) => resource.id === route.params?.resourceId);
   const hasPlan = floors.length > 0;
   const showsPlan = hasPlan && route.params?.view === 'plan';
-  const listedMatches = showsPlan ? unplacedMatches : search.matches;
+  const listedMatches = showsPlan ? unplacedMatches : matches;
   const scale = createDayScale(slot, timezone);
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
   const minItemWidth = type === 'parking' ? minTileWidth : MIN_CARD_WIDTH;
@@ -56,9 +58,9 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         schedule={schedule}
         slot={slot}
         scale={scale}
-        onPress={() => setDraft({ resource, slot })}
+        onPress={() => setDraft({ resource })}
         onPickSlot={(pickedSlot) => {
-          search.setSlot(pickedSlot);
+          setSlot(pickedSlot);
           if (isFree(schedule, pickedSlot)) setDraft({ resource, slot: pickedSlot });
         }}
       />
@@ -74,11 +76,9 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         schedule={schedule}
         slot={slot}
         isOwn={isOwn}
-        showsFloor={search.filterOptions.floors.length > 1}
+        showsFloor={filterOptions.floors.length > 1}
         onPress={() =>
-          isOwn
-            ? navigateTo('Booking', { bookingId: ownParking.id })
-            : setDraft({ resource, slot, feature: filters.feature })
+          isOwn ? navigateTo('Booking', { bookingId: ownParking.id }) : setDraft({ resource })
         }
       />
     );
@@ -89,7 +89,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
       <BookingPlan
         floors={floors}
         hasUnplacedMatches={unplacedMatches.length > 0}
-        onBook={(resource) => setDraft({ resource, slot, feature: filters.feature })}
+        onBook={(resource) => setDraft({ resource })}
         onShowList={() => navigation.setParams({ view: undefined })}
       />
     );
@@ -102,7 +102,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         offlineMessage={t('bookings.book.offline')}
         actions={
           <>
-            <BoardButton type={type} date={search.date} />
+            <BoardButton type={search.type} date={search.date} />
             <Button
               variant="outline"
               isSmall
@@ -116,6 +116,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
           <>
             <SearchControls
               search={search}
+              deferredSearch={deferredSearch}
               onChangeType={(nextType) =>
                 navigation.setParams({ type: nextType, resourceId: undefined })
               }
@@ -127,29 +128,36 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
               />
             ) : (
               <SearchSummary
-                search={search}
+                search={deferredSearch}
                 onPick={setDraft}
+                onPickAnySpace={() => setDraft({ resource: null })}
                 plan={showsPlan && renderPlan()}
                 onShowPlan={hasPlan ? () => navigation.setParams({ view: 'plan' }) : undefined}
               />
             )}
           </>
         }
-        query={search.query}
+        query={deferredSearch.query}
         items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={Math.max(1, Math.floor(contentWidth / minItemWidth))}
+        cardType={type === 'parking' ? 'tile' : 'card'}
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}
         emptyState={
           // `SearchSummary` covers a search that only its filters have emptied.
           <>
-            {search.schedules.length === 0 && (
+            {schedules.length === 0 && (
               <NoResources type={type} onAdd={() => setIsAddingResource(true)} />
             )}
           </>
         }
       />
-      {draft && <ConfirmBookingSheet initialDraft={draft} onClose={() => setDraft(undefined)} />}
+      {draft && (
+        <ConfirmBookingSheet
+          initialDraft={{ slot: search.slot, feature: search.filters.feature, ...draft }}
+          onClose={() => setDraft(undefined)}
+        />
+      )}
       {isAddingResource && (
         <ResourceFormSheet type={type} onClose={() => setIsAddingResource(false)} />
       )}

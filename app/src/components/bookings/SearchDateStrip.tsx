@@ -5,15 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useOwnParking } from '../../hooks/useOwnParking';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { useWeeklyParkingLimit } from '../../hooks/useWeeklyParkingLimit';
-import { DateStrip, type DateCaption } from '../bookings/DateStrip';
+import type { DateCaption } from './DateButton';
+import { DateStrip } from './DateStrip';
 
-/** Each date shows the user's own space, or how many spaces are free at the chosen hours. */
-export function ParkingDateStrip({ search }: { search: ResourceSearch }): ReactNode {
+interface SearchDateStripProps {
+  value: LocalDate;
+  onChange(date: LocalDate): void;
+  search: ResourceSearch;
+}
+
+/** For parking, each date shows the user's own space, or how many are free at the chosen hours. */
+export function SearchDateStrip({ value, onChange, search }: SearchDateStripProps): ReactNode {
   const { t } = useTranslation();
   const { bookingByDate, waitlistEntryByDate } = useOwnParking();
   const isOverWeeklyLimit = useWeeklyParkingLimit();
 
-  function getCaption(date: LocalDate): DateCaption {
+  function getParkingCaption(date: LocalDate): DateCaption {
     const booking = bookingByDate.get(date);
     if (booking) return { text: booking.resource.name, tone: 'accent' };
     if (waitlistEntryByDate.has(date)) return { text: t('parking.day.waiting'), tone: 'warning' };
@@ -28,5 +35,6 @@ export function ParkingDateStrip({ search }: { search: ResourceSearch }): ReactN
       : { text: t('parking.day.free', { freeCount }), tone: 'success' };
   }
 
-  return <DateStrip value={search.date} onChange={search.setDate} getCaption={getCaption} />;
+  const getCaption = search.type === 'parking' ? getParkingCaption : undefined;
+  return <DateStrip value={value} onChange={onChange} getCaption={getCaption} />;
 }
