@@ -45,6 +45,10 @@ function resolveStackRoute([name, params]: Destination): [string, object | undef
     : [name, params];
 }
 
+function isTabFocused(): boolean {
+  return TAB_NAMES.includes(navigationRef.getCurrentRoute()?.name ?? '');
+}
+
 function countScreensAboveTabs(): number {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const tabsIndex = routes.findIndex(({ name }) => name === 'Tabs');
@@ -61,6 +65,13 @@ function closeScreensAboveTabs(): boolean {
 
 /** Returns to the screen if it is already in the stack, so that no copies pile up. */
 export function navigateTo(...destination: Destination): void {
+  const [name, screenParams] = destination;
+  // Sent to the stack, a switch between two tabs would render both navigators twice.
+  if (TAB_NAMES.includes(name) && isTabFocused()) {
+    navigationRef.dispatch(CommonActions.navigate(name, screenParams, { merge: true }));
+    return;
+  }
+
   const [routeName, params] = resolveStackRoute(destination);
   const action = CommonActions.navigate(routeName, params, { pop: true });
 
