@@ -1,7 +1,8 @@
-// Writes the subsets of Inter that browsers download to assets/fonts/.
+// Writes the subsets of Inter that browsers download, and the icon font, to assets/fonts/.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
+import { generateIconFont } from './generate-icon-font';
 
 const WEIGHT_NAMES = ['500Medium', '700Bold', '800ExtraBold'];
 
@@ -37,4 +38,5 @@ for (const weightName of WEIGHT_NAMES) {
   const subset = await subsetFont(font, String.fromCodePoint(...codePoints), options);
   await writeFile(resolveOutputFile(`Inter_${weightName}-latin.ttf`), subset);
 }
-await copyFile(resolvePackageFile('LICENSE_FONT'), resolveOutputFile('LICENSE'));
+await copyFile(resolvePackageFile('LICENSE_FONT'), resolveOutputFile('Inter-LICENSE'));
+await generateIconFont();

@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme/colors';
+import { Ionicons } from '../../theme/icon-set';
 import { sizes } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
