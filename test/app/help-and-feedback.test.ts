@@ -81,6 +81,31 @@ describe('help requests', () => {
     expect(await listStoredRequests()).toMatchObject([HELP_FIELDS]);
   });
 
+  test('keeps an unsent form and its photo across a restart', async () => {
+    const { backend, employee, listStoredRequests } = await createScenario();
+    const device = await renderAppAs(backend, employee);
+    await fillHelpForm();
+
+    await restartApp(device);
+    await pressButton('Get help');
+    await pressButton('Send request');
+
+    expect(await listStoredRequests()).toMatchObject([
+      { ...HELP_FIELDS, photoUrls: [expect.any(String)] },
+    ]);
+  });
+
+  test('opens an empty form after a request was sent', async () => {
+    const { backend, employee } = await createScenario();
+    await renderAppAs(backend, employee);
+    await fillHelpForm();
+    await pressButton('Send request');
+
+    await pressButton('New help request');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
+  });
+
   test('deletes the photos of a discarded form', async () => {
     const { backend, employee } = await createScenario();
     await renderAppAs(backend, employee);

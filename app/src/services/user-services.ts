@@ -19,6 +19,7 @@ import { feedbackEventHandlers } from './feedback';
 import { startFileCleanupService } from './files';
 import { floorPlanEventHandlers } from './floor-plans';
 import { helpEventHandlers } from './help';
+import { startHelpDraftService } from './help-drafts';
 import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
 import { homeEventHandlers, startHiddenSetupService } from './home';
 import { memberEventHandlers } from './members';
@@ -71,6 +72,7 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startDraftService,
   startOutboxService,
   startNewsDraftService,
+  startHelpDraftService,
   startOfflineCopyService,
   startHiddenSetupService,
   startBoardService,

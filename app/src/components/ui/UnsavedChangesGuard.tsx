@@ -2,8 +2,13 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactNode } from 'react';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 
+interface UnsavedChangesGuardProps {
+  isEnabled: boolean;
+  onDiscard?(): void;
+}
+
 /** For a form that is a whole screen: asks before the screen is left, also by the iOS swipe. */
-export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): ReactNode {
+export function UnsavedChangesGuard({ isEnabled, onDiscard }: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
@@ -13,6 +18,7 @@ export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): Reac
     <DiscardChangesSheet
       onConfirm={() => {
         setBlockedAction(undefined);
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onClose={() => setBlockedAction(undefined)}

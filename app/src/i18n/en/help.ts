@@ -23,6 +23,8 @@ export const help = {
     descriptionExample: 'What is wrong, and since when?',
     photos: 'Photos (optional, up to {{maxCount}})',
     send: 'Send request',
+    restored: "You started this request earlier, and haven't sent it.",
+    startOver: 'Start over',
   },
   mine: {
     subtitle: 'Sent by you',

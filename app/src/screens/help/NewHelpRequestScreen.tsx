@@ -1,42 +1,26 @@
-import {
-  HELP_CATEGORIES,
-  helpRequestFieldsSchema,
-  MAX_HELP_PHOTOS,
-} from '@lintel/core/contract/help';
-import { useEffect, useState, type ReactNode } from 'react';
+import { HELP_CATEGORIES, MAX_HELP_PHOTOS } from '@lintel/core/contract/help';
+import { useEffect, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../components/help/help-summary';
 import { LocationSuggestions } from '../../components/help/LocationSuggestions';
 import { Screen } from '../../components/layout/Screen';
 import { PhotoField } from '../../components/media/PhotoField';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ChoiceTiles } from '../../components/ui/ChoiceTiles';
 import { FormChoiceField } from '../../components/ui/FormChoiceField';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Column } from '../../components/ui/Stack';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
-import { useFormPhotos } from '../../hooks/useFormPhotos';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { queueHelpRequest } from '../../services/help';
+import { useHelpForm } from '../../hooks/useHelpForm';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
-import { useBuilding } from '../../stores/building';
 
 export function NewHelpRequestScreen({ route }: ScreenProps<'NewHelpRequest'>): ReactNode {
   const { t } = useTranslation();
-  const building = useBuilding();
-  const { photos, setPhotos, takePhotos } = useFormPhotos();
-  const [isQueued, setIsQueued] = useState(false);
-  const { category = '', location = '', description = '' } = route.params ?? {};
-  const form = useSchemaForm({
-    schema: helpRequestFieldsSchema,
-    defaultValues: { category, location, description },
-    onSubmit: async (fields) => {
-      if (isQueued) return;
-      queueHelpRequest(building.id, fields, takePhotos());
-      setIsQueued(true);
-    },
-  });
+  const { form, photos, isRestored, hasUnsentChanges, isQueued, discardChanges } = useHelpForm(
+    route.params,
+  );
 
   // In an effect, so that the guard has been disabled by then.
   useEffect(() => {
@@ -52,6 +36,13 @@ export function NewHelpRequestScreen({ route }: ScreenProps<'NewHelpRequest'>): 
       offlineMessage={t('help.offline')}
     >
       <Column gap="lg">
+        {isRestored && (
+          <Banner
+            tone="info"
+            text={t('help.form.restored')}
+            action={{ label: t('help.form.startOver'), onPress: discardChanges }}
+          />
+        )}
         <FormChoiceField
           form={form}
           name="category"
@@ -96,11 +87,11 @@ export function NewHelpRequestScreen({ route }: ScreenProps<'NewHelpRequest'>): 
           label={t('help.form.photos', { maxCount: MAX_HELP_PHOTOS })}
           photos={photos}
           maxCount={MAX_HELP_PHOTOS}
-          onChange={setPhotos}
+          onChange={(nextPhotos) => form.setValue('photos', nextPhotos)}
         />
         <Button label={t('help.form.send')} onPress={form.submit} />
       </Column>
-      <UnsavedChangesGuard isEnabled={!isQueued && (form.isDirty || photos.length > 0)} />
+      <UnsavedChangesGuard isEnabled={hasUnsentChanges} onDiscard={discardChanges} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ConversationScope } from '@lintel/core/contract/chat';
 import type { Unsubscribe } from '../../ports';
 import { createUserStore } from '../../stores/user-stores';
-import { watchActiveBuildingIds } from '../buildings';
+import { startDraftCleanup } from '../draft-cleanup';
 import type { LocalFile } from '../files';
 
 /** What was entered in a conversation's composer and not sent. */
@@ -42,9 +42,5 @@ export function takeDraft(scope: ConversationScope): Draft {
 }
 
 export function startDraftService(): Unsubscribe {
-  return watchActiveBuildingIds((buildingIds) =>
-    useDraftStore.setState(({ drafts }) => ({
-      drafts: drafts.filter((draft) => buildingIds.includes(draft.buildingId)),
-    })),
-  );
+  return startDraftCleanup(useDraftStore);
 }

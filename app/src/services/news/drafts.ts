@@ -2,9 +2,9 @@ import type { NewsPost } from '@lintel/core/contract/news';
 import type { TransferOptions } from '../../file-store';
 import type { Unsubscribe } from '../../ports';
 import { createUserStore } from '../../stores/user-stores';
-import { watchActiveBuildingIds } from '../buildings';
 import { callApi } from '../client/api';
 import { sendIdempotently } from '../client/idempotency';
+import { startDraftCleanup } from '../draft-cleanup';
 import { deleteLocalFile } from '../files';
 import { uploadFile, type ImageSource } from '../media';
 import { reloadNews, storeNewsPosts } from './posts';
@@ -88,9 +88,5 @@ export async function publishDraft(scope: DraftScope, options: TransferOptions):
 }
 
 export function startNewsDraftService(): Unsubscribe {
-  return watchActiveBuildingIds((buildingIds) =>
-    useDraftStore.setState(({ drafts }) => ({
-      drafts: drafts.filter((draft) => buildingIds.includes(draft.buildingId)),
-    })),
-  );
+  return startDraftCleanup(useDraftStore);
 }
