@@ -239,3 +239,23 @@ test('an employee can neither upload nor edit', async () => {
   expect(await screen.findByText('First aid')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Upload|Edit/ })).toBeNull();
 });
+
+describe('offline, the cached list', () => {
+  test('names a document that was never opened', async () => {
+    const { device } = await openDocuments('employee');
+    await setOnline(device, false);
+
+    await pressButton(/^First aid/);
+
+    expect(await screen.findByRole('heading', { name: 'First aid' })).toBeOnTheScreen();
+  });
+
+  test('fills a folder that was never opened', async () => {
+    const { device } = await openDocuments('employee');
+    await setOnline(device, false);
+
+    await pressButton('Safety');
+
+    expect(screen.getByText('First aid')).toBeOnTheScreen();
+  });
+});

@@ -10,7 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SplitColumns } from '../../components/ui/SplitColumns';
-import { useBooking, useMyBookings } from '../../services/bookings';
+import { useBooking, useMyBookings, useMyPastBookings } from '../../services/bookings';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { isMissingRecordError } from '../../utils/errors';
@@ -20,8 +20,12 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const building = useBuilding();
   const { bookingId } = route.params;
   const query = useBooking(building.id, bookingId);
-  // The list's copy shows at once, and offline too.
-  const listedBooking = useMyBookings(building.id).data?.find(({ id }) => id === bookingId);
+  const { data: upcomingBookings = [] } = useMyBookings(building.id);
+  const { data: cachedPastBookings = [] } = useMyPastBookings(building.id, false);
+  // A list's copy shows at once, and offline too.
+  const listedBooking = [...upcomingBookings, ...cachedPastBookings].find(
+    ({ id }) => id === bookingId,
+  );
   const data = query.data ?? (listedBooking && { ...listedBooking, cancellation: null });
   const isMissing = isMissingRecordError(query.error);
 

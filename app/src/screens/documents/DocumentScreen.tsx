@@ -13,7 +13,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
 import { useOfflineCopy } from '../../services/documents/offline-copies';
-import { useDocument } from '../../services/documents/records';
+import { listCachedDocuments, useDocument } from '../../services/documents/records';
 import { goBack, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
@@ -67,9 +67,11 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const { id: buildingId } = useBuilding();
   const query = useDocument(buildingId, documentId);
   const copy = useOfflineCopy(documentId);
+  const listedDocument = listCachedDocuments(buildingId).find(({ id }) => id === documentId);
+  const cachedDocument = query.data === undefined ? listedDocument : query.data;
   // An offline copy's record is kept current, whereas a cached response can be older.
   const document =
-    query.isFetchedAfterMount && query.isSuccess ? query.data : (copy?.document ?? query.data);
+    query.isFetchedAfterMount && query.isSuccess ? query.data : (copy?.document ?? cachedDocument);
 
   if (document) return <DocumentPage key={document.id} document={document} />;
   return (

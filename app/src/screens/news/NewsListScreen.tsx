@@ -9,11 +9,13 @@ import { navigateTo } from '../../services/navigation';
 import { listStoredNewsPosts, useNewsPosts } from '../../services/news/posts';
 import { useBuilding } from '../../stores/building';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
+import { ConnectionError } from '../../utils/errors';
 
 export function NewsListScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useNewsPosts(building.id);
+  const isUnreachable = query.isPaused || query.error instanceof ConnectionError;
   const columnCount = useCardColumnCount();
 
   return (
@@ -32,7 +34,7 @@ export function NewsListScreen(): ReactNode {
         )
       }
       query={query}
-      items={query.data ?? (query.isPaused ? listStoredNewsPosts(building.id) : undefined)}
+      items={query.data ?? (isUnreachable ? listStoredNewsPosts(building.id) : undefined)}
       getKey={(post) => post.id}
       cardColumnCount={columnCount}
       renderCard={(post) => <NewsCard post={post} />}

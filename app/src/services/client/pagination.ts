@@ -54,6 +54,17 @@ export function usePagedQuery<Item>({
   });
 }
 
+/** The cached items of all lists under `queryKey`, those of the latest response first. */
+export function listCachedItems<Item>(queryKey: QueryKey): Item[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) =>
+      state.data ? flattenPages(state.data as InfiniteData<Page<Item>>) : [],
+    );
+}
+
 /** Loads a stale list into the cache, whether or not a screen shows it. */
 export function prefetchPagedQuery<Item>({
   queryKey,

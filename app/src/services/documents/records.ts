@@ -6,7 +6,7 @@ import { showToast } from '../../stores/toast';
 import { describeDocumentError } from '../../utils/document-text';
 import { isMissingRecordError } from '../../utils/errors';
 import { callApi } from '../client/api';
-import { usePagedQuery, type PagedQuery } from '../client/pagination';
+import { listCachedItems, usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import type { EventHandlers } from '../client/socket';
@@ -50,6 +50,11 @@ export function useDocuments(
     keepsPreviousItems: isSearch,
     meta: isSearch ? { maxStoredAgeMs: 0 } : undefined,
   });
+}
+
+/** A document occurs once for each cached list that has it, its latest version first. */
+export function listCachedDocuments(buildingId: string): BuildingDocument[] {
+  return listCachedItems(getDocumentsKey(buildingId, 'list'));
 }
 
 /** Resolves to null if the document has been deleted. */
