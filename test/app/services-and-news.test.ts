@@ -108,3 +108,13 @@ test('a post that was never opened is readable after an offline restart', async 
 
   expect(await screen.findByRole('heading', { name: POST_FIELDS.title })).toBeOnTheScreen();
 });
+
+test("a post's time names the building's zone on a device in another one", async () => {
+  const backend = createFakeBackend();
+  const building = await createBuilding(backend, { timezone: 'Asia/Tokyo' });
+  await publishPost(building);
+
+  await renderAppAs(backend, building.manager);
+
+  expect(await screen.findByText('Today, 14:00 (Tokyo)')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import type { Conversation, Message } from '@lintel/core/contract/chat';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
 import { formatDate, formatRelativeDate, formatTime } from './format-time';
+import { formatZonedTime } from './format-timestamp';
 import { getSentDate } from './messages';
 import { getFirstName } from './text';
 
@@ -34,7 +35,7 @@ export function formatPreview({ type, lastMessage }: Conversation, userId: strin
 
 export function formatSentTime(message: Message, timeZone: string): string {
   const date = formatDate(getSentDate(message, timeZone), 'dateWithYear');
-  return `${date}, ${formatTime(new Date(message.sentAt), timeZone)}`;
+  return `${date}, ${formatZonedTime(new Date(message.sentAt), timeZone)}`;
 }
 
 function isSameYear(first: LocalDate, second: LocalDate): boolean {

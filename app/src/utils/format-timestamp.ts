@@ -1,5 +1,14 @@
 import { getLocalDate, getWallClock } from '@lintel/core/rules/building-time';
+import { t } from 'i18next';
 import { formatRelativeDate, formatTime } from './format-time';
+import { differsFromDeviceTime, formatTimeZone } from './time-zones';
+
+/** For a time that stands without a `TimeZoneNote`: names the zone if the device's clock differs. */
+export function formatZonedTime(instant: Date, timeZone: string): string {
+  const time = formatTime(instant, timeZone);
+  if (!differsFromDeviceTime(timeZone, instant)) return time;
+  return t('time.inZone', { time, timeZone: formatTimeZone(timeZone) });
+}
 
 /** For example "Yesterday, 16:42". A date outside the current year includes its year. */
 export function formatTimestamp(instant: Date, now: Date, timeZone: string): string {
@@ -9,5 +18,5 @@ export function formatTimestamp(instant: Date, now: Date, timeZone: string): str
     getLocalDate(now, timeZone),
     getYear(instant) === getYear(now) ? 'shortDate' : 'dateWithYear',
   );
-  return `${date}, ${formatTime(instant, timeZone)}`;
+  return `${date}, ${formatZonedTime(instant, timeZone)}`;
 }

@@ -10,6 +10,7 @@ import { useThreadEntries } from '../../services/chat/messages';
 import { useThread } from '../../services/chat/threads';
 import { spacing } from '../../theme/metrics';
 import { getLastSequence } from '../../utils/messages';
+import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { QueryPlaceholder, StaleDataBanner } from '../layout/QueryContent';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
@@ -57,6 +58,7 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
         </ScrollView>
       )}
       <Column gap="sm" style={styles.footer}>
+        <TimeZoneNote instants={[new Date(conversation.lastMessageAt)]} />
         <StaleDataBanner query={query} />
         {sendRestriction ? (
           <Banner

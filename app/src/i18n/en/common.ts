@@ -51,6 +51,7 @@ export const time = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  inZone: '{{time}} ({{timeZone}})',
   nextDay: '{{time}} next day',
   minutes: '{{minutes}} min',
   hours_one: '{{count}} hour',

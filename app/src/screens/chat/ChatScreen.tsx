@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
 import { ChatSplitView } from '../../components/chat/ChatSplitView';
 import { ConversationCard } from '../../components/chat/ConversationCard';
 import { NewMessageButton } from '../../components/chat/NewMessageButton';
@@ -48,6 +49,7 @@ export function ChatScreen(): ReactNode {
         ?.filter(({ type }) => type === 'building')
         .map((channel) => (
           <Column key={channel.id} gap="sm">
+            <TimeZoneNote instants={[new Date(channel.lastMessageAt)]} />
             <ConversationCard conversation={channel} />
             <SectionHeader title={t('chat.directMessages')} />
           </Column>
