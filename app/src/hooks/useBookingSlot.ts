@@ -5,9 +5,10 @@ import { fitSlotToOpeningHours, getDefaultOpenDate } from '@lintel/core/rules/op
 import { getDefaultSlot, getUsualHours, moveSlotToDate } from '@lintel/core/rules/slots';
 import { parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { useState } from 'react';
-import { saveBookingPreferences, useBookingPreferences } from '../stores/booking-preferences';
+import { saveBookingPreferences } from '../stores/booking-preferences';
 import { useBuilding } from '../stores/building';
 import { useNow } from './useNow';
+import { useUsualHours } from './useUsualHours';
 
 export interface BookingSlot {
   date: LocalDate;
@@ -32,7 +33,7 @@ export function useBookingSlot(
   const building = useBuilding();
   const { timezone } = building;
   const now = useNow();
-  const { hours } = useBookingPreferences(type);
+  const hours = useUsualHours(type);
   const [chosenDate, setChosenDate] = useState<LocalDate>();
   const [chosenSlots, setChosenSlots] = useState<Partial<Record<ResourceType, TimeRange>>>({});
   const [appliedLink, setAppliedLink] = useState({ start: '', end: '' });

@@ -8,10 +8,14 @@ import { callApi } from './client/api';
 import { invalidateQueries } from './client/query-client';
 import type { EventHandlers } from './client/socket';
 
-export function useUsualParking(buildingId: string): UseQueryResult<UsualParking | null> {
+export function useUsualParking(
+  buildingId: string,
+  enabled = true,
+): UseQueryResult<UsualParking | null> {
   return useQuery({
     queryKey: getOwnBookingsKey(buildingId, 'usual-parking'),
     queryFn: async () => (await callApi('getUsualParking', { buildingId })).usual,
+    enabled,
   });
 }
 

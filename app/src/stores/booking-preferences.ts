@@ -1,20 +1,21 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
-import { DEFAULT_HOURS, type UsualHours } from '@lintel/core/rules/slots';
+import type { UsualHours } from '@lintel/core/rules/slots';
 import { NO_FILTERS, type ResourceFilters } from '../utils/resource-filters';
 import { createUserStore } from './user-stores';
 
 /** The last choices on Book, for one resource type. */
 interface BookingPreferences {
-  hours: UsualHours;
+  /** Absent until a time has been picked on this device. */
+  hours?: UsualHours;
   filters: ResourceFilters;
 }
 
 const usePreferencesStore = createUserStore<Record<ResourceType, BookingPreferences>>(
   'booking-preferences',
   {
-    room: { hours: DEFAULT_HOURS.room, filters: NO_FILTERS },
-    office: { hours: DEFAULT_HOURS.office, filters: NO_FILTERS },
-    parking: { hours: DEFAULT_HOURS.parking, filters: NO_FILTERS },
+    room: { filters: NO_FILTERS },
+    office: { filters: NO_FILTERS },
+    parking: { filters: NO_FILTERS },
   },
 );
 
