@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { createSocketTransport } from '@lintel/app/src/adapters/socket-io';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createBuilding } from '../support/factories';
 import { setUpServer } from '../support/set-up-server';
 import { connectSocket } from '../support/socket-client';
@@ -9,6 +11,16 @@ test('rejects a handshake with an unknown token', async () => {
   await expect(connectSocket(server, { tokens: { accessToken: 'unknown' } })).rejects.toMatchObject(
     { data: { code: 'signed_out' } },
   );
+});
+
+test("the app's handshake carries the bearer header", async () => {
+  const listener = { onConnect: vi.fn(), onDisconnect: vi.fn(), onEvent: vi.fn() };
+  const connection = createSocketTransport(server.url).open(async () => 'token', listener);
+  onTestFinished(connection.close);
+
+  const [request] = await once(server.http.server, 'upgrade');
+
+  expect(request.headers.authorization).toBe('Bearer token');
 });
 
 test('tells an applicant of their approval', async () => {
