@@ -80,6 +80,10 @@ describe('a 4032×3024 photo with EXIF orientation 6 and a GPS position', () => 
     expect(metadata.exif).toBeUndefined();
   });
 
+  test('is stored in at most 1 MB', async () => {
+    expect((await downloadMedia(user, url)).data.length).toBeLessThanOrEqual(1_000_000);
+  });
+
   test('is rotated clockwise, which moves the top left corner to the top right', async () => {
     const [red] = await sharp((await downloadMedia(user, url)).data)
       .extract({ left: 1190, top: 10, width: 1, height: 1 })
@@ -126,6 +130,7 @@ describe('types', () => {
     ['video/mp4', '\0\0\0\x18ftypmp42\0\0\0\0mp42isom'],
     ['image/heic', '\0\0\0\x18ftypheic\0\0\0\0mif1heic'],
     ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+    ['SVG', '<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg"/>'],
     ['HTML', '<!doctype html><title>Plan</title>'],
     ['empty', ''],
   ])('a file that is %s is rejected with that cause', async (cause, content) => {

@@ -46,13 +46,18 @@ async function receiveUpload(path: string, { purpose, file }: Upload): Promise<n
   return sizeBytes;
 }
 
+function describeMimeType(mimeType: string | undefined): string {
+  if (mimeType === 'application/xml') return 'XML (such as SVG)';
+  return mimeType ?? 'empty, text (such as SVG or HTML) or of an unknown type';
+}
+
 /** Reads the type from the bytes; the declared type and the file name are ignored. */
 async function detectMimeType(path: string, purpose: MediaPurpose): Promise<string> {
   const mimeType = (await fileTypeFromFile(path))?.mime;
   if (mimeType && ACCEPTED_TYPES[purpose].includes(mimeType)) return mimeType;
   throw new ApiError(
     'unsupported_type',
-    `file is ${mimeType ?? 'empty, text (such as SVG or HTML) or of an unknown type'}; ` +
+    `file is ${describeMimeType(mimeType)}; ` +
       `a ${purpose} must be one of ${ACCEPTED_TYPES[purpose].join(', ')}`,
   );
 }
