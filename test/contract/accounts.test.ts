@@ -13,8 +13,8 @@ describeBackends((backend) => {
   }
 
   test('signs in with the address in another case and with a trailing space', async () => {
-    const user = await createUser(backend);
-    const email = `${user.email.toUpperCase()} `;
+    const user = await createUser(backend, { email: 'Mira.Holt@Example.test' });
+    const email = 'mira.holt@example.test ';
 
     const result = await visitor.call('signInWithPassword', { email, password: PASSWORD });
 

@@ -84,8 +84,17 @@ describe('time rules', () => {
     expect(await getOutcome(bookRoom(TEN_TO_ELEVEN))).toBe(expected);
   });
 
+  test('01:30–03:30 on 28 March is booked for 60 minutes', async () => {
+    const user = await signInAt('2027-03-27T12:00:00+01:00');
+    const range = { start: '2027-03-28T01:30:00+01:00', end: '2027-03-28T03:30:00+02:00' };
+
+    expect(await bookRoom(range, user)).toMatchObject({
+      start: '2027-03-28T00:30:00.000Z',
+      end: '2027-03-28T01:30:00.000Z',
+    });
+  });
+
   test.each([
-    ['2027-03-28T01:30:00+01:00', '2027-03-28T03:30:00+02:00', 'success'],
     ['2027-03-27T22:00:00+01:00', '2027-03-28T09:00:00+02:00', 'success'],
     ['2027-10-30T22:00:00+02:00', '2027-10-31T08:00:00+01:00', 'invalid_length'],
     ['2027-10-30T22:00:00+02:00', '2027-10-31T07:00:00+01:00', 'success'],

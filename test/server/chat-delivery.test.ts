@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { listMessageTexts } from '../support/chat';
 import { createChat, sendMessage } from '../support/chat-server';
+import { signInAgain } from '../support/deletion';
 import type { TestUser } from '../support/factories';
 import { setUpSecondProcess } from '../support/server-process';
 import { setUpServer } from '../support/set-up-server';
@@ -103,5 +104,17 @@ test('one message sent to two processes at once is stored once', async () => {
     ),
   );
 
+  expect(await listMessageTexts(mira, channel)).toEqual(['Hello']);
+});
+
+test('a resend days later, to another process, stores nothing', async () => {
+  const { mira, channel } = await createChat(server);
+  const message = await sendMessage(server, mira, channel);
+  const resendTime = '2027-06-12T09:00:00Z';
+  server.clock.set(resendTime);
+  await secondProcess.setClock(resendTime);
+  await signInAgain(server, mira);
+
+  expect(await sendMessage(secondProcess, mira, channel, message)).toEqual(message);
   expect(await listMessageTexts(mira, channel)).toEqual(['Hello']);
 });

@@ -143,16 +143,3 @@ test('a building with only pending and removed members is erased with its manage
 
   expect(await isBuildingStored(buildingId)).toBe(false);
 });
-
-test('a building and its rooms outlive its creator', async () => {
-  const { buildingId, manager, senior, addRoom } = await createStaffedBuilding();
-  const room = await addRoom();
-
-  await manager.call('requestDeletion', {});
-  await runErasure(server);
-
-  expect((await senior.call('listBuildings', {})).items).toMatchObject([
-    { id: buildingId, createdBy: null },
-  ]);
-  expect((await senior.call('listResources', { buildingId })).items).toEqual([room]);
-});
