@@ -1,4 +1,4 @@
-// The device's time zone. Jest's workers inherit it.
+// The device's time zone.
 process.env.TZ = 'Europe/Paris';
 
 function createProject(platform) {
@@ -10,9 +10,9 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       '\\.[jt]sx?$': [
-        'babel-jest',
+        '<rootDir>/app/support/babel-transformer.js',
         {
-          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true },
           // With lazy imports, a test file loads only the libraries that its screens use.
           presets: [['babel-preset-expo', { lazyImports: true }]],
           plugins: ['dynamic-import-node'],
@@ -33,8 +33,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
-  // The default leaves one of two cores idle.
-  maxWorkers: 2,
+  // In one process, the platforms share what the transformer compiled.
+  maxWorkers: 1,
   // With an empty cache, the first test of a file also compiles the libraries that it loads.
   testTimeout: 300_000,
 };
