@@ -11,7 +11,7 @@ setup('export the web build of the dev entry', async () => {
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   await promisify(execFile)(
     process.execPath,
-    [expoCli, 'export', '--platform', 'web', '--no-minify'],
+    [expoCli, 'export', '--platform', 'web'],
     {
       cwd: resolveProjectPath('dev'),
       env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
