@@ -4,6 +4,8 @@ const DISABLED_FEATURES = [
   // These preload the address bar's popups, at about one second of CPU per browser context.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // A spare renderer belongs to one context, which closes without using it.
+  'SpareRendererForSitePerProcess',
   // The flag replaces Playwright's own list, so these repeat the entries that matter here.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
