@@ -1,21 +1,30 @@
 import type { Device } from '@lintel/core/contract/account-security';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../db/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** Trimmed and in lower case. */
-  email: text().notNull().unique(),
-  emailConfirmed: boolean().notNull().default(false),
-  passwordHash: text(),
-  displayName: text().notNull().default(''),
-  /** `normalizeSearchText(displayName)`; stored so that search ignores the database's locale. */
-  searchName: text().notNull().default(''),
-  photoUrl: text(),
-  plate: text(),
-  createdAt: defineInstantColumn().notNull(),
-  deletionRequestedAt: defineInstantColumn(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Trimmed and in lower case. */
+    email: text().notNull().unique(),
+    emailConfirmed: boolean().notNull().default(false),
+    passwordHash: text(),
+    displayName: text().notNull().default(''),
+    /** `normalizeSearchText(displayName)`; stored so that search ignores the database's locale. */
+    searchName: text().notNull().default(''),
+    photoUrl: text(),
+    plate: text(),
+    createdAt: defineInstantColumn().notNull(),
+    deletionRequestedAt: defineInstantColumn(),
+  },
+  (table) => [
+    index('users_awaiting_deletion_index')
+      .on(table.id)
+      .where(sql`${table.deletionRequestedAt} is not null`),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export interface Rotation {

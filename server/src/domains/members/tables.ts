@@ -20,5 +20,6 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ name: 'memberships_pkey', columns: [table.buildingId, table.userId] }),
     index('memberships_user_index').on(table.userId),
+    index('memberships_status_index').on(table.buildingId, table.status, table.role),
   ],
 );

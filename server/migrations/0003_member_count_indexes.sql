@@ -1,0 +1,2 @@
+CREATE INDEX "users_awaiting_deletion_index" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "memberships_status_index" ON "memberships" USING btree ("building_id","status","role");
