@@ -8,7 +8,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { consumeCallLimits, PUBLIC_CALLS_PER_IP } from './call-limits';
 import type { Database, ServerContext } from './context';
 import { hashToken } from './crypto';
-import { definePreparedQuery } from './db/prepared-query';
+import { definePreparedQuery, type Placeholders } from './db/prepared-query';
 import { accessTokens, sessions, users } from './domains/accounts/tables';
 import { bookings } from './domains/bookings/tables';
 import { buildings } from './domains/buildings/tables';
@@ -28,16 +28,22 @@ interface Authentication extends UserCaller {
   resourceType: ResourceType | null;
 }
 
-type AuthenticationQuery = (db: Database) => {
-  execute(values: { tokenHash: string; scopeId: string | null }): Promise<Authentication[]>;
-};
+interface AuthenticationValues {
+  tokenHash: string;
+  scopeId: string | null;
+}
+
+type AuthenticationQuery = (
+  db: Database,
+  values: AuthenticationValues,
+) => Promise<Authentication[]>;
 
 function defineAuthenticationQuery(
   name: string,
   buildingId: SQL,
   resourceType: SQL<ResourceType | null> = sql`null`,
 ): AuthenticationQuery {
-  return definePreparedQuery((db) =>
+  return definePreparedQuery(name, (db, { tokenHash }: Placeholders<AuthenticationValues>) =>
     db
       .select({
         userId: sessions.userId,
@@ -56,8 +62,7 @@ function defineAuthenticationQuery(
         memberships,
         and(eq(memberships.buildingId, buildings.id), eq(memberships.userId, users.id)),
       )
-      .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash')))
-      .prepare(name),
+      .where(eq(accessTokens.tokenHash, tokenHash)),
   );
 }
 
@@ -91,7 +96,7 @@ export async function authenticateToken(
   scope: { field: ScopeField; id: string | null } = { field: 'buildingId', id: null },
 ): Promise<Authentication> {
   if (!accessToken) throw new ApiError('signed_out', 'The request has no bearer token');
-  const [authentication] = await queryByScopeField[scope.field](db).execute({
+  const [authentication] = await queryByScopeField[scope.field](db, {
     tokenHash: hashToken(accessToken),
     scopeId: scope.id,
   });

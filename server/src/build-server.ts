@@ -37,6 +37,8 @@ export async function buildServer({
   const monitor = startConnectionMonitor(config.databaseUrl, logger);
   const pool = createPool(config.databaseUrl, POOL_SIZE, logger, {
     stream: monitor.createSocket,
+    // Closing an idle connection would discard its prepared statements.
+    min: POOL_SIZE,
     // PostgreSQL then releases the locks of a process that is frozen or unreachable.
     onConnect: (client) => client.query(`SET idle_in_transaction_session_timeout = '30s'`),
   });

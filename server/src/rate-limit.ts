@@ -4,7 +4,7 @@ import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { Clock, ServerContext, Transaction } from './context';
 import { computeKeyedHash } from './crypto';
 import { requireFirstRow } from './db/errors';
-import { definePreparedQuery } from './db/prepared-query';
+import { definePreparedQuery, type Placeholders } from './db/prepared-query';
 import { rateLimits } from './db/tables';
 
 /** A fixed window, which starts with its first attempt. */
@@ -41,22 +41,24 @@ function getCounterKey(context: ServerContext, limit: RateLimit, subject: string
   return `${limit.name}:${hashSubject(context, subject)}`;
 }
 
-const countAttemptQuery = definePreparedQuery((db) => {
-  const { key, points, expire } = rateLimits;
-  const isWindowOpen = gt(expire, sql.placeholder('nowMs'));
-  return db
-    .insert(rateLimits)
-    .values({ key: sql.placeholder('key'), points: 1, expire: sql.placeholder('expiresAtMs') })
-    .onConflictDoUpdate({
-      target: key,
-      set: {
-        points: sql`case when ${isWindowOpen} then ${points} + 1 else 1 end`,
-        expire: sql`case when ${isWindowOpen} then ${expire} else excluded.expire end`,
-      },
-    })
-    .returning({ attemptCount: points, expiresAtMs: sql`${expire}`.mapWith(Number) })
-    .prepare('count_rate_limit_attempt');
-});
+const countAttemptQuery = definePreparedQuery(
+  'count_rate_limit_attempt',
+  (db, values: Placeholders<{ key: string; nowMs: number; expiresAtMs: number }>) => {
+    const { key, points, expire } = rateLimits;
+    const isWindowOpen = gt(expire, values.nowMs);
+    return db
+      .insert(rateLimits)
+      .values({ key: values.key, points: 1, expire: values.expiresAtMs })
+      .onConflictDoUpdate({
+        target: key,
+        set: {
+          points: sql`case when ${isWindowOpen} then ${points} + 1 else 1 end`,
+          expire: sql`case when ${isWindowOpen} then ${expire} else excluded.expire end`,
+        },
+      })
+      .returning({ attemptCount: points, expiresAtMs: sql`${expire}`.mapWith(Number) });
+  },
+);
 
 /** Counts one attempt by `subject`, and throws `try_later` beyond the limit. */
 export async function consumeRateLimit(
@@ -65,7 +67,7 @@ export async function consumeRateLimit(
   subject: string,
 ): Promise<void> {
   const nowMs = context.clock.now().getTime();
-  const rows = await countAttemptQuery(context.db).execute({
+  const rows = await countAttemptQuery(context.db, {
     key: getCounterKey(context, limit, subject),
     nowMs,
     expiresAtMs: getExpiryMs(limit, nowMs),

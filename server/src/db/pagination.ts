@@ -4,9 +4,11 @@ import {
   idSchema,
   instantSchema,
   type Page,
+  type PageInput,
 } from '@lintel/core/contract/schemas';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Placeholders } from './prepared-query';
 
 // Keyset pagination: a cursor is the sort value and id of the last row of the previous page.
 
@@ -35,6 +37,32 @@ export function buildAfterCondition(
   key: unknown[] | undefined,
 ): SQL | undefined {
   return key && sql`${columns} > ${key}`;
+}
+
+/** The values with which a prepared query selects one page. */
+export interface PageValues {
+  rowLimit: number;
+  /** The key of the last row of the previous page, if there is one. */
+  lastValue?: string | Date;
+  lastId?: string;
+}
+
+export function getPageValues(
+  { cursor, limit }: PageInput,
+  schema: z.ZodType<[string | Date, string]>,
+): PageValues {
+  const [lastValue, lastId] = decodeCursor(cursor, schema) ?? [];
+  return { rowLimit: limit + 1, lastValue, lastId };
+}
+
+/** The condition for the rows that follow the previous page, in that order of `columns`. */
+export function matchNextRows(
+  columns: SQLWrapper[],
+  order: 'ascending' | 'descending',
+  { lastValue, lastId }: Placeholders<PageValues>,
+): SQL | undefined {
+  const operator = sql.raw(order === 'ascending' ? '>' : '<');
+  return lastId && sql`${columns} ${operator} ${[lastValue, lastId]}`;
 }
 
 /** `rows` must have been selected with a limit of `limit + 1`; the extra row signals another page. */

@@ -3,7 +3,7 @@ import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
-import { definePreparedQuery } from '../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { users } from '../accounts/tables';
 import { buildings } from '../buildings/tables';
 import { messageReports } from '../chat/tables';
@@ -34,31 +34,32 @@ function selectHasRow(table: BuildingTable, condition?: SQL): SQL<boolean> {
 const isJoinRequest = sql`${memberships.status} = 'pending' and exists (select from ${users} where ${visibleUserJoin})`;
 const isOtherMember = sql`${memberships.status} <> 'removed' and ${ne(memberships.userId, sql.placeholder('userId'))}`;
 
-const managerTasksQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      queueCounts: {
-        joinRequests: selectCappedCount(memberships, isJoinRequest),
-        helpRequests: selectCappedCount(helpRequests, sql`${helpRequests.status} = 'open'`),
-        serviceRequests: selectCappedCount(serviceRequests, isOpenRequest),
-        messageReports: selectCappedCount(messageReports),
-      },
-      completedSteps: {
-        resources: selectHasRow(resources),
-        services: selectHasRow(services),
-        zones: selectHasRow(zones),
-        documents: selectHasRow(documents),
-        members: selectHasRow(memberships, isOtherMember),
-      },
-    })
-    .from(buildings)
-    .where(eq(buildings.id, sql.placeholder('buildingId')))
-    .prepare('get_manager_tasks'),
+const managerTasksQuery = definePreparedQuery(
+  'get_manager_tasks',
+  (db, values: Placeholders<MembershipKey>) =>
+    db
+      .select({
+        queueCounts: {
+          joinRequests: selectCappedCount(memberships, isJoinRequest),
+          helpRequests: selectCappedCount(helpRequests, sql`${helpRequests.status} = 'open'`),
+          serviceRequests: selectCappedCount(serviceRequests, isOpenRequest),
+          messageReports: selectCappedCount(messageReports),
+        },
+        completedSteps: {
+          resources: selectHasRow(resources),
+          services: selectHasRow(services),
+          zones: selectHasRow(zones),
+          documents: selectHasRow(documents),
+          members: selectHasRow(memberships, isOtherMember),
+        },
+      })
+      .from(buildings)
+      .where(eq(buildings.id, values.buildingId)),
 );
 
 export async function getManagerTasks(
   db: Database,
   { buildingId, userId }: MembershipKey,
 ): Promise<ManagerTasks> {
-  return requireFirstRow(await managerTasksQuery(db).execute({ buildingId, userId }));
+  return requireFirstRow(await managerTasksQuery(db, { buildingId, userId }));
 }

@@ -13,6 +13,7 @@ import {
   eq,
   getTableColumns,
   inArray,
+  isNotNull,
   isNull,
   ne,
   or,
@@ -27,8 +28,9 @@ import {
   decodeCursor,
   textCursorSchema,
 } from '../../db/pagination';
-import { definePreparedQuery } from '../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { sessions, users } from '../accounts/tables';
+import { buildings } from '../buildings/tables';
 import { memberships } from './tables';
 
 export interface MembershipKey {
@@ -103,19 +105,36 @@ export async function countActiveManagers(
   return requireFirstRow(rows).managerCount;
 }
 
+const memberCountsQuery = definePreparedQuery(
+  'count_members',
+  (db, { buildingId }: Placeholders<{ buildingId: string }>) => {
+    // Subtracting the few users who await deletion reads indexes only; a join would read every user.
+    const hiddenUserIds = db
+      .select({ id: users.id })
+      .from(users)
+      .where(isNotNull(users.deletionRequestedAt));
+    function selectCount(status: MembershipStatus): SQL<number> {
+      const hasStatus = and(
+        eq(memberships.buildingId, buildingId),
+        eq(memberships.status, status).inlineParams(),
+      );
+      const isHidden = and(hasStatus, inArray(memberships.userId, hiddenUserIds));
+      return sql`${db.$count(memberships, hasStatus)} - ${db.$count(memberships, isHidden)}`.mapWith(
+        Number,
+      );
+    }
+    return db
+      .select({ active: selectCount('active'), pending: selectCount('pending') })
+      .from(buildings)
+      .where(eq(buildings.id, buildingId));
+  },
+);
+
 export async function countMembers(
   db: Database,
   buildingId: string,
 ): Promise<HandlerResult<'countMembers'>> {
-  const countByStatus = (status: MembershipStatus): SQL<number> =>
-    sql`count(*) filter (where ${eq(memberships.status, status)})`.mapWith(Number);
-  return requireFirstRow(
-    await db
-      .select({ active: countByStatus('active'), pending: countByStatus('pending') })
-      .from(memberships)
-      .innerJoin(users, visibleUserJoin)
-      .where(eq(memberships.buildingId, buildingId)),
-  );
+  return requireFirstRow(await memberCountsQuery(db, { buildingId }));
 }
 
 function matchSearchText(search: string, includesEmail: boolean): SQL | undefined {
@@ -157,20 +176,25 @@ export async function listMembers(
   return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
 }
 
-const sessionRolesQuery = definePreparedQuery((db) =>
-  db
-    .select({ sessionId: sessions.id, buildingId: memberships.buildingId, role: memberships.role })
-    .from(sessions)
-    .leftJoin(
-      memberships,
-      and(
-        sql`${memberships.buildingId} = any(${sql.placeholder('buildingIds')})`,
-        eq(memberships.userId, sessions.userId),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
-    .prepare('find_session_roles'),
+const sessionRolesQuery = definePreparedQuery(
+  'find_session_roles',
+  (db, values: Placeholders<{ sessionIds: string[]; buildingIds: string[] }>) =>
+    db
+      .select({
+        sessionId: sessions.id,
+        buildingId: memberships.buildingId,
+        role: memberships.role,
+      })
+      .from(sessions)
+      .leftJoin(
+        memberships,
+        and(
+          sql`${memberships.buildingId} = any(${values.buildingIds})`,
+          eq(memberships.userId, sessions.userId),
+          eq(memberships.status, 'active'),
+        ),
+      )
+      .where(sql`${sessions.id} = any(${values.sessionIds})`),
 );
 
 /** Maps each session that still exists to its user's active roles, by id, in `buildingIds`. */
@@ -179,7 +203,7 @@ export async function findSessionRoles(
   sessionIds: string[],
   buildingIds: string[],
 ): Promise<Map<string, Map<string, Role>>> {
-  const rows = await sessionRolesQuery(db).execute({ sessionIds, buildingIds });
+  const rows = await sessionRolesQuery(db, { sessionIds, buildingIds });
   const rolesBySessionId = new Map(rows.map((row) => [row.sessionId, new Map<string, Role>()]));
   for (const { sessionId, buildingId, role } of rows) {
     if (buildingId && role) rolesBySessionId.get(sessionId)?.set(buildingId, role);

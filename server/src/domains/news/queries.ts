@@ -1,9 +1,16 @@
 import type { NewsPostRecord, PostScope } from '@lintel/core/contract/news';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
-import { createPage, decodeCursor, instantCursorSchema } from '../../db/pagination';
+import {
+  createPage,
+  getPageValues,
+  instantCursorSchema,
+  matchNextRows,
+  type PageValues,
+} from '../../db/pagination';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../accounts/shown-user';
 import { users } from '../accounts/tables';
 import { selectMediaUrls } from '../media/queries';
@@ -19,12 +26,13 @@ export function requirePost<Row>([row]: Row[], { buildingId, postId }: PostScope
   return row;
 }
 
-async function selectPosts(
-  db: Database,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<NewsPostRecord[]> {
-  const rows = await db
+interface PostFilter extends PageValues {
+  buildingId: string;
+  postId?: string;
+}
+
+const postsQuery = definePreparedQuery('list_news_posts', (db, filter: Placeholders<PostFilter>) =>
+  db
     .select({
       id: newsPosts.id,
       buildingId: newsPosts.buildingId,
@@ -38,26 +46,32 @@ async function selectPosts(
     })
     .from(newsPosts)
     .leftJoin(users, eq(users.id, newsPosts.authorId))
-    .where(condition)
+    .where(
+      and(
+        eq(newsPosts.buildingId, filter.buildingId),
+        filter.postId && eq(newsPosts.id, filter.postId),
+        matchNextRows([newsPosts.publishedAt, newsPosts.id], 'descending', filter),
+      ),
+    )
     .orderBy(desc(newsPosts.publishedAt), desc(newsPosts.id))
-    .limit(limit);
+    .limit(filter.rowLimit),
+);
+
+async function selectPosts(db: Database, filter: PostFilter): Promise<NewsPostRecord[]> {
+  const rows = await postsQuery(db, filter);
   return rows.map(({ imageUrls, ...post }) => ({ ...post, imageUrl: imageUrls[0] ?? null }));
 }
 
 export async function getNewsPost(db: Database, scope: PostScope): Promise<NewsPostRecord> {
-  return requirePost(await selectPosts(db, matchPost(scope), 1), scope);
+  const { buildingId, postId } = scope;
+  return requirePost(await selectPosts(db, { buildingId, postId, rowLimit: 1 }), scope);
 }
 
 export async function listNewsPosts(
   db: Database,
   { buildingId, cursor, limit }: PageInput & { buildingId: string },
 ): Promise<Page<NewsPostRecord>> {
-  const key = decodeCursor(cursor, instantCursorSchema);
-  const isOlder = key && sql`${[newsPosts.publishedAt, newsPosts.id]} < ${key}`;
-  const posts = await selectPosts(
-    db,
-    and(eq(newsPosts.buildingId, buildingId), isOlder),
-    limit + 1,
-  );
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
+  const posts = await selectPosts(db, { buildingId, ...page });
   return createPage(posts, limit, (post) => [post.publishedAt, post.id]);
 }

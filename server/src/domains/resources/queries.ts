@@ -3,7 +3,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { Role } from '@lintel/core/contract/members';
 import type { Resource } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../context';
 import {
   buildAfterCondition,
@@ -11,20 +11,16 @@ import {
   decodeCursor,
   textCursorSchema,
 } from '../../db/pagination';
-import { definePreparedQuery } from '../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { resourceColumns, resources } from './tables';
 
-const resourceQuery = definePreparedQuery((db) =>
-  db
-    .select(resourceColumns)
-    .from(resources)
-    .where(
-      and(
-        eq(resources.buildingId, sql.placeholder('buildingId')),
-        eq(resources.id, sql.placeholder('resourceId')),
-      ),
-    )
-    .prepare('get_resource'),
+const resourceQuery = definePreparedQuery(
+  'get_resource',
+  (db, values: Placeholders<{ buildingId: string; resourceId: string }>) =>
+    db
+      .select(resourceColumns)
+      .from(resources)
+      .where(and(eq(resources.buildingId, values.buildingId), eq(resources.id, values.resourceId))),
 );
 
 export async function getResource(
@@ -32,7 +28,7 @@ export async function getResource(
   buildingId: string,
   resourceId: string,
 ): Promise<Resource> {
-  const [row] = await resourceQuery(db).execute({ buildingId, resourceId });
+  const [row] = await resourceQuery(db, { buildingId, resourceId });
   if (!row) throw new ApiError('not_found', `Building ${buildingId} has no resource ${resourceId}`);
   return row;
 }

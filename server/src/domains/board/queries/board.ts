@@ -1,5 +1,6 @@
 import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BoardResource } from '@lintel/core/contract/board';
+import type { ResourceType } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getDayRange } from '@lintel/core/rules/building-time';
@@ -8,13 +9,13 @@ import { and, eq, exists, gt, lt, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
-  NIL_UUID,
+  getPageValues,
+  matchNextRows,
   textCursorSchema,
+  type PageValues,
 } from '../../../db/pagination';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { bookings, isConfirmed } from '../../bookings/tables';
@@ -36,7 +37,15 @@ const bookingJson = sql`json_build_object(
   'title', ${selectIfUserShown(bookings.title)},
   'plate', case when ${resources.type} = 'parking' then ${selectIfUserShown(users.plate)} end)`;
 
-const boardQuery = definePreparedQuery((db) => {
+interface BoardValues extends PageValues {
+  buildingId: string;
+  type: ResourceType;
+  earliestStart: Date;
+  dayStart: Date;
+  dayEnd: Date;
+}
+
+const boardQuery = definePreparedQuery('get_board', (db, values: Placeholders<BoardValues>) => {
   const dayBookings = db
     .select({ bookingJson })
     .from(bookings)
@@ -57,22 +66,16 @@ const boardQuery = definePreparedQuery((db) => {
     .from(resources)
     .where(
       and(
-        eq(resources.buildingId, sql.placeholder('buildingId')),
-        eq(resources.type, sql.placeholder('type')),
+        eq(resources.buildingId, values.buildingId),
+        eq(resources.type, values.type),
         or(eq(resources.active, true), isBooked),
-        buildAfterCondition(sortColumns, [
-          sql.placeholder('afterName'),
-          sql.placeholder('afterId'),
-        ]),
+        matchNextRows(sortColumns, 'ascending', values),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(sql.placeholder('rowLimit'))
+    .limit(values.rowLimit)
     .as('page');
-  return db
-    .select({ items: sql<BoardResource[]>`coalesce(json_agg(page), '[]')` })
-    .from(page)
-    .prepare('get_board');
+  return db.select({ items: sql<BoardResource[]>`coalesce(json_agg(page), '[]')` }).from(page);
 });
 
 export async function getBoard(
@@ -81,16 +84,13 @@ export async function getBoard(
   { buildingId, type, date, cursor, limit }: ParsedInput<'getBoard'>,
 ): Promise<Page<BoardResource>> {
   const day = getDayRange(date, timezone);
-  const [afterName, afterId] = decodeCursor(cursor, textCursorSchema) ?? ['', NIL_UUID];
-  const rows = await boardQuery(db).execute({
+  const rows = await boardQuery(db, {
     buildingId,
     type,
     earliestStart: subMinutes(day.start, MAX_BOOKING_MINUTES),
     dayStart: day.start,
     dayEnd: day.end,
-    afterName,
-    afterId,
-    rowLimit: limit + 1,
+    ...getPageValues({ cursor, limit }, textCursorSchema),
   });
   return createPage(requireFirstRow(rows).items, limit, ({ name, id }) => [name, id]);
 }

@@ -13,7 +13,11 @@ import {
   instantCursorSchema,
   NIL_UUID,
 } from '../../../db/pagination';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import {
+  definePreparedQuery,
+  hideFromPlanner,
+  type Placeholders,
+} from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import type { MembershipKey } from '../../members/queries';
@@ -133,28 +137,35 @@ export async function findCancellation(
   return { cause: row.cause, cancelledAt: row.cancelledAt, cancelledByName, reason: row.reason };
 }
 
-const upcomingBookingsQuery = definePreparedQuery((db) =>
-  db
-    .select(bookingRecordColumns)
-    .from(bookings)
-    .innerJoin(resources, resourceJoin)
-    .leftJoin(bookingSeries, seriesJoin)
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder('userId')),
-        eq(bookings.buildingId, sql.placeholder('buildingId')),
-        isConfirmed,
-        gt(bookings.end, sql.placeholder('now')),
-        buildAfterCondition(sortColumns, [
-          // The subquery hides the value from the planner, which would otherwise replan every call.
-          sql`(select ${sql.placeholder('afterStart')}::timestamptz)`,
-          sql.placeholder('afterId'),
-        ]),
-      ),
-    )
-    .orderBy(...sortColumns)
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_upcoming_bookings'),
+interface UpcomingValues extends MembershipKey {
+  now: Date;
+  afterStart: Date;
+  afterId: string;
+  rowLimit: number;
+}
+
+const upcomingBookingsQuery = definePreparedQuery(
+  'list_upcoming_bookings',
+  (db, values: Placeholders<UpcomingValues>) =>
+    db
+      .select(bookingRecordColumns)
+      .from(bookings)
+      .innerJoin(resources, resourceJoin)
+      .leftJoin(bookingSeries, seriesJoin)
+      .where(
+        and(
+          eq(bookings.userId, values.userId),
+          eq(bookings.buildingId, values.buildingId),
+          isConfirmed,
+          gt(bookings.end, values.now),
+          buildAfterCondition(sortColumns, [
+            hideFromPlanner(values.afterStart, 'timestamptz'),
+            values.afterId,
+          ]),
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(values.rowLimit),
 );
 
 export async function listUpcomingBookings(
@@ -167,7 +178,7 @@ export async function listUpcomingBookings(
     subMinutes(now, MAX_BOOKING_MINUTES),
     NIL_UUID,
   ];
-  const rows = await upcomingBookingsQuery(db).execute({
+  const rows = await upcomingBookingsQuery(db, {
     buildingId,
     userId,
     now,

@@ -13,89 +13,99 @@ import {
   NIL_UUID,
   textCursorSchema,
 } from '../../../db/pagination';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { buildingRuleColumns } from '../../buildings/queries';
 import { buildings } from '../../buildings/tables';
-import { selectClosureRules } from '../../closures/queries/closures';
+import { selectClosureRules, type ClosureWindow } from '../../closures/queries/closures';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 
-const availabilityQuery = definePreparedQuery((db) => {
-  const busyRanges = db
-    .select({
-      range:
-        sql`array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[]`.as(
-          'range',
-        ),
-      overlapsSlot:
-        sql`${bookings.start} < ${sql.placeholder('slotEnd')} and ${bookings.end} > ${sql.placeholder('slotStart')}`.as(
-          'overlaps_slot',
-        ),
-    })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.resourceId, resources.id),
-        isConfirmed,
-        gt(bookings.start, sql.placeholder('earliestStart')),
-        lt(bookings.start, sql.placeholder('windowEnd')),
-        gt(bookings.end, sql.placeholder('windowStart')),
-      ),
-    )
-    .orderBy(bookings.start)
-    .as('busy_ranges');
-  const schedule = db
-    .select({
-      busy: sql`coalesce(array_agg(${busyRanges.range}), '{}')`.as('busy'),
-      free: sql`bool_or(${busyRanges.overlapsSlot}) is not true`.as('free'),
-    })
-    .from(busyRanges)
-    .as('schedule');
+interface AvailabilityValues extends ClosureWindow {
+  type: ResourceType;
+  minCapacity: number;
+  earliestStart: Date;
+  slotStart: Date;
+  slotEnd: Date;
+  afterName: string;
+  afterId: string;
+  rowLimit: number | null;
+}
 
-  const sortColumns = [resources.name, resources.id];
-  const page = db
-    .select({
-      ...resourceColumns,
-      buildingId: sql`${resources.buildingId}`.as('buildingId'),
-      busy: schedule.busy,
-      free: schedule.free,
-    })
-    .from(resources)
-    .crossJoinLateral(schedule)
-    .where(
-      and(
-        eq(resources.buildingId, sql.placeholder('buildingId')),
-        eq(resources.type, sql.placeholder('type')),
-        eq(resources.active, true),
-        gte(resources.capacity, sql.placeholder('minCapacity')),
-        buildAfterCondition(sortColumns, [
-          sql.placeholder('afterName'),
-          sql.placeholder('afterId'),
-        ]),
-      ),
-    )
-    .orderBy(...sortColumns)
-    .limit(sql.placeholder('rowLimit'))
-    .as('page');
-  const pageJson = db
-    .select({
-      itemsJson: sql<string>`coalesce(json_agg(page), '[]')::text`.as('items_json'),
-      itemCount: sql<number>`count(*)::int`.as('item_count'),
-    })
-    .from(page)
-    .as('page_json');
-  return db
-    .select({
-      itemsJson: pageJson.itemsJson,
-      itemCount: pageJson.itemCount,
-      closures: selectClosureRules(db),
-      rules: buildingRuleColumns,
-    })
-    .from(buildings)
-    .crossJoin(pageJson)
-    .where(eq(buildings.id, sql.placeholder('buildingId')))
-    .prepare('get_availability');
-});
+const availabilityQuery = definePreparedQuery(
+  'get_availability',
+  (db, values: Placeholders<AvailabilityValues>) => {
+    const busyRanges = db
+      .select({
+        range:
+          sql`array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[]`.as(
+            'range',
+          ),
+        overlapsSlot:
+          sql`${bookings.start} < ${values.slotEnd} and ${bookings.end} > ${values.slotStart}`.as(
+            'overlaps_slot',
+          ),
+      })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.resourceId, resources.id),
+          isConfirmed,
+          gt(bookings.start, values.earliestStart),
+          lt(bookings.start, values.windowEnd),
+          gt(bookings.end, values.windowStart),
+        ),
+      )
+      .orderBy(bookings.start)
+      .as('busy_ranges');
+    const schedule = db
+      .select({
+        busy: sql`coalesce(array_agg(${busyRanges.range}), '{}')`.as('busy'),
+        free: sql`bool_or(${busyRanges.overlapsSlot}) is not true`.as('free'),
+      })
+      .from(busyRanges)
+      .as('schedule');
+
+    const sortColumns = [resources.name, resources.id];
+    const page = db
+      .select({
+        ...resourceColumns,
+        buildingId: sql`${resources.buildingId}`.as('buildingId'),
+        busy: schedule.busy,
+        free: schedule.free,
+      })
+      .from(resources)
+      .crossJoinLateral(schedule)
+      .where(
+        and(
+          eq(resources.buildingId, values.buildingId),
+          eq(resources.type, values.type),
+          eq(resources.active, true),
+          gte(resources.capacity, values.minCapacity),
+          buildAfterCondition(sortColumns, [values.afterName, values.afterId]),
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(values.rowLimit)
+      .as('page');
+    const pageJson = db
+      .select({
+        itemsJson: sql<string>`coalesce(json_agg(page), '[]')::text`.as('items_json'),
+        itemCount: sql<number>`count(*)::int`.as('item_count'),
+      })
+      .from(page)
+      .as('page_json');
+    return db
+      .select({
+        itemsJson: pageJson.itemsJson,
+        itemCount: pageJson.itemCount,
+        closures: selectClosureRules(db, values),
+        rules: buildingRuleColumns,
+      })
+      .from(buildings)
+      .crossJoin(pageJson)
+      .where(eq(buildings.id, values.buildingId));
+  },
+);
 
 interface BusyTimesFilter {
   buildingId: string;
@@ -122,7 +132,7 @@ export async function listBusyTimes(
   slot: TimeRange = window,
 ): Promise<BusyTimes> {
   const [afterName, afterId] = decodeCursor(cursor, textCursorSchema) ?? ['', NIL_UUID];
-  const rows = await availabilityQuery(db).execute({
+  const rows = await availabilityQuery(db, {
     buildingId,
     type,
     minCapacity,

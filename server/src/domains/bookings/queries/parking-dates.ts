@@ -3,28 +3,33 @@ import type { ParkingDay } from '@lintel/core/rules/parking';
 import { getWeekStart } from '@lintel/core/rules/recurrence';
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import {
+  definePreparedQuery,
+  hideFromPlanner,
+  type Placeholders,
+} from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
+import type { MembershipKey } from '../../members/queries';
 import { resources } from '../../resources/tables';
 import { bookings, isConfirmed, type BookingRow } from '../tables';
 import type { BookingOwner } from './bookings';
 
-const parkingDaysQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: bookings.id, parkingDate: sql<LocalDate>`${bookings.parkingDate}` })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder('userId')),
-        eq(bookings.buildingId, sql.placeholder('buildingId')),
-        isConfirmed,
-        // The subquery hides the value from the planner, which would otherwise replan every call.
-        gte(bookings.parkingDate, sql`(select ${sql.placeholder('firstDate')}::date)`),
-      ),
-    )
-    .orderBy(bookings.parkingDate)
-    .prepare('list_parking_days'),
+const parkingDaysQuery = definePreparedQuery(
+  'list_parking_days',
+  (db, values: Placeholders<MembershipKey & { firstDate: LocalDate }>) =>
+    db
+      .select({ id: bookings.id, parkingDate: sql<LocalDate>`${bookings.parkingDate}` })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.userId, values.userId),
+          eq(bookings.buildingId, values.buildingId),
+          isConfirmed,
+          gte(bookings.parkingDate, hideFromPlanner(values.firstDate, 'date')),
+        ),
+      )
+      .orderBy(bookings.parkingDate),
 );
 
 /** The dates of the user's confirmed parking, from the Monday of the current week. */
@@ -34,7 +39,7 @@ export function listOwnParkingDays(
   now: Date,
 ): Promise<Required<ParkingDay>[]> {
   const firstDate = getWeekStart(getLocalDate(now, timezone));
-  return parkingDaysQuery(db).execute({ buildingId, userId, firstDate });
+  return parkingDaysQuery(db, { buildingId, userId, firstDate });
 }
 
 export interface DatedParking extends Pick<BookingRow, 'id' | 'start' | 'end' | 'parkingDate'> {

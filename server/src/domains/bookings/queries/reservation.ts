@@ -6,7 +6,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, between, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
@@ -25,27 +25,28 @@ export async function isActiveMember(
   return row?.status === 'active';
 }
 
-const insertBookingQuery = definePreparedQuery((db) =>
-  db
-    .insert(bookings)
-    .values({
-      id: sql.placeholder('id'),
-      buildingId: sql.placeholder('buildingId'),
-      resourceId: sql.placeholder('resourceId'),
-      userId: sql.placeholder('userId'),
-      start: sql.placeholder('start'),
-      end: sql.placeholder('end'),
-      title: sql.placeholder('title'),
-      parkingDate: sql.placeholder('parkingDate'),
-      seriesId: sql.placeholder('seriesId'),
-      occurrenceDate: sql.placeholder('occurrenceDate'),
-      // Wrapped in SQL to bypass the column's encoder, which throws on a null placeholder value.
-      remindAt: sql`${sql.placeholder('remindAt')}`,
-      createdAt: sql.placeholder('createdAt'),
-    })
-    // Unlike a plain INSERT, this cannot deadlock with another on an exclusion constraint.
-    .onConflictDoNothing()
-    .prepare('insert_booking'),
+const insertBookingQuery = definePreparedQuery(
+  'insert_booking',
+  (db, values: Placeholders<typeof bookings.$inferInsert>) =>
+    db
+      .insert(bookings)
+      .values({
+        id: values.id,
+        buildingId: values.buildingId,
+        resourceId: values.resourceId,
+        userId: values.userId,
+        start: values.start,
+        end: values.end,
+        title: values.title,
+        parkingDate: values.parkingDate,
+        seriesId: values.seriesId,
+        occurrenceDate: values.occurrenceDate,
+        // Wrapped in SQL to bypass the column's encoder, which throws on a null placeholder value.
+        remindAt: sql`${values.remindAt}`,
+        createdAt: values.createdAt,
+      })
+      // Unlike a plain INSERT, this cannot deadlock with another on an exclusion constraint.
+      .onConflictDoNothing(),
 );
 
 /** Returns false if a constraint rejects the row: an overlap, the parking limit or a used id. */
@@ -53,7 +54,7 @@ export async function insertBooking(
   db: Database,
   row: typeof bookings.$inferInsert,
 ): Promise<boolean> {
-  const { rowCount } = await insertBookingQuery(db).execute(row);
+  const { rowCount } = await insertBookingQuery(db, row);
   return rowCount === 1;
 }
 
@@ -61,21 +62,27 @@ export async function isBookingIdUsed(db: Database, bookingId: string): Promise<
   return (await db.$count(bookings, eq(bookings.id, bookingId))) > 0;
 }
 
-const overlappingBookingQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.resourceId, sql.placeholder('resourceId')),
-        isConfirmed,
-        gt(bookings.start, sql.placeholder('earliestStart')),
-        lt(bookings.start, sql.placeholder('end')),
-        gt(bookings.end, sql.placeholder('start')),
-        ne(bookings.id, sql.placeholder('id')),
+const overlappingBookingQuery = definePreparedQuery(
+  'list_overlapping_bookings',
+  (
+    db,
+    values: Placeholders<
+      Pick<BookingRow, 'id' | 'resourceId' | 'start' | 'end'> & { earliestStart: Date }
+    >,
+  ) =>
+    db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.resourceId, values.resourceId),
+          isConfirmed,
+          gt(bookings.start, values.earliestStart),
+          lt(bookings.start, values.end),
+          gt(bookings.end, values.start),
+          ne(bookings.id, values.id),
+        ),
       ),
-    )
-    .prepare('list_overlapping_bookings'),
 );
 
 /** Whether a confirmed booking other than `id` overlaps the range on the resource. */
@@ -85,27 +92,28 @@ export async function hasOverlappingBooking(
 ): Promise<boolean> {
   const earliestStart = subMinutes(start, MAX_BOOKING_MINUTES);
   const values = { id, resourceId, start, end, earliestStart };
-  return (await overlappingBookingQuery(db).execute(values)).length > 0;
+  return (await overlappingBookingQuery(db, values)).length > 0;
 }
 
-const parkingBetweenDatesQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: bookings.id,
-      start: bookings.start,
-      end: bookings.end,
-      parkingDate: sql<LocalDate>`${bookings.parkingDate}`,
-    })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder('userId')),
-        eq(bookings.buildingId, sql.placeholder('buildingId')),
-        isConfirmed,
-        between(bookings.parkingDate, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+const parkingBetweenDatesQuery = definePreparedQuery(
+  'list_parking_between_dates',
+  (db, values: Placeholders<MembershipKey & { firstDate: LocalDate; lastDate: LocalDate }>) =>
+    db
+      .select({
+        id: bookings.id,
+        start: bookings.start,
+        end: bookings.end,
+        parkingDate: sql<LocalDate>`${bookings.parkingDate}`,
+      })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.userId, values.userId),
+          eq(bookings.buildingId, values.buildingId),
+          isConfirmed,
+          between(bookings.parkingDate, values.firstDate, values.lastDate),
+        ),
       ),
-    )
-    .prepare('list_parking_between_dates'),
 );
 
 /** The user's confirmed parking bookings in the week of `date` and on the two days next to it. */
@@ -115,7 +123,7 @@ export function listParkingAroundWeek(
   date: LocalDate,
 ): Promise<(Pick<BookingRow, 'id' | 'start' | 'end'> & { parkingDate: LocalDate })[]> {
   const weekStart = getWeekStart(date);
-  return parkingBetweenDatesQuery(db).execute({
+  return parkingBetweenDatesQuery(db, {
     buildingId,
     userId,
     firstDate: addLocalDays(weekStart, -1),

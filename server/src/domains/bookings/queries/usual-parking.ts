@@ -1,31 +1,33 @@
 import type { UsualParking } from '@lintel/core/contract/parking';
 import { getMinuteOfDay } from '@lintel/core/rules/building-time';
 import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { Database } from '../../../context';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
+import type { MembershipKey } from '../../members/queries';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 import type { BookingOwner } from './bookings';
 
 const SAMPLE_SIZE = 10;
 
-const latestParkingQuery = definePreparedQuery((db) =>
-  db
-    .select({ start: bookings.start, end: bookings.end, resource: resourceColumns })
-    .from(bookings)
-    .innerJoin(resources, eq(resources.id, bookings.resourceId))
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder('userId')),
-        eq(bookings.buildingId, sql.placeholder('buildingId')),
-        isConfirmed,
-        isNotNull(bookings.parkingDate),
-      ),
-    )
-    .orderBy(desc(bookings.parkingDate))
-    .limit(SAMPLE_SIZE)
-    .prepare('list_latest_parking'),
+const latestParkingQuery = definePreparedQuery(
+  'list_latest_parking',
+  (db, values: Placeholders<MembershipKey>) =>
+    db
+      .select({ start: bookings.start, end: bookings.end, resource: resourceColumns })
+      .from(bookings)
+      .innerJoin(resources, eq(resources.id, bookings.resourceId))
+      .where(
+        and(
+          eq(bookings.userId, values.userId),
+          eq(bookings.buildingId, values.buildingId),
+          isConfirmed,
+          isNotNull(bookings.parkingDate),
+        ),
+      )
+      .orderBy(desc(bookings.parkingDate))
+      .limit(SAMPLE_SIZE),
 );
 
 /** The first of the items whose key occurs most often. */
@@ -39,7 +41,7 @@ export async function findUsualParking(
   db: Database,
   { buildingId, userId, timezone }: BookingOwner,
 ): Promise<UsualParking | null> {
-  const rows = await latestParkingQuery(db).execute({ buildingId, userId });
+  const rows = await latestParkingQuery(db, { buildingId, userId });
   const activeSpaces = rows.map((row) => row.resource).filter(({ active }) => active);
   const times = rows.map((row) => ({
     startMinute: getMinuteOfDay(row.start, timezone),

@@ -3,7 +3,7 @@ import type { LocalDate } from '@lintel/core/rules/building-time';
 import { and, count, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { buildings } from '../../buildings/tables';
 import type { MembershipKey } from '../../members/queries';
 import { bookings, isConfirmed, waitlistEntries, type WaitlistRow } from '../tables';
@@ -14,64 +14,72 @@ export interface QueuedEntry extends WaitlistRow {
   heldBookingId: string | null;
 }
 
-const buildingWaitlistQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      ...getTableColumns(waitlistEntries),
-      timezone: buildings.timezone,
-      heldBookingId: bookings.id,
-    })
-    .from(waitlistEntries)
-    .innerJoin(buildings, eq(buildings.id, waitlistEntries.buildingId))
-    .leftJoin(
-      bookings,
-      and(
-        eq(bookings.userId, waitlistEntries.userId),
-        eq(bookings.buildingId, waitlistEntries.buildingId),
-        eq(bookings.parkingDate, waitlistEntries.date),
-        isConfirmed,
-      ),
-    )
-    .where(eq(waitlistEntries.buildingId, sql.placeholder('buildingId')))
-    .orderBy(waitlistEntries.sequence)
-    .prepare('list_building_waitlist'),
+const buildingWaitlistQuery = definePreparedQuery(
+  'list_building_waitlist',
+  (db, values: Placeholders<{ buildingId: string }>) =>
+    db
+      .select({
+        ...getTableColumns(waitlistEntries),
+        timezone: buildings.timezone,
+        heldBookingId: bookings.id,
+      })
+      .from(waitlistEntries)
+      .innerJoin(buildings, eq(buildings.id, waitlistEntries.buildingId))
+      .leftJoin(
+        bookings,
+        and(
+          eq(bookings.userId, waitlistEntries.userId),
+          eq(bookings.buildingId, waitlistEntries.buildingId),
+          eq(bookings.parkingDate, waitlistEntries.date),
+          isConfirmed,
+        ),
+      )
+      .where(eq(waitlistEntries.buildingId, values.buildingId))
+      .orderBy(waitlistEntries.sequence),
 );
 
 /** All of the building's entries, in the order of joining. */
 export function listBuildingWaitlist(db: Database, buildingId: string): Promise<QueuedEntry[]> {
-  return buildingWaitlistQuery(db).execute({ buildingId });
+  return buildingWaitlistQuery(db, { buildingId });
 }
+
+const ownEntriesQuery = definePreparedQuery(
+  'list_own_waitlist_entries',
+  (db, values: Placeholders<MembershipKey & { now: Date }>) => {
+    const { userId, sequence, ...columns } = getTableColumns(waitlistEntries);
+    const competitors = alias(waitlistEntries, 'competitors');
+    return db
+      .select({ ...columns, position: count() })
+      .from(waitlistEntries)
+      .innerJoin(
+        competitors,
+        and(
+          eq(competitors.buildingId, columns.buildingId),
+          eq(competitors.date, columns.date),
+          lte(competitors.sequence, sequence),
+          gt(competitors.expiresAt, values.now),
+          // An entry without a feature can also be granted a space with a charger.
+          sql`coalesce(${competitors.feature}, 'evCharger') = coalesce(${columns.feature}, 'evCharger')`,
+        ),
+      )
+      .where(
+        and(
+          eq(userId, values.userId),
+          eq(columns.buildingId, values.buildingId),
+          gt(columns.expiresAt, values.now),
+        ),
+      )
+      .groupBy(columns.id)
+      .orderBy(columns.date);
+  },
+);
 
 export function listOwnWaitlistEntries(
   db: Database,
-  owner: MembershipKey,
+  { buildingId, userId }: MembershipKey,
   now: Date,
 ): Promise<WaitlistEntryRecord[]> {
-  const { userId, sequence, ...columns } = getTableColumns(waitlistEntries);
-  const competitors = alias(waitlistEntries, 'competitors');
-  return db
-    .select({ ...columns, position: count() })
-    .from(waitlistEntries)
-    .innerJoin(
-      competitors,
-      and(
-        eq(competitors.buildingId, columns.buildingId),
-        eq(competitors.date, columns.date),
-        lte(competitors.sequence, sequence),
-        gt(competitors.expiresAt, now),
-        // An entry without a feature can also be granted a space with a charger.
-        sql`coalesce(${competitors.feature}, 'evCharger') = coalesce(${columns.feature}, 'evCharger')`,
-      ),
-    )
-    .where(
-      and(
-        eq(userId, owner.userId),
-        eq(columns.buildingId, owner.buildingId),
-        gt(columns.expiresAt, now),
-      ),
-    )
-    .groupBy(columns.id)
-    .orderBy(columns.date);
+  return ownEntriesQuery(db, { buildingId, userId, now });
 }
 
 /** An existing entry for the date keeps its `sequence`, and with it its position. */

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { buildings } from '../../buildings/tables';
 import type { MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
@@ -17,20 +18,26 @@ export async function findFeed(
   return row;
 }
 
+const activeFeedQuery = definePreparedQuery(
+  'find_active_feed',
+  (db, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+    db
+      .select({ ...getTableColumns(calendarFeeds), buildingName: buildings.name })
+      .from(calendarFeeds)
+      .innerJoin(buildings, eq(buildings.id, calendarFeeds.buildingId))
+      .innerJoin(
+        memberships,
+        and(eq(memberships.buildingId, buildings.id), eq(memberships.userId, calendarFeeds.userId)),
+      )
+      .where(and(eq(calendarFeeds.tokenHash, tokenHash), eq(memberships.status, 'active'))),
+);
+
 /** Finds the feed only while its owner is an active member. */
 export async function findFeedByTokenHash(
   db: Database,
   tokenHash: string,
 ): Promise<(CalendarFeedRow & { buildingName: string }) | undefined> {
-  const [row] = await db
-    .select({ ...getTableColumns(calendarFeeds), buildingName: buildings.name })
-    .from(calendarFeeds)
-    .innerJoin(buildings, eq(buildings.id, calendarFeeds.buildingId))
-    .innerJoin(
-      memberships,
-      and(eq(memberships.buildingId, buildings.id), eq(memberships.userId, calendarFeeds.userId)),
-    )
-    .where(and(eq(calendarFeeds.tokenHash, tokenHash), eq(memberships.status, 'active')));
+  const [row] = await activeFeedQuery(db, { tokenHash });
   return row;
 }
 

@@ -2,7 +2,7 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import type { ConversationRecord } from '@lintel/core/contract/chat';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
-import { and, eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import type { Database, ServerContext } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { targetUsers } from '../../../socket/audience';
@@ -10,7 +10,7 @@ import { getUser } from '../../accounts/queries';
 import { findMembership, type MembershipKey } from '../../members/queries';
 import { markNotificationsRead } from '../../notifications/operations/inbox';
 import { getConversation } from '../queries/conversation-list';
-import { getConversationRow, isChannel, listParticipantIds } from '../queries/conversations';
+import { getConversationRow, hasChannel, listParticipantIds } from '../queries/conversations';
 import { conversations, conversationStates } from '../tables';
 
 const STATE_KEY_COLUMNS = [conversationStates.conversationId, conversationStates.userId];
@@ -20,11 +20,7 @@ export async function ensureChannel(
   { db, clock }: ServerContext,
   buildingId: string,
 ): Promise<void> {
-  const channelCount = await db.$count(
-    conversations,
-    and(eq(conversations.buildingId, buildingId), isChannel),
-  );
-  if (channelCount > 0) return;
+  if (await hasChannel(db, buildingId)) return;
   await db
     .insert(conversations)
     .values({ buildingId, type: 'building', lastMessageAt: clock.now() })

@@ -5,10 +5,17 @@ import {
   type SenderState,
   type SendRestriction,
 } from '@lintel/core/rules/chat-rules';
-import { and, desc, eq, gt, gte, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNull, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
-import { createPage, decodeCursor, instantCursorSchema } from '../../../db/pagination';
+import {
+  createPage,
+  getPageValues,
+  instantCursorSchema,
+  matchNextRows,
+  type PageValues,
+} from '../../../db/pagination';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { countMembers, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
@@ -36,7 +43,7 @@ interface MemberView
   lastMessageId: string | null;
 }
 
-function matchUnreadMessages(userId: string): SQL | undefined {
+function matchUnreadMessages(userId: Placeholder): SQL | undefined {
   const windowStart = sql`${conversations.lastSequence} - ${UNREAD_WINDOW_SIZE}`;
   return and(
     eq(messages.conversationId, conversations.id),
@@ -49,56 +56,72 @@ function matchUnreadMessages(userId: string): SQL | undefined {
   );
 }
 
-function selectMemberViews(
+interface ViewFilter extends MembershipKey, PageValues {
+  conversationId?: string;
+}
+
+const memberViewsQuery = definePreparedQuery(
+  'list_conversations',
+  (db, filter: Placeholders<ViewFilter>) => {
+    const { buildingId, userId, conversationId } = filter;
+    const { id, firstUserId, secondUserId } = conversations;
+    const peerId = sql`case when ${firstUserId} = ${userId} then ${secondUserId} else ${firstUserId} end`;
+    return db
+      .select({
+        id,
+        buildingId: conversations.buildingId,
+        type: conversations.type,
+        peer: { userId: peers.id, displayName: peers.displayName, photoUrl: peers.photoUrl },
+        lastMessageAt: conversations.lastMessageAt,
+        lastMessageId: lastMessages.id,
+        readSequence,
+        unreadCount: db.$count(messages, matchUnreadMessages(userId)),
+        isMuted: sql<boolean>`${chatMutes.userId} is not null`,
+        hasBlockedPeer: sql<boolean>`${conversationStates.blocked} is true`,
+        isBlockedByPeer: sql<boolean>`${peerStates.blocked} is true`,
+        isPeerActive: sql<boolean>`${peerMemberships.status} is not distinct from 'active'`,
+      })
+      .from(conversations)
+      .innerJoin(
+        memberships,
+        and(eq(memberships.buildingId, buildingId), eq(memberships.userId, userId)),
+      )
+      .leftJoin(chatMutes, and(eq(chatMutes.buildingId, buildingId), eq(chatMutes.userId, userId)))
+      .leftJoin(
+        conversationStates,
+        and(eq(conversationStates.conversationId, id), eq(conversationStates.userId, userId)),
+      )
+      .leftJoin(peers, and(eq(peers.id, peerId), isNull(peers.deletionRequestedAt)))
+      .leftJoin(
+        peerMemberships,
+        and(eq(peerMemberships.buildingId, buildingId), eq(peerMemberships.userId, peers.id)),
+      )
+      .leftJoin(peerStates, and(eq(peerStates.conversationId, id), eq(peerStates.userId, peers.id)))
+      .leftJoin(
+        lastMessages,
+        and(
+          eq(lastMessages.conversationId, id),
+          eq(lastMessages.sequence, conversations.lastSequence),
+        ),
+      )
+      .where(
+        and(
+          matchVisibleConversations(filter),
+          conversationId && eq(id, conversationId),
+          matchNextRows([conversations.lastMessageAt, id], 'descending', filter),
+        ),
+      )
+      .orderBy(desc(conversations.lastMessageAt), desc(id))
+      .limit(filter.rowLimit);
+  },
+);
+
+function selectMemberView(
   db: Database,
-  member: MembershipKey,
-  condition: SQL | undefined,
-  limit: number,
+  { buildingId, userId }: MembershipKey,
+  conversationId: string,
 ): Promise<MemberView[]> {
-  const { buildingId, userId } = member;
-  const { id, firstUserId, secondUserId } = conversations;
-  const peerId = sql`case when ${firstUserId} = ${userId} then ${secondUserId} else ${firstUserId} end`;
-  return db
-    .select({
-      id,
-      buildingId: conversations.buildingId,
-      type: conversations.type,
-      peer: { userId: peers.id, displayName: peers.displayName, photoUrl: peers.photoUrl },
-      lastMessageAt: conversations.lastMessageAt,
-      lastMessageId: lastMessages.id,
-      readSequence,
-      unreadCount: db.$count(messages, matchUnreadMessages(userId)),
-      isMuted: sql<boolean>`${chatMutes.userId} is not null`,
-      hasBlockedPeer: sql<boolean>`${conversationStates.blocked} is true`,
-      isBlockedByPeer: sql<boolean>`${peerStates.blocked} is true`,
-      isPeerActive: sql<boolean>`${peerMemberships.status} is not distinct from 'active'`,
-    })
-    .from(conversations)
-    .innerJoin(
-      memberships,
-      and(eq(memberships.buildingId, buildingId), eq(memberships.userId, userId)),
-    )
-    .leftJoin(chatMutes, and(eq(chatMutes.buildingId, buildingId), eq(chatMutes.userId, userId)))
-    .leftJoin(
-      conversationStates,
-      and(eq(conversationStates.conversationId, id), eq(conversationStates.userId, userId)),
-    )
-    .leftJoin(peers, and(eq(peers.id, peerId), isNull(peers.deletionRequestedAt)))
-    .leftJoin(
-      peerMemberships,
-      and(eq(peerMemberships.buildingId, buildingId), eq(peerMemberships.userId, peers.id)),
-    )
-    .leftJoin(peerStates, and(eq(peerStates.conversationId, id), eq(peerStates.userId, peers.id)))
-    .leftJoin(
-      lastMessages,
-      and(
-        eq(lastMessages.conversationId, id),
-        eq(lastMessages.sequence, conversations.lastSequence),
-      ),
-    )
-    .where(and(matchVisibleConversations(member), condition))
-    .orderBy(desc(conversations.lastMessageAt), desc(id))
-    .limit(limit);
+  return memberViewsQuery(db, { buildingId, userId, conversationId, rowLimit: 1 });
 }
 
 async function serializeViews(
@@ -133,9 +156,9 @@ export async function listConversations(
   member: MembershipKey,
   { cursor, limit }: PageInput,
 ): Promise<Page<ConversationRecord>> {
-  const key = decodeCursor(cursor, instantCursorSchema);
-  const isOlder = key && sql`${[conversations.lastMessageAt, conversations.id]} < ${key}`;
-  const views = await selectMemberViews(db, member, isOlder, limit + 1);
+  const { buildingId, userId } = member;
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
+  const views = await memberViewsQuery(db, { buildingId, userId, ...page });
   const records = await serializeViews(db, member, views);
   return createPage(records, limit, (record) => [record.lastMessageAt, record.id]);
 }
@@ -145,7 +168,7 @@ export async function getConversation(
   member: MembershipKey,
   conversationId: string,
 ): Promise<ConversationRecord> {
-  const views = await selectMemberViews(db, member, eq(conversations.id, conversationId), 1);
+  const views = await selectMemberView(db, member, conversationId);
   return requireConversation(await serializeViews(db, member, views), conversationId);
 }
 
@@ -154,6 +177,6 @@ export async function findSendRestriction(
   member: MembershipKey,
   conversationId: string,
 ): Promise<SendRestriction | null> {
-  const views = await selectMemberViews(db, member, eq(conversations.id, conversationId), 1);
+  const views = await selectMemberView(db, member, conversationId);
   return getSendRestriction(requireConversation(views, conversationId));
 }

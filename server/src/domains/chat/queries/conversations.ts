@@ -1,6 +1,7 @@
 import { ApiError } from '@lintel/core/contract/errors';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { definePreparedQuery, type Bindable, type Placeholders } from '../../../db/prepared-query';
 import type { MembershipKey } from '../../members/queries';
 import { conversations, type ConversationRow } from '../tables';
 
@@ -8,11 +9,14 @@ import { conversations, type ConversationRow } from '../tables';
 export const isChannel = sql`${conversations.type} = 'building'`;
 
 /** The channel and the member's own direct conversations. Managers get no more than that. */
-export function matchVisibleConversations({ buildingId, userId }: MembershipKey): SQL | undefined {
+export function matchVisibleConversations({
+  buildingId,
+  userId,
+}: Bindable<MembershipKey>): SQL | undefined {
   return and(eq(conversations.buildingId, buildingId), matchParticipant(userId));
 }
 
-export function matchParticipant(userId: string): SQL | undefined {
+export function matchParticipant(userId: string | Placeholder): SQL | undefined {
   return or(
     isChannel,
     eq(conversations.firstUserId, userId),
@@ -26,15 +30,34 @@ export function requireConversation<Row>([row]: Row[], conversationId: string): 
   return row;
 }
 
+const channelQuery = definePreparedQuery(
+  'find_channel',
+  (db, { buildingId }: Placeholders<{ buildingId: string }>) =>
+    db
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(and(eq(conversations.buildingId, buildingId), isChannel)),
+);
+
+export async function hasChannel(db: Database, buildingId: string): Promise<boolean> {
+  return (await channelQuery(db, { buildingId })).length > 0;
+}
+
+const conversationQuery = definePreparedQuery(
+  'get_conversation',
+  (db, values: Placeholders<MembershipKey & { conversationId: string }>) =>
+    db
+      .select()
+      .from(conversations)
+      .where(and(eq(conversations.id, values.conversationId), matchVisibleConversations(values))),
+);
+
 export async function getConversationRow(
   db: Database,
-  member: MembershipKey,
+  { buildingId, userId }: MembershipKey,
   conversationId: string,
 ): Promise<ConversationRow> {
-  const rows = await db
-    .select()
-    .from(conversations)
-    .where(and(eq(conversations.id, conversationId), matchVisibleConversations(member)));
+  const rows = await conversationQuery(db, { buildingId, userId, conversationId });
   return requireConversation(rows, conversationId);
 }
 

@@ -24,9 +24,14 @@ import {
   decodeCursor,
   instantCursorSchema,
 } from '../../../db/pagination';
-import { definePreparedQuery } from '../../../db/prepared-query';
+import {
+  definePreparedQuery,
+  hideFromPlanner,
+  type Placeholders,
+} from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
+import type { MembershipKey } from '../../members/queries';
 import { resourceColumns, resources } from '../../resources/tables';
 import { closures, type ClosureRow } from '../tables';
 
@@ -44,16 +49,18 @@ const resourceJoin = eq(resources.id, closures.resourceId);
 const heldForJoin = eq(users.id, closures.heldForUserId);
 const sortColumns = [closures.start, closures.id];
 
-/** The subquery hides the value from the planner, which would otherwise replan every call. */
-function createInstantPlaceholder(name: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::timestamptz)`;
+export interface ClosureWindow {
+  buildingId: string;
+  windowStart: Date;
+  windowEnd: Date;
 }
 
-/**
- * A subquery for a prepared statement, which thereby reads closures in its own round trip.
- * It uses the placeholders `buildingId`, `windowStart` and `windowEnd`.
- */
-export function selectClosureRules(db: Database, condition?: SQLWrapper): SQL<ClosureRule[]> {
+/** A subquery for a prepared statement, which thereby reads closures in its own round trip. */
+export function selectClosureRules(
+  db: Database,
+  values: Placeholders<ClosureWindow>,
+  condition?: SQLWrapper,
+): SQL<ClosureRule[]> {
   const rules = db
     .select({
       items: sql`json_agg(json_build_object(
@@ -68,11 +75,11 @@ export function selectClosureRules(db: Database, condition?: SQLWrapper): SQL<Cl
     .from(closures)
     .where(
       and(
-        eq(closures.buildingId, sql.placeholder('buildingId')),
-        gt(closures.end, createInstantPlaceholder('windowStart')),
+        eq(closures.buildingId, values.buildingId),
+        gt(closures.end, hideFromPlanner(values.windowStart, 'timestamptz')),
         // With one bound the planner expects a third of all closures, and skips the index.
         lt(closures.end, sql`'infinity'`),
-        lt(closures.start, createInstantPlaceholder('windowEnd')),
+        lt(closures.start, hideFromPlanner(values.windowEnd, 'timestamptz')),
         condition,
       ),
     );
@@ -104,21 +111,22 @@ async function selectClosures(
   return rows.map((row) => serializeClosure(row, viewer));
 }
 
-const memberClosuresQuery = definePreparedQuery((db) =>
-  db
-    .select(joinedColumns)
-    .from(closures)
-    .leftJoin(resources, resourceJoin)
-    .leftJoin(users, heldForJoin)
-    .where(
-      and(
-        eq(closures.buildingId, sql.placeholder('buildingId')),
-        gt(closures.end, createInstantPlaceholder('now')),
-        or(isNull(closures.resourceId), eq(closures.heldForUserId, sql.placeholder('userId'))),
-      ),
-    )
-    .orderBy(...sortColumns)
-    .prepare('list_member_closures'),
+const memberClosuresQuery = definePreparedQuery(
+  'list_member_closures',
+  (db, values: Placeholders<MembershipKey & { now: Date }>) =>
+    db
+      .select(joinedColumns)
+      .from(closures)
+      .leftJoin(resources, resourceJoin)
+      .leftJoin(users, heldForJoin)
+      .where(
+        and(
+          eq(closures.buildingId, values.buildingId),
+          gt(closures.end, hideFromPlanner(values.now, 'timestamptz')),
+          or(isNull(closures.resourceId), eq(closures.heldForUserId, values.userId)),
+        ),
+      )
+      .orderBy(...sortColumns),
 );
 
 /** The viewer's holds, and the closures of a floor or the building, that have not ended. */
@@ -128,7 +136,7 @@ export async function listMemberClosures(
   now: Date,
 ): Promise<ClosureRecord[]> {
   const { buildingId, userId } = viewer;
-  const rows = await memberClosuresQuery(db).execute({ buildingId, userId, now });
+  const rows = await memberClosuresQuery(db, { buildingId, userId, now });
   return rows.map((row) => serializeClosure(row, viewer));
 }
 

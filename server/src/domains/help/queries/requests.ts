@@ -1,12 +1,24 @@
 import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
-import type { HelpRequestRecord } from '@lintel/core/contract/help';
+import type { HelpCategory, HelpRequestRecord } from '@lintel/core/contract/help';
 import { MAX_PAGE_SIZE, type Page } from '@lintel/core/contract/schemas';
 import type { HelpStatus } from '@lintel/core/rules/help-status';
-import { and, count, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
-import { createPage, decodeCursor, instantCursorSchema } from '../../../db/pagination';
+import {
+  createPage,
+  getPageValues,
+  instantCursorSchema,
+  matchNextRows,
+  type PageValues,
+} from '../../../db/pagination';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Bindable,
+  type Placeholders,
+} from '../../../db/prepared-query';
 import { selectIfUserShown, selectShownName, selectShownPhotoUrl } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { selectMediaUrls } from '../../media/queries';
@@ -17,68 +29,113 @@ import { assigneeJoin, assignees } from './assignees';
 
 type StatusChanges = HelpRequestRecord['statusChanges'];
 
+interface RequestFilter {
+  buildingId: string;
+  requestId?: string;
+  requesterId?: string;
+  assigneeId?: string;
+  isUnassigned?: true;
+  category?: HelpCategory;
+  status?: HelpStatus;
+  isUnresolved?: true;
+}
+
+function matchRequests(filter: Bindable<RequestFilter>): SQL | undefined {
+  const { buildingId, requestId, requesterId, assigneeId, category, status } = filter;
+  return and(
+    eq(helpRequests.buildingId, buildingId),
+    requestId ? eq(helpRequests.id, requestId) : undefined,
+    requesterId ? eq(helpRequests.userId, requesterId) : undefined,
+    assigneeId ? eq(helpRequests.assigneeId, assigneeId) : undefined,
+    filter.isUnassigned && isNull(assignees.userId),
+    category && eq(helpRequests.category, category),
+    status && eq(helpRequests.status, status),
+    filter.isUnresolved && sql`${helpRequests.status} in ('open', 'in_progress')`,
+  );
+}
+
+function getVisibilityFilter({ buildingId, userId, role }: MemberCaller): RequestFilter {
+  return { buildingId, requesterId: role === 'manager' ? undefined : userId };
+}
+
+function getQueueFilter(
+  caller: MemberCaller,
+  { category, assignee }: Partial<ParsedInput<'countHelpRequests'>>,
+): RequestFilter {
+  return {
+    ...getVisibilityFilter(caller),
+    category,
+    assigneeId: assignee === 'me' ? caller.userId : undefined,
+    isUnassigned: assignee === 'none' || undefined,
+  };
+}
+
+export function matchVisibleRequests(caller: MemberCaller): SQL | undefined {
+  return matchRequests(getVisibilityFilter(caller));
+}
+
+const statusChangesQuery = definePreparedQuery(
+  'list_help_status_changes',
+  (db, { requestIds }: Placeholders<{ requestIds: string[] }>) => {
+    const { requestId, status, automatic, note, createdAt } = helpStatusChanges;
+    const actorName = sql<string | null>`case when not ${automatic} then ${selectShownName()} end`;
+    return db
+      .select({ requestId, status, actorName, note, createdAt })
+      .from(helpStatusChanges)
+      .leftJoin(users, eq(users.id, helpStatusChanges.actorId))
+      .where(matchAnyId(requestId, requestIds))
+      .orderBy(helpStatusChanges.id);
+  },
+);
+
 async function findStatusChanges(
   db: Database,
   requestIds: string[],
 ): Promise<Map<string, StatusChanges>> {
   const changesByRequestId = new Map<string, StatusChanges>(requestIds.map((id) => [id, []]));
   if (requestIds.length === 0) return changesByRequestId;
-  const { requestId, status, automatic, note, createdAt } = helpStatusChanges;
-  const actorName = sql<string | null>`case when not ${automatic} then ${selectShownName()} end`;
-  const rows = await db
-    .select({ requestId, change: { status, actorName, note, createdAt } })
-    .from(helpStatusChanges)
-    .leftJoin(users, eq(users.id, helpStatusChanges.actorId))
-    .where(inArray(requestId, requestIds))
-    .orderBy(helpStatusChanges.id);
-  for (const row of rows) changesByRequestId.get(row.requestId)?.push(row.change);
+  const rows = await statusChangesQuery(db, { requestIds });
+  for (const { requestId, status, actorName, note, createdAt } of rows) {
+    changesByRequestId.get(requestId)?.push({ status, actorName, note, createdAt });
+  }
   return changesByRequestId;
 }
+
+const requestsQuery = definePreparedQuery(
+  'list_help_requests',
+  (db, filter: Placeholders<RequestFilter & PageValues>) =>
+    db
+      .select({
+        ...getTableColumns(helpRequests),
+        userId: selectIfUserShown(users.id),
+        requesterName: selectShownName(),
+        requesterPhotoUrl: selectShownPhotoUrl(),
+        assigneeId: assignees.userId,
+        assigneeName: assignees.displayName,
+        photoUrls: selectMediaUrls(helpPhotoAttachment),
+      })
+      .from(helpRequests)
+      .leftJoin(users, eq(users.id, helpRequests.userId))
+      .leftJoin(assignees, assigneeJoin)
+      .where(
+        and(
+          matchRequests(filter),
+          matchNextRows([helpRequests.createdAt, helpRequests.id], 'descending', filter),
+        ),
+      )
+      .orderBy(desc(helpRequests.createdAt), desc(helpRequests.id))
+      .limit(filter.rowLimit),
+);
 
 /** Newest first. */
 async function selectRequests(
   db: Database,
-  condition: SQL | undefined,
-  limit: number,
+  filter: RequestFilter & PageValues,
 ): Promise<HelpRequestRecord[]> {
-  const rows = await db
-    .select({
-      ...getTableColumns(helpRequests),
-      userId: selectIfUserShown(users.id),
-      requesterName: selectShownName(),
-      requesterPhotoUrl: selectShownPhotoUrl(),
-      assigneeId: assignees.userId,
-      assigneeName: assignees.displayName,
-      photoUrls: selectMediaUrls(helpPhotoAttachment),
-    })
-    .from(helpRequests)
-    .leftJoin(users, eq(users.id, helpRequests.userId))
-    .leftJoin(assignees, assigneeJoin)
-    .where(condition)
-    .orderBy(desc(helpRequests.createdAt), desc(helpRequests.id))
-    .limit(limit);
+  const rows = await requestsQuery(db, filter);
   const requestIds = rows.map((row) => row.id);
   const changesByRequestId = await findStatusChanges(db, requestIds);
-  return rows.map((row) => ({ ...row, statusChanges: changesByRequestId.get(row.id) ?? [] }));
-}
-
-export function matchVisibleRequests({ buildingId, userId, role }: MemberCaller): SQL | undefined {
-  return and(
-    eq(helpRequests.buildingId, buildingId),
-    eq(helpRequests.userId, userId).if(role !== 'manager'),
-  );
-}
-
-function matchQueueFilter(
-  caller: MemberCaller,
-  { category, assignee }: Partial<ParsedInput<'countHelpRequests'>>,
-): SQL | undefined {
-  return and(
-    matchVisibleRequests(caller),
-    category && eq(helpRequests.category, category),
-    eq(helpRequests.assigneeId, caller.userId).if(assignee === 'me'),
-    isNull(assignees.userId).if(assignee === 'none'),
-  );
+  return rows.map((row) => ({ statusChanges: changesByRequestId.get(row.id) ?? [], ...row }));
 }
 
 export async function getHelpRequest(
@@ -86,8 +143,11 @@ export async function getHelpRequest(
   caller: MemberCaller,
   requestId: string,
 ): Promise<HelpRequestRecord> {
-  const condition = and(matchVisibleRequests(caller), eq(helpRequests.id, requestId));
-  const [request] = await selectRequests(db, condition, 1);
+  const [request] = await selectRequests(db, {
+    ...getVisibilityFilter(caller),
+    requestId,
+    rowLimit: 1,
+  });
   if (!request) throw new ApiError('not_found', `The caller can see no help request ${requestId}`);
   return request;
 }
@@ -95,32 +155,41 @@ export async function getHelpRequest(
 export async function listHelpRequests(
   db: Database,
   caller: MemberCaller,
-  { status, requester, cursor, limit, ...filter }: ParsedInput<'listHelpRequests'>,
+  input: ParsedInput<'listHelpRequests'>,
 ): Promise<Page<HelpRequestRecord>> {
-  const lastKey = decodeCursor(cursor, instantCursorSchema);
-  const condition = and(
-    matchQueueFilter(caller, filter),
-    status && eq(helpRequests.status, status),
-    requester && eq(helpRequests.userId, caller.userId),
-    lastKey && sql`(${helpRequests.createdAt}, ${helpRequests.id}) < ${lastKey}`,
-  );
-  const requests = await selectRequests(db, condition, limit + 1);
-  return createPage(requests, limit, ({ createdAt, id }) => [createdAt, id]);
+  const requests = await selectRequests(db, {
+    ...getQueueFilter(caller, input),
+    ...(input.requester && { requesterId: caller.userId }),
+    ...getPageValues(input, instantCursorSchema),
+    status: input.status,
+  });
+  return createPage(requests, input.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 /** The member's own requests that are open or in progress, newest first. */
 export function listUnresolvedHelpRequests(
   db: Database,
   { buildingId, userId }: MembershipKey,
-  limit = MAX_PAGE_SIZE,
+  rowLimit = MAX_PAGE_SIZE,
 ): Promise<HelpRequestRecord[]> {
-  const condition = and(
-    eq(helpRequests.buildingId, buildingId),
-    eq(helpRequests.userId, userId),
-    inArray(helpRequests.status, ['open', 'in_progress']),
-  );
-  return selectRequests(db, condition, limit);
+  return selectRequests(db, { buildingId, requesterId: userId, isUnresolved: true, rowLimit });
 }
+
+const requestCountsQuery = definePreparedQuery(
+  'count_help_requests',
+  (db, filter: Placeholders<RequestFilter>) =>
+    db
+      .select({ status: helpRequests.status, requestCount: count() })
+      .from(helpRequests)
+      .leftJoin(assignees, assigneeJoin)
+      .where(
+        and(
+          matchRequests(filter),
+          sql`${helpRequests.status} in ('open', 'in_progress', 'resolved')`,
+        ),
+      )
+      .groupBy(helpRequests.status),
+);
 
 /** Closed requests are not counted, because their number grows without bound. */
 export async function countHelpRequests(
@@ -128,17 +197,7 @@ export async function countHelpRequests(
   caller: MemberCaller,
   filter: Partial<ParsedInput<'countHelpRequests'>> = {},
 ): Promise<HandlerResult<'countHelpRequests'>> {
-  const rows = await db
-    .select({ status: helpRequests.status, requestCount: count() })
-    .from(helpRequests)
-    .leftJoin(assignees, assigneeJoin)
-    .where(
-      and(
-        matchQueueFilter(caller, filter),
-        inArray(helpRequests.status, ['open', 'in_progress', 'resolved']),
-      ),
-    )
-    .groupBy(helpRequests.status);
+  const rows = await requestCountsQuery(db, getQueueFilter(caller, filter));
   const getCount = (status: HelpStatus): number =>
     rows.find((row) => row.status === status)?.requestCount ?? 0;
   return {

@@ -2,10 +2,17 @@ import type { NotificationRecord } from '@lintel/core/contract/notifications';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
 import type { NotificationKind } from '@lintel/core/notifications/kind';
 import { notificationKinds } from '@lintel/core/notifications/registry';
-import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
-import { createPage, decodeCursor, instantCursorSchema } from '../../../db/pagination';
+import {
+  createPage,
+  getPageValues,
+  instantCursorSchema,
+  matchNextRows,
+  type PageValues,
+} from '../../../db/pagination';
+import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { selectIfUserShown } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
 import { buildings } from '../../buildings/tables';
@@ -70,35 +77,50 @@ export async function insertNotifications(
   );
 }
 
+interface NotificationFilter extends PageValues {
+  userId: string;
+  notificationId?: string;
+}
+
+const notificationsQuery = definePreparedQuery(
+  'list_notifications',
+  (db, filter: Placeholders<NotificationFilter>) =>
+    db
+      .select({
+        id: notifications.id,
+        kind: notifications.kind,
+        buildingId: notifications.buildingId,
+        buildingName: buildings.name,
+        timezone: buildings.timezone,
+        actorName: selectIfUserShown(users.displayName),
+        facts: notifications.facts,
+        count: notifications.count,
+        createdAt: notifications.createdAt,
+        readAt: notifications.readAt,
+      })
+      .from(notifications)
+      .innerJoin(memberships, activeMembershipJoin)
+      .innerJoin(buildings, eq(buildings.id, notifications.buildingId))
+      .leftJoin(users, eq(users.id, notifications.actorId))
+      .where(
+        and(
+          eq(notifications.userId, filter.userId),
+          filter.notificationId && eq(notifications.id, filter.notificationId),
+          matchNextRows([notifications.createdAt, notifications.id], 'descending', filter),
+        ),
+      )
+      .orderBy(desc(notifications.createdAt), desc(notifications.id))
+      .limit(filter.rowLimit),
+);
+
 async function selectNotifications(
   db: Database,
-  userId: string,
-  condition: SQL | undefined,
-  limit: number,
+  filter: NotificationFilter,
 ): Promise<NotificationRecord[]> {
-  const rows = await db
-    .select({
-      id: notifications.id,
-      kind: notifications.kind,
-      buildingId: notifications.buildingId,
-      buildingName: buildings.name,
-      timezone: buildings.timezone,
-      actorName: selectIfUserShown(users.displayName),
-      facts: notifications.facts,
-      count: notifications.count,
-      createdAt: notifications.createdAt,
-      readAt: notifications.readAt,
-    })
-    .from(notifications)
-    .innerJoin(memberships, activeMembershipJoin)
-    .innerJoin(buildings, eq(buildings.id, notifications.buildingId))
-    .leftJoin(users, eq(users.id, notifications.actorId))
-    .where(and(eq(notifications.userId, userId), condition))
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(limit);
+  const rows = await notificationsQuery(db, filter);
   return rows.map((row) => {
     const kind: NotificationKind = notificationKinds[row.kind];
-    return { ...row, category: kind.category, path: kind.getPath(row.facts) };
+    return { category: kind.category, path: kind.getPath(row.facts), ...row };
   });
 }
 
@@ -107,9 +129,8 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageInput,
 ): Promise<Page<NotificationRecord>> {
-  const key = decodeCursor(cursor, instantCursorSchema);
-  const isOlder = key && sql`${[notifications.createdAt, notifications.id]} < ${key}`;
-  const rows = await selectNotifications(db, userId, isOlder, limit + 1);
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
+  const rows = await selectNotifications(db, { userId, ...page });
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
@@ -117,19 +138,23 @@ export async function findNotification(
   db: Database,
   { userId, notificationId }: NotificationKey,
 ): Promise<NotificationRecord | undefined> {
-  const [row] = await selectNotifications(db, userId, eq(notifications.id, notificationId), 1);
+  const [row] = await selectNotifications(db, { userId, notificationId, rowLimit: 1 });
   return row;
 }
+
+const unreadCountQuery = definePreparedQuery(
+  'count_unread_notifications',
+  (db, { userId }: Placeholders<{ userId: string }>) =>
+    db
+      .select({ count: count() })
+      .from(notifications)
+      .innerJoin(memberships, activeMembershipJoin)
+      .where(and(eq(notifications.userId, userId), isNull(notifications.readAt))),
+);
 
 export async function countUnreadNotifications(
   db: Database,
   userId: string,
 ): Promise<{ count: number }> {
-  return requireFirstRow(
-    await db
-      .select({ count: count() })
-      .from(notifications)
-      .innerJoin(memberships, activeMembershipJoin)
-      .where(and(eq(notifications.userId, userId), isNull(notifications.readAt))),
-  );
+  return requireFirstRow(await unreadCountQuery(db, { userId }));
 }
