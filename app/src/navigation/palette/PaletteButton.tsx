@@ -19,7 +19,7 @@ function isPaletteShortcut(event: KeyboardEvent): boolean {
 }
 
 /** Opens the search palette, as its keyboard shortcut does. For browsers only. */
-export function PaletteButton({ isRail }: { isRail: boolean }): ReactNode {
+export function PaletteButton({ variant }: { variant: 'field' | 'stacked' | 'icon' }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
@@ -43,13 +43,15 @@ export function PaletteButton({ isRail }: { isRail: boolean }): ReactNode {
         aria-haspopup="dialog"
         aria-keyshortcuts={usesCommandKey() ? 'Meta+K' : 'Control+K'}
         onPress={() => setIsOpen(true)}
-        style={isRail ? styles.stacked : styles.inline}
+        style={styles[variant]}
       >
         <Icon name="search-outline" color="secondary" size={sizes.iconLarge} />
-        <Text variant={isRail ? 'caption' : 'prose'} color="secondary">
-          {t('palette.title')}
-        </Text>
-        {!isRail && (
+        {variant !== 'icon' && (
+          <Text variant={variant === 'field' ? 'prose' : 'caption'} color="secondary">
+            {t('palette.title')}
+          </Text>
+        )}
+        {variant === 'field' && (
           <Text variant="captionStrong" color="secondary" style={styles.shortcut}>
             {t(usesCommandKey() ? 'palette.shortcut.apple' : 'palette.shortcut.other')}
           </Text>
@@ -62,7 +64,13 @@ export function PaletteButton({ isRail }: { isRail: boolean }): ReactNode {
 
 const useStyles = defineStyles(({ colors }) => ({
   stacked: { alignItems: 'center', gap: spacing.xs, borderRadius: radii.control },
-  inline: {
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.inset,
+  },
+  field: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

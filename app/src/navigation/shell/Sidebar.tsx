@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UserAvatar } from '../../components/accounts/UserAvatar';
-import { Icon } from '../../components/ui/Icon';
-import { ItemSummary } from '../../components/ui/ItemSummary';
-import { Logo } from '../../components/ui/Logo';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
-import { navigateTo, type ScreenName } from '../../services/navigation';
+import type { ScreenName } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { PaletteButton } from '../palette/PaletteButton';
+import { sizes, spacing } from '../../theme/metrics';
 import { adminEntries, tabEntries, type MenuEntry } from './menu';
 import { MenuLink } from './MenuLink';
+import { SidebarHeader } from './SidebarHeader';
+
+/** The height of everything but the links, with the full header and the user. */
+const FRAME_HEIGHT = 330;
+const LINK_HEIGHT = { rail: 56, sidebar: sizes.touchTarget + spacing.xxs };
 
 export function Sidebar({
   ancestry,
@@ -30,13 +30,17 @@ export function Sidebar({
   const insets = useSafeAreaInsets();
   const user = useUser();
   const building = useBuilding();
+  const isManager = building.role === 'manager';
+  const linkCount = tabEntries.length + (isManager ? adminEntries.length : 0);
+  const fullHeight = FRAME_HEIGHT + linkCount * LINK_HEIGHT[isRail ? 'rail' : 'sidebar'];
+  const isDense = useWindowDimensions().height < fullHeight;
   const activeName = ancestry.find((name) =>
     [...tabEntries, ...adminEntries].some((entry) => entry.name === name),
   );
 
   function renderLinks(entries: MenuEntry[]): ReactNode {
     return (
-      <Column gap={isRail ? 'sm' : 'xxs'}>
+      <Column gap={isRail ? 'sm' : 'xxs'} style={isDense && styles.denseLinks}>
         {entries.map((entry) => (
           <MenuLink
             key={entry.name}
@@ -59,27 +63,16 @@ export function Sidebar({
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <ScrollView contentContainerStyle={[styles.content, isRail && styles.railContent]}>
-        <Row justify={isRail ? 'center' : 'flex-start'} style={styles.block}>
-          <Logo size={sizes.tile} />
-          {!isRail && <Text variant="heading">{t('common.appName')}</Text>}
-        </Row>
-        {!isRail && (
-          <Touchable
-            aria-label={t('buildings.switchFrom', { name: building.name })}
-            onPress={() => navigateTo('BuildingChoice')}
-            style={styles.building}
-          >
-            <ItemSummary
-              title={building.name}
-              detail={building.addressLabel}
-              trailing={<Icon name="chevron-expand" color="secondary" />}
-            />
-          </Touchable>
-        )}
-        {Platform.OS === 'web' && <PaletteButton isRail={isRail} />}
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          isRail && styles.railContent,
+          isDense && styles.denseContent,
+        ]}
+      >
+        <SidebarHeader isRail={isRail} isDense={isDense} />
         {renderLinks(tabEntries)}
-        {building.role === 'manager' && (
+        {isManager && (
           <Column gap="none">
             <Text variant="overline" isCentered={isRail} style={styles.block}>
               {t('admin.title')}
@@ -87,14 +80,16 @@ export function Sidebar({
             {renderLinks(adminEntries)}
           </Column>
         )}
-        {!isRail && (
-          <View style={[styles.block, styles.user]}>
-            <ItemSummary
-              leading={<UserAvatar user={user} />}
-              title={user.displayName}
-              detail={t(`members.roles.${building.role}`)}
-            />
-          </View>
+        {!isRail && !isDense && (
+          <Row style={[styles.block, styles.user]}>
+            <UserAvatar user={user} />
+            <Column gap="none" fills>
+              <Text variant="strong" numberOfLines={1}>
+                {user.displayName}
+              </Text>
+              <Text variant="detail">{t(`members.roles.${building.role}`)}</Text>
+            </Column>
+          </Row>
         )}
       </ScrollView>
     </View>
@@ -111,13 +106,8 @@ const useStyles = defineStyles(({ colors }) => ({
   rail: { width: sizes.rail },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   railContent: { paddingHorizontal: 0 },
+  denseContent: { gap: spacing.xs, paddingVertical: spacing.sm },
+  denseLinks: { gap: 0 },
   block: { padding: spacing.sm },
-  building: {
-    padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radii.control,
-    backgroundColor: colors.card,
-  },
   user: { marginTop: 'auto' },
 }));
