@@ -52,6 +52,14 @@ export interface SocketTransport {
   ): SocketConnection;
 }
 
+/** Keeps the keyboard's and the screen reader's focus on what the app shows. */
+export interface FocusManager {
+  /** For a screen that has appeared: focuses its title or, after Back, the control last used. */
+  focusScreen(): void;
+  /** For a dialog whose backdrop has the focus: passes it to the first field, or wraps Tab around. */
+  focusDialog(): void;
+}
+
 export interface Ports {
   apiUrl: string;
   /** The origin of the web app, for links that are shared with other people. */
@@ -72,6 +80,8 @@ export interface Ports {
   watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Has the browser's Back call `listener` instead. Android's modals get Back by themselves. */
   interceptBack?(listener: () => void): Unsubscribe;
+  /** Absent on phones, whose system moves the focus. */
+  focusManager?: FocusManager;
   /** Formats in the device's locale. */
   createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat;
   reportError(error: unknown): void;

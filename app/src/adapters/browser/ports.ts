@@ -3,6 +3,7 @@ import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
 import { createCommonPorts } from '../common-ports';
 import { describeBrowser } from './device';
 import { browserFileStore } from './file-store';
+import { createFocusManager } from './focus-manager';
 import { interceptBack } from './intercept-back';
 
 /** After a reload, the refresh cookie yields a new access token. */
@@ -45,6 +46,7 @@ export function createBrowserPorts(apiUrl: string): Ports {
     fileStore: browserFileStore,
     device: describeBrowser(),
     interceptBack: 'navigation' in window ? interceptBack : undefined,
+    focusManager: 'checkVisibility' in Element.prototype ? createFocusManager() : undefined,
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
   };
 }

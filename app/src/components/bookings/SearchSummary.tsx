@@ -1,6 +1,7 @@
 import { getDayRange } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
@@ -68,10 +69,12 @@ export function SearchSummary({
       )}
       {plan}
       {!plan && matches.length > 0 && (
-        <SectionHeader
-          action={onShowPlan && { label: t('floorPlans.book.showPlan'), onPress: onShowPlan }}
-          title={t(`bookings.book.freeCount.${type}`, { freeCount, count: matches.length })}
-        />
+        <View aria-live="polite">
+          <SectionHeader
+            action={onShowPlan && { label: t('floorPlans.book.showPlan'), onPress: onShowPlan }}
+            title={t(`bookings.book.freeCount.${type}`, { freeCount, count: matches.length })}
+          />
+        </View>
       )}
     </>
   );

@@ -1,8 +1,9 @@
 import type { ConversationScope } from '@lintel/core/contract/chat';
 import { MAX_MESSAGE_LENGTH } from '@lintel/core/rules/chat-rules';
-import { useState, type ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { saveDraft, useDraft } from '../../services/chat/drafts';
 import { sendDraft } from '../../services/chat/messages';
 import { deleteLocalFile, type LocalFile } from '../../services/files';
@@ -10,6 +11,7 @@ import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
 import { reportUnexpectedError } from '../../utils/errors';
 import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
 import { PhotoTiles } from '../media/PhotoTiles';
@@ -31,6 +33,10 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
   const { text, photo } = useDraft(scope);
   const [isFocused, setIsFocused] = useState(false);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  // The Chat tab also shows a conversation, but not one that the user chose.
+  const wasChosen = useRoute().name === 'Conversation';
+  const isDesktop = useLayout().navigation === 'sidebar' && Platform.OS === 'web';
 
   const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
   const canSend = (text.trim() !== '' || photo !== undefined) && excessLength <= 0;
@@ -39,6 +45,8 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
     if (!canSend) return;
     sendDraft(scope);
     onSent();
+    // In a browser, Send takes the focus when it is pressed and drops it when it is disabled.
+    if (Platform.OS === 'web') inputRef.current?.focus();
   }
 
   function replacePhoto(newPhoto: LocalFile | undefined): void {
@@ -62,6 +70,8 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
         </Touchable>
         <View style={[styles.field, styles.outlined, isFocused && styles.focused]}>
           <MessageInput
+            ref={inputRef}
+            autoFocus={isDesktop && wasChosen}
             aria-label={t('chat.composer.label')}
             placeholder={t('chat.composer.label')}
             placeholderTextColor={colors.secondary}

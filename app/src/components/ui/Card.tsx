@@ -35,6 +35,8 @@ export function Card({
     <Touchable
       onPress={onPress}
       aria-label={accessibilityLabel}
+      aria-current={isHighlighted || undefined}
+      accessibilityState={{ selected: isHighlighted }}
       disabled={disabled}
       style={cardStyle}
     >

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme/metrics';
 import type { ChoiceProps } from './choice';
 import { FieldMessage } from './FieldMessage';
 import type { FormFieldProps } from './FormTextField';
-import { Column } from './Stack';
 import { Text } from './Text';
 
 interface FormChoiceFieldProps<
@@ -29,11 +30,12 @@ export function FormChoiceField<Values extends FieldValues, Output, Name extends
   children,
 }: FormChoiceFieldProps<Values, Output, Name>): ReactNode {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { invalid },
   } = useController({ control: form.control, name });
   return (
-    <Column gap="sm">
+    // The form focuses its first invalid field, which also scrolls it into view.
+    <View ref={ref} tabIndex={-1} style={styles.field}>
       {!hidesLabel && (
         <Text variant="label" aria-hidden>
           {label}
@@ -41,6 +43,10 @@ export function FormChoiceField<Values extends FieldValues, Output, Name extends
       )}
       {children({ label, value, onChange })}
       <FieldMessage error={invalid ? requiredMessage : undefined} />
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm, borderRadius: radii.inner, outlineOffset: spacing.xs },
+});

@@ -1,18 +1,18 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { TextInput, type TextInputKeyPressEvent } from 'react-native';
 import type { MessageInputProps } from './message-input-props';
 
-/** Enter sends and Shift+Enter inserts a line break. */
-export function MessageInput({ onSend, ...props }: MessageInputProps): ReactNode {
-  const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
+/** A textarea does not grow with its text by itself. */
+function fitHeightToText(textarea: HTMLElement): void {
+  textarea.style.height = '0';
+  textarea.style.height = `${textarea.scrollHeight}px`;
+}
 
-  // A textarea does not grow with its text by itself.
+/** Enter sends and Shift+Enter inserts a line break. */
+export function MessageInput({ ref, onSend, ...props }: MessageInputProps): ReactNode {
   useLayoutEffect(() => {
-    const textarea = inputRef.current;
-    if (!textarea) return;
-    textarea.style.height = '0';
-    textarea.style.height = `${textarea.scrollHeight}px`;
-  }, [props.value]);
+    if (ref.current instanceof HTMLElement) fitHeightToText(ref.current);
+  }, [ref, props.value]);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
@@ -21,5 +21,5 @@ export function MessageInput({ onSend, ...props }: MessageInputProps): ReactNode
     onSend();
   }
 
-  return <TextInput ref={inputRef} multiline onKeyPress={sendOnEnter} {...props} />;
+  return <TextInput ref={ref} multiline onKeyPress={sendOnEnter} {...props} />;
 }

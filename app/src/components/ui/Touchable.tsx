@@ -19,7 +19,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children: ReactNode;
 }
 
-const ROLES_TOGGLED_BY_SPACE: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
+/** React Native for Web handles the space bar on buttons only, and leaves Enter to a link's `href`. */
+const UNHANDLED_KEY_BY_ROLE: Partial<Record<Role, string>> = {
+  checkbox: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
 
 /** The base of every control: a role, a minimum target size, and hover and press feedback. */
 export function Touchable({
@@ -28,13 +35,13 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
-  // React Native for Web handles the space bar on buttons only.
-  function pressOnSpace(event: KeyboardEvent): void {
-    if (event.key !== ' ' || props.disabled) return;
+  const unhandledKey = Platform.OS === 'web' ? UNHANDLED_KEY_BY_ROLE[role] : undefined;
+
+  function pressOnKey(event: KeyboardEvent): void {
+    if (event.key !== unhandledKey || props.disabled) return;
     event.preventDefault();
     onPress();
   }
-  const needsSpaceHandler = Platform.OS === 'web' && ROLES_TOGGLED_BY_SPACE.includes(role);
 
   return (
     <Pressable
@@ -46,7 +53,7 @@ export function Touchable({
         hovered && styles.hovered,
         pressed && styles.pressed,
       ]}
-      {...(needsSpaceHandler && { onKeyDown: pressOnSpace })}
+      {...(unhandledKey && { onKeyDown: pressOnKey })}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getPorts } from '../../../ports';
 import { defineStyles } from '../../../theme/define-styles';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
@@ -15,6 +16,7 @@ export function ModalLayer({ children, ...windowProps }: ModalWindowProps): Reac
       <View
         tabIndex={-1}
         style={styles.backdrop}
+        onFocus={getPorts().focusManager?.focusDialog}
         onStartShouldSetResponder={() => true}
         onResponderRelease={windowProps.onClose}
       />
