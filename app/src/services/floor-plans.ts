@@ -3,7 +3,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 import { t } from 'i18next';
 import { showToast } from '../stores/toast';
 import { describePlanError } from '../utils/plan-text';
-import { compareNames } from '../utils/text';
+import { compareFloors } from '../utils/text';
 import { callApi } from './client/api';
 import { loadWithUpdates, updateLiveQuery } from './client/live-query';
 import { invalidateQueries } from './client/query-client';
@@ -36,7 +36,7 @@ export function useFloorPlans(buildingId: string): UseQueryResult<FloorPlan[]> {
     queryFn: ({ queryKey }) =>
       loadWithUpdates(queryKey, async () => {
         const { items } = await callApi('listFloorPlans', { buildingId });
-        return items.sort((a, b) => compareNames(a.floor, b.floor));
+        return items.sort((a, b) => compareFloors(a.floor, b.floor));
       }),
   });
 }

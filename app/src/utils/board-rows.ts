@@ -10,7 +10,7 @@ import {
   parseUnixRange,
   type TimeRange,
 } from '@lintel/core/rules/time-ranges';
-import { compareNames } from './text';
+import { compareFloors, compareNames } from './text';
 
 /** A booking as a manager sees it. */
 export interface MemberBooking extends BoardBooking, TimeRange {
@@ -31,7 +31,7 @@ export interface BoardRow extends ResourceSchedule {
 }
 
 function compareRows({ resource: a }: BoardRow, { resource: b }: BoardRow): number {
-  return compareNames(a.floor, b.floor) || compareNames(a.name, b.name);
+  return compareFloors(a.floor, b.floor) || compareNames(a.name, b.name);
 }
 
 export function listMemberBookings({ bookings, ...resource }: BoardResource): MemberBooking[] {

@@ -3,7 +3,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { t } from 'i18next';
 import { clampPoint } from './plan-geometry';
 import { formatFloor } from './resource-text';
-import { compareNames } from './text';
+import { compareFloors } from './text';
 
 /** A fraction of the plan's width or height. */
 const MOVE_STEP = 0.01;
@@ -42,7 +42,7 @@ export function isSameFloor(a: string, b: string | undefined): boolean {
 
 export function listFloors(items: { floor: string }[]): string[] {
   const floorByKey = new Map(items.map(({ floor }) => [floor.toLowerCase(), floor]));
-  return [...floorByKey.values()].sort(compareNames);
+  return [...floorByKey.values()].sort(compareFloors);
 }
 
 /** A floor is a "Level" if all of its `resources` are parking spaces. */

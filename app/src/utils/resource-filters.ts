@@ -1,7 +1,7 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { isAssignable, PARKING_FEATURES, type ParkingFeature } from '@lintel/core/rules/parking';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
-import { compareNames } from './text';
+import { compareFloors, compareNames } from './text';
 
 export interface ResourceFilters {
   minCapacity: number;
@@ -33,13 +33,15 @@ function listDistinctLabels(labels: string[]): string[] {
   const labelByKey = new Map(
     [...new Set(labels)].map((label) => [normalizeSearchText(label), label]),
   );
-  return [...labelByKey.values()].filter(Boolean).sort(compareNames);
+  return [...labelByKey.values()].filter(Boolean);
 }
 
 export function listFilterOptions(resources: Resource[]): FilterOptions {
   return {
-    floors: listDistinctLabels(resources.map(({ floor }) => floor)),
-    equipment: listDistinctLabels(resources.flatMap(({ equipment }) => equipment)),
+    floors: listDistinctLabels(resources.map(({ floor }) => floor)).sort(compareFloors),
+    equipment: listDistinctLabels(resources.flatMap(({ equipment }) => equipment)).sort(
+      compareNames,
+    ),
     features: PARKING_FEATURES.filter((feature) =>
       resources.some((resource) => isAssignable(resource, feature)),
     ),

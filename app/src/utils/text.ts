@@ -14,3 +14,12 @@ export function getInitials(displayName: string): string {
 
 /** Sorts "P2" before "P10". */
 export const compareNames = new Intl.Collator(undefined, { numeric: true }).compare;
+
+function getFloorNumber(floor: string): number {
+  return Number.parseInt(floor, 10) || 0;
+}
+
+/** Sorts from the lowest floor up. One without a number, such as "Ground", counts as floor 0. */
+export function compareFloors(first: string, second: string): number {
+  return getFloorNumber(first) - getFloorNumber(second) || compareNames(first, second);
+}
