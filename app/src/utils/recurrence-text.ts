@@ -12,8 +12,13 @@ export function formatWeekday(isoWeekday: number): string {
 }
 
 /** `weekdays` must be sorted. */
+export function isMondayToFriday(weekdays: number[]): boolean {
+  return weekdays.join() === MONDAY_TO_FRIDAY.join();
+}
+
+/** `weekdays` must be sorted. */
 export function formatWeekdays(weekdays: number[]): string {
-  return weekdays.join() === MONDAY_TO_FRIDAY.join()
+  return isMondayToFriday(weekdays)
     ? `${formatWeekday(1)}–${formatWeekday(5)}`
     : weekdays.map(formatWeekday).join(', ');
 }

@@ -7,44 +7,47 @@ import type { BookingForm } from '../../hooks/useBookingForm';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
 import { sizes } from '../../theme/metrics';
-import { listLastDates } from '../../utils/booking-draft';
+import { listLastDates, type DraftRecurrence } from '../../utils/booking-draft';
 import { formatDate } from '../../utils/format-time';
+import { isMondayToFriday, MONDAY_TO_FRIDAY } from '../../utils/recurrence-text';
 import { FieldCell } from '../ui/FieldRow';
 import { SelectField } from '../ui/SelectField';
 import { WeekdayPicker } from './WeekdayPicker';
 
-const NO_RECURRENCE = 0;
-const INTERVAL_OPTIONS = [
-  { value: NO_RECURRENCE, name: 'none' },
-  { value: 1, name: 'weekly' },
-  { value: 2, name: 'biweekly' },
-] as const;
+const INTERVAL_NAMES = ['none', 'weekdays', 'weekly', 'biweekly'] as const;
+type IntervalName = (typeof INTERVAL_NAMES)[number];
+
+function getIntervalName(recurrence: DraftRecurrence | undefined): IntervalName {
+  if (!recurrence) return 'none';
+  if (recurrence.intervalWeeks === 2) return 'biweekly';
+  return isMondayToFriday(recurrence.weekdays) ? 'weekdays' : 'weekly';
+}
 
 /** Turns the recurrence on and off. A cell for a `FieldRow`. */
 export function RepeatField({ form: { draft, updateDraft } }: { form: BookingForm }): ReactNode {
   const { t } = useTranslation();
   const firstDate = getLocalDate(draft.slot.start, useBuilding().timezone);
-  const defaults = {
-    weekdays: [getIsoWeekday(firstDate)],
-    lastDate: addLocalDays(firstDate, BOOKING_WINDOW_DAYS),
-  };
+  const { recurrence } = draft;
+  const intervalName = getIntervalName(recurrence);
+
+  function createRecurrence(name: IntervalName): DraftRecurrence | undefined {
+    if (name === 'none') return undefined;
+    const keepsWeekdays = recurrence && intervalName !== 'weekdays';
+    const chosenWeekdays = keepsWeekdays ? recurrence.weekdays : [getIsoWeekday(firstDate)];
+    return {
+      weekdays: name === 'weekdays' ? MONDAY_TO_FRIDAY : chosenWeekdays,
+      intervalWeeks: name === 'biweekly' ? 2 : 1,
+      lastDate: recurrence?.lastDate ?? addLocalDays(firstDate, BOOKING_WINDOW_DAYS),
+    };
+  }
+
   return (
     <FieldCell minWidth={sizes.wideField}>
       <SelectField
         label={t('series.repeat')}
-        options={INTERVAL_OPTIONS.map(({ value, name }) => ({
-          value,
-          label: t(`series.interval.${name}`),
-        }))}
-        value={draft.recurrence?.intervalWeeks ?? NO_RECURRENCE}
-        onChange={(intervalWeeks) =>
-          updateDraft({
-            recurrence:
-              intervalWeeks === NO_RECURRENCE
-                ? undefined
-                : { ...defaults, ...draft.recurrence, intervalWeeks },
-          })
-        }
+        options={INTERVAL_NAMES.map((value) => ({ value, label: t(`series.interval.${value}`) }))}
+        value={intervalName}
+        onChange={(name) => updateDraft({ recurrence: createRecurrence(name) })}
       />
     </FieldCell>
   );

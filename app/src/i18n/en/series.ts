@@ -2,7 +2,12 @@ import type { SkipReason } from '@lintel/core/contract/booking-series';
 
 export const series = {
   repeat: 'Repeat',
-  interval: { none: 'Just once', weekly: 'Every week', biweekly: 'Every 2 weeks' },
+  interval: {
+    none: 'Just once',
+    weekdays: 'Every weekday',
+    weekly: 'Every week',
+    biweekly: 'Every 2 weeks',
+  },
   summary: { weekly: 'Every {{days}}', biweekly: 'Every other {{days}}' },
   weekdays: 'Days of the week',
   until: 'Until',
