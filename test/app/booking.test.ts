@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { compareFloors } from '@lintel/app/src/utils/text';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
@@ -49,6 +50,35 @@ test('applies a booking that overtakes the response in flight', async () => {
   releaseResponse();
 
   expect(await findButton(/^Birch, Taken until 10:00/)).toBeDisabled();
+});
+
+test("marks the user's own room and opens its booking", async () => {
+  const { employee, bookBirch } = await setUpRooms();
+  await bookBirch(employee);
+  await openTab('Book');
+
+  await pressButton(/^Birch, Yours/);
+
+  expect(await screen.findByText('Room booking')).toBeOnTheScreen();
+});
+
+test('"Every weekday" books Monday to Friday', async () => {
+  const { listBookings } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+
+  await pressButton(/^Repeat/);
+  await pressButton(/^Every weekday/);
+  await pressButton('Confirm');
+
+  const [firstBooking] = await listBookings();
+  expect(firstBooking?.series).toMatchObject({ weekdays: [1, 2, 3, 4, 5], intervalWeeks: 1 });
+});
+
+test('lists floors from the lowest up', () => {
+  const floors = ['10', 'Ground', '-1', '2', '-2'];
+
+  expect(floors.sort(compareFloors)).toEqual(['-2', '-1', 'Ground', '2', '10']);
 });
 
 test('says on the confirm sheet that the chosen time is taken', async () => {

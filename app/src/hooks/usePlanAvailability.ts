@@ -1,14 +1,13 @@
 import type { FloorPlan, PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
-import { hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useTranslation } from 'react-i18next';
-import { useMyBookings } from '../services/bookings';
 import { useFloorPlans } from '../services/floor-plans';
 import { useBuilding } from '../stores/building';
 import { describeUnavailability } from '../utils/closure-text';
 import { formatPlanFloor, indexPins } from '../utils/floor-plans';
 import { matchesFilters } from '../utils/resource-filters';
+import { useOwnBookingIds } from './useOwnBookingIds';
 import type { ResourceSearch } from './useResourceSearch';
 
 interface SlotStatus {
@@ -44,17 +43,14 @@ export function usePlanAvailability({
   const { t } = useTranslation();
   const { id: buildingId, timezone } = useBuilding();
   const { data: plans = [] } = useFloorPlans(buildingId);
-  const { data: ownBookings = [] } = useMyBookings(buildingId);
-  const slotBookings = ownBookings.filter((booking) => hasOverlap(parseIsoRange(booking), slot));
+  const ownBookingIds = useOwnBookingIds(slot);
   // Unlike `matches`, this order is independent of availability, so the tab order is stable.
   const orderedMatches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
 
   function getSlotStatus(schedule: ResourceSchedule): SlotStatus {
     const statusText = describeUnavailability(schedule, slot, timezone);
     if (!statusText) return { status: 'free', statusText: t('floorPlans.book.status.free') };
-    const ownBookingId = slotBookings.find(
-      ({ resourceId }) => resourceId === schedule.resource.id,
-    )?.id;
+    const ownBookingId = ownBookingIds.get(schedule.resource.id);
     if (ownBookingId) {
       return { status: 'own', statusText: t('floorPlans.book.status.own'), ownBookingId };
     }

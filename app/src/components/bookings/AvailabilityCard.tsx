@@ -23,6 +23,8 @@ interface AvailabilityCardProps {
   schedule: ResourceSchedule;
   slot: TimeRange;
   scale: DayScale;
+  /** The user holds this resource during at least a part of `slot`. */
+  isOwn: boolean;
   onPress(): void;
   onPickSlot(slot: TimeRange): void;
 }
@@ -31,6 +33,7 @@ export function AvailabilityCard({
   schedule,
   slot,
   scale,
+  isOwn,
   onPress,
   onPickSlot,
 }: AvailabilityCardProps): ReactNode {
@@ -38,14 +41,16 @@ export function AvailabilityCard({
   const { timezone } = useBuilding();
   const { resource } = schedule;
   const unavailability = describeUnavailability(schedule, slot, timezone);
-  const isTaken = unavailability !== undefined;
-  const status =
-    unavailability ?? t(isHeld(schedule, slot) ? 'closures.hold.status' : 'bookings.book.free');
-  const closureNote = findClosedRange(schedule, slot)?.note;
+  const isTaken = unavailability !== undefined && !isOwn;
+  const freeStatus = t(isHeld(schedule, slot) ? 'closures.hold.status' : 'bookings.book.free');
+  const closedRange = findClosedRange(schedule, slot);
+  const status = isOwn && !closedRange ? t('parking.space.own') : (unavailability ?? freeStatus);
+  const availableTone = isOwn ? 'accent' : 'success';
+  const closureNote = closedRange?.note;
   const details = formatResourceDetails(resource);
 
   return (
-    <Card disabled={isTaken} style={styles.card}>
+    <Card disabled={isTaken} isHighlighted={isOwn} style={styles.card}>
       <CardHeaderButton
         onPress={onPress}
         disabled={isTaken}
@@ -54,7 +59,7 @@ export function AvailabilityCard({
         title={resource.name}
         titleColor={isTaken ? 'secondary' : 'text'}
         detail={details}
-        trailing={<Pill label={status} tone={isTaken ? 'neutral' : 'success'} />}
+        trailing={<Pill label={status} tone={isTaken ? 'neutral' : availableTone} />}
       />
       {Boolean(closureNote) && <Text variant="detail">{closureNote}</Text>}
       <DayStripPicker

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
 import { listRequestedSchedules, type BookingDraft } from '../../utils/booking-draft';
-import { describeError } from '../../utils/errors';
+import { ConnectionError, describeError } from '../../utils/errors';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
 import { ClosedBanner } from '../closures/ClosedBanner';
@@ -58,6 +58,9 @@ export function ConfirmBookingSheet({
   // Once the request is sent, the booking that occupies the slot can be this one.
   const isUnsent = !form.isSubmitting && !error;
   const isTaken = isUnsent && requestedSchedules.some((schedule) => !isFree(schedule, slot));
+
+  const cancellationHint = hasStarted(slot, now) ? 'cannotCancel' : 'canCancel';
+  const hint = error instanceof ConnectionError ? 'canRetry' : cancellationHint;
 
   const conflictCode = getConflictCode(error);
   if (conflictCode) {
@@ -121,7 +124,7 @@ export function ConfirmBookingSheet({
       {error && <Banner tone="danger" text={describeError(error)} />}
       <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
       <Text variant="detail" isCentered>
-        {t(hasStarted(slot, now) ? 'bookings.confirm.cannotCancel' : 'bookings.confirm.canCancel')}
+        {t(`bookings.confirm.${hint}`)}
       </Text>
     </Sheet>
   );

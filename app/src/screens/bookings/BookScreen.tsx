@@ -1,5 +1,5 @@
+import type { Resource } from '@lintel/core/contract/resources';
 import { isFree, type ResourceSchedule } from '@lintel/core/rules/schedules';
-import { hasOverlap, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardButton } from '../../components/board/BoardButton';
@@ -15,7 +15,7 @@ import { LinkedResourceBanner } from '../../components/resources/LinkedResourceB
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { parseTypeParameter } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
-import { useOwnParking } from '../../hooks/useOwnParking';
+import { useOwnBookingIds } from '../../hooks/useOwnBookingIds';
 import { usePlanAvailability } from '../../hooks/usePlanAvailability';
 import { useResourceSearch } from '../../hooks/useResourceSearch';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
@@ -37,8 +37,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const search = useResourceSearch(parseTypeParameter(route.params?.type), route.params);
   // A changed control paints at once, and the results follow in an interruptible render.
   const deferredSearch = useDeferredValue(search);
-  const { type, date, slot, setSlot, schedules, matches, filterOptions } = deferredSearch;
-  const ownParking = useOwnParking().bookingByDate.get(date);
+  const { type, slot, setSlot, schedules, matches, filterOptions } = deferredSearch;
+  const ownBookingIds = useOwnBookingIds(slot);
   const { floors, unplacedMatches } = usePlanAvailability(deferredSearch);
   const [draft, setDraft] = useState<PartialDraft>();
   const [isAddingResource, setIsAddingResource] = useState(false);
@@ -51,6 +51,12 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
   const minItemWidth = type === 'parking' ? minTileWidth : MIN_CARD_WIDTH;
 
+  function openResource(resource: Resource): void {
+    const bookingId = ownBookingIds.get(resource.id);
+    if (bookingId) navigateTo('Booking', { bookingId });
+    else setDraft({ resource });
+  }
+
   function renderAvailabilityCard(schedule: ResourceSchedule): ReactNode {
     const { resource } = schedule;
     return (
@@ -58,7 +64,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         schedule={schedule}
         slot={slot}
         scale={scale}
-        onPress={() => setDraft({ resource })}
+        isOwn={ownBookingIds.has(resource.id)}
+        onPress={() => openResource(resource)}
         onPickSlot={(pickedSlot) => {
           setSlot(pickedSlot);
           if (isFree(schedule, pickedSlot)) setDraft({ resource, slot: pickedSlot });
@@ -69,17 +76,13 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
 
   function renderSpaceTile(schedule: ResourceSchedule): ReactNode {
     const { resource } = schedule;
-    const isOwn =
-      ownParking?.resourceId === resource.id && hasOverlap(parseIsoRange(ownParking), slot);
     return (
       <SpaceTile
         schedule={schedule}
         slot={slot}
-        isOwn={isOwn}
+        isOwn={ownBookingIds.has(resource.id)}
         showsFloor={filterOptions.floors.length > 1}
-        onPress={() =>
-          isOwn ? navigateTo('Booking', { bookingId: ownParking.id }) : setDraft({ resource })
-        }
+        onPress={() => openResource(resource)}
       />
     );
   }
