@@ -10,7 +10,9 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { getCurrentUserId } from '../stores/session';
+import { showToast } from '../stores/toast';
 import { callApi } from './client/api';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
 import { invalidateQueries, queryClient } from './client/query-client';
@@ -59,6 +61,7 @@ const helpOutbox = defineOutboxKind<HelpPayload>({
     queryClient.setQueryData<RequestPages>(queryKey, (pages = EMPTY_PAGES) =>
       prependRequest(pages, request),
     );
+    showToast(t('help.form.sent'));
     void reloadHelpRequests(request);
     // Otherwise the request would be missing from Home between the outbox and the next reload.
     await reloadHome(request);

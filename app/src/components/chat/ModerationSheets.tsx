@@ -16,6 +16,7 @@ export function DeleteMessageSheet({ message, onClose }: MessageSheetProps): Rea
   const { t } = useTranslation();
   const deletion = useAction(async () => {
     await deleteMessage(message);
+    showToast(t('chat.delete.done'));
     onClose();
   });
   return (

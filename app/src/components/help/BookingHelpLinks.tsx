@@ -1,4 +1,5 @@
 import type { Booking } from '@lintel/core/contract/bookings';
+import { getLocalDate } from '@lintel/core/rules/building-time';
 import { parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,10 @@ import { HELP_ICON } from './help-summary';
 export function BookingHelpLinks({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const state = getBookingState(booking, useNow());
+  const now = useNow();
+  const state = getBookingState(booking, now);
+  const startsToday =
+    getLocalDate(new Date(booking.start), timezone) === getLocalDate(now, timezone);
   const location = formatLocation(booking.resource);
 
   function reportOccupiedSpace(): void {
@@ -36,7 +40,7 @@ export function BookingHelpLinks({ booking }: { booking: Booking }): ReactNode {
         detail={t('help.booking.problem.detail')}
         onPress={() => navigateTo('NewHelpRequest', { category: 'maintenance', location })}
       />
-      {state !== 'ended' && (
+      {(state === 'running' || (state === 'upcoming' && startsToday)) && (
         <GroupRow
           leading={<IconTile {...HELP_ICON} icon="hand-left-outline" />}
           title={t('help.booking.occupied.title')}

@@ -66,7 +66,7 @@ export function NumberedRunSheet({ type, resources, onClose }: NumberedRunSheetP
     },
     onSubmit: async (values) => {
       const { createdCount } = await createNumberedResources({ ...values, buildingId, type });
-      showToast(t('numberedRun.done', { count: createdCount }));
+      showToast(t(`numberedRun.done.${type}`, { count: createdCount }));
       onClose();
     },
   });

@@ -56,8 +56,12 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
     return serviceKind === 'other' ? '' : t(`services.kinds.${serviceKind}`);
   }
 
+  /** Also replaces the values that are still the previous kind's defaults. */
   function changeKind(nextKind: ServiceKind): void {
     if (form.getValues('name') === suggestName(kind)) form.setValue('name', suggestName(nextKind));
+    if (!service && acceptsRequests === (kind === 'concierge')) {
+      form.setValue('acceptsRequests', nextKind === 'concierge');
+    }
     form.setValue('kind', nextKind, { shouldDirty: true });
   }
 

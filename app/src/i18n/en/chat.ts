@@ -59,6 +59,7 @@ export const chat = {
     label: 'Delete message',
     title: 'Delete this message?',
     message: "It will be removed for everyone, and can't be brought back.",
+    done: 'Deleted for everyone',
   },
   report: {
     label: 'Report message',

@@ -23,6 +23,7 @@ export const help = {
     descriptionExample: 'What is wrong, and since when?',
     photos: 'Photos (optional, up to {{maxCount}})',
     send: 'Send request',
+    sent: 'The managers have your help request',
     restored: "You started this request earlier, and haven't sent it.",
     startOver: 'Start over',
   },

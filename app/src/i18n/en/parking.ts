@@ -7,7 +7,7 @@ export const parking = {
   view: 'View',
   feature: 'Kind of space',
   anyFeature: 'Any',
-  full: { title: 'No space is free', detail: 'Get the next one' },
+  full: { title: 'No space is free', detail: 'Wait for a cancellation' },
   day: { free: '{{freeCount}} free', full: 'Full', waiting: 'In line', overLimit: 'At limit' },
   space: {
     free: 'Free',
@@ -35,8 +35,8 @@ export const waitlist = {
   join: 'Join the line',
   explanation:
     'When a space frees up, it goes to the first person in line that it fits. We book it for you and let you know.',
-  expiry: 'A space is still of use until',
-  expiryHint: 'One that frees up after your start is booked from the next quarter-hour.',
+  expiry: 'Keep me in line until',
+  expiryHint: 'If a space frees up after your start time, you get it for the hours that are left.',
   position_ordinal_one: '{{count}}st in line',
   position_ordinal_two: '{{count}}nd in line',
   position_ordinal_few: '{{count}}rd in line',

@@ -78,10 +78,10 @@ export const numberedRun = {
   label: 'Add several',
   title: {
     room: 'Add several rooms',
-    office: 'Add several offices',
+    office: 'Add several offices or desks',
     parking: 'Add several spaces',
   },
-  subtitle: 'Name the first and the last of the run',
+  subtitle: 'Name the first and the last. We number the rest.',
   firstName: { label: 'From', room: 'Room 1', office: 'Desk 1', parking: 'P01' },
   lastName: { label: 'To', room: 'Room 12', office: 'Desk 120', parking: 'P80' },
   problems: {
@@ -91,9 +91,14 @@ export const numberedRun = {
   },
   preview: 'Adds {{names}}',
   confirm: 'Add {{count, number}}',
-  done_zero: 'Nothing was added',
-  done_one: '{{count}} was added',
-  done_other: '{{count, number}} were added',
+  done: {
+    room_one: '{{count}} room was added',
+    room_other: '{{count, number}} rooms were added',
+    office_one: '{{count}} office or desk was added',
+    office_other: '{{count, number}} offices or desks were added',
+    parking_one: '{{count}} parking space was added',
+    parking_other: '{{count, number}} parking spaces were added',
+  },
   skipped_one: '{{count}} is already on that floor, and stays as it is.',
   skipped_other: '{{count, number}} are already on that floor, and stay as they are.',
 };

@@ -6,7 +6,7 @@ export const resources = {
   floor: 'Floor',
   seats: 'Seats',
   status: 'Status',
-  active: 'In use',
+  active: 'Active',
   inactive: 'Deactivated',
   equipment: 'Equipment',
   otherEquipment: 'Other equipment',
@@ -19,8 +19,8 @@ export const resources = {
   added: '{{name}} was added',
   saved: '{{name}} was saved',
   types: { room: 'Room', office: 'Office', parking: 'Parking' },
-  add: { room: 'Add a room', office: 'Add an office', parking: 'Add a parking space' },
-  edit: { room: 'Edit room', office: 'Edit office', parking: 'Edit parking space' },
+  add: { room: 'Add a room', office: 'Add an office or desk', parking: 'Add a parking space' },
+  edit: { room: 'Edit room', office: 'Edit office or desk', parking: 'Edit parking space' },
   nameExample: {
     room: 'For example, Birch',
     office: 'For example, Desk 21',
@@ -33,6 +33,7 @@ export const resources = {
   },
   noneMessage: {
     manager: 'Add the first one, and everyone in the building can book it.',
+    managerOfOffices: 'Add a whole office, or a single desk as an office with one seat.',
     employee: 'Once a manager adds them, you can book them here.',
   },
   equipmentSuggestions: {

@@ -7,8 +7,8 @@ export const zones = {
   inactive: 'Deactivated',
   add: 'Add a zone',
   edit: 'Edit zone',
-  added: '{{name}} added',
-  saved: '{{name}} saved',
+  added: '{{name}} was added',
+  saved: '{{name}} was saved',
   none: {
     title: 'No zones set up yet',
     action: 'Set up zones',
@@ -17,8 +17,8 @@ export const zones = {
   },
   deactivationConsequence:
     'People can no longer rate it. Its feedback stays, and you can reactivate it at any time.',
-  deactivated: '{{name}} deactivated',
-  reactivated: '{{name}} reactivated',
+  deactivated: '{{name}} was deactivated',
+  reactivated: '{{name}} can be rated again',
 };
 
 export const zoneErrors = {

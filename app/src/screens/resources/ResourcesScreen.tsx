@@ -2,19 +2,20 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoResources } from '../../components/bookings/NoResources';
 import { ExportSheet } from '../../components/csv-export/ExportSheet';
 import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
 import { BulkActions } from '../../components/resources/BulkActions';
 import { NumberedRunSheet } from '../../components/resources/NumberedRunSheet';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
-import { RESOURCE_ICONS, ResourceIcon } from '../../components/resources/ResourceIcon';
+import { ResourceIcon } from '../../components/resources/ResourceIcon';
 import {
   parseTypeParameter,
   ResourceTypeSwitch,
 } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
+import { NoSearchResults } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { Pill } from '../../components/ui/Pill';
@@ -25,7 +26,6 @@ import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 
@@ -60,6 +60,11 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
     />
   );
 
+  const seatColumn: ListColumn<Resource> = {
+    title: t('resources.seats'),
+    weight: 2,
+    renderCell: ({ capacity }) => <Text>{t('resources.seatCount', { count: capacity })}</Text>,
+  };
   const tableColumns: ListColumn<Resource>[] = [
     {
       title: t('resources.name'),
@@ -73,11 +78,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
       weight: 2,
       renderCell: (resource) => <Text>{formatFloor(resource)}</Text>,
     },
-    {
-      title: t('resources.seats'),
-      weight: 1.5,
-      renderCell: ({ capacity }) => <Text>{capacity}</Text>,
-    },
+    ...(type === 'parking' ? [] : [seatColumn]),
     {
       title: t('resources.equipment'),
       weight: 3.5,
@@ -165,16 +166,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
           </Card>
         )}
         emptyState={
-          search ? (
-            <NoSearchResults />
-          ) : (
-            <EmptyState
-              icon={RESOURCE_ICONS[type]}
-              tone={subjectTones[type]}
-              title={t(`resources.none.${type}`)}
-              message={t('resources.noneMessage.manager')}
-            />
-          )
+          search ? <NoSearchResults /> : <NoResources type={type} onAdd={() => setForm({})} />
         }
       />
       {bulkSheet === 'numberedRun' && (
