@@ -50,7 +50,9 @@ test('a manager edits and deletes a post that an employee is reading', async ({
   const building = await createBuilding(server);
   const { id } = await publishPost(building);
   const employeePage = await openAppAs(await building.addEmployee(), `news/${id}`);
-  const page = await openAppAs(building.manager, `news/${id}`, DESKTOP);
+  await publishPost(building, { title: 'New bike racks' });
+  const page = await openAppAs(building.manager, 'news', DESKTOP);
+  await page.getByRole('button', { name: POST_FIELDS.title }).click();
 
   await page.getByRole('button', { name: 'Edit post' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Postponed');
@@ -61,6 +63,10 @@ test('a manager edits and deletes a post that an employee is reading', async ({
   await page.getByRole('button', { name: 'Delete post' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete post' }).click();
   await expect(employeePage.getByText('This post is gone')).toBeVisible();
+  // The list was hidden when it lost the post.
+  await expect(page.getByRole('button', { name: /New bike racks|Postponed/ })).toHaveText([
+    /New bike racks/,
+  ]);
 });
 
 test('a post and its picture open after an offline cold start', async ({ server, openAppAs }) => {

@@ -5,6 +5,7 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -55,6 +56,15 @@ function OrderedCell({ index, ref, ...viewProps }: CellProps): ReactNode {
   return <View ref={cellRef} {...viewProps} {...webProps} />;
 }
 
+/** Reports whether the effects of the enclosing `Activity` are mounted. */
+function ActivityObserver({ onChange }: { onChange(isActive: boolean): void }): ReactNode {
+  useLayoutEffect(() => {
+    onChange(true);
+    return () => onChange(false);
+  }, [onChange]);
+  return null;
+}
+
 /**
  * An unfocused screen has `display: none`, where each row measures 0 px and FlashList would mount
  * all of them. A hidden `Activity` keeps the list's state and stops the effects that measure.
@@ -63,9 +73,15 @@ export function VirtualList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
   const isFocused = useIsFocused();
+  const [isActive, setIsActive] = useState(isFocused);
+  // Without its effects, FlashList keeps its row indexes and would read past the end of shorter data.
+  const [activeProps, setActiveProps] = useState(props);
+  if (isFocused && isActive && activeProps !== props) setActiveProps(props);
+
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <FlashList {...props} CellRendererComponent={OrderedCell} />
+      <FlashList {...activeProps} CellRendererComponent={OrderedCell} />
+      <ActivityObserver onChange={setIsActive} />
     </Activity>
   );
 }
