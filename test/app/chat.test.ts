@@ -1,6 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import type { Message } from '@lintel/core/contract/chat';
-import { screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
@@ -248,6 +248,18 @@ describe('thread', () => {
     await pressControl('link', 'https://example.test/menu');
 
     expect(openUrl).toHaveBeenCalledWith('https://example.test/menu');
+  });
+
+  test("offers a message's link as a screen reader action", async () => {
+    const { sendAsTomas } = await renderChannel();
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await sendAsTomas('See https://example.test/plan');
+    const bubble = (await screen.findAllByHintText(/./)).at(-1);
+    const [{ name }] = bubble.props.accessibilityActions;
+
+    await fireEventAsync(bubble, 'accessibilityAction', { nativeEvent: { actionName: name } });
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://example.test/plan');
   });
 
   test('keeps a draft across a restart', async () => {

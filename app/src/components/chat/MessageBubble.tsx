@@ -12,7 +12,7 @@ import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MessagePhoto } from './MessagePhoto';
-import { MessageText } from './MessageText';
+import { getLinkActions, MessageText } from './MessageText';
 
 interface MessageBubbleProps {
   entry: ThreadEntry;
@@ -65,6 +65,7 @@ export function MessageBubble({
           <Pressable
             tabIndex={Platform.OS === 'web' ? -1 : undefined}
             accessibilityHint={t('chat.message.actions')}
+            {...getLinkActions(entry.text)}
             // With a mouse, pressing starts a text selection.
             onPress={isCompact || Platform.OS !== 'web' ? onOpenOptions : undefined}
             onLongPress={Platform.OS === 'web' ? undefined : onOpenOptions}
