@@ -12,7 +12,13 @@ function createProject(platform) {
       '\\.[jt]sx?$': [
         '<rootDir>/app/support/babel-transformer.js',
         {
-          caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true },
+          caller: {
+            name: 'metro',
+            bundler: 'jest',
+            platform,
+            engine: 'hermes',
+            supportsReactCompiler: true,
+          },
           // With lazy imports, a test file loads only the libraries that its screens use.
           presets: [['babel-preset-expo', { lazyImports: true }]],
           plugins: ['dynamic-import-node'],

@@ -9,12 +9,8 @@ const COLD_EXPORT_TIMEOUT_MS = 400_000;
 setup('export the web build of the dev entry', async () => {
   setup.setTimeout(COLD_EXPORT_TIMEOUT_MS);
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await promisify(execFile)(
-    process.execPath,
-    [expoCli, 'export', '--platform', 'web'],
-    {
-      cwd: resolveProjectPath('dev'),
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web'], {
+    cwd: resolveProjectPath('dev'),
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
 });

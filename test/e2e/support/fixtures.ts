@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { resolveProjectPath } from '@lintel/dev/server/environment';
 import {
   test as base,
@@ -7,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import axe from 'axe-core';
 import { createLoopbackCertificate } from '../../support/certificate';
 import { PASSWORD } from '../../support/factories';
 import { startTestServer, type TestServer } from '../../support/test-server';
@@ -33,11 +33,13 @@ export async function signIn(page: Page, { email }: { email: string }) {
 }
 
 export async function expectNoAxeViolations(page: Page) {
-  // The legacy mode saves opening a second page, which only pages with cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  // Loading axe costs more than a check, so a document loads it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
+    // The only frame is the browser's own PDF viewer.
+    const results = await window.axe.run({ resultTypes: ['violations'], iframes: false });
+    return results.violations;
+  });
   expect(
     violations.map(({ id, nodes }) => ({
       id,
