@@ -70,7 +70,7 @@ function defineCachedImage(
   });
 }
 
-/** Deletes both variants, which share a key. */
+/** Deletes all variants, which share a key. */
 export function deleteCachedImage(url: string, buildingId: string): Promise<void> {
   return deleteLocalFile(defineCachedImage(url, 'full', buildingId));
 }

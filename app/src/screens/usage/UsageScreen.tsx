@@ -34,6 +34,8 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactN
     DAY_COUNTS.find((count) => String(count) === route.params?.days) ?? DEFAULT_DAY_COUNT;
   const today = getLocalDate(useNow(), timezone);
   const period = { from: addLocalDays(today, 1 - dayCount), to: today };
+  const isWithinOneYear = period.from.startsWith(today.slice(0, 'YYYY'.length));
+  const firstDay = formatDate(period.from, isWithinOneYear ? 'dayAndMonth' : 'dateWithYear');
   const query = useUsage(buildingId, period);
 
   function renderCharts({ types, measuredHours, unmetParking }: Usage): ReactNode {
@@ -62,7 +64,7 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactN
   return (
     <Screen
       title={t('usage.title')}
-      subtitle={`${formatDate(period.from, 'dayAndMonth')} – ${formatDate(period.to, 'dateWithYear')}`}
+      subtitle={`${firstDay} – ${formatDate(period.to, 'dateWithYear')}`}
       parent="Admin"
     >
       <ChipGroup
