@@ -34,3 +34,10 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+/** As in the systems' own type scales, text that is already large grows less. */
+export const maxFontScaleByVariant: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  heading: 1.6,
+  code: 1.6,
+};

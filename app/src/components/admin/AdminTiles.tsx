@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { navigateTo } from '../../services/navigation';
+import { useFontScale } from '../../theme/useFontScale';
 import { ActionTile } from '../ui/ActionTile';
 import { Grid } from '../ui/Grid';
 import type { AdminLink } from './admin-entries';
@@ -11,7 +11,7 @@ const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 export function AdminTiles({ links }: { links: AdminLink[] }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Grid columnCount={fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3}>
       {links.map(({ screen, labelKey, icon, tone }) => (

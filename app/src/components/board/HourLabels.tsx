@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBuilding } from '../../stores/building';
 import { typography } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { formatTime } from '../../utils/format-time';
 import { Text } from '../ui/Text';
 import { getOffset, type BoardAxis } from './board-geometry';
@@ -12,7 +13,7 @@ const LABEL_WIDTH = 56;
 /** Labels every hour for which there is room. Blocks state their own times to screen readers. */
 export function HourLabels({ axis }: { axis: BoardAxis }): ReactNode {
   const { timezone } = useBuilding();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const labelWidth = LABEL_WIDTH * fontScale;
   const stride = Math.ceil((axis.hourStarts.length * labelWidth) / axis.width);
   const hours = axis.hourStarts.filter(

@@ -6,8 +6,8 @@ import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { FeatureChips } from '../parking/FeatureChips';
 import { PlateField } from '../parking/PlateField';
 import { ResourceTypeSwitch } from '../resources/ResourceTypeSwitch';
+import { FieldCell, FieldRow } from '../ui/FieldRow';
 import { SplitColumns } from '../ui/SplitColumns';
-import { Column, Row } from '../ui/Stack';
 import { CapacityField } from './CapacityField';
 import { FilterButton } from './FilterButton';
 import { SearchDateStrip } from './SearchDateStrip';
@@ -37,22 +37,22 @@ export function SearchControls({
       <SplitColumns>
         <ResourceTypeSwitch value={type} onChange={onChangeType} />
         {isCompact && dateStrip}
-        <Row gap="sm" align="stretch">
+        <FieldRow>
           <SlotFields slot={slot} onChange={search.setSlot} keepsEnd={type !== 'room'} />
           {isParking ? (
             <PlateField />
           ) : (
             <>
-              <Column fills>
+              <FieldCell>
                 <CapacityField
                   value={filters.minCapacity}
                   onChange={(minCapacity) => setFilters({ minCapacity })}
                 />
-              </Column>
+              </FieldCell>
               <FilterButton search={search} />
             </>
           )}
-        </Row>
+        </FieldRow>
       </SplitColumns>
       {!isCompact && dateStrip}
       <TimeZoneNote instants={[slot.start]} />

@@ -1,10 +1,11 @@
 import { FEEDBACK_TOPICS, type TopicSummary } from '@lintel/core/contract/feedback';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useFontScale } from '../../theme/useFontScale';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { describeAverage, formatAverage, getBarLength, getRatingTone } from './feedback-appearance';
@@ -19,7 +20,7 @@ function TopicAverage({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const label = t(`feedback.topics.${topic}`);
   return (
     <Row

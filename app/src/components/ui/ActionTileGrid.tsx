@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useFontScale } from '../../theme/useFontScale';
 import { useLayout } from '../../theme/useLayout';
 import { Grid } from './Grid';
 
@@ -8,7 +9,7 @@ const MIN_FOUR_COLUMN_WIDTH = 342;
 
 /** Four `ActionTile`s in a row, or two by two where the width or the text size requires it. */
 export function ActionTileGrid({ children }: PropsWithChildren): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(useLayout().contentWidth);
 
   function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { useFontScale } from '../../theme/useFontScale';
 import type { ChoiceProps, Option } from './choice';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -26,7 +26,7 @@ export function ChoiceTiles<Value extends string | number>({
   minTileWidth = DEFAULT_MIN_TILE_WIDTH,
 }: ChoiceTilesProps<Value>): ReactNode {
   const styles = useStyles();
-  const flexBasis = minTileWidth * useWindowDimensions().fontScale;
+  const flexBasis = minTileWidth * useFontScale();
   return (
     <Row gap="sm" align="stretch" wraps role="radiogroup" aria-label={label}>
       {options.map((option) => {

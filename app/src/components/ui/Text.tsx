@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { defineStyles, mapToStyles } from '../../theme/define-styles';
-import { typography, type TextVariant } from '../../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  maxFontScaleByVariant,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,7 +17,6 @@ interface TextProps extends NativeTextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ['detail', 'caption', 'overline'];
-const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -26,7 +30,7 @@ export function Text({
   const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text');
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScaleByVariant[variant] ?? MAX_FONT_SCALE}
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       style={[
