@@ -31,6 +31,7 @@ async function previewFile(csv: string) {
     canceled: false,
     assets: [{ uri: file.uri, name: 'desks.csv', lastModified: 0 }],
   });
+  await pressButton('More actions');
   await pressButton('Import');
   await pressButton('Choose a file');
 }
@@ -77,6 +78,7 @@ test('names the column that a file lacks', async () => {
 test('adds the missing spaces of a numbered run to the only parking floor', async () => {
   const { listResources } = await openResources();
   await pressControl('radio', 'Parking');
+  await pressButton('More actions');
   await pressButton('Add several');
 
   await fillField('From', 'P01');
@@ -90,6 +92,7 @@ test('adds the missing spaces of a numbered run to the only parking floor', asyn
 
 test("exports bookings up to the date from the system's picker", async () => {
   const { device } = await openResources();
+  await pressButton('More actions');
   await pressButton('Export');
   await pressButton(/^Bookings/);
 

@@ -20,6 +20,7 @@ for (const [size, options] of Object.entries({ phone: {}, desktop: DESKTOP })) {
     const { buildingId, manager } = await createBuilding(server);
     const csv = `\ufeffAlder House\r\n${createDeskCsv(100).replaceAll(',', ';')}`;
     const page = await openAppAs(manager, 'admin/resources', options);
+    if (size === 'phone') await page.getByRole('button', { name: 'More actions' }).click();
     await page.getByRole('button', { name: 'Import' }).click();
 
     await chooseFile(page, csv.replace('Desk 98;3;1', 'Desk 98;3;one'));

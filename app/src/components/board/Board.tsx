@@ -18,6 +18,7 @@ import { TimeZoneNote } from '../buildings/TimeZoneNote';
 import { ClosureSheet } from '../closures/ClosureSheet';
 import { ListScreen } from '../layout/ListScreen';
 import type { QueryState } from '../layout/QueryContent';
+import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ResourceFormSheet } from '../resources/ResourceFormSheet';
 import { Text } from '../ui/Text';
 import { BoardCard, CARD_INSET } from './BoardCard';
@@ -29,12 +30,11 @@ import { TimelineScreen } from './TimelineScreen';
 const MIN_TIMELINE_WIDTH = 700;
 const NAME_COLUMN_WIDTH = 164;
 
-interface BoardProps {
+interface BoardProps extends Pick<ScreenHeaderProps, 'actions' | 'mainAction'> {
   title: string;
   parent: 'Admin' | 'Book';
   view: BoardView;
   query: QueryState<BoardRow[]>;
-  actions?: ReactNode;
   /** Shown between the header and the filters. */
   summary?: ReactNode;
   onBook(target: BookingTarget): void;
@@ -48,6 +48,7 @@ export function Board({
   view,
   query,
   actions,
+  mainAction,
   summary,
   onBook,
   onOpenBooking,
@@ -103,6 +104,7 @@ export function Board({
   const screenProps = {
     parent,
     actions,
+    mainAction,
     query,
     items: rows,
     controls: (

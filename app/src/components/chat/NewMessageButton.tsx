@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo } from '../../services/navigation';
-import { Button } from '../ui/Button';
+import { MainActionButton } from '../layout/HeaderActions';
 
 export function NewMessageButton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Button
-      isSmall
+    <MainActionButton
       icon="create-outline"
       label={t('chat.directory.title')}
       onPress={() => navigateTo('Directory')}

@@ -6,6 +6,7 @@ import type { PagedQuery } from '../../services/client/pagination';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import { formatDate } from '../../utils/format-time';
+import type { HeaderAction } from '../layout/HeaderActions';
 import { ListScreen, type ListColumn } from '../layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
@@ -18,7 +19,7 @@ interface MemberListProps {
   status: 'active' | 'pending';
   query: PagedQuery<Member>;
   isSearching: boolean;
-  actions: ReactNode;
+  mainAction: HeaderAction;
   controls: ReactNode;
   renderCard(member: Member): ReactNode;
   renderNameCell(member: Member): ReactNode;

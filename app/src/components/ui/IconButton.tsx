@@ -12,6 +12,8 @@ interface IconButtonProps {
   onPress(): void;
   /** Without a border or background. */
   isPlain?: boolean;
+  /** Filled with the accent color. */
+  isPrimary?: boolean;
   badgeCount?: number;
   disabled?: boolean;
 }
@@ -21,18 +23,25 @@ export function IconButton({
   label,
   onPress,
   isPlain,
+  isPrimary,
   badgeCount,
   disabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const color = isPlain ? 'secondary' : 'text';
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, !isPlain && styles.outlined, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        !isPlain && styles.outlined,
+        isPrimary && styles.primary,
+        disabled && styles.disabled,
+      ]}
     >
-      <Icon name={icon} color={isPlain ? 'secondary' : 'text'} />
+      <Icon name={icon} color={isPrimary ? 'onAccent' : color} />
       <View style={styles.badge}>
         <Badge count={badgeCount} isSolid />
       </View>
@@ -43,6 +52,7 @@ export function IconButton({
 const useStyles = defineStyles(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
   disabled: { opacity: 0.45 },
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 }));

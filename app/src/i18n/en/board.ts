@@ -41,7 +41,6 @@ export const board = {
   addClosure: 'Add closure',
   closureDetails: 'Details',
   giveAnotherSpace: 'Give another space',
-  moreActions: 'More actions',
   reason: { label: 'Reason', hint: '{{name}} will see this.' },
   move: {
     label: 'Move booking',

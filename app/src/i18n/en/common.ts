@@ -19,6 +19,7 @@ export const common = {
   loadFailed: "This didn't load",
   loading: 'Loading',
   mainMenu: 'Main menu',
+  moreActions: 'More actions',
   offline: "You're offline",
   offlineBanner: "You're offline. Only saved items show.",
   refreshFailed: "Couldn't refresh. This may be out of date.",

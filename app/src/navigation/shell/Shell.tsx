@@ -6,12 +6,16 @@ import {
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SidebarScreensContext } from '../../components/layout/ScreenHeader';
 import { TAB_NAMES, type ScreenName } from '../../services/navigation';
 import { defineStyles } from '../../theme/define-styles';
 import { useLayout } from '../../theme/useLayout';
 import { listRouteAncestry, routes } from '../route-table';
+import { sidebarScreenNames } from './menu';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+
+const NO_SCREENS: string[] = [];
 
 function getFocusedScreenName(state: NavigationState): ScreenName {
   const route = findFocusedRoute(state);
@@ -42,7 +46,9 @@ export function Shell({
     >
       {hasMenu && !isCompact && <Sidebar ancestry={ancestry} isRail={navigation === 'rail'} />}
       <View role="main" style={styles.shell}>
-        {children}
+        <SidebarScreensContext value={isCompact ? NO_SCREENS : sidebarScreenNames}>
+          {children}
+        </SidebarScreensContext>
       </View>
       {hasMenu && isCompact && !routes[screenName].hidesTabBar && <TabBar ancestry={ancestry} />}
     </View>

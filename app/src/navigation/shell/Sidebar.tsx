@@ -10,7 +10,7 @@ import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
 import { sizes, spacing } from '../../theme/metrics';
-import { adminEntries, tabEntries, type MenuEntry } from './menu';
+import { adminEntries, sidebarScreenNames, tabEntries, type MenuEntry } from './menu';
 import { MenuLink } from './MenuLink';
 import { SidebarHeader } from './SidebarHeader';
 
@@ -34,9 +34,7 @@ export function Sidebar({
   const linkCount = tabEntries.length + (isManager ? adminEntries.length : 0);
   const fullHeight = FRAME_HEIGHT + linkCount * LINK_HEIGHT[isRail ? 'rail' : 'sidebar'];
   const isDense = useWindowDimensions().height < fullHeight;
-  const activeName = ancestry.find((name) =>
-    [...tabEntries, ...adminEntries].some((entry) => entry.name === name),
-  );
+  const activeName = ancestry.find((name) => sidebarScreenNames.includes(name));
 
   function renderLinks(entries: MenuEntry[]): ReactNode {
     return (

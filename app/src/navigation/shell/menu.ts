@@ -29,3 +29,5 @@ export const adminEntries = listMenuEntries([
   'Resources',
   'Usage',
 ] satisfies StaticScreenName[]);
+
+export const sidebarScreenNames = [...tabEntries, ...adminEntries].map<string>(({ name }) => name);

@@ -5,20 +5,22 @@ import { DEFAULT_HOURS, getDefaultSlot } from '@lintel/core/rules/slots';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/board/Board';
-import { BoardActions } from '../../components/board/BoardActions';
 import {
   BookForMemberSheet,
   type MemberBookingDraft,
 } from '../../components/board/BookForMemberSheet';
 import { DayFigures } from '../../components/board/DayFigures';
 import { MemberBookingSheet } from '../../components/board/MemberBookingSheet';
+import { ClosureFormSheet } from '../../components/closures/ClosureFormSheet';
+import { BookingExportSheet } from '../../components/csv-export/BookingExportSheet';
 import { combineQueries } from '../../components/layout/combine-queries';
+import { SecondaryActions, type HeaderAction } from '../../components/layout/HeaderActions';
 import { useBoardView } from '../../hooks/useBoardView';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBoard } from '../../services/board';
 import { useClosures } from '../../services/closures';
-import type { ScreenProps } from '../../services/navigation';
+import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { createManagerRows, type MemberBooking } from '../../utils/board-rows';
@@ -36,10 +38,13 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
   const { type, date, today } = view;
   const [draft, setDraft] = useState<MemberBookingDraft>();
   const [openBooking, setOpenBooking] = useState<MemberBooking>();
+  const [openSheet, setOpenSheet] = useState<'export' | 'closure'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const day = getDayRange(date, building.timezone);
 
   const boardQuery = useBoard(building, type, date);
   const scheduleQuery = useSchedules(building, type, date);
-  const closureQuery = useClosures(building.id, getDayRange(date, building.timezone));
+  const closureQuery = useClosures(building.id, day);
   const rows =
     boardQuery.data &&
     scheduleQuery.data &&
@@ -61,6 +66,20 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
   );
   const resource = ordinaryResource ?? freeResources[0] ?? schedules[0]?.resource;
 
+  const secondaryActions: HeaderAction[] = [
+    {
+      label: t('board.parkingList.title'),
+      icon: 'car-outline',
+      onPress: () => navigateTo('ParkingList'),
+    },
+    {
+      label: t('csvExport.label'),
+      icon: 'download-outline',
+      onPress: () => setOpenSheet('export'),
+    },
+    { label: t('board.addClosure'), icon: 'ban-outline', onPress: () => setOpenSheet('closure') },
+  ];
+
   return (
     <>
       <Board
@@ -68,17 +87,31 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
         parent="Admin"
         view={view}
         query={query}
-        actions={
-          <BoardActions
-            date={date}
-            onBook={resource && (() => setDraft({ target: { resource, slot } }))}
-          />
+        actions={<SecondaryActions actions={secondaryActions} />}
+        mainAction={
+          resource && {
+            label: t('board.book.title'),
+            icon: 'add',
+            onPress: () => setDraft({ target: { resource, slot } }),
+          }
         }
         summary={<DayFigures date={date} />}
         onBook={(target) => setDraft({ target, member: { ...user, userId: user.id } })}
         onOpenBooking={setOpenBooking}
       />
       {draft && <BookForMemberSheet initialDraft={draft} onClose={() => setDraft(undefined)} />}
+      {openSheet === 'export' && (
+        <BookingExportSheet
+          initialPeriod={{ firstDate: date, lastDate: date }}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'closure' && (
+        <ClosureFormSheet
+          prefill={date < today ? undefined : { period: day }}
+          onClose={closeSheet}
+        />
+      )}
       {openBooking && (
         <MemberBookingSheet booking={openBooking} onClose={() => setOpenBooking(undefined)} />
       )}

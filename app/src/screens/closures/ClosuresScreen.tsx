@@ -97,15 +97,7 @@ export function ClosuresScreen(): ReactNode {
         title={t('closures.title')}
         subtitle={building.name}
         parent="Admin"
-        actions={
-          <Button
-            isSmall
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={t('closures.add')}
-            onPress={() => setIsAdding(true)}
-          />
-        }
+        mainAction={{ label: t('closures.add'), icon: 'add', onPress: () => setIsAdding(true) }}
         controls={<TimeZoneNote instants={closures.map(({ start }) => new Date(start))} />}
         query={query}
         items={closures}

@@ -7,7 +7,6 @@ import { VIEW_ICONS } from '../../components/documents/DocumentIcon';
 import { FolderTiles, parseViewParameter } from '../../components/documents/FolderTiles';
 import { QueuedDocuments } from '../../components/documents/QueuedDocuments';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionHeader } from '../../components/ui/Section';
@@ -60,10 +59,10 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
         subtitle={building.name}
         parent="More"
         offlineMessage={t('documents.offline')}
-        actions={
-          isManager && (
-            <Button isSmall label={t('documents.form.upload')} onPress={() => setForm({})} />
-          )
+        mainAction={
+          isManager
+            ? { label: t('documents.form.upload'), icon: 'add', onPress: () => setForm({}) }
+            : undefined
         }
         controls={
           <>

@@ -143,14 +143,11 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         status={status}
         query={query}
         isSearching={appliedSearch !== ''}
-        actions={
-          <Button
-            isSmall
-            icon="person-add-outline"
-            label={t('buildings.invite.label')}
-            onPress={() => navigation.setParams({ sheet: 'invite' })}
-          />
-        }
+        mainAction={{
+          label: t('buildings.invite.label'),
+          icon: 'person-add-outline',
+          onPress: () => navigation.setParams({ sheet: 'invite' }),
+        }}
         controls={controls}
         renderCard={renderCard}
         renderNameCell={(member) => (

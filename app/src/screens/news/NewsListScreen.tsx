@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { NewsCard } from '../../components/news/NewsCard';
 import { NEWS_ICON } from '../../components/news/NewsIcon';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { navigateTo } from '../../services/navigation';
 import { listStoredNewsPosts, useNewsPosts } from '../../services/news/posts';
@@ -11,11 +10,16 @@ import { useBuilding } from '../../stores/building';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { ConnectionError } from '../../utils/errors';
 
+function openEditor(): void {
+  navigateTo('NewsEditor');
+}
+
 export function NewsListScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useNewsPosts(building.id);
   const isUnreachable = query.isPaused || query.error instanceof ConnectionError;
+  const isManager = building.role === 'manager';
   const columnCount = useCardColumnCount();
 
   return (
@@ -23,15 +27,8 @@ export function NewsListScreen(): ReactNode {
       title={t('news.title')}
       subtitle={building.name}
       parent="Home"
-      actions={
-        building.role === 'manager' && (
-          <Button
-            isSmall
-            icon="add"
-            label={t('news.write')}
-            onPress={() => navigateTo('NewsEditor')}
-          />
-        )
+      mainAction={
+        isManager ? { label: t('news.write'), icon: 'add', onPress: openEditor } : undefined
       }
       query={query}
       items={query.data ?? (isUnreachable ? listStoredNewsPosts(building.id) : undefined)}

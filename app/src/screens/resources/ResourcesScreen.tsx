@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoResources } from '../../components/bookings/NoResources';
 import { ExportSheet } from '../../components/csv-export/ExportSheet';
+import { SecondaryActions, type HeaderAction } from '../../components/layout/HeaderActions';
 import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
-import { BulkActions } from '../../components/resources/BulkActions';
 import { NumberedRunSheet } from '../../components/resources/NumberedRunSheet';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { ResourceIcon } from '../../components/resources/ResourceIcon';
@@ -23,10 +23,9 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import type { ScreenProps } from '../../services/navigation';
+import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
-import { useLayout } from '../../theme/useLayout';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 
 function matchesSearch(resource: Resource, search: string): boolean {
@@ -52,13 +51,24 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
   const [search, setSearch] = useState('');
   const [form, setForm] = useState<{ resourceId?: string } | null>(null);
   const [bulkSheet, setBulkSheet] = useState<'numberedRun' | 'export' | null>(null);
-  const hasWideHeader = useLayout().navigation === 'sidebar';
-  const bulkActions = (
-    <BulkActions
-      onAddSeveral={() => setBulkSheet('numberedRun')}
-      onExport={() => setBulkSheet('export')}
-    />
-  );
+
+  const bulkActions: HeaderAction[] = [
+    {
+      label: t('numberedRun.label'),
+      icon: 'copy-outline',
+      onPress: () => setBulkSheet('numberedRun'),
+    },
+    {
+      label: t('resourceImport.label'),
+      icon: 'cloud-upload-outline',
+      onPress: () => navigateTo('ResourceImport'),
+    },
+    {
+      label: t('csvExport.label'),
+      icon: 'download-outline',
+      onPress: () => setBulkSheet('export'),
+    },
+  ];
 
   const seatColumn: ListColumn<Resource> = {
     title: t('resources.seats'),
@@ -119,29 +129,16 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         title={t('resources.title')}
         subtitle={building.name}
         parent="Admin"
-        actions={
-          <>
-            {hasWideHeader && bulkActions}
-            <Button
-              isSmall
-              icon="add"
-              label={t('common.add')}
-              accessibilityLabel={t(`resources.add.${type}`)}
-              onPress={() => setForm({})}
-            />
-          </>
-        }
+        actions={<SecondaryActions actions={bulkActions} />}
+        mainAction={{ label: t(`resources.add.${type}`), icon: 'add', onPress: () => setForm({}) }}
         controls={
-          <>
-            {!hasWideHeader && bulkActions}
-            <SplitColumns>
-              <ResourceTypeSwitch
-                value={type}
-                onChange={(nextType) => navigation.setParams({ type: nextType })}
-              />
-              <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
-            </SplitColumns>
-          </>
+          <SplitColumns>
+            <ResourceTypeSwitch
+              value={type}
+              onChange={(nextType) => navigation.setParams({ type: nextType })}
+            />
+            <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
+          </SplitColumns>
         }
         query={query}
         items={query.data?.filter(

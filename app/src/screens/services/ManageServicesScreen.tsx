@@ -6,7 +6,6 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { NoServices } from '../../components/services/NoServices';
 import { ServiceFormSheet } from '../../components/services/ServiceFormSheet';
 import { ServiceIcon } from '../../components/services/ServiceIcon';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
@@ -29,15 +28,7 @@ export function ManageServicesScreen(): ReactNode {
         title={t('services.manage')}
         subtitle={building.name}
         parent="Admin"
-        actions={
-          <Button
-            isSmall
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={t('services.add')}
-            onPress={() => setForm({})}
-          />
-        }
+        mainAction={{ label: t('services.add'), icon: 'add', onPress: () => setForm({}) }}
         query={query}
         items={query.data}
         getKey={(service) => service.id}

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { NoZones } from '../../components/zones/NoZones';
 import { ZoneFormSheet } from '../../components/zones/ZoneFormSheet';
@@ -22,15 +21,7 @@ export function ZonesScreen(): ReactNode {
         title={t('zones.title')}
         subtitle={t('zones.subtitle')}
         parent="Admin"
-        actions={
-          <Button
-            isSmall
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={t('zones.add')}
-            onPress={() => setForm({})}
-          />
-        }
+        mainAction={{ label: t('zones.add'), icon: 'add', onPress: () => setForm({}) }}
         query={query}
         items={query.data}
         getKey={(zone) => zone.id}
