@@ -20,6 +20,7 @@ export const sizes = {
   bottomBar: 80,
   rail: 72,
   sidebar: 260,
+  toolbarControl: 360,
   cardScreen: 440,
   dialog: 480,
   palette: 580,

@@ -19,6 +19,7 @@ export const typography = {
   prose: { ...medium, fontSize: 15, lineHeight: 22 },
   body: { ...medium, fontSize: 14, lineHeight: 20 },
   label: { ...bold, fontSize: 13, lineHeight: 18 },
+  tileLabel: { ...bold, fontSize: 12, lineHeight: 16 },
   detail: { ...medium, fontSize: 13, lineHeight: 18 },
   caption: { ...medium, fontSize: 11, lineHeight: 15 },
   captionStrong: { ...bold, fontSize: 11, lineHeight: 15 },

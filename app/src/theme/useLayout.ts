@@ -11,6 +11,8 @@ interface Layout {
   screenWidth: number;
   /** `screenWidth` without the gutters, up to `sizes.content`. */
   contentWidth: number;
+  /** The space between the cards of a list or grid. */
+  cardGap: number;
 }
 
 const NAVIGATION_WIDTHS: Record<NavigationKind, number> = {
@@ -36,5 +38,6 @@ export function useLayout(): Layout {
     isCompact,
     screenWidth,
     contentWidth: Math.min(screenWidth - 2 * gutter, sizes.content),
+    cardGap: isCompact ? spacing.sm : spacing.md,
   };
 }

@@ -37,7 +37,7 @@ export function TimelineScreen({
   const { container, content } = useScreenStyles();
   const refreshControl = useRefreshControl();
   // A sticky item is drawn outside the content container, so each part has its own padding.
-  const { paddingHorizontal, paddingTop, paddingBottom } = content;
+  const { paddingLeft: paddingHorizontal, paddingTop, paddingBottom } = content;
   const hasRows = items.length > 0;
 
   return (

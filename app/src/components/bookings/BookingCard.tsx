@@ -8,13 +8,14 @@ import { useNow } from '../../hooks/useNow';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { sizes, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { isEditable } from '../../utils/booking-state';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CardHeaderButton } from '../ui/CardHeaderButton';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { createBookingSummary } from './booking-summary';
 
 interface BookingCardProps {
@@ -26,6 +27,7 @@ interface BookingCardProps {
 export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
+  const { isCompact } = useLayout();
   const canEdit = isEditable(booking, useNow());
   const warning = useBookingWarning(booking);
   const { resource } = booking;
@@ -35,33 +37,40 @@ export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): 
     navigateTo('Booking', { bookingId: booking.id });
   }
 
+  const buttons = canEdit && (
+    <Row gap="sm" wraps style={isCompact && styles.indented}>
+      <Button
+        variant="outline"
+        isSmall
+        label={t('bookings.change.label')}
+        accessibilityLabel={`${t('bookings.change.label')} ${description}`}
+        onPress={onChange}
+      />
+      <Button
+        variant="dangerOutline"
+        isSmall
+        label={t('common.cancel')}
+        accessibilityLabel={`${t('common.cancel')} ${description}`}
+        onPress={onCancel}
+      />
+    </Row>
+  );
+
   return (
     <Card>
-      <CardHeaderButton {...createBookingSummary(booking, timezone)} onPress={openDetail} />
+      <Row gap="lg">
+        <Column fills>
+          <CardHeaderButton {...createBookingSummary(booking, timezone)} onPress={openDetail} />
+        </Column>
+        {!isCompact && buttons}
+      </Row>
       <Banner
         text={warning}
         action={canEdit ? { label: t('bookings.move.label'), onPress: openDetail } : undefined}
       />
-      {canEdit && (
-        <Row gap="sm" wraps style={styles.actions}>
-          <Button
-            variant="outline"
-            isSmall
-            label={t('bookings.change.label')}
-            accessibilityLabel={`${t('bookings.change.label')} ${description}`}
-            onPress={onChange}
-          />
-          <Button
-            variant="dangerOutline"
-            isSmall
-            label={t('common.cancel')}
-            accessibilityLabel={`${t('common.cancel')} ${description}`}
-            onPress={onCancel}
-          />
-        </Row>
-      )}
+      {isCompact && buttons}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingLeft: sizes.tile + spacing.md } });
+const styles = StyleSheet.create({ indented: { paddingLeft: sizes.tile + spacing.md } });

@@ -2,12 +2,13 @@ import type { MessageReport } from '@lintel/core/contract/chat-moderation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { useTimestamp } from '../../hooks/useTimestamp';
 import { dismissMessageReports, useMutedMembers } from '../../services/chat/moderation';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, spacing } from '../../theme/metrics';
-import { describeContent, formatSentTime, getSenderName } from '../../utils/chat-text';
+import { describeContent, getSenderName } from '../../utils/chat-text';
 import { joinDetails } from '../../utils/text';
 import { PhotoGallery } from '../media/PhotoGallery';
 import { Button } from '../ui/Button';
@@ -25,6 +26,7 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
   const styles = useStyles();
   const building = useBuilding();
   const { message } = report;
+  const timestamp = useTimestamp(message.sentAt);
   const isMuted = useMutedMembers(building).data?.some(({ userId }) => userId === message.senderId);
   const [overlay, setOverlay] = useState<'photo' | 'mute' | 'delete'>();
   const closeOverlay = (): void => setOverlay(undefined);
@@ -34,14 +36,11 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
   });
 
   return (
-    <Card>
+    <Card fills>
       <ItemSummary
         leading={<SenderAvatar message={message} />}
         title={getSenderName(message)}
-        detail={joinDetails(
-          formatSentTime(message, building.timezone),
-          isMuted && t('moderation.muted'),
-        )}
+        detail={joinDetails(timestamp, isMuted && t('moderation.muted'))}
         trailing={<Pill tone="warning" label={t(`chat.report.reasons.${report.reason}`)} />}
       />
       <Column gap="sm" style={styles.quote}>
@@ -62,14 +61,15 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
           t('moderation.reportedBy', { name: report.reporterName }),
         )}
       </Text>
-      <Row gap="sm" wraps>
-        <Button
-          isSmall
-          variant="soft"
-          label={t('common.dismiss')}
-          isBusy={dismissal.isPending}
-          onPress={dismissal.run}
-        />
+      <Row gap="sm" wraps justify="flex-end">
+        {!message.deleted && (
+          <Button
+            isSmall
+            variant="dangerOutline"
+            label={t('chat.delete.label')}
+            onPress={() => setOverlay('delete')}
+          />
+        )}
         {message.senderId !== null && !isMuted && (
           <Button
             isSmall
@@ -79,14 +79,13 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
             onPress={() => setOverlay('mute')}
           />
         )}
-        {!message.deleted && (
-          <Button
-            isSmall
-            variant="dangerOutline"
-            label={t('chat.delete.label')}
-            onPress={() => setOverlay('delete')}
-          />
-        )}
+        <Button
+          isSmall
+          variant="soft"
+          label={t('common.dismiss')}
+          isBusy={dismissal.isPending}
+          onPress={dismissal.run}
+        />
       </Row>
       {overlay === 'photo' && message.photoUrl !== null && (
         <PhotoGallery sources={[message.photoUrl]} onClose={closeOverlay} />

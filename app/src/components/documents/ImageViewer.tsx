@@ -5,6 +5,7 @@ import { spacing } from '../../theme/metrics';
 import { MediaImage } from '../media/MediaImage';
 import { PhotoGallery } from '../media/PhotoGallery';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import type { ViewerProps } from './SystemViewerCard';
 import { ViewerFrame } from './ViewerFrame';
@@ -33,13 +34,15 @@ export function ImageViewer({ title, file }: ViewerProps): ReactNode {
           />
         </Touchable>
       </ViewerFrame>
-      <Button
-        variant="outline"
-        isSmall
-        icon="expand-outline"
-        label={t('documents.viewer.fullScreen')}
-        onPress={() => setIsGalleryOpen(true)}
-      />
+      <Row justify="center">
+        <Button
+          variant="outline"
+          isSmall
+          icon="expand-outline"
+          label={t('documents.viewer.fullScreen')}
+          onPress={() => setIsGalleryOpen(true)}
+        />
+      </Row>
       {isGalleryOpen && (
         <PhotoGallery sources={[file]} label={title} onClose={() => setIsGalleryOpen(false)} />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { openInSystemViewer } from '../../services/documents/viewing';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { SystemViewerCard, type ViewerProps } from './SystemViewerCard';
 import { ViewerFrame } from './ViewerFrame';
 
@@ -26,13 +27,15 @@ export function PdfViewer(props: ViewerProps): ReactNode {
           style={{ flex: 1, border: 0 }}
         />
       </ViewerFrame>
-      <Button
-        variant="outline"
-        isSmall
-        icon="expand-outline"
-        label={t('documents.viewer.fullScreen')}
-        onPress={openInNewTab.run}
-      />
+      <Row justify="center">
+        <Button
+          variant="outline"
+          isSmall
+          icon="expand-outline"
+          label={t('documents.viewer.fullScreen')}
+          onPress={openInNewTab.run}
+        />
+      </Row>
     </>
   );
 }

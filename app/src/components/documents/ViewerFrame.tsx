@@ -4,7 +4,7 @@ import { useLayout } from '../../theme/useLayout';
 import { Card } from '../ui/Card';
 
 /** The height of what the screen shows above and below the frame. */
-const RESERVED_HEIGHT = { compact: 290, wide: 200 };
+const RESERVED_HEIGHT = { compact: 294, wide: 208 };
 const MIN_HEIGHT = 280;
 
 /** A card that fills the window's height, or less if that gives it `aspectRatio`. */

@@ -14,7 +14,7 @@ export function CommentCard({ feedback }: { feedback: FeedbackComment }): ReactN
   const { t } = useTranslation();
   const { topic, rating, comment, date } = feedback;
   return (
-    <Card>
+    <Card fills>
       <Column gap="xs">
         <Text selectable variant="prose">
           {comment}

@@ -25,7 +25,7 @@ export function HelpRequestCard({ request, isSelected, onPress }: HelpRequestCar
   const { userId, requesterName, assigneeName } = request;
   const openRequest = (): void => navigateTo('HelpRequest', { requestId: request.id });
   return (
-    <Card isHighlighted={isSelected} onPress={onPress ?? openRequest}>
+    <Card fills isHighlighted={isSelected} onPress={onPress ?? openRequest}>
       <ItemSummary {...getHelpSummary(request)} />
       <Row>
         <Column fills>

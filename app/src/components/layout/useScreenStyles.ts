@@ -12,12 +12,15 @@ interface ScreenStyles {
 export function useScreenStyles(isNarrow = false): ScreenStyles {
   const insets = useSafeAreaInsets();
   const { isCompact, screenWidth, contentWidth } = useLayout();
-  const width = isNarrow ? Math.min(contentWidth, sizes.narrowContent) : contentWidth;
+  const gutter = (screenWidth - contentWidth) / 2;
+  // A narrow screen keeps the left edge of the others, so that the title does not move.
+  const unusedWidth = isNarrow ? Math.max(0, contentWidth - sizes.narrowContent) : 0;
   return {
     container: { flex: 1, paddingTop: insets.top },
     content: {
       paddingTop: isCompact ? spacing.xl : spacing.xxl,
-      paddingHorizontal: (screenWidth - width) / 2,
+      paddingLeft: gutter,
+      paddingRight: gutter + unusedWidth,
       paddingBottom: insets.bottom + 2 * spacing.xl,
     },
   };

@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+import { SplitColumns } from '../ui/SplitColumns';
 import { SessionRow } from './SessionRow';
 
 function SignOutOthersButton(): ReactNode {
@@ -50,7 +51,7 @@ export function SessionList({ sessions }: { sessions: Session[] }): ReactNode {
     .sort((a, b) => b.refreshedAt.localeCompare(a.refreshedAt));
 
   return (
-    <>
+    <SplitColumns>
       <Section title={t('devices.current')}>
         <RowGroup>{currentSession && <SessionRow session={currentSession} />}</RowGroup>
       </Section>
@@ -67,9 +68,9 @@ export function SessionList({ sessions }: { sessions: Session[] }): ReactNode {
             />
           )}
         </RowGroup>
+        <TimeZoneNote instants={sessions.map((session) => new Date(session.refreshedAt))} />
+        {otherSessions.length > 0 && <SignOutOthersButton />}
       </Section>
-      <TimeZoneNote instants={sessions.map((session) => new Date(session.refreshedAt))} />
-      {otherSessions.length > 0 && <SignOutOthersButton />}
-    </>
+    </SplitColumns>
   );
 }

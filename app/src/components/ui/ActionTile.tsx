@@ -15,7 +15,7 @@ export function ActionTile({ label, icon, tone, ...cardProps }: ActionTileProps)
   return (
     <Card {...cardProps} accessibilityLabel={label} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
-      <Text variant="label" isCentered>
+      <Text variant="tileLabel" isCentered>
         {label}
       </Text>
     </Card>

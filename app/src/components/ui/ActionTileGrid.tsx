@@ -5,7 +5,7 @@ import { useLayout } from '../../theme/useLayout';
 import { Grid } from './Grid';
 
 /** The width at which four one-word labels fit side by side, at the default text size. */
-const MIN_FOUR_COLUMN_WIDTH = 342;
+const MIN_FOUR_COLUMN_WIDTH = 328;
 
 /** Four `ActionTile`s in a row, or two by two where the width or the text size requires it. */
 export function ActionTileGrid({ children }: PropsWithChildren): ReactNode {

@@ -12,6 +12,8 @@ interface CardProps {
   /** Greys the card out and, if it is a button, disables it. */
   disabled?: boolean;
   isHighlighted?: boolean;
+  /** Takes the height of its row in a grid, with its last child at the bottom. */
+  fills?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function Card({
   accessibilityLabel,
   disabled,
   isHighlighted,
+  fills,
   style,
 }: CardProps): ReactNode {
   const styles = useStyles();
@@ -28,6 +31,7 @@ export function Card({
     styles.card,
     disabled && styles.disabled,
     isHighlighted && styles.highlighted,
+    fills && styles.fills,
     style,
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
@@ -55,6 +59,7 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
     boxShadow: shadows.card,
   },
+  fills: { flexGrow: 1, justifyContent: 'space-between' },
   disabled: { backgroundColor: colors.disabledCard },
   highlighted: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

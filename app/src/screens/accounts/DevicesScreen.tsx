@@ -9,7 +9,7 @@ export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const sessionsQuery = useSessions();
   return (
-    <Screen title={t('devices.title')} parent="More" isNarrow>
+    <Screen title={t('devices.title')} parent="More">
       <QueryContent query={sessionsQuery} skeletonRowCount={2}>
         {(sessions) => <SessionList sessions={sessions} />}
       </QueryContent>

@@ -13,6 +13,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useNow } from '../../hooks/useNow';
 import { useBoard } from '../../services/board';
 import { useClosures } from '../../services/closures';
@@ -97,11 +98,13 @@ export function ParkingListScreen(): ReactNode {
         parent="Admin"
         controls={
           <>
-            <SearchField
-              label={t('board.parkingList.search')}
-              value={search}
-              onChange={setSearch}
-            />
+            <Toolbar>
+              <SearchField
+                label={t('board.parkingList.search')}
+                value={search}
+                onChange={setSearch}
+              />
+            </Toolbar>
             <TimeZoneNote instants={[now]} />
           </>
         }

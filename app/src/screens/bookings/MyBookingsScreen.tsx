@@ -16,6 +16,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { SectionHeader } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { useMyBookings, useMyPastBookings } from '../../services/bookings';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
@@ -59,18 +60,20 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
             onPress={() => setIsFeedOpen(true)}
           />
         }
-        isNarrow
+
         controls={
           <>
-            <SegmentedControl
-              label={t('bookings.mine.period')}
-              options={PERIODS.map((value) => ({
-                value,
-                label: t(`bookings.mine.${value}.label`),
-              }))}
-              value={period}
-              onChange={(value) => navigation.setParams({ period: value })}
-            />
+            <Toolbar>
+              <SegmentedControl
+                label={t('bookings.mine.period')}
+                options={PERIODS.map((value) => ({
+                  value,
+                  label: t(`bookings.mine.${value}.label`),
+                }))}
+                value={period}
+                onChange={(value) => navigation.setParams({ period: value })}
+              />
+            </Toolbar>
             <TimeZoneNote instants={entries.map(({ booking }) => new Date(booking.start))} />
             {period === 'upcoming' && <MyHolds />}
             {period === 'upcoming' && <WaitlistSection />}

@@ -11,6 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Section } from '../../components/ui/Section';
+import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Text } from '../../components/ui/Text';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -50,37 +51,43 @@ export function BuildingSettingsScreen(): ReactNode {
   });
 
   return (
-    <Screen title={t('buildingSettings.title')} subtitle={name} parent="Admin" isNarrow>
-      <Section title={t('buildingSettings.details')}>
-        <Card>
-          <FormTextField form={form} name="name" label={t('buildings.name')} />
-          <FormTextField form={form} name="addressLabel" label={t('buildings.address')} />
+    <Screen title={t('buildingSettings.title')} subtitle={name} parent="Admin">
+      <SplitColumns>
+        <Section title={t('buildingSettings.details')}>
+          <Card>
+            <FormTextField form={form} name="name" label={t('buildings.name')} />
+            <FormTextField form={form} name="addressLabel" label={t('buildings.address')} />
+            <Controller
+              control={form.control}
+              name="timezone"
+              render={({ field }) => (
+                <TimeZoneField value={field.value} onChange={field.onChange} />
+              )}
+            />
+          </Card>
+        </Section>
+        <>
           <Controller
             control={form.control}
-            name="timezone"
-            render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+            name="openingHours"
+            render={({ field }) => (
+              <OpeningHoursSection value={field.value} onChange={field.onChange} />
+            )}
           />
-        </Card>
-      </Section>
-      <Controller
-        control={form.control}
-        name="openingHours"
-        render={({ field }) => (
-          <OpeningHoursSection value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="maxParkingDaysPerWeek"
-        render={({ field }) => (
-          <ParkingLimitSection value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-      <Text variant="detail" isCentered>
-        {t('buildingSettings.rulesHint')}
-      </Text>
+          <Controller
+            control={form.control}
+            name="maxParkingDaysPerWeek"
+            render={({ field }) => (
+              <ParkingLimitSection value={field.value} onChange={field.onChange} />
+            )}
+          />
+          <Banner tone="danger" text={form.errorMessage} />
+          <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+          <Text variant="detail" isCentered>
+            {t('buildingSettings.rulesHint')}
+          </Text>
+        </>
+      </SplitColumns>
       <UnsavedChangesGuard isEnabled={form.isDirty} />
     </Screen>
   );

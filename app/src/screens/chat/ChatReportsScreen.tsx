@@ -5,9 +5,11 @@ import { ReportCard } from '../../components/chat/ReportCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useMessageReports, useMutedMembers } from '../../services/chat/moderation';
 import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
 
 const VIEWS = ['reports', 'muted'] as const;
 
@@ -16,20 +18,23 @@ export function ChatReportsScreen({ route, navigation }: ScreenProps<'ChatReport
   const building = useBuilding();
   const reportsQuery = useMessageReports(building);
   const mutesQuery = useMutedMembers(building);
+  const cardColumnCount = useCardColumnCount();
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'reports';
 
   const sharedProps = {
     title: t('moderation.title'),
     subtitle: t('moderation.subtitle'),
     parent: 'Admin' as const,
-    isNarrow: true,
+    cardColumnCount,
     controls: (
-      <SegmentedControl
-        label={t('moderation.view')}
-        options={VIEWS.map((value) => ({ value, label: t(`moderation.${value}`) }))}
-        value={view}
-        onChange={(value) => navigation.setParams({ view: value })}
-      />
+      <Toolbar>
+        <SegmentedControl
+          label={t('moderation.view')}
+          options={VIEWS.map((value) => ({ value, label: t(`moderation.${value}`) }))}
+          value={view}
+          onChange={(value) => navigation.setParams({ view: value })}
+        />
+      </Toolbar>
     ),
   };
 

@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useAction } from '../../hooks/useAction';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { openConversation } from '../../services/chat/conversations';
@@ -37,11 +38,13 @@ export function DirectoryScreen(): ReactNode {
       parent="Chat"
       query={query}
       controls={
-        <SearchField
-          label={t('chat.directory.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <Toolbar>
+          <SearchField
+            label={t('chat.directory.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </Toolbar>
       }
       items={query.data?.filter((member) => member.userId !== user.id)}
       getKey={(member) => member.userId}

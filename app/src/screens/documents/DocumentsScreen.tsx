@@ -10,6 +10,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionHeader } from '../../components/ui/Section';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useDocumentList, type DocumentView } from '../../hooks/useDocumentList';
 import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
@@ -68,7 +69,9 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
           <>
             <FolderTiles value={view} onChange={showView} />
             <QueuedDocuments />
-            <SearchField label={t('documents.search')} value={search} onChange={setSearch} />
+            <Toolbar>
+              <SearchField label={t('documents.search')} value={search} onChange={setSearch} />
+            </Toolbar>
             <SectionHeader
               title={t(view ? `documents.views.${view}` : 'documents.all')}
               action={view && { label: t('documents.showAll'), onPress: () => showView(undefined) }}

@@ -6,6 +6,7 @@ import { FeedbackResults } from '../../components/feedback/FeedbackResults';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useFeedbackForm } from '../../hooks/useFeedbackForm';
 import type { ScreenProps } from '../../services/navigation';
@@ -25,12 +26,14 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
   const view = isManager && route.params?.view !== 'form' ? 'results' : 'form';
 
   const viewSwitch = isManager && (
-    <SegmentedControl
-      label={t('feedback.views.label')}
-      options={VIEWS.map((value) => ({ value, label: t(`feedback.views.${value}`) }))}
-      value={view}
-      onChange={(value) => navigation.setParams({ view: value })}
-    />
+    <Toolbar>
+      <SegmentedControl
+        label={t('feedback.views.label')}
+        options={VIEWS.map((value) => ({ value, label: t(`feedback.views.${value}`) }))}
+        value={view}
+        onChange={(value) => navigation.setParams({ view: value })}
+      />
+    </Toolbar>
   );
 
   return (
@@ -39,7 +42,7 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
         <FeedbackResults title={t('feedback.title')} parent="More" controls={viewSwitch} />
       ) : (
         <Screen
-          isNarrow={!isManager}
+          isNarrow
           title={t('feedback.title')}
           subtitle={t('feedback.form.subtitle')}
           parent="More"

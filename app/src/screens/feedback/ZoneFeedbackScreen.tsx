@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../services/navigation';
 import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
 import { subjectTones } from '../../theme/colors';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { formatFloor } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
 
@@ -28,6 +29,7 @@ export function ZoneFeedbackScreen({ route, navigation }: ScreenProps<'ZoneFeedb
   const { zoneId } = route.params;
   const topic = feedbackTopicSchema.safeParse(route.params.topic).data;
   const zone = useZones(buildingId).data?.find(({ id }) => id === zoneId);
+  const columnCount = useCardColumnCount();
   const summaryQuery = useFeedbackSummary(buildingId);
   const trendQuery = useFeedbackTrend({ buildingId, zoneId, topic });
   const commentsQuery = useFeedbackComments({ buildingId, zoneId, topic });
@@ -79,6 +81,7 @@ export function ZoneFeedbackScreen({ route, navigation }: ScreenProps<'ZoneFeedb
       query={commentsQuery}
       items={commentsQuery.data}
       getKey={(feedback) => feedback.id}
+      cardColumnCount={columnCount}
       renderCard={(feedback) => <CommentCard feedback={feedback} />}
       emptyState={
         <EmptyState

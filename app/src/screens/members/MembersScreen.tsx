@@ -14,8 +14,8 @@ import { Checkbox } from '../../components/ui/Checkbox';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Column, Row } from '../../components/ui/Stack';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useJoinRequestReview } from '../../hooks/useJoinRequestReview';
 import { useRowFocus } from '../../hooks/useRowFocus';
@@ -100,8 +100,8 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
 
   const controls = (
     <>
-      <SplitColumns>
-        <View ref={fallbackRef} tabIndex={-1} style={{ borderRadius: radii.control }}>
+      <Toolbar>
+        <View ref={fallbackRef} tabIndex={-1} style={{ flexGrow: 1, borderRadius: radii.control }}>
           <SegmentedControl
             label={t('members.statusFilter')}
             options={STATUSES.map((value) => ({
@@ -113,7 +113,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
           />
         </View>
         <SearchField label={t('members.search')} value={search} onChange={setSearch} />
-      </SplitColumns>
+      </Toolbar>
       {isPending && members.length > 0 && (
         <Row justify="space-between" wraps>
           <Checkbox

@@ -22,9 +22,9 @@ export function MoreScreen(): ReactNode {
         <Column>
           <WorkplaceSection />
           <BuildingSection />
-          <ThemeSection />
         </Column>
         <Column>
+          <ThemeSection />
           <AccountSection />
           <PrivacySection />
           <SignOutButton />

@@ -23,7 +23,7 @@ export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'
   }, [notification]);
 
   return (
-    <Screen title={t('notifications.title')} parent={parent} isNarrow>
+    <Screen title={t('notifications.title')} parent={parent}>
       {isMissingRecordError(query.error) ? (
         <EmptyState
           icon="notifications-off-outline"

@@ -20,9 +20,9 @@ import { Icon } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { Pill } from '../../components/ui/Pill';
 import { SearchField } from '../../components/ui/SearchField';
-import { SplitColumns } from '../../components/ui/SplitColumns';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
@@ -132,13 +132,13 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         actions={<SecondaryActions actions={bulkActions} />}
         mainAction={{ label: t(`resources.add.${type}`), icon: 'add', onPress: () => setForm({}) }}
         controls={
-          <SplitColumns>
+          <Toolbar>
             <ResourceTypeSwitch
               value={type}
               onChange={(nextType) => navigation.setParams({ type: nextType })}
             />
             <SearchField label={t('resources.search')} value={search} onChange={setSearch} />
-          </SplitColumns>
+          </Toolbar>
         }
         query={query}
         items={query.data?.filter(

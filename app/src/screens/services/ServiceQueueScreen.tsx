@@ -9,8 +9,8 @@ import {
 } from '../../components/services/CloseRequestSheet';
 import { ServiceRequestCard } from '../../components/services/ServiceRequestCard';
 import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import type { ScreenProps } from '../../services/navigation';
 import { useServiceQueue } from '../../services/service-requests';
 import { useBuilding } from '../../stores/building';
@@ -31,7 +31,7 @@ export function ServiceQueueScreen({ route, navigation }: ScreenProps<'ServiceQu
         subtitle={building.name}
         parent="Admin"
         controls={
-          <SegmentedControl
+          <ChipGroup
             label={t('serviceRequests.status')}
             options={SERVICE_REQUEST_STATUSES.map((value) => ({
               value,

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Pill } from '../../ui/Pill';
 import { GroupRow, RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
+import { SplitColumns } from '../../ui/SplitColumns';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -34,38 +35,42 @@ export function ImportGuide({ fileError, onChooseFile }: ImportGuideProps): Reac
   const downloadTemplate = useAction(() => exportResourceTemplate(building.id));
 
   return (
-    <Screen title={t('resourceImport.title')} subtitle={building.name} parent="Resources" isNarrow>
+    <Screen title={t('resourceImport.title')} subtitle={building.name} parent="Resources">
       {fileError && <Banner tone="danger" text={describeFileError(fileError)} />}
-      <EmptyState
-        icon="cloud-upload-outline"
-        title={t('resourceImport.intro.title')}
-        message={t('resourceImport.intro.message')}
-      >
-        <Row gap="sm" justify="center" wraps>
-          <Button label={t('resourceImport.chooseFile')} onPress={onChooseFile} />
-          <Button
-            variant="outline"
-            label={t('resourceImport.downloadTemplate')}
-            isBusy={downloadTemplate.isPending}
-            onPress={downloadTemplate.run}
-          />
-        </Row>
-      </EmptyState>
-      <Section title={t('resourceImport.columnsTitle')}>
-        <RowGroup>
-          {RESOURCE_COLUMNS.map((column) => (
-            <GroupRow
-              key={column}
-              title={column}
-              detail={describeColumn(column)}
-              trailing={
-                COLUMN_NOTES[column] && <Pill label={t(`resourceImport.${COLUMN_NOTES[column]}`)} />
-              }
+      <SplitColumns>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('resourceImport.intro.title')}
+          message={t('resourceImport.intro.message')}
+        >
+          <Row gap="sm" justify="center" wraps>
+            <Button label={t('resourceImport.chooseFile')} onPress={onChooseFile} />
+            <Button
+              variant="outline"
+              label={t('resourceImport.downloadTemplate')}
+              isBusy={downloadTemplate.isPending}
+              onPress={downloadTemplate.run}
             />
-          ))}
-        </RowGroup>
-        <Text variant="detail">{t('resourceImport.matching')}</Text>
-      </Section>
+          </Row>
+        </EmptyState>
+        <Section title={t('resourceImport.columnsTitle')}>
+          <RowGroup>
+            {RESOURCE_COLUMNS.map((column) => (
+              <GroupRow
+                key={column}
+                title={column}
+                detail={describeColumn(column)}
+                trailing={
+                  COLUMN_NOTES[column] && (
+                    <Pill label={t(`resourceImport.${COLUMN_NOTES[column]}`)} />
+                  )
+                }
+              />
+            ))}
+          </RowGroup>
+          <Text variant="detail">{t('resourceImport.matching')}</Text>
+        </Section>
+      </SplitColumns>
     </Screen>
   );
 }
