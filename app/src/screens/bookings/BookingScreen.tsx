@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingActions } from '../../components/bookings/BookingActions';
 import { BookingFacts } from '../../components/bookings/BookingFacts';
+import { FollowUpBookings } from '../../components/bookings/FollowUpBookings';
 import { MoveOptions } from '../../components/bookings/MoveOptions';
 import { MyHolds } from '../../components/closures/HoldCards';
+import { BookingHelpLinks } from '../../components/help/BookingHelpLinks';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -52,8 +54,12 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
                 <MyHolds filter={{ type: booking.resource.type, range: parseIsoRange(booking) }} />
                 <MoveOptions booking={booking} />
                 <BookingFacts booking={booking} />
+                <BookingActions booking={booking} />
               </>
-              <BookingActions booking={booking} />
+              <>
+                <FollowUpBookings booking={booking} />
+                <BookingHelpLinks booking={booking} />
+              </>
             </SplitColumns>
           )}
         </QueryContent>
