@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getImageKey, type ImageSource } from '../../services/media';
 import { darkColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { DarkTheme } from '../../theme/ThemeProvider';
 import { IconButton } from '../ui/IconButton';
 import { ModalWindow } from '../ui/overlay/ModalWindow';
 import { Pill } from '../ui/Pill';
@@ -76,62 +77,64 @@ export function PhotoGallery({
   return (
     <ModalWindow label={imageLabel} onClose={onClose}>
       <StatusBar style="light" />
-      <View style={styles.page}>
-        {/* The gallery zooms by gesture only, so the zoom buttons use a view of their own. */}
-        {scale > 1 && currentSource ? (
-          <MagnifiedView scale={scale}>
-            <GalleryImage source={currentSource} label={imageLabel} />
-          </MagnifiedView>
-        ) : (
-          <Gallery
-            ref={galleryRef}
-            data={sources}
-            initialIndex={index}
-            numToRender={3}
-            keyExtractor={getImageKey}
-            renderItem={renderImage}
-            onIndexChange={setIndex}
-            onSwipeToClose={onClose}
-            style={styles.page}
-          />
-        )}
-        <View pointerEvents="box-none" style={[styles.controls, insets]}>
-          <Row gap="sm" style={styles.toolbar}>
-            <IconButton
-              icon="remove"
-              label={t('media.gallery.zoomOut')}
-              disabled={scale === 1}
-              onPress={() => setScale(scale / ZOOM_FACTOR)}
+      <DarkTheme>
+        <View style={styles.page}>
+          {/* The gallery zooms by gesture only, so the zoom buttons use a view of their own. */}
+          {scale > 1 && currentSource ? (
+            <MagnifiedView scale={scale}>
+              <GalleryImage source={currentSource} label={imageLabel} />
+            </MagnifiedView>
+          ) : (
+            <Gallery
+              ref={galleryRef}
+              data={sources}
+              initialIndex={index}
+              numToRender={3}
+              keyExtractor={getImageKey}
+              renderItem={renderImage}
+              onIndexChange={setIndex}
+              onSwipeToClose={onClose}
+              style={styles.page}
             />
-            <IconButton
-              icon="add"
-              label={t('media.gallery.zoomIn')}
-              disabled={scale === MAX_SCALE}
-              onPress={() => setScale(scale * ZOOM_FACTOR)}
-            />
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
-          {sources.length > 1 && (
-            <Row style={styles.pager}>
-              <IconButton
-                icon="chevron-back"
-                label={t('media.gallery.previous')}
-                disabled={index === 0}
-                onPress={() => showImage(index - 1)}
-              />
-              <View role="status">
-                <Pill label={position} />
-              </View>
-              <IconButton
-                icon="chevron-forward"
-                label={t('media.gallery.next')}
-                disabled={index === sources.length - 1}
-                onPress={() => showImage(index + 1)}
-              />
-            </Row>
           )}
+          <View pointerEvents="box-none" style={[styles.controls, insets]}>
+            <Row gap="sm" style={styles.toolbar}>
+              <IconButton
+                icon="remove"
+                label={t('media.gallery.zoomOut')}
+                disabled={scale === 1}
+                onPress={() => setScale(scale / ZOOM_FACTOR)}
+              />
+              <IconButton
+                icon="add"
+                label={t('media.gallery.zoomIn')}
+                disabled={scale === MAX_SCALE}
+                onPress={() => setScale(scale * ZOOM_FACTOR)}
+              />
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {sources.length > 1 && (
+              <Row style={styles.pager}>
+                <IconButton
+                  icon="chevron-back"
+                  label={t('media.gallery.previous')}
+                  disabled={index === 0}
+                  onPress={() => showImage(index - 1)}
+                />
+                <View role="status">
+                  <Pill label={position} />
+                </View>
+                <IconButton
+                  icon="chevron-forward"
+                  label={t('media.gallery.next')}
+                  disabled={index === sources.length - 1}
+                  onPress={() => showImage(index + 1)}
+                />
+              </Row>
+            )}
+          </View>
         </View>
-      </View>
+      </DarkTheme>
     </ModalWindow>
   );
 }
