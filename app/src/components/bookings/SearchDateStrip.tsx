@@ -35,6 +35,7 @@ export function SearchDateStrip({ value, onChange, search }: SearchDateStripProp
       : { text: t('parking.day.free', { freeCount }), tone: 'success' };
   }
 
-  const getCaption = search.type === 'parking' ? getParkingCaption : undefined;
+  const hasSpaces = search.type === 'parking' && search.schedules.length > 0;
+  const getCaption = hasSpaces ? getParkingCaption : undefined;
   return <DateStrip value={value} onChange={onChange} getCaption={getCaption} />;
 }
