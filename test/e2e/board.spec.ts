@@ -78,7 +78,7 @@ test('a manager moves a booking by keyboard, and the activity log shows it', asy
   await expect(getButton(page, 'Mira Holt, 10:00–12:00, Linden')).toBeVisible();
 
   await page.getByRole('link', { name: 'Overview' }).click();
-  await getButton(page, 'Activity').click();
+  await getButton(page, /^Activity/).click();
   await expect(page.getByText("Moved Mira Holt's booking to Linden")).toBeVisible();
   await expectNoAxeViolations(page);
 });
