@@ -73,7 +73,7 @@ describeBackends((backend) => {
 
     expect(
       await manager.call('countHelpRequests', { buildingId, category: 'it', assignee: 'none' }),
-    ).toEqual({ open: 1, in_progress: 0, resolved: 0 });
+    ).toEqual({ open: 1, in_progress: 0, resolved: 0, closed: 0 });
   });
 
   test('publishes a change to the requester', async () => {

@@ -207,3 +207,23 @@ test('pages from the newest request to the oldest', async () => {
 
   expect([...firstPage.items, ...lastPage.items]).toEqual([newerRequest, request]);
 });
+
+test.each([
+  [3, 3],
+  [101, 100],
+])('counts %i closed requests as %i', async (closedCount, expectedCount) => {
+  const { buildingId, manager, request } = await createScenario();
+  await server.context.pool.query(
+    `INSERT INTO help_requests (id, building_id, category, location, description, status, created_at, updated_at)
+     SELECT gen_random_uuid(), building_id, category, location, description, 'closed', created_at, updated_at
+     FROM help_requests, generate_series(1, $2) WHERE id = $1`,
+    [request.id, closedCount],
+  );
+
+  expect(await manager.call('countHelpRequests', { buildingId })).toEqual({
+    open: 1,
+    in_progress: 0,
+    resolved: 0,
+    closed: expectedCount,
+  });
+});

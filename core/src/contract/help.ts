@@ -12,6 +12,8 @@ import {
 } from './schemas';
 
 export const MAX_HELP_PHOTOS = 3;
+/** Counting closed requests stops here, because their number grows without bound. */
+export const MAX_CLOSED_COUNT = 100;
 
 export const HELP_CATEGORIES = ['it', 'maintenance', 'cleaning', 'other'] as const;
 export const helpCategorySchema = z.enum(HELP_CATEGORIES);
@@ -83,12 +85,12 @@ export const helpEndpoints = {
     output: createPageSchema(helpRequestSchema),
   },
   countHelpRequests: {
-    summary: 'Counts the help requests that are not closed, by status.',
+    summary: `Counts the help requests by status; the closed ones up to ${MAX_CLOSED_COUNT}.`,
     method: 'GET',
     path: '/buildings/:buildingId/help-requests/counts',
     access: 'manager',
     input: queueFilterSchema,
-    output: z.record(helpStatusSchema.exclude(['closed']), z.int()),
+    output: z.record(helpStatusSchema, z.int()),
   },
   listHelpAssignees: {
     summary: 'Lists the managers to whom a help request can be assigned, by name.',

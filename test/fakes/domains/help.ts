@@ -57,6 +57,7 @@ export const fakeHelpHandlers: FakeHandlers<typeof helpEndpoints> = {
       open: getCount('open'),
       in_progress: getCount('in_progress'),
       resolved: getCount('resolved'),
+      closed: getCount('closed'),
     };
   },
 

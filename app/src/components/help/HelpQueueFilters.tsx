@@ -1,4 +1,8 @@
-import { assigneeFilterSchema, HELP_CATEGORIES } from '@lintel/core/contract/help';
+import {
+  assigneeFilterSchema,
+  HELP_CATEGORIES,
+  MAX_CLOSED_COUNT,
+} from '@lintel/core/contract/help';
 import { HELP_STATUSES, type HelpStatus } from '@lintel/core/rules/help-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +28,13 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
 
   function getStatusLabel(status: HelpStatus): string {
     const label = t(`help.statuses.${status}`);
-    const count = status !== 'closed' && counts?.[status];
-    return count ? t('help.queue.statusWithCount', { status: label, count }) : label;
+    const count = counts?.[status];
+    if (!count) return label;
+    const isCapped = status === 'closed' && count === MAX_CLOSED_COUNT;
+    return t(isCapped ? 'help.queue.statusWithMinCount' : 'help.queue.statusWithCount', {
+      status: label,
+      count,
+    });
   }
 
   return (

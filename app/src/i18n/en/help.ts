@@ -74,6 +74,7 @@ export const help = {
     adminRow: 'Open help requests',
     status: 'Status',
     statusWithCount: '{{status}} {{count}}',
+    statusWithMinCount: '{{status}} {{count}}+',
     assignee: 'Assignee',
     assignees: { all: 'All', me: 'Me', none: 'Unassigned' },
     requests: 'Requests',

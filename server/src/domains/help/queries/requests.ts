@@ -1,7 +1,11 @@
 import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
-import type { HelpCategory, HelpRequestRecord } from '@lintel/core/contract/help';
+import {
+  MAX_CLOSED_COUNT,
+  type HelpCategory,
+  type HelpRequestRecord,
+} from '@lintel/core/contract/help';
 import { MAX_PAGE_SIZE, type Page } from '@lintel/core/contract/schemas';
 import type { HelpStatus } from '@lintel/core/rules/help-status';
 import { and, count, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
@@ -177,8 +181,15 @@ export function listUnresolvedHelpRequests(
 
 const requestCountsQuery = definePreparedQuery(
   'count_help_requests',
-  (db, filter: Placeholders<RequestFilter>) =>
-    db
+  (db, filter: Placeholders<RequestFilter>) => {
+    const closedRequests = db
+      .select({ status: helpRequests.status })
+      .from(helpRequests)
+      .leftJoin(assignees, assigneeJoin)
+      .where(and(matchRequests(filter), sql`${helpRequests.status} = 'closed'`))
+      .limit(MAX_CLOSED_COUNT)
+      .as('closed_requests');
+    return db
       .select({ status: helpRequests.status, requestCount: count() })
       .from(helpRequests)
       .leftJoin(assignees, assigneeJoin)
@@ -188,10 +199,16 @@ const requestCountsQuery = definePreparedQuery(
           sql`${helpRequests.status} in ('open', 'in_progress', 'resolved')`,
         ),
       )
-      .groupBy(helpRequests.status),
+      .groupBy(helpRequests.status)
+      .unionAll(
+        db
+          .select({ status: closedRequests.status, requestCount: count() })
+          .from(closedRequests)
+          .groupBy(closedRequests.status),
+      );
+  },
 );
 
-/** Closed requests are not counted, because their number grows without bound. */
 export async function countHelpRequests(
   db: Database,
   caller: MemberCaller,
@@ -204,5 +221,6 @@ export async function countHelpRequests(
     open: getCount('open'),
     in_progress: getCount('in_progress'),
     resolved: getCount('resolved'),
+    closed: getCount('closed'),
   };
 }
