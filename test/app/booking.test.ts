@@ -242,3 +242,15 @@ test('books any free space and shows it on its day', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Wednesday 9 June · P01' })).toBeChecked();
 });
+
+test("opens parking until the user's usual end on a new device", async () => {
+  const { network, addParkingSpace } = await setUpRooms();
+  const resource = await act(() => addParkingSpace('P01'));
+  const usual = { resource, startMinute: 8 * 60, durationMinutes: 7 * 60 };
+  network.interceptCalls('getUsualParking', async () => ({ status: 200, data: { usual } }));
+
+  await openTab('Book');
+  await pressControl('radio', 'Parking');
+
+  expect(await findButton(/^To, 15:00/)).toBeOnTheScreen();
+});

@@ -2,8 +2,6 @@ import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { queueHelpRequest } from '@lintel/app/src/services/help';
 import { MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
 import { act, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -13,6 +11,7 @@ import { addDocument, uploadPdf } from '../support/documents';
 import { createBuilding } from '../support/factories';
 import { HELP_FIELDS } from '../support/help';
 import { advanceTime, fillField, pressButton, pressControl, setOnline } from './support/actions';
+import { mockDocumentPicker } from './support/document-picker';
 import { listDeviceFiles } from './support/photos';
 import { renderAppAs, restartApp } from './support/render-app';
 
@@ -32,14 +31,6 @@ async function openDocuments(role: 'employee' | 'manager', titles = ['First aid'
   );
   await pressButton('Documents');
   return { device, manager, buildingId, documentKey: { buildingId, documentId: documents[0]!.id } };
-}
-
-function mockDocumentPicker({ name = 'Lift_manual.pdf', mimeType = 'application/pdf', size = 9 }) {
-  jest.mocked(getDocumentAsync).mockImplementation(async () => {
-    const file = new File(Paths.cache, 'picked');
-    file.write(size === 0 ? '' : '%PDF-1.7\n');
-    return { canceled: false, assets: [{ uri: file.uri, name, mimeType, size, lastModified: 0 }] };
-  });
 }
 
 async function uploadManual() {

@@ -5,7 +5,8 @@ import { getResourceCreationTimes } from '../fakes/domains/resources';
 import { createBuilding } from '../support/factories';
 import { getParisRange } from '../support/time';
 import { openTab, pressButton, pressControl, setOnline } from './support/actions';
-import { renderAppAs } from './support/render-app';
+import { mockDocumentPicker } from './support/document-picker';
+import { renderAppAs, restartApp } from './support/render-app';
 
 async function setUpPlan() {
   const backend = createFakeBackend();
@@ -62,6 +63,20 @@ test('a move that cannot be saved is reverted', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Birch, 20%/ })).toBeOnTheScreen();
+});
+
+test('a picture that was picked offline is saved after a restart', async () => {
+  const { backend, manager } = await setUpPlan();
+  const device = await renderAppAs(backend, manager);
+  await openAdminScreen(/Floor plans/);
+  await setOnline(device, false);
+  mockDocumentPicker({ name: 'plan.png', mimeType: 'image/png' });
+  await pressButton('Replace picture');
+
+  await restartApp(device);
+  await setOnline(device, true);
+
+  expect(device.network.listCalls('saveFloorPlan')).toMatchObject([{ floor: '2' }]);
 });
 
 test('usage shows the share of the chosen period', async () => {
