@@ -1,5 +1,8 @@
 import type { Unsubscribe } from '../../ports';
 
+/** One per open overlay; the last is the topmost. */
+const listeners: (() => void)[] = [];
+
 function getCurrentIndex(): number {
   return navigation.currentEntry?.index ?? 0;
 }
@@ -19,18 +22,20 @@ function duplicateFirstEntry(): void {
   window.addEventListener('popstate', skipFirstEntry);
 }
 
+function cancelBack(event: NavigateEvent): void {
+  const listener = listeners.at(-1);
+  const isBack = event.navigationType === 'traverse' && event.destination.index < getCurrentIndex();
+  // React Navigation also traverses the history, after it has closed a screen.
+  if (!listener || !isBack || !event.userInitiated || !event.cancelable) return;
+  event.preventDefault();
+  listener();
+}
+
 /** Uses the Navigation API, which lets a page cancel one Back per interaction of the user. */
 export function interceptBack(listener: () => void): Unsubscribe {
-  function cancelBack(event: NavigateEvent): void {
-    const isBack =
-      event.navigationType === 'traverse' && event.destination.index < getCurrentIndex();
-    // React Navigation also traverses the history, after it has closed a screen.
-    if (!isBack || !event.userInitiated || !event.cancelable) return;
-    event.preventDefault();
-    listener();
-  }
-
-  duplicateFirstEntry();
+  // A further overlay can open while React Navigation undoes a Back, which a push would break.
+  if (listeners.length === 0) duplicateFirstEntry();
   navigation.addEventListener('navigate', cancelBack);
-  return () => navigation.removeEventListener('navigate', cancelBack);
+  listeners.push(listener);
+  return () => void listeners.splice(listeners.indexOf(listener), 1);
 }

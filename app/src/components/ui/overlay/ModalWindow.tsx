@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getPorts } from '../../../ports';
@@ -19,14 +19,11 @@ export interface ModalWindowProps extends PropsWithChildren {
 export function ModalWindow({ label, onShow, onClose, children }: ModalWindowProps): ReactNode {
   const navigation = use(NavigationContext);
   const isCovered = useIsCovered();
+  const requestClose = useEffectEvent(onClose);
 
   // A screen stays mounted behind the next one, which its modal would cover.
-  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
-
-  useEffect(() => {
-    if (isCovered) return;
-    return getPorts().interceptBack?.(onClose);
-  }, [isCovered, onClose]);
+  useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
+  useEffect(() => getPorts().interceptBack?.(() => requestClose()), []);
 
   const content = (
     <GestureHandlerRootView>
