@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { TableHeader, TableRow, type TableColumn } from '../ui/Table';
-import { VirtualList } from '../ui/VirtualList';
+import { TransitionSafeList } from '../ui/TransitionSafeList';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryContent';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -54,9 +54,7 @@ export function ListScreen<Item>({
   const refreshControl = useRefreshControl();
   const columns = useLayout().isCompact ? undefined : tableColumns;
   const columnCount = columns ? 1 : cardColumnCount;
-  // FlashList applies a column count only after a render, in which it would mount as many new
-  // cards as it had old ones. That render gets no items, and the next follows before the paint.
-  const [appliedCardType, setAppliedCardType] = useState(cardType);
+  const placeholder = query.data === undefined ? <QueryPlaceholder query={query} /> : emptyState;
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if (columns) {
@@ -79,9 +77,9 @@ export function ListScreen<Item>({
 
   return (
     <View style={screenStyles.container}>
-      <VirtualList
-        data={cardType === appliedCardType ? items : []}
-        onCommitLayoutEffect={() => setAppliedCardType(cardType)}
+      <TransitionSafeList
+        data={items}
+        itemType={cardType}
         keyExtractor={getKey}
         renderItem={renderItem}
         numColumns={columnCount}
@@ -99,9 +97,7 @@ export function ListScreen<Item>({
             {columns && items.length > 0 && <TableHeader columns={columns} />}
           </Column>
         }
-        ListEmptyComponent={
-          query.data === undefined ? <QueryPlaceholder query={query} /> : emptyState
-        }
+        ListEmptyComponent={items.length === 0 ? placeholder : null}
         ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
       />
     </View>
