@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import type { QueuedHelpRequest } from '../../services/help';
-import { PhotoTiles } from '../media/PhotoTiles';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 import { Card } from '../ui/Card';
 import { ItemSummary } from '../ui/ItemSummary';
 import { getHelpSummary } from './help-summary';
 
-export function QueuedHelpRequestCard({ item }: { item: QueuedHelpRequest }): ReactNode {
+interface QueuedHelpRequestCardProps {
+  item: QueuedHelpRequest;
+  /** Home leaves them out, which keeps the gallery out of the web app's first script. */
+  photos?: ReactNode;
+}
+
+export function QueuedHelpRequestCard({ item, photos }: QueuedHelpRequestCardProps): ReactNode {
   return (
     <Card>
       <ItemSummary {...getHelpSummary(item.payload)} />
-      {item.files.length > 0 && <PhotoTiles sources={item.files} />}
+      {photos}
       <OutboxStatus item={item} />
     </Card>
   );

@@ -5,6 +5,7 @@ import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { HelpQueueRow } from '../../components/help/HelpQueueRow';
 import { QueuedHelpRequestCard } from '../../components/help/QueuedHelpRequestCard';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { PhotoTiles } from '../../components/media/PhotoTiles';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -50,7 +51,11 @@ export function HelpRequestsScreen(): ReactNode {
       getKey={(item) => item.id}
       renderCard={(item) =>
         'payload' in item ? (
-          <QueuedHelpRequestCard key={item.id} item={item} />
+          <QueuedHelpRequestCard
+            key={item.id}
+            item={item}
+            photos={item.files.length > 0 && <PhotoTiles sources={item.files} />}
+          />
         ) : (
           <HelpRequestCard request={item} />
         )
