@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../ui/keyboard';
 import { Column } from '../ui/Stack';
 
 /** A full-height screen whose bottom edge stays above the home bar, or above the keyboard. */

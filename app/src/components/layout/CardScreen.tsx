@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePageTitle } from '../../hooks/usePageTitle';
@@ -11,6 +10,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { Banner } from '../ui/Banner';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
+import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Logo } from '../ui/Logo';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getPorts } from '../../../ports';
 import { defineStyles } from '../../../theme/define-styles';
+import { KeyboardAvoidingView } from '../keyboard';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
 /** Puts `children` over a backdrop, clear of the keyboard. */
