@@ -1,4 +1,6 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 
 /** A half-open range: it includes `start` and excludes `end`. */
 export interface TimeRange {
@@ -19,6 +21,11 @@ export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
 
 export function isSameRange(a: TimeRange, b: TimeRange): boolean {
   return a.start.getTime() === b.start.getTime() && a.end.getTime() === b.end.getTime();
+}
+
+/** The shortest range that contains all of `ranges`, which must not be empty. */
+export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
+  return { start: min(ranges.map(({ start }) => start)), end: max(ranges.map(({ end }) => end)) };
 }
 
 export function getDurationMinutes({ start, end }: TimeRange): number {

@@ -59,7 +59,7 @@ export function getPageValues(
 export function matchNextRows(
   columns: SQLWrapper[],
   order: 'ascending' | 'descending',
-  { lastValue, lastId }: Placeholders<PageValues>,
+  { lastValue, lastId }: Placeholders<Partial<PageValues>>,
 ): SQL | undefined {
   const operator = sql.raw(order === 'ascending' ? '>' : '<');
   return lastId && sql`${columns} ${operator} ${[lastValue, lastId]}`;

@@ -25,7 +25,7 @@ async function applyChanges(
   const deactivatedIds = changes.flatMap(({ current, fields }) =>
     current?.active && !fields.active ? [current.id] : [],
   );
-  await notifyOfDeactivation(transaction, buildingId, deactivatedIds);
+  await notifyOfDeactivation(transaction, deactivatedIds);
   await saveResources(
     transaction,
     buildingId,

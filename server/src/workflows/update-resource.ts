@@ -37,7 +37,7 @@ export async function updateResource(
     );
   }
   if (current.active && !next.active) {
-    await notifyOfDeactivation(transaction, buildingId, [resourceId]);
+    await notifyOfDeactivation(transaction, [resourceId]);
   }
   const activities = listActions(current, next).map((action) => ({ action, resourceId }));
   await recordActivity(transaction, manager, activities);

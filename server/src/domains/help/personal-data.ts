@@ -4,8 +4,7 @@ import {
   declareAnonymizedRows,
   type PersonalData,
 } from '../../personal-data/declaration';
-import { sendHelpNotification } from './operations/help-events';
-import { listUnresolvedHelpRequests } from './queries/requests';
+import { notifyOfDeletedRequester } from './operations/help-events';
 import { helpRequests, helpStatusChanges } from './tables';
 
 export const helpPersonalData: PersonalData = {
@@ -43,13 +42,7 @@ export const helpPersonalData: PersonalData = {
 
   onRequest: async (transaction, { userId, buildingIds }) => {
     for (const buildingId of buildingIds) {
-      const requests = await listUnresolvedHelpRequests(transaction.db, { buildingId, userId });
-      for (const request of requests) {
-        await sendHelpNotification(transaction, request, {
-          kind: 'help_requester_deleted',
-          to: 'managers',
-        });
-      }
+      await notifyOfDeletedRequester(transaction, { buildingId, userId });
     }
   },
 

@@ -3,15 +3,19 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../context';
 import { unmetParkingDemand } from './tables';
 
-export async function recordUnmetParkingRequest(
+export async function recordUnmetParkingRequests(
   { db }: Transaction,
-  { buildingId, date }: { buildingId: string; date: LocalDate },
+  buildingId: string,
+  requests: { date: LocalDate }[],
 ): Promise<void> {
+  if (requests.length === 0) return;
+  const countByDate = new Map<LocalDate, number>();
+  for (const { date } of requests) countByDate.set(date, (countByDate.get(date) ?? 0) + 1);
   await db
     .insert(unmetParkingDemand)
-    .values({ buildingId, date, requestCount: 1 })
+    .values([...countByDate].map(([date, requestCount]) => ({ buildingId, date, requestCount })))
     .onConflictDoUpdate({
       target: [unmetParkingDemand.buildingId, unmetParkingDemand.date],
-      set: { requestCount: sql`${unmetParkingDemand.requestCount} + 1` },
+      set: { requestCount: sql`${unmetParkingDemand.requestCount} + excluded.request_count` },
     });
 }

@@ -1,13 +1,12 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import type { FactsOf } from '@lintel/core/notifications/registry';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, desc, gt, inArray, lte } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
-import { sendNotification } from '../../notifications/operations/send-notification';
 import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
 import { listBookings, matchNonExtensions } from '../queries/bookings';
-import { bookings, bookingSeries, isConfirmed } from '../tables';
+import { bookings, bookingSeries, isConfirmed, type WaitlistRow } from '../tables';
 
 type BookingNotificationKind =
   'space_granted' | 'series_ending' | 'booking_reminder' | 'resource_deactivated';
@@ -16,21 +15,32 @@ function getBookingFacts(booking: BookingRecord): FactsOf<BookingNotificationKin
   return { bookingId: booking.id, resourceName: booking.resource.name, ...formatIsoRange(booking) };
 }
 
-export async function notifyOwner(
+/** Sends one notification for each of `ownedBookings`, in one batch per building. */
+export async function notifyOwners(
   transaction: Transaction,
   kind: BookingNotificationKind,
-  booking: BookingRecord,
+  ownedBookings: BookingRecord[],
 ): Promise<void> {
-  const { buildingId, userId } = booking;
-  if (!userId) return;
-  const facts = getBookingFacts(booking);
-  await sendNotification(transaction, { kind, facts, buildingId, to: [userId] });
+  for (const buildingId of new Set(ownedBookings.map((booking) => booking.buildingId))) {
+    const items = ownedBookings
+      .filter((booking) => booking.buildingId === buildingId)
+      .map((booking) => ({ userId: booking.userId, facts: getBookingFacts(booking) }));
+    await sendNotificationBatch(transaction, { kind, buildingId, items });
+  }
+}
+
+export function notifyOfExpiredEntries(
+  transaction: Transaction,
+  buildingId: string,
+  entries: WaitlistRow[],
+): Promise<void> {
+  const items = entries.map((entry) => ({ userId: entry.userId, facts: formatIsoRange(entry) }));
+  return sendNotificationBatch(transaction, { kind: 'waitlist_expired', buildingId, items });
 }
 
 /** Notifies the owners of future bookings once per resource, about their next booking of it. */
 export async function notifyOfDeactivation(
   transaction: Transaction,
-  buildingId: string,
   resourceIds: string[],
 ): Promise<void> {
   if (resourceIds.length === 0) return;
@@ -42,17 +52,7 @@ export async function notifyOfDeactivation(
   const nextBookingByKey = new Map(
     latestFirst.map((booking) => [`${booking.userId}:${booking.resourceId}`, booking]),
   );
-  const factsByUserId = new Map<string, FactsOf<'resource_deactivated'>[]>();
-  for (const booking of nextBookingByKey.values()) {
-    if (!booking.userId) continue;
-    const otherFacts = factsByUserId.get(booking.userId) ?? [];
-    factsByUserId.set(booking.userId, [...otherFacts, getBookingFacts(booking)]);
-  }
-  await sendNotificationBatch(transaction, {
-    kind: 'resource_deactivated',
-    buildingId,
-    factsByUserId,
-  });
+  await notifyOwners(transaction, 'resource_deactivated', [...nextBookingByKey.values()]);
 }
 
 export function sendDueReminders(context: ServerContext): Promise<void> {
@@ -75,9 +75,7 @@ export function sendDueReminders(context: ServerContext): Promise<void> {
       db,
       and(inArray(bookings.id, claimedIds), gt(bookings.start, now), matchNonExtensions(db)),
     );
-    for (const booking of upcomingBookings) {
-      await notifyOwner(transaction, 'booking_reminder', booking);
-    }
+    await notifyOwners(transaction, 'booking_reminder', upcomingBookings);
   });
 }
 
@@ -95,9 +93,13 @@ export function sendDueRenewalOffers(context: ServerContext): Promise<void> {
       .set({ offerRenewalAt: null })
       .where(inArray(bookingSeries.id, dueIds))
       .returning({ id: bookingSeries.id });
-    for (const { id } of claimedRows) {
-      const [lastBooking] = await listBookings(db, and(eq(bookings.seriesId, id), isConfirmed), 1);
-      if (lastBooking) await notifyOwner(transaction, 'series_ending', lastBooking);
-    }
+    const seriesIds = claimedRows.map(({ id }) => id);
+    const lastBookingIds = db
+      .selectDistinctOn([bookings.seriesId], { id: bookings.id })
+      .from(bookings)
+      .where(and(inArray(bookings.seriesId, seriesIds), isConfirmed))
+      .orderBy(bookings.seriesId, desc(bookings.start));
+    const lastBookings = await listBookings(db, inArray(bookings.id, lastBookingIds));
+    await notifyOwners(transaction, 'series_ending', lastBookings);
   });
 }

@@ -1,10 +1,12 @@
-import type { FactsOf } from '@lintel/core/notifications/registry';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, gt, sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { recordActivity } from '../../activity/operations';
 import type { MembershipKey } from '../../members/queries';
-import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
+import {
+  sendNotificationBatch,
+  type BatchItem,
+} from '../../notifications/operations/send-notification-batch';
 import type { UpdatedBooking } from '../queries/reservation';
 import { bookings } from '../tables';
 import { cancelMatchingBookings } from './cancel-booking';
@@ -19,14 +21,14 @@ function groupByOwner(cancelledBookings: UpdatedBooking[]): Map<string, UpdatedB
 }
 
 /** Sends each owner one notification, however many of their bookings were cancelled. */
-async function notifyOwners(
+async function notifyOfCancellations(
   transaction: BuildingTransaction,
   { buildingId, userId: actorId }: MembershipKey,
   cancelledBookings: UpdatedBooking[],
   reason: string,
 ): Promise<void> {
-  const singleFacts = new Map<string, FactsOf<'booking_cancelled'>[]>();
-  const multipleFacts = new Map<string, FactsOf<'bookings_cancelled'>[]>();
+  const singleItems: BatchItem<'booking_cancelled'>[] = [];
+  const multipleItems: BatchItem<'bookings_cancelled'>[] = [];
   for (const [userId, ownBookings] of groupByOwner(cancelledBookings)) {
     const earliest = ownBookings.reduce((a, b) => (b.start < a.start ? b : a));
     const facts = {
@@ -35,18 +37,18 @@ async function notifyOwners(
       ...formatIsoRange(earliest),
       note: reason,
     };
-    if (ownBookings.length === 1) singleFacts.set(userId, [facts]);
-    else multipleFacts.set(userId, [{ ...facts, bookingCount: ownBookings.length }]);
+    if (ownBookings.length === 1) singleItems.push({ userId, facts });
+    else multipleItems.push({ userId, facts: { ...facts, bookingCount: ownBookings.length } });
   }
   await sendNotificationBatch(transaction, {
     kind: 'booking_cancelled',
-    factsByUserId: singleFacts,
+    items: singleItems,
     buildingId,
     actorId,
   });
   await sendNotificationBatch(transaction, {
     kind: 'bookings_cancelled',
-    factsByUserId: multipleFacts,
+    items: multipleItems,
     buildingId,
     actorId,
   });
@@ -71,7 +73,7 @@ export async function cancelBookingsAsManager(
     ),
     { cancelCause: 'manager', cancelledBy: manager.userId, cancelReason: reason || undefined },
   );
-  await notifyOwners(transaction, manager, cancelledBookings, reason);
+  await notifyOfCancellations(transaction, manager, cancelledBookings, reason);
   await recordActivity(
     transaction,
     manager,

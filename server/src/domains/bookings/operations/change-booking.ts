@@ -48,7 +48,7 @@ export async function changeBooking(
     : undefined;
   await updateBookings(db, eq(bookings.id, id), {
     ...fields,
-    ...checked?.derivedColumns,
+    ...(checked && { parkingDate: checked.parkingDate, remindAt: checked.remindAt }),
     updatedAt: clock.now(),
   });
 

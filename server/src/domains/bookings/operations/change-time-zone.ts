@@ -1,13 +1,12 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetMembers } from '../../../socket/audience';
-import { sendNotification } from '../../notifications/operations/send-notification';
 import { listParkingSince, setParkingDates, type DatedParking } from '../queries/parking-dates';
 import { waitlistEntries, type WaitlistRow } from '../tables';
+import { notifyOfExpiredEntries } from './booking-notifications';
 
 /** Covers the current week in any time zone. No rule reads an older `parkingDate`. */
 const RECOMPUTED_DAYS = 10;
@@ -74,20 +73,14 @@ async function recomputeWaitlistDates(
     .where(eq(waitlistEntries.buildingId, buildingId))
     .returning();
   const entryByDay = new Map<string, WaitlistRow>();
+  const droppedEntries: WaitlistRow[] = [];
   for (const entry of entries.toSorted((a, b) => a.sequence - b.sequence)) {
     const date = getLocalDate(entry.start, timezone);
     const key = getDayKey(entry.userId, date);
-    if (entryByDay.has(key)) {
-      await sendNotification(transaction, {
-        kind: 'waitlist_expired',
-        facts: formatIsoRange(entry),
-        buildingId,
-        to: [entry.userId],
-      });
-    } else {
-      entryByDay.set(key, { ...entry, date });
-    }
+    if (entryByDay.has(key)) droppedEntries.push(entry);
+    else entryByDay.set(key, { ...entry, date });
   }
+  await notifyOfExpiredEntries(transaction, buildingId, droppedEntries);
   if (entryByDay.size > 0) await db.insert(waitlistEntries).values([...entryByDay.values()]);
 }
 

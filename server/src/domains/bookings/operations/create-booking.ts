@@ -7,8 +7,10 @@ import type { BuildingTransaction, Database, ServerContext } from '../../../cont
 import type { MembershipKey } from '../../members/queries';
 import { getResource } from '../../resources/queries';
 import { findOwnBooking, type BookingOwner } from '../queries/bookings';
+import { loadScheduleSnapshot } from '../queries/schedule-snapshot';
 import { runBuildingTransaction, runReservationTransaction } from './building-transaction';
-import { chooseParkingSpace } from './choose-parking-space';
+import { createReservationPlan } from './reservation-plan';
+import { checkTimeRules } from './reservation-rules';
 import { reserveResource } from './reserve-resource';
 
 /** A retry of a request that succeeded gets its booking, whichever rule it would violate now. */
@@ -57,11 +59,23 @@ export function bookAnySpace(
   owner: BookingOwner,
   { id: requestedId, title, ...request }: ParsedInput<'bookAnySpace'>,
 ): Promise<BookingRecord> {
+  const { buildingId, userId, timezone } = owner;
   return createIdempotently(context.db, owner, requestedId, (id) =>
-    runReservationTransaction(context, owner.buildingId, async (transaction) => {
-      const { id: resourceId } = await chooseParkingSpace(transaction, owner, request);
-      const reservation = { ...owner, ...request, id, resourceId, title: title || null };
-      return reserveResource(transaction, reservation);
+    runReservationTransaction(context, buildingId, async (transaction) => {
+      // This also bounds the window of the snapshot.
+      checkTimeRules(request, transaction.clock.now(), timezone);
+      const snapshot = await loadScheduleSnapshot(transaction.db, buildingId, request);
+      const plan = await createReservationPlan(transaction, snapshot, [userId]);
+      const booking = plan.addBooking({
+        ...request,
+        id,
+        buildingId,
+        userId,
+        resourceId: null,
+        title: title || null,
+      });
+      await plan.saveBookings(transaction);
+      return booking;
     }),
   );
 }

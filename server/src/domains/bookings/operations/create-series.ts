@@ -13,14 +13,15 @@ import type { BookingOwner } from '../queries/bookings';
 import { findSeries, insertSeries, scheduleRenewalOffer } from '../queries/series';
 import type { SeriesRow } from '../tables';
 import { runReservationTransaction } from './building-transaction';
-import { checkDueOccurrences, listOccurrences, reserveDueOccurrences } from './occurrences';
-import { checkTimeRules, type CheckContext } from './reserve-resource';
+import { listOccurrences, planDueOccurrences, reserveDueOccurrences } from './occurrences';
+import type { PlanContext } from './reservation-plan';
+import { checkTimeRules } from './reservation-rules';
 
 const RENEWAL_OFFER_LEAD_DAYS = 2;
 
 /** Checks the rules of the series as a whole, and returns it with no date processed. */
 async function buildSeries(
-  { db, clock }: CheckContext,
+  { db, clock }: PlanContext,
   { buildingId, userId, timezone }: BookingOwner,
   input: ParsedInput<'createSeries'>,
 ): Promise<{ series: SeriesRow; isParking: boolean }> {
@@ -70,8 +71,8 @@ export async function previewSeries(
   input: ParsedInput<'previewSeries'>,
 ): Promise<HandlerResult<'previewSeries'>> {
   const { series } = await buildSeries(context, owner, input);
-  const checkedSeries = await checkDueOccurrences(context, series, owner.timezone);
-  return { occurrences: listOccurrences(checkedSeries) };
+  const { advancedSeries } = await planDueOccurrences(context, series, owner.timezone);
+  return { occurrences: listOccurrences(advancedSeries) };
 }
 
 export function createSeries(

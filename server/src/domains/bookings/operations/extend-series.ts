@@ -2,7 +2,7 @@ import { getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { getOccurrenceRange } from '@lintel/core/rules/recurrence';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction, ServerContext } from '../../../context';
-import { sendNotification } from '../../notifications/operations/send-notification';
+import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
 import { getResource } from '../../resources/queries';
 import { findSeries, listUnfinishedSeries } from '../queries/series';
 import { runReservationTransaction } from './building-transaction';
@@ -21,15 +21,11 @@ async function extendSeries(
   const { skipReasons } = await reserveDueOccurrences(transaction, series, timezone);
 
   const skippedDates = Object.keys(skipReasons).filter((date) => date > series.processedThrough);
-  for (const date of skippedDates) {
+  const items = skippedDates.map((date) => {
     const range = formatIsoRange(getOccurrenceRange(series, date, timezone));
-    await sendNotification(transaction, {
-      kind: 'occurrence_skipped',
-      facts: { resourceName: name, type, ...range },
-      buildingId,
-      to: [userId],
-    });
-  }
+    return { userId, facts: { resourceName: name, type, ...range } };
+  });
+  await sendNotificationBatch(transaction, { kind: 'occurrence_skipped', buildingId, items });
 }
 
 /** Books the occurrences whose dates have entered the booking window. */

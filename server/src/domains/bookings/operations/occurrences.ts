@@ -6,20 +6,13 @@ import {
 } from '@lintel/core/contract/booking-series';
 import { ApiError } from '@lintel/core/contract/errors';
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
-import type { LocalDate } from '@lintel/core/rules/building-time';
-import type { ParkingDay } from '@lintel/core/rules/parking';
 import { getOccurrenceRange, listOccurrenceDates } from '@lintel/core/rules/recurrence';
+import { getEnclosingRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction } from '../../../context';
+import { loadScheduleSnapshot } from '../queries/schedule-snapshot';
 import { updateSeries } from '../queries/series';
 import type { SeriesRow } from '../tables';
-import { checkWeeklyLimit } from './building-rules';
-import { chooseParkingSpace } from './choose-parking-space';
-import {
-  checkReservation,
-  reserveResource,
-  type CheckContext,
-  type Reservation,
-} from './reserve-resource';
+import { createReservationPlan, type PlanContext, type ReservationPlan } from './reservation-plan';
 
 function getSkipReason(error: unknown): SkipReason | undefined {
   if (!(error instanceof ApiError)) return undefined;
@@ -30,52 +23,44 @@ function getSkipReason(error: unknown): SkipReason | undefined {
 }
 
 /**
- * Calls `reserveOccurrence` for each date that has entered the booking window since
- * `processedThrough`, and returns the advanced series. No date is ever processed twice, so a
- * cancelled or skipped occurrence does not return.
+ * Plans each date that has entered the booking window since `processedThrough`, without writing.
+ * No date is ever processed twice, so a cancelled or skipped occurrence does not return.
  */
-async function processDueOccurrences(
-  context: CheckContext,
+export async function planDueOccurrences(
+  context: PlanContext,
   series: SeriesRow,
   timezone: string,
-  reserveOccurrence: (reservation: Reservation, date: LocalDate) => Promise<unknown>,
-): Promise<SeriesRow> {
-  const { buildingId, userId, feature, title } = series;
+): Promise<{ advancedSeries: SeriesRow; plan?: ReservationPlan }> {
+  const { buildingId, userId, resourceId, feature, title } = series;
   const lastStartDate = getLastStartDate(context.clock.now(), timezone);
-  if (lastStartDate <= series.processedThrough) return series;
+  if (lastStartDate <= series.processedThrough) return { advancedSeries: series };
 
-  const owner = { buildingId, userId, timezone };
   const skipReasons = { ...series.skipReasons };
-  for (const date of listOccurrenceDates(series)) {
-    if (date <= series.processedThrough || date > lastStartDate) continue;
-    const range = getOccurrenceRange(series, date, timezone);
+  const advancedSeries = { ...series, skipReasons, processedThrough: lastStartDate };
+  const fields = { buildingId, userId, resourceId, feature, title };
+  const requests = listOccurrenceDates(series)
+    .filter((date) => date > series.processedThrough && date <= lastStartDate)
+    .map((date) => ({
+      id: randomUUID(),
+      occurrence: { series, date },
+      ...fields,
+      ...getOccurrenceRange(series, date, timezone),
+    }));
+  if (requests.length === 0) return { advancedSeries };
+
+  const window = getEnclosingRange(requests);
+  const snapshot = await loadScheduleSnapshot(context.db, buildingId, window, resourceId);
+  const plan = await createReservationPlan(context, snapshot, [userId]);
+  for (const request of requests) {
     try {
-      const resourceId =
-        series.resourceId ?? (await chooseParkingSpace(context, owner, { ...range, feature })).id;
-      await reserveOccurrence({ ...owner, ...range, id: randomUUID(), resourceId, title }, date);
+      plan.addBooking(request);
     } catch (error) {
       const reason = getSkipReason(error);
       if (!reason) throw error;
-      skipReasons[date] = reason;
+      skipReasons[request.occurrence.date] = reason;
     }
   }
-  return { ...series, skipReasons, processedThrough: lastStartDate };
-}
-
-/** Returns what `reserveDueOccurrences` would, without writing. */
-export function checkDueOccurrences(
-  context: CheckContext,
-  series: SeriesRow,
-  timezone: string,
-): Promise<SeriesRow> {
-  // The series' earlier dates are not stored, yet they count towards the weekly limit.
-  const previewedDays: ParkingDay[] = [];
-  return processDueOccurrences(context, series, timezone, async (reservation, date) => {
-    const { resource, rules, parkingDays } = await checkReservation(context, reservation);
-    if (resource.type !== 'parking') return;
-    checkWeeklyLimit([...parkingDays, ...previewedDays], reservation, rules);
-    previewedDays.push({ id: reservation.id, parkingDate: date });
-  });
+  return { advancedSeries, plan };
 }
 
 export async function reserveDueOccurrences(
@@ -83,12 +68,11 @@ export async function reserveDueOccurrences(
   series: SeriesRow,
   timezone: string,
 ): Promise<SeriesRow> {
-  const advanced = await processDueOccurrences(transaction, series, timezone, (reservation, date) =>
-    reserveResource(transaction, reservation, { series, date }),
-  );
-  const { skipReasons, processedThrough } = advanced;
+  const { advancedSeries, plan } = await planDueOccurrences(transaction, series, timezone);
+  await plan?.saveBookings(transaction);
+  const { skipReasons, processedThrough } = advancedSeries;
   await updateSeries(transaction.db, series.id, { skipReasons, processedThrough });
-  return advanced;
+  return advancedSeries;
 }
 
 export function listOccurrences(series: SeriesRow): Occurrence[] {

@@ -4,20 +4,19 @@ import type { BookingRecord } from '@lintel/core/contract/bookings';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { WaitlistEntryRecord } from '@lintel/core/contract/parking';
 import { getLocalDate } from '@lintel/core/rules/building-time';
-import type { ResourceSchedule } from '@lintel/core/rules/schedules';
-import { formatIsoRange } from '@lintel/core/rules/time-ranges';
+import { pickParkingSpace } from '@lintel/core/rules/parking';
+import { getEnclosingRange } from '@lintel/core/rules/time-ranges';
 import { getGrantRange, getLatestExpiry } from '@lintel/core/rules/waitlist';
-import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import { getBuildingRules } from '../../buildings/queries';
 import type { MembershipKey } from '../../members/queries';
-import { sendNotification } from '../../notifications/operations/send-notification';
-import { recordUnmetParkingRequest } from '../../usage/operations';
-import { loadParkingSnapshot } from '../queries/availability';
+import { recordUnmetParkingRequests } from '../../usage/operations';
+import { listNearbyParking } from '../queries/parking-dates';
 import { isActiveMember } from '../queries/reservation';
+import { loadScheduleSnapshot } from '../queries/schedule-snapshot';
 import {
   listBuildingWaitlist,
   listOwnWaitlistEntries,
@@ -26,15 +25,14 @@ import {
   type QueuedEntry,
 } from '../queries/waitlist';
 import { waitlistEntries } from '../tables';
-import { notifyOwner } from './booking-notifications';
-import { checkOpeningHours } from './building-rules';
-import { findFreeSpace } from './choose-parking-space';
+import { notifyOfExpiredEntries, notifyOwners } from './booking-notifications';
+import { createReservationPlan } from './reservation-plan';
 import {
-  checkParkingLimit,
+  checkOpeningHours,
+  checkParkingLimits,
   checkTimeRules,
   createNotMemberError,
-  reserveResource,
-} from './reserve-resource';
+} from './reservation-rules';
 
 /** Also tells the other users who wait on those dates, since their positions change. */
 async function deleteEntries(
@@ -56,46 +54,35 @@ async function deleteEntries(
   publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });
 }
 
-/** Returns undefined if no free space fits, or if a rule forbids the booking at present. */
-async function grantSpace(
+/** Returns the ids of the entries that got a space. */
+async function grantSpaces(
   transaction: BuildingTransaction,
-  entry: QueuedEntry,
-  schedules: ResourceSchedule[],
-): Promise<BookingRecord | undefined> {
-  const request = { ...entry, ...getGrantRange(entry, transaction.clock.now()) };
-  const space = await findFreeSpace(transaction.db, entry, schedules, request);
-  if (!space) return undefined;
-  try {
-    const reservation = { ...request, id: randomUUID(), resourceId: space.id, title: null };
-    return await reserveResource(transaction, reservation);
-  } catch (error) {
-    if (error instanceof ApiError) return undefined;
-    throw error;
-  }
-}
+  buildingId: string,
+  entries: QueuedEntry[],
+): Promise<string[]> {
+  if (entries.length === 0) return [];
+  const { db, clock } = transaction;
+  const snapshot = await loadScheduleSnapshot(db, buildingId, getEnclosingRange(entries));
+  const candidates = entries
+    .map((entry) => ({ ...entry, ...getGrantRange(entry, clock.now()) }))
+    .filter((entry) => pickParkingSpace(snapshot.listSchedules(entry.userId), entry));
+  if (candidates.length === 0) return [];
 
-/** Returns whether the entry is finished. A granted booking is added to `schedules`. */
-async function serveEntry(
-  transaction: BuildingTransaction,
-  entry: QueuedEntry,
-  schedules: ResourceSchedule[],
-): Promise<boolean> {
-  if (entry.heldBookingId) return true;
-  if (entry.expiresAt <= transaction.clock.now()) {
-    await recordUnmetParkingRequest(transaction, entry);
-    await sendNotification(transaction, {
-      kind: 'waitlist_expired',
-      facts: formatIsoRange(entry),
-      buildingId: entry.buildingId,
-      to: [entry.userId],
-    });
-    return true;
+  const userIds = candidates.map(({ userId }) => userId);
+  const plan = await createReservationPlan(transaction, snapshot, userIds);
+  const bookingByEntryId = new Map<string, BookingRecord>();
+  for (const entry of candidates) {
+    try {
+      const request = { ...entry, id: randomUUID(), resourceId: null, title: null };
+      bookingByEntryId.set(entry.id, plan.addBooking(request));
+    } catch (error) {
+      // The entry stays if earlier ones took its spaces, or if a rule forbids the booking at present.
+      if (!(error instanceof ApiError)) throw error;
+    }
   }
-  const booking = await grantSpace(transaction, entry, schedules);
-  if (!booking) return false;
-  schedules.find(({ resource }) => resource.id === booking.resourceId)?.busyRanges.push(booking);
-  await notifyOwner(transaction, 'space_granted', booking);
-  return true;
+  await plan.saveBookings(transaction);
+  await notifyOwners(transaction, 'space_granted', [...bookingByEntryId.values()]);
+  return [...bookingByEntryId.keys()];
 }
 
 /**
@@ -106,19 +93,20 @@ export async function serveWaitlist(
   transaction: BuildingTransaction,
   buildingId: string,
 ): Promise<void> {
-  const { db } = transaction;
+  const { db, clock } = transaction;
   const entries = await listBuildingWaitlist(db, buildingId);
-  if (entries.length === 0) return;
-  const parking = await loadParkingSnapshot(db, buildingId, {
-    start: min(entries.map(({ start }) => start)),
-    end: max(entries.map(({ end }) => end)),
-  });
+  const now = clock.now();
+  const supersededEntries = entries.filter(({ heldBookingId }) => heldBookingId);
+  const unmetEntries = entries.filter(({ heldBookingId }) => !heldBookingId);
+  const expiredEntries = unmetEntries.filter(({ expiresAt }) => expiresAt <= now);
+  const waitingEntries = unmetEntries.filter(({ expiresAt }) => expiresAt > now);
 
-  const finishedEntryIds: string[] = [];
-  for (const entry of entries) {
-    const schedules = parking.listSchedules(entry.userId);
-    if (await serveEntry(transaction, entry, schedules)) finishedEntryIds.push(entry.id);
-  }
+  await recordUnmetParkingRequests(transaction, buildingId, expiredEntries);
+  await notifyOfExpiredEntries(transaction, buildingId, expiredEntries);
+  const finishedEntryIds = [
+    ...[...supersededEntries, ...expiredEntries].map(({ id }) => id),
+    ...(await grantSpaces(transaction, buildingId, waitingEntries)),
+  ];
   if (finishedEntryIds.length > 0) {
     await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));
   }
@@ -148,7 +136,8 @@ export async function joinWaitlist(
   if (expiresAt <= now) {
     throw new ApiError('in_the_past', `expiresAt ${expiresAt.toISOString()} has passed`);
   }
-  await checkParkingLimit(db, entry, rules);
+  const nearbyParking = await listNearbyParking(db, buildingId, [userId], entry, rules.timezone);
+  checkParkingLimits(entry, nearbyParking, rules);
 
   await upsertWaitlistEntry(db, entry);
   publishEvent(targetUsers([userId]), 'waitlist:changed', { buildingId });

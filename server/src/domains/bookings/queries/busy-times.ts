@@ -1,5 +1,5 @@
 import type { BuildingRules } from '@lintel/core/contract/buildings';
-import type { ResourceType } from '@lintel/core/contract/resources';
+import type { Resource, ResourceType } from '@lintel/core/contract/resources';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import type { ClosureRule } from '@lintel/core/rules/closures';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
@@ -7,12 +7,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
-import {
-  buildAfterCondition,
-  decodeCursor,
-  NIL_UUID,
-  textCursorSchema,
-} from '../../../db/pagination';
+import { selectJsonObject } from '../../../db/json-object';
+import { matchNextRows, type PageValues } from '../../../db/pagination';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { buildingRuleColumns } from '../../buildings/queries';
 import { buildings } from '../../buildings/tables';
@@ -20,31 +16,29 @@ import { selectClosureRules, type ClosureWindow } from '../../closures/queries/c
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
 
-interface AvailabilityValues extends ClosureWindow {
-  type: ResourceType;
-  minCapacity: number;
-  earliestStart: Date;
-  slotStart: Date;
-  slotEnd: Date;
-  afterName: string;
-  afterId: string;
-  rowLimit: number | null;
+/** The active resources of `type`, or else the one resource `resourceId`, active or not. */
+export interface ResourceScope {
+  buildingId: string;
+  type?: ResourceType;
+  resourceId?: string;
 }
 
-const availabilityQuery = definePreparedQuery(
-  'get_availability',
-  (db, values: Placeholders<AvailabilityValues>) => {
-    const busyRanges = db
-      .select({
-        range:
-          sql`array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[]`.as(
-            'range',
-          ),
-        overlapsSlot:
-          sql`${bookings.start} < ${values.slotEnd} and ${bookings.end} > ${values.slotStart}`.as(
-            'overlaps_slot',
-          ),
-      })
+interface BusyTimesFilter extends ResourceScope, Partial<PageValues> {
+  minCapacity?: number;
+}
+
+interface BusyTimesValues extends BusyTimesFilter, ClosureWindow {
+  earliestStart: Date;
+  slotStart?: Date;
+  slotEnd?: Date;
+}
+
+const busyTimesQuery = definePreparedQuery(
+  'list_busy_times',
+  (db, values: Placeholders<BusyTimesValues>) => {
+    const { buildingId, type, resourceId, minCapacity, slotStart, slotEnd, rowLimit } = values;
+    const ranges = db
+      .select({ start: bookings.start, end: bookings.end })
       .from(bookings)
       .where(
         and(
@@ -56,94 +50,94 @@ const availabilityQuery = definePreparedQuery(
         ),
       )
       .orderBy(bookings.start)
-      .as('busy_ranges');
+      .as('ranges');
+    const unixRange = sql`array[date_part('epoch', ${ranges.start}), date_part('epoch', ${ranges.end})]::bigint[]`;
+    const overlapsSlot = slotStart
+      ? sql`${ranges.start} < ${slotEnd} and ${ranges.end} > ${slotStart}`
+      : sql`false`;
     const schedule = db
       .select({
-        busy: sql`coalesce(array_agg(${busyRanges.range}), '{}')`.as('busy'),
-        free: sql`bool_or(${busyRanges.overlapsSlot}) is not true`.as('free'),
+        busy: sql`coalesce(array_agg(${unixRange}), '{}')`.as('busy'),
+        free: sql`bool_or(${overlapsSlot}) is not true`.as('free'),
       })
-      .from(busyRanges)
+      .from(ranges)
       .as('schedule');
 
     const sortColumns = [resources.name, resources.id];
-    const page = db
+    const rows = db
       .select({
         ...resourceColumns,
         buildingId: sql`${resources.buildingId}`.as('buildingId'),
         busy: schedule.busy,
-        free: schedule.free,
+        ...(slotStart && { free: schedule.free }),
       })
       .from(resources)
       .crossJoinLateral(schedule)
       .where(
         and(
-          eq(resources.buildingId, values.buildingId),
-          eq(resources.type, values.type),
-          eq(resources.active, true),
-          gte(resources.capacity, values.minCapacity),
-          buildAfterCondition(sortColumns, [values.afterName, values.afterId]),
+          eq(resources.buildingId, buildingId),
+          type && and(eq(resources.type, type), eq(resources.active, true)),
+          resourceId && eq(resources.id, resourceId),
+          minCapacity && gte(resources.capacity, minCapacity),
+          matchNextRows(sortColumns, 'ascending', values),
         ),
       )
-      .orderBy(...sortColumns)
-      .limit(values.rowLimit)
-      .as('page');
-    const pageJson = db
+      .orderBy(...sortColumns);
+    const page = (rowLimit ? rows.limit(rowLimit) : rows).as('page');
+    const items = db
       .select({
-        itemsJson: sql<string>`coalesce(json_agg(page), '[]')::text`.as('items_json'),
-        itemCount: sql<number>`count(*)::int`.as('item_count'),
+        ids: sql<string[]>`coalesce(json_agg(${page.id}), '[]')`.as('ids'),
+        floors: sql<string[]>`coalesce(json_agg(${page.floor}), '[]')`.as('floors'),
+        jsonLines: sql<string>`coalesce(string_agg(row_to_json(page)::text, E'\\n'), '')`.as(
+          'json_lines',
+        ),
       })
       .from(page)
-      .as('page_json');
+      .as('items');
     return db
       .select({
-        itemsJson: pageJson.itemsJson,
-        itemCount: pageJson.itemCount,
+        ids: items.ids,
+        floors: items.floors,
+        jsonLines: items.jsonLines,
         closures: selectClosureRules(db, values),
-        rules: buildingRuleColumns,
+        rules: selectJsonObject(buildingRuleColumns),
       })
       .from(buildings)
-      .crossJoin(pageJson)
-      .where(eq(buildings.id, values.buildingId));
+      .crossJoin(items)
+      .where(eq(buildings.id, buildingId));
   },
 );
 
-interface BusyTimesFilter {
-  buildingId: string;
-  type: ResourceType;
-  minCapacity?: number;
-  cursor?: string;
-  /** Without it, all resources are returned. */
-  limit?: number;
+export interface SerializedItem extends Pick<Resource, 'id' | 'floor'> {
+  /** A `ResourceBusyTimes` without closures. Given a slot, it has `free`, by its bookings alone. */
+  json: string;
 }
 
 export interface BusyTimes {
-  /** A JSON array of `ResourceAvailability`, before closures and opening hours are applied. */
-  itemsJson: string;
-  itemCount: number;
+  items: SerializedItem[];
   closures: ClosureRule[];
   rules: BuildingRules;
 }
 
-/** The one source of "which resources are free": for clients, "any free space" and the waitlist. */
+/** The one source of "which resources are free": for clients, series, "any free space" and the waitlist. */
 export async function listBusyTimes(
   db: Database,
-  { buildingId, type, minCapacity = 1, cursor, limit }: BusyTimesFilter,
+  filter: BusyTimesFilter,
   window: TimeRange,
-  slot: TimeRange = window,
+  slot?: TimeRange,
 ): Promise<BusyTimes> {
-  const [afterName, afterId] = decodeCursor(cursor, textCursorSchema) ?? ['', NIL_UUID];
-  const rows = await availabilityQuery(db, {
-    buildingId,
-    type,
-    minCapacity,
+  const rows = await busyTimesQuery(db, {
     earliestStart: subMinutes(window.start, MAX_BOOKING_MINUTES),
     windowStart: window.start,
     windowEnd: window.end,
-    slotStart: slot.start,
-    slotEnd: slot.end,
-    afterName,
-    afterId,
-    rowLimit: limit === undefined ? null : limit + 1,
+    slotStart: slot?.start,
+    slotEnd: slot?.end,
+    ...filter,
   });
-  return requireFirstRow(rows);
+  const { ids, floors, jsonLines, closures, rules } = requireFirstRow(rows);
+  const lines = jsonLines.split('\n');
+  const items = ids.map(
+    (id, index) => ({ id, floor: floors[index], json: lines[index] }) as SerializedItem,
+  );
+  return { items, closures, rules };
 }

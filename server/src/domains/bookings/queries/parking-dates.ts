@@ -1,11 +1,14 @@
-import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import type { ParkingDay } from '@lintel/core/rules/parking';
 import { getWeekStart } from '@lintel/core/rules/recurrence';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import type { TimeRange } from '@lintel/core/rules/time-ranges';
+import { daysInWeek } from 'date-fns/constants';
+import { and, between, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
   definePreparedQuery,
   hideFromPlanner,
+  matchAnyId,
   type Placeholders,
 } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
@@ -40,6 +43,55 @@ export function listOwnParkingDays(
 ): Promise<Required<ParkingDay>[]> {
   const firstDate = getWeekStart(getLocalDate(now, timezone));
   return parkingDaysQuery(db, { buildingId, userId, firstDate });
+}
+
+export interface ParkingBooking extends TimeRange, Required<ParkingDay> {
+  userId: string | null;
+}
+
+interface NearbyParkingValues {
+  buildingId: string;
+  userIds: string[];
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+const nearbyParkingQuery = definePreparedQuery(
+  'list_nearby_parking',
+  (db, values: Placeholders<NearbyParkingValues>) => {
+    const { id, userId, start, end, parkingDate } = bookings;
+    return db
+      .select({ id, userId, start, end, parkingDate: sql<LocalDate>`${parkingDate}` })
+      .from(bookings)
+      .where(
+        and(
+          matchAnyId(userId, values.userIds),
+          eq(bookings.buildingId, values.buildingId),
+          isConfirmed,
+          between(
+            parkingDate,
+            hideFromPlanner(values.firstDate, 'date'),
+            hideFromPlanner(values.lastDate, 'date'),
+          ),
+        ),
+      );
+  },
+);
+
+/** The users' confirmed parking bookings in the weeks of `window` and on the two days next to them. */
+export function listNearbyParking(
+  db: Database,
+  buildingId: string,
+  userIds: string[],
+  window: TimeRange,
+  timezone: string,
+): Promise<ParkingBooking[]> {
+  return nearbyParkingQuery(db, {
+    buildingId,
+    userIds,
+    firstDate: addLocalDays(getWeekStart(getLocalDate(window.start, timezone)), -1),
+    lastDate: addLocalDays(getWeekStart(getLocalDate(window.end, timezone)), daysInWeek),
+  });
 }
 
 export interface DatedParking extends Pick<BookingRow, 'id' | 'start' | 'end' | 'parkingDate'> {

@@ -1,12 +1,10 @@
 import type { BuildingRules } from '@lintel/core/contract/buildings';
 import type { Resource } from '@lintel/core/contract/resources';
-import { addLocalDays, formatUtcDate } from '@lintel/core/rules/building-time';
 import type { ClosureRule } from '@lintel/core/rules/closures';
-import type { ParkingDay } from '@lintel/core/rules/parking';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
-import { daysInWeek } from 'date-fns/constants';
-import { and, between, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { selectJsonObject } from '../../../db/json-object';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { buildingRuleColumns } from '../../buildings/queries';
@@ -16,51 +14,30 @@ import { closures } from '../../closures/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
-import { bookings, isConfirmed } from '../tables';
 
-/** Everything that the rules of a reservation depend on. */
-interface ReservationTarget {
+/** A resource, with the building's rules and closures that decide who can book it. */
+export interface ReservationTarget {
   resource: Resource;
   rules: BuildingRules;
-  /** Those during the reservation. It can include closures of other floors. */
+  /** At least those during the reservation. It can include closures of other resources. */
   closures: ClosureRule[];
-  /** The user's parking in and around that week. Empty unless a weekly limit applies. */
-  parkingDays: ParkingDay[];
 }
 
 interface TargetValues extends ClosureWindow {
   userId: string;
   resourceId: string;
-  firstDate: string;
-  lastDate: string;
 }
 
 const reservationTargetQuery = definePreparedQuery(
   'find_reservation_target',
   (db, values: Placeholders<TargetValues>) => {
-    const parkingDays = db
-      .select({
-        items: sql`json_agg(json_build_object('id', ${bookings.id}, 'parkingDate', ${bookings.parkingDate}))`,
-      })
-      .from(bookings)
-      .where(
-        and(
-          isNotNull(buildings.maxParkingDaysPerWeek),
-          eq(resources.type, 'parking'),
-          eq(bookings.userId, memberships.userId),
-          eq(bookings.buildingId, buildings.id),
-          isConfirmed,
-          between(bookings.parkingDate, values.firstDate, values.lastDate),
-        ),
-      );
     const canCoverResource = or(isNull(closures.resourceId), eq(closures.resourceId, resources.id));
 
     return db
       .select({
-        resource: resourceColumns,
-        rules: buildingRuleColumns,
+        resource: selectJsonObject(resourceColumns),
+        rules: selectJsonObject(buildingRuleColumns),
         closures: selectClosureRules(db, values, canCoverResource),
-        parkingDays: sql<ParkingDay[]>`coalesce(${parkingDays}, '[]')`,
       })
       .from(resources)
       .innerJoin(buildings, eq(buildings.id, resources.buildingId))
@@ -88,16 +65,12 @@ export async function findReservationTarget(
     end,
   }: MembershipKey & TimeRange & { resourceId: string },
 ): Promise<ReservationTarget | undefined> {
-  // The local date is at most one day from this, so seven days each way cover its week.
-  const utcDate = formatUtcDate(start);
   const [row] = await reservationTargetQuery(db, {
     buildingId,
     userId,
     resourceId,
     windowStart: start,
     windowEnd: end,
-    firstDate: addLocalDays(utcDate, -daysInWeek),
-    lastDate: addLocalDays(utcDate, daysInWeek),
   });
   return row;
 }

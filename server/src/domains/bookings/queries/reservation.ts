@@ -1,10 +1,7 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
-import { addLocalDays, type LocalDate } from '@lintel/core/rules/building-time';
-import { getWeekStart } from '@lintel/core/rules/recurrence';
-import { daysInWeek } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, between, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
@@ -25,41 +22,69 @@ export async function isActiveMember(
   return row?.status === 'active';
 }
 
+export type NewBookingRow = Pick<
+  BookingRow,
+  | 'id'
+  | 'buildingId'
+  | 'resourceId'
+  | 'userId'
+  | 'start'
+  | 'end'
+  | 'title'
+  | 'parkingDate'
+  | 'seriesId'
+  | 'occurrenceDate'
+  | 'remindAt'
+  | 'createdAt'
+>;
+
 const insertBookingQuery = definePreparedQuery(
   'insert_booking',
-  (db, values: Placeholders<typeof bookings.$inferInsert>) =>
+  (db, row: Placeholders<NewBookingRow>) =>
     db
       .insert(bookings)
-      .values({
-        id: values.id,
-        buildingId: values.buildingId,
-        resourceId: values.resourceId,
-        userId: values.userId,
-        start: values.start,
-        end: values.end,
-        title: values.title,
-        parkingDate: values.parkingDate,
-        seriesId: values.seriesId,
-        occurrenceDate: values.occurrenceDate,
-        // Wrapped in SQL to bypass the column's encoder, which throws on a null placeholder value.
-        remindAt: sql`${values.remindAt}`,
-        createdAt: values.createdAt,
-      })
+      // Wrapped in SQL to bypass the column's encoder, which throws on a null placeholder value.
+      .values({ ...row, remindAt: sql`${row.remindAt}` })
       // Unlike a plain INSERT, this cannot deadlock with another on an exclusion constraint.
       .onConflictDoNothing(),
 );
 
 /** Returns false if a constraint rejects the row: an overlap, the parking limit or a used id. */
-export async function insertBooking(
-  db: Database,
-  row: typeof bookings.$inferInsert,
-): Promise<boolean> {
+export async function insertBooking(db: Database, row: NewBookingRow): Promise<boolean> {
   const { rowCount } = await insertBookingQuery(db, row);
   return rowCount === 1;
 }
 
+const insertBookingsQuery = definePreparedQuery(
+  'insert_bookings',
+  (db, { rowsJson }: Placeholders<{ rowsJson: string }>) => {
+    const columns = Object.entries(getTableColumns(bookings)).map(
+      ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+    );
+    return db
+      .insert(bookings)
+      .select(sql`select * from json_to_recordset(${rowsJson}) as ${columns}`)
+      .onConflictDoNothing({ target: bookings.id });
+  },
+);
+
+/** For rows that were checked under the exclusive lock. Returns false if one has a used id. */
+export async function insertBookings(db: Database, rows: NewBookingRow[]): Promise<boolean> {
+  const rowsJson = JSON.stringify(
+    rows.map((row) => ({ status: 'confirmed', revision: 0, ...row })),
+  );
+  const { rowCount } = await insertBookingsQuery(db, { rowsJson });
+  return rowCount === rows.length;
+}
+
+const bookingIdQuery = definePreparedQuery(
+  'find_booking_id',
+  (db, { bookingId }: Placeholders<{ bookingId: string }>) =>
+    db.select({ id: bookings.id }).from(bookings).where(eq(bookings.id, bookingId)),
+);
+
 export async function isBookingIdUsed(db: Database, bookingId: string): Promise<boolean> {
-  return (await db.$count(bookings, eq(bookings.id, bookingId))) > 0;
+  return (await bookingIdQuery(db, { bookingId })).length > 0;
 }
 
 const overlappingBookingQuery = definePreparedQuery(
@@ -93,42 +118,6 @@ export async function hasOverlappingBooking(
   const earliestStart = subMinutes(start, MAX_BOOKING_MINUTES);
   const values = { id, resourceId, start, end, earliestStart };
   return (await overlappingBookingQuery(db, values)).length > 0;
-}
-
-const parkingBetweenDatesQuery = definePreparedQuery(
-  'list_parking_between_dates',
-  (db, values: Placeholders<MembershipKey & { firstDate: LocalDate; lastDate: LocalDate }>) =>
-    db
-      .select({
-        id: bookings.id,
-        start: bookings.start,
-        end: bookings.end,
-        parkingDate: sql<LocalDate>`${bookings.parkingDate}`,
-      })
-      .from(bookings)
-      .where(
-        and(
-          eq(bookings.userId, values.userId),
-          eq(bookings.buildingId, values.buildingId),
-          isConfirmed,
-          between(bookings.parkingDate, values.firstDate, values.lastDate),
-        ),
-      ),
-);
-
-/** The user's confirmed parking bookings in the week of `date` and on the two days next to it. */
-export function listParkingAroundWeek(
-  db: Database,
-  { buildingId, userId }: MembershipKey,
-  date: LocalDate,
-): Promise<(Pick<BookingRow, 'id' | 'start' | 'end'> & { parkingDate: LocalDate })[]> {
-  const weekStart = getWeekStart(date);
-  return parkingBetweenDatesQuery(db, {
-    buildingId,
-    userId,
-    firstDate: addLocalDays(weekStart, -1),
-    lastDate: addLocalDays(weekStart, daysInWeek),
-  });
 }
 
 export interface UpdatedBooking extends Pick<BookingRow, 'id' | 'userId' | 'start' | 'end'> {

@@ -1,14 +1,16 @@
 import type { HandlerResult } from '@lintel/core/contract/api';
 import { MAX_PREVIEWED_BOOKINGS, type AffectedBooking } from '@lintel/core/contract/closures';
 import { ApiError } from '@lintel/core/contract/errors';
-import type { FactsOf } from '@lintel/core/notifications/registry';
 import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { CLOSURE_REASON_TEXTS } from '@lintel/core/rules/closures';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction, Database, ServerContext } from '../../../context';
 import { cancelBookingsAsManager } from '../../bookings/operations/cancel-as-manager';
 import type { MembershipKey } from '../../members/queries';
-import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
+import {
+  sendNotificationBatch,
+  type BatchItem,
+} from '../../notifications/operations/send-notification-batch';
 import {
   listAffectedBookings,
   listCoveredResourceIds,
@@ -63,17 +65,15 @@ export async function notifyOfKeptBookings(
   keptBookings: AffectedBooking[],
 ): Promise<void> {
   const reasonText = CLOSURE_REASON_TEXTS[closure.reason];
-  const factsByUserId = new Map<string, FactsOf<'booked_resource_closed'>[]>();
+  const itemByUserId = new Map<string | null, BatchItem<'booked_resource_closed'>>();
   for (const booking of keptBookings) {
     const { id: bookingId, userId, resourceName } = booking;
-    if (!userId || factsByUserId.has(userId)) continue;
-    factsByUserId.set(userId, [
-      { bookingId, resourceName, reasonText, ...formatIsoRange(booking) },
-    ]);
+    const facts = { bookingId, resourceName, reasonText, ...formatIsoRange(booking) };
+    if (!itemByUserId.has(userId)) itemByUserId.set(userId, { userId, facts });
   }
   await sendNotificationBatch(transaction, {
     kind: 'booked_resource_closed',
-    factsByUserId,
+    items: [...itemByUserId.values()],
     buildingId,
     actorId,
   });

@@ -1,7 +1,12 @@
 import type { helpNotificationKinds } from '@lintel/core/notifications/kinds/help';
+import type { FactsOf } from '@lintel/core/notifications/registry';
 import type { Transaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
+import type { MembershipKey } from '../../members/queries';
 import { sendNotification } from '../../notifications/operations/send-notification';
+import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
+import { listAssignees } from '../queries/assignees';
+import { listUnresolvedHelpRequests } from '../queries/requests';
 import type { HelpRequestRow } from '../tables';
 
 export type RequestReference = Pick<HelpRequestRow, 'id' | 'buildingId' | 'userId' | 'createdAt'>;
@@ -22,11 +27,33 @@ export function publishHelpChange(
   publishEvent(requester, 'help-requests:changed', { buildingId });
 }
 
+function getHelpFacts({ id, createdAt }: RequestReference): FactsOf<HelpNotification['kind']> {
+  return { requestId: id, start: createdAt.toISOString() };
+}
+
 export function sendHelpNotification(
   transaction: Transaction,
-  { id, buildingId, createdAt }: RequestReference,
+  request: RequestReference,
   notification: HelpNotification,
 ): Promise<void> {
-  const facts = { requestId: id, start: createdAt.toISOString() };
-  return sendNotification(transaction, { ...notification, buildingId, facts });
+  const { buildingId } = request;
+  return sendNotification(transaction, {
+    ...notification,
+    buildingId,
+    facts: getHelpFacts(request),
+  });
+}
+
+/** Tells every manager of each unresolved request of a member who has asked for deletion. */
+export async function notifyOfDeletedRequester(
+  transaction: Transaction,
+  requester: MembershipKey,
+): Promise<void> {
+  const { buildingId } = requester;
+  const requests = await listUnresolvedHelpRequests(transaction.db, requester);
+  const managers = await listAssignees(transaction.db, buildingId);
+  const items = managers.flatMap(({ userId }) =>
+    requests.map((request) => ({ userId, facts: getHelpFacts(request) })),
+  );
+  await sendNotificationBatch(transaction, { kind: 'help_requester_deleted', buildingId, items });
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { getMediaId, type MediaFile } from '@lintel/core/contract/media';
-import { and, eq, isNull, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
 import type { AttachmentType } from '../attachment-type';
 import { serializeMedia } from '../queries';
@@ -36,27 +36,28 @@ export async function setAttachments(
     eq(mediaFiles.purpose, type.purpose),
   );
 
-  const files: MediaFile[] = [];
-  for (const [sortIndex, mediaId] of mediaIds.entries()) {
-    const [row] = await transaction.db
-      .update(mediaFiles)
-      .set({ attachmentType: type.name, recordId, buildingId, sortIndex })
-      .where(
-        and(
-          eq(mediaFiles.id, mediaId),
-          eq(mediaFiles.status, 'stored'),
-          or(isAttached, isUnusedUpload),
-        ),
-      )
-      .returning();
+  const sortIndex = sql`array_position(${sql.param(mediaIds)}::uuid[], ${mediaFiles.id}) - 1`;
+  const rows = await transaction.db
+    .update(mediaFiles)
+    .set({ attachmentType: type.name, recordId, buildingId, sortIndex })
+    .where(
+      and(
+        inArray(mediaFiles.id, mediaIds),
+        eq(mediaFiles.status, 'stored'),
+        or(isAttached, isUnusedUpload),
+      ),
+    )
+    .returning();
+  const files = mediaIds.map((mediaId) => {
+    const row = rows.find(({ id }) => id === mediaId);
     if (!row) {
       throw new ApiError(
         'media_unavailable',
         `Media ${mediaId} is not an unused upload of the caller with purpose ${type.purpose}`,
       );
     }
-    files.push(serializeMedia(row));
-  }
+    return serializeMedia(row);
+  });
   await discardMedia(transaction, sql`${isAttached} and ${notInArray(mediaFiles.id, mediaIds)}`);
   return files;
 }

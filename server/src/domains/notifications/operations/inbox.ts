@@ -56,7 +56,11 @@ function matchMember({ buildingId, userId }: MembershipKey): SQL[] {
 
 /** Deletes from every inbox the notification that was sent with this `id`. */
 export function retractNotification(transaction: Transaction, id: string): Promise<void> {
-  return deleteNotifications(transaction, [eq(notifications.id, id)]);
+  return retractNotifications(transaction, [id]);
+}
+
+export function retractNotifications(transaction: Transaction, ids: string[]): Promise<void> {
+  return deleteNotifications(transaction, [inArray(notifications.id, ids)]);
 }
 
 export function deleteMemberNotifications(

@@ -10,17 +10,26 @@ import { insertNotifications } from '../queries/inbox';
 import { listRecipients, type RecipientFilter } from '../queries/recipients';
 import { mailNotificationJob, publishNotification } from './send-notification';
 
+export interface BatchItem<Name extends NotificationKindName> {
+  /** Null if the user has been erased. */
+  userId: string | null;
+  facts: FactsOf<Name>;
+}
+
 interface NotificationBatch<Name extends NotificationKindName> extends Omit<RecipientFilter, 'to'> {
   kind: Name;
-  /** A user gets one notification for each element of their list. */
-  factsByUserId: Map<string, FactsOf<Name>[]>;
+  items: BatchItem<Name>[];
 }
 
 /** Like `sendNotification`, for facts that differ by user. It runs at most three statements. */
 export async function sendNotificationBatch<Name extends NotificationKindName>(
   transaction: Transaction,
-  { kind, factsByUserId, ...filter }: NotificationBatch<Name>,
+  { kind, items, ...filter }: NotificationBatch<Name>,
 ): Promise<void> {
+  const factsByUserId = new Map<string, FactsOf<Name>[]>();
+  for (const { userId, facts } of items) {
+    if (userId) factsByUserId.set(userId, [...(factsByUserId.get(userId) ?? []), facts]);
+  }
   if (factsByUserId.size === 0) return;
   const { db, clock } = transaction;
   const recipients = await listRecipients(db, notificationKinds[kind].category, {

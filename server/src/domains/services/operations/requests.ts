@@ -11,7 +11,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import { lockActiveUser } from '../../accounts/queries';
-import { retractNotification } from '../../notifications/operations/inbox';
+import { retractNotification, retractNotifications } from '../../notifications/operations/inbox';
 import { sendNotification } from '../../notifications/operations/send-notification';
 import { getServiceRequest, isOpenRequest } from '../queries/requests';
 import { getService } from '../queries/services';
@@ -144,8 +144,7 @@ export async function cancelUserServiceRequests(
     .set({ status: 'cancelled' })
     .where(and(eq(serviceRequests.userId, userId), isOpenRequest))
     .returning();
-  for (const row of rows) {
-    await retractNotification(transaction, row.notificationId);
-    publishRequestChange(transaction, row);
-  }
+  const notificationIds = rows.map((row) => row.notificationId);
+  await retractNotifications(transaction, notificationIds);
+  for (const row of rows) publishRequestChange(transaction, row);
 }
