@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@lintel/app/src/adapters/sentry';
 import { registerRootComponent } from 'expo';
 import { beforeEach, expect, test, vi } from 'vitest';
 
@@ -9,6 +10,9 @@ vi.mock('@lintel/app/src/adapters/browser/ports', () => ({}));
 vi.mock('@lintel/app/src/adapters/phone/ports', () => ({
   createPhonePorts: (apiUrl: string) => ({ apiUrl }),
 }));
+
+const initializeSentry = vi.hoisted(() => vi.fn());
+vi.mock('@sentry/react-native', () => ({ init: initializeSentry }));
 
 beforeEach(() => {
   vi.resetModules();
@@ -41,4 +45,22 @@ test('the web app refuses a page that was served over http', async () => {
   await expect(import('@lintel/app/index.web')).rejects.toThrow(
     'The page origin must be an https:// URL',
   );
+});
+
+test('a crash report holds the exception and no product data', async () => {
+  createErrorReporter('https://key@sentry.example.test/1');
+  await vi.dynamicImportSettled();
+  const { beforeSend } = initializeSentry.mock.lastCall![0];
+  const exception = { values: [{ type: 'TypeError' }] };
+  const target = 'button[aria-label="Ravi Menon · See you at two"]';
+
+  const report = beforeSend({
+    exception,
+    request: { url: 'https://lintel.example.test/app/join/ABCD2345' },
+    user: { email: 'mira@example.test' },
+    breadcrumbs: [{ message: target }],
+    extra: { arguments: [{ type: 'click', target }] },
+  });
+
+  expect(report).toEqual({ exception });
 });

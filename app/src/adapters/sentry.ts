@@ -15,6 +15,8 @@ export function createErrorReporter(dsn: string | undefined): (error: unknown) =
         user: undefined,
         breadcrumbs: undefined,
         transaction: undefined,
+        // Holds the arguments of a listener that threw, such as an event with its target's label.
+        extra: undefined,
       }),
     });
     return sentry;
