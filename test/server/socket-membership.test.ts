@@ -4,6 +4,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createBuilding } from '../support/factories';
 import { setUpServer } from '../support/set-up-server';
 import { connectSocket } from '../support/socket-client';
+import { insertTestUser } from '../support/stored-users';
 
 const server = setUpServer();
 
@@ -21,6 +22,20 @@ test("the app's handshake carries the bearer header", async () => {
   const [request] = await once(server.http.server, 'upgrade');
 
   expect(request.headers.authorization).toBe('Bearer token');
+});
+
+test("the app's socket connects with the next token after a rejection", async () => {
+  const tokens = ['expired', (await insertTestUser(server)).tokens.accessToken];
+  const onConnect = vi.fn();
+
+  const connection = createSocketTransport(server.url).open(async () => tokens.shift(), {
+    onConnect,
+    onDisconnect: () => connection.connect(),
+    onEvent: vi.fn(),
+  });
+  onTestFinished(connection.close);
+
+  await expect.poll(() => onConnect).toHaveBeenCalledOnce();
 });
 
 test('tells an applicant of their approval', async () => {
