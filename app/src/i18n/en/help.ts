@@ -29,8 +29,7 @@ export const help = {
   },
   mine: {
     subtitle: 'Sent by you',
-    add: 'New',
-    addLabel: 'New help request',
+    add: 'New help request',
     none: {
       title: 'No help requests yet',
       message: 'Something broken, dirty or not working? Tell the managers, and follow it here.',
@@ -38,6 +37,7 @@ export const help = {
   },
   detail: {
     title: 'Help request',
+    problem: 'Problem',
     progress: 'Progress',
     reopened: 'Reopened',
     nobody: 'Nobody',

@@ -23,7 +23,6 @@ export function HelpRequestScreen({ route }: ScreenProps<'HelpRequest'>): ReactN
 
   return (
     <Screen
-      isNarrow
       title={t('help.detail.title')}
       subtitle={data && t(`help.categories.${data.category}`)}
       parent={building.role === 'manager' && !listedRequest ? 'HelpQueue' : 'HelpRequests'}
@@ -40,7 +39,7 @@ export function HelpRequestScreen({ route }: ScreenProps<'HelpRequest'>): ReactN
         </EmptyState>
       ) : (
         <QueryContent query={{ ...query, data }}>
-          {(request) => <HelpRequestDetail key={request.id} request={request} />}
+          {(request) => <HelpRequestDetail key={request.id} request={request} isFullWidth />}
         </QueryContent>
       )}
     </Screen>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HELP_ICON } from '../../components/help/help-summary';
-import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { HelpQueueRow } from '../../components/help/HelpQueueRow';
+import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { QueuedHelpRequestCard } from '../../components/help/QueuedHelpRequestCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { PhotoTiles } from '../../components/media/PhotoTiles';
@@ -12,6 +12,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { useMyHelpRequests, useQueuedHelpRequests } from '../../services/help';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
 
 function openForm(): void {
   navigateTo('NewHelpRequest');
@@ -21,24 +22,16 @@ export function HelpRequestsScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useMyHelpRequests(building.id);
+  const columnCount = useCardColumnCount();
   const queuedRequests = useQueuedHelpRequests(building.id, query.data);
 
   return (
     <ListScreen
-      isNarrow
       title={t('help.title')}
       subtitle={t('help.mine.subtitle')}
       parent="More"
       offlineMessage={t('help.offline')}
-      actions={
-        <Button
-          isSmall
-          icon="add"
-          label={t('help.mine.add')}
-          accessibilityLabel={t('help.mine.addLabel')}
-          onPress={openForm}
-        />
-      }
+      mainAction={{ label: t('help.mine.add'), icon: 'add', onPress: openForm }}
       controls={
         building.role === 'manager' && (
           <RowGroup>
@@ -49,6 +42,7 @@ export function HelpRequestsScreen(): ReactNode {
       query={query}
       items={[...queuedRequests, ...(query.data ?? [])]}
       getKey={(item) => item.id}
+      cardColumnCount={columnCount}
       renderCard={(item) =>
         'payload' in item ? (
           <QueuedHelpRequestCard

@@ -12,6 +12,7 @@ import {
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
+import { Toolbar } from '../../components/ui/Toolbar';
 import { HeatMap } from '../../components/usage/HeatMap';
 import { LeastUsedResources, ResourceShares } from '../../components/usage/ResourceShares';
 import { UnmetParkingChart } from '../../components/usage/UnmetParkingChart';
@@ -80,10 +81,12 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactN
         {(usage) => (
           <>
             <UsageFigures usage={usage} />
-            <ResourceTypeSwitch
-              value={type}
-              onChange={(nextType) => navigation.setParams({ type: nextType })}
-            />
+            <Toolbar>
+              <ResourceTypeSwitch
+                value={type}
+                onChange={(nextType) => navigation.setParams({ type: nextType })}
+              />
+            </Toolbar>
             {renderCharts(usage)}
           </>
         )}
