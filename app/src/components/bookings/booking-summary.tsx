@@ -5,7 +5,7 @@ import { formatRecurrence } from '../../utils/recurrence-text';
 import { formatFloor } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
 import { ResourceIcon } from '../resources/ResourceIcon';
-import { Icon } from '../ui/Icon';
+import { Chevron } from '../ui/Icon';
 import type { ItemSummaryProps } from '../ui/ItemSummary';
 import { BookingStatusPill } from './BookingStatusPill';
 
@@ -20,11 +20,6 @@ export function createBookingSummary(booking: Booking, timeZone: string): ItemSu
       formatFloor(resource),
       series && formatRecurrence(series),
     ),
-    trailing: (
-      <BookingStatusPill
-        booking={booking}
-        fallback={<Icon name="chevron-forward" color="secondary" />}
-      />
-    ),
+    trailing: <BookingStatusPill booking={booking} fallback={<Chevron />} />,
   };
 }

@@ -4,7 +4,7 @@ import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
-import { TableHeader, TableRow, type TableColumn } from '../ui/Table';
+import { TableHeader, TableRow, type RowAction, type TableColumn } from '../ui/Table';
 import { TransitionSafeList } from '../ui/TransitionSafeList';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryContent';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -15,7 +15,7 @@ export interface ListColumn<Item> extends TableColumn {
   renderCell(item: Item): ReactNode;
 }
 
-interface ListScreenProps<Item> extends ScreenHeaderProps {
+export interface ListScreenProps<Item> extends ScreenHeaderProps {
   query: QueryState & {
     hasNextPage?: boolean;
     isFetchingNextPage?: boolean;
@@ -30,6 +30,8 @@ interface ListScreenProps<Item> extends ScreenHeaderProps {
   cardType?: string;
   /** On wide screens, a table with these columns replaces the cards. */
   tableColumns?: ListColumn<Item>[];
+  /** Makes the rows of the table pressable. */
+  getRowAction?(item: Item): RowAction;
   /** Filters and summaries between the header and the items. */
   controls?: ReactNode;
   emptyState: ReactElement;
@@ -45,6 +47,7 @@ export function ListScreen<Item>({
   cardColumnCount = 1,
   cardType,
   tableColumns,
+  getRowAction,
   controls,
   emptyState,
   isNarrow,
@@ -52,14 +55,19 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   const screenStyles = useScreenStyles(isNarrow);
   const refreshControl = useRefreshControl();
-  const columns = useLayout().isCompact ? undefined : tableColumns;
+  const { isCompact, cardGap } = useLayout();
+  const columns = isCompact ? undefined : tableColumns;
   const columnCount = columns ? 1 : cardColumnCount;
   const placeholder = query.data === undefined ? <QueryPlaceholder query={query} /> : emptyState;
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if (columns) {
       return (
-        <TableRow columns={columns} isLast={index === items.length - 1}>
+        <TableRow
+          columns={columns}
+          action={getRowAction?.(item)}
+          isLast={index === items.length - 1}
+        >
           {columns.map((column, columnIndex) => (
             <View key={columnIndex}>{column.renderCell(item)}</View>
           ))}
@@ -68,10 +76,12 @@ export function ListScreen<Item>({
     }
     // Each gap is split between its two cells so that all cards have the same width.
     const columnIndex = index % columnCount;
-    const paddingLeft = (spacing.sm * columnIndex) / columnCount;
-    const paddingRight = (spacing.sm * (columnCount - 1 - columnIndex)) / columnCount;
+    const paddingLeft = (cardGap * columnIndex) / columnCount;
+    const paddingRight = (cardGap * (columnCount - 1 - columnIndex)) / columnCount;
     return (
-      <View style={[styles.cell, { paddingLeft, paddingRight }]}>{renderCard(item, index)}</View>
+      <View style={[styles.cell, { paddingLeft, paddingRight, paddingBottom: cardGap }]}>
+        {renderCard(item, index)}
+      </View>
     );
   }
 
@@ -94,7 +104,9 @@ export function ListScreen<Item>({
             <ScreenHeader {...header} />
             <StaleDataBanner query={query} />
             {controls}
-            {columns && items.length > 0 && <TableHeader columns={columns} />}
+            {columns && items.length > 0 && (
+              <TableHeader columns={columns} hasRowActions={getRowAction !== undefined} />
+            )}
           </Column>
         }
         ListEmptyComponent={items.length === 0 ? placeholder : null}
@@ -106,5 +118,5 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  cell: { flexGrow: 1, paddingBottom: spacing.sm },
+  cell: { flexGrow: 1 },
 });

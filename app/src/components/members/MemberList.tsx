@@ -9,6 +9,7 @@ import { formatDate } from '../../utils/format-time';
 import type { HeaderAction } from '../layout/HeaderActions';
 import { ListScreen, type ListColumn } from '../layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../ui/EmptyState';
+import type { RowAction } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { MemberPills } from './MemberSummary';
 
@@ -23,7 +24,8 @@ interface MemberListProps {
   controls: ReactNode;
   renderCard(member: Member): ReactNode;
   renderNameCell(member: Member): ReactNode;
-  renderActionCell(member: Member): ReactNode;
+  renderReviewCell(member: Member): ReactNode;
+  onOpen(member: Member): void;
 }
 
 /** The list and table layout that active and pending members share. */
@@ -32,13 +34,15 @@ export function MemberList({
   query,
   isSearching,
   renderNameCell,
-  renderActionCell,
+  renderReviewCell,
+  onOpen,
   ...listProps
 }: MemberListProps): ReactNode {
   const { t } = useTranslation();
   const { name, timezone } = useBuilding();
   const { contentWidth } = useLayout();
-  const isTableTooWide = status === 'pending' && contentWidth < PENDING_TABLE_MIN_WIDTH;
+  const isPending = status === 'pending';
+  const isTableTooWide = isPending && contentWidth < PENDING_TABLE_MIN_WIDTH;
 
   const tableColumns: ListColumn<Member>[] = [
     { title: t('accounts.name'), weight: 6, renderCell: renderNameCell },
@@ -49,15 +53,22 @@ export function MemberList({
     },
     {
       title: t(`members.columns.${status}.date`),
-      weight: 2,
+      weight: 3,
       renderCell: ({ joinedAt }) => (
         <Text color="secondary">
           {formatDate(getLocalDate(new Date(joinedAt), timezone), 'dateWithYear')}
         </Text>
       ),
     },
-    { title: '', weight: 4, alignsEnd: true, renderCell: renderActionCell },
+    ...(isPending ? [{ title: '', weight: 4, alignsEnd: true, renderCell: renderReviewCell }] : []),
   ];
+
+  function getRowAction(member: Member): RowAction {
+    return {
+      label: t('common.editItem', { name: member.displayName }),
+      onPress: () => onOpen(member),
+    };
+  }
 
   return (
     <ListScreen
@@ -68,6 +79,7 @@ export function MemberList({
       items={query.data?.filter((member) => member.status === status)}
       getKey={(member) => member.userId}
       tableColumns={isTableTooWide ? undefined : tableColumns}
+      getRowAction={isPending ? undefined : getRowAction}
       emptyState={
         isSearching ? (
           <NoSearchResults />

@@ -19,6 +19,7 @@ export function MemberSummary({
       leading={<UserAvatar user={member} />}
       title={member.displayName || t('members.unnamed')}
       detail={member.email}
+      showsFullDetail={member.status === 'pending'}
       trailing={trailing}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
@@ -20,7 +20,7 @@ export function ReviewButtons({
 }: ReviewButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.buttons}>
       <Button
         variant="dangerOutline"
         isSmall
@@ -39,3 +39,5 @@ export function ReviewButtons({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginLeft: 'auto' } });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CardHeaderButton } from '../ui/CardHeaderButton';
-import { Icon } from '../ui/Icon';
+import { Chevron } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -28,7 +28,7 @@ export function ServiceCard({ service, onOpen, onRequest }: ServiceCardProps): R
         leading={<ServiceIcon kind={service.kind} />}
         title={name}
         detail={service.hours}
-        trailing={<Icon name="chevron-forward" color="secondary" />}
+        trailing={<Chevron />}
         onPress={onOpen}
       />
       {description !== '' && (

@@ -17,3 +17,8 @@ export function Icon({ name, color = 'text', size = sizes.icon }: IconProps): Re
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
+
+/** Marks a card or row that opens something. */
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-forward" color="secondary" />;
+}

@@ -12,6 +12,8 @@ const MAX_LINE_COUNT = 2;
 export interface ItemSummaryProps {
   title: string;
   detail?: string;
+  /** For a detail on which a decision depends, which is never truncated. */
+  showsFullDetail?: boolean;
   titleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -21,6 +23,7 @@ export interface ItemSummaryProps {
 export function ItemSummary({
   title,
   detail,
+  showsFullDetail,
   titleColor,
   leading,
   trailing,
@@ -37,7 +40,7 @@ export function ItemSummary({
             {title}
           </Text>
           {Boolean(detail) && (
-            <Text variant="detail" numberOfLines={detailLineCount}>
+            <Text variant="detail" numberOfLines={showsFullDetail ? undefined : detailLineCount}>
               {detail}
             </Text>
           )}

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { spacing } from '../../theme/metrics';
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { ItemSummary, type ItemSummaryProps } from './ItemSummary';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const CHEVRON = <Icon name="chevron-forward" color="secondary" />;
+const CHEVRON = <Chevron />;
 
 /** A card of `GroupRow`s that are separated by hairlines. */
 export function RowGroup({ children }: PropsWithChildren): ReactNode {

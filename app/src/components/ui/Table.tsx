@@ -1,7 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 // The parts of a table on a wide screen. Rows are separate so that a list can virtualize them.
@@ -25,7 +26,19 @@ function TableCells({
   ));
 }
 
-export function TableHeader({ columns }: { columns: TableColumn[] }): ReactNode {
+/** What pressing a row does. `label` names its chevron for screen readers. */
+export interface RowAction {
+  label: string;
+  onPress(): void;
+}
+
+export function TableHeader({
+  columns,
+  hasRowActions,
+}: {
+  columns: TableColumn[];
+  hasRowActions: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
@@ -36,21 +49,34 @@ export function TableHeader({ columns }: { columns: TableColumn[] }): ReactNode 
           </Text>
         ))}
       </TableCells>
+      {hasRowActions && <View style={styles.chevronSpace} />}
     </View>
   );
 }
 
+interface TableRowProps extends PropsWithChildren {
+  columns: TableColumn[];
+  isLast: boolean;
+  action?: RowAction;
+}
+
 /** Takes one child per column. */
-export function TableRow({
-  columns,
-  isLast,
-  children,
-}: PropsWithChildren<{ columns: TableColumn[]; isLast: boolean }>): ReactNode {
+export function TableRow({ columns, isLast, action, children }: TableRowProps): ReactNode {
   const styles = useStyles();
+  const rowStyle = [styles.row, isLast && styles.lastRow];
+  const cells = <TableCells columns={columns}>{children}</TableCells>;
+  if (!action) return <View style={rowStyle}>{cells}</View>;
   return (
-    <View style={[styles.row, isLast && styles.lastRow]}>
-      <TableCells columns={columns}>{children}</TableCells>
-    </View>
+    // As a button, the row would hide its cells from screen readers. They use the chevron.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => action.onPress()}
+      style={({ hovered, pressed }) => [rowStyle, (hovered || pressed) && styles.activeRow]}
+    >
+      {cells}
+      <IconButton isPlain icon="chevron-forward" {...action} />
+    </Pressable>
   );
 }
 
@@ -69,5 +95,7 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   header: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  activeRow: { backgroundColor: colors.inset },
+  chevronSpace: { width: sizes.touchTarget },
   endCell: { alignItems: 'flex-end' },
 }));

@@ -9,7 +9,6 @@ export const closures = {
   wholeBuilding: 'Whole building',
   state: { running: 'Now', upcoming: 'Planned' },
   columns: { what: 'What', when: 'When', why: 'Why', state: 'Status' },
-  open: 'Details',
   openItem: 'Details of {{name}}',
   empty: {
     title: 'Nothing is closed',

@@ -16,7 +16,9 @@ export const services = {
   infoHint: 'One item on each line.',
   moreLines: 'Show {{count}} more',
   acceptsRequests: 'Accepts requests',
-  inactive: 'Deactivated',
+  requests: 'Requests',
+  requestsOn: 'Accepted',
+  requestsOff: 'Not accepted',
   none: {
     title: 'No services yet',
     manager: 'Add the canteen, the concierge or anything else that the building offers.',

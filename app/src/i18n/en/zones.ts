@@ -1,10 +1,8 @@
 export const zones = {
   title: 'Zones',
-  subtitle: 'The areas that people rate',
   name: 'Name',
   nameExample: 'North open space',
   floor: 'Floor',
-  inactive: 'Deactivated',
   add: 'Add a zone',
   edit: 'Edit zone',
   added: '{{name}} was added',

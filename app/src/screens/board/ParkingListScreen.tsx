@@ -9,7 +9,7 @@ import { ListScreen, type ListColumn } from '../../components/layout/ListScreen'
 import { ResourceIcon } from '../../components/resources/ResourceIcon';
 import { Card } from '../../components/ui/Card';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
+import { Chevron } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
@@ -75,19 +75,6 @@ export function ParkingListScreen(): ReactNode {
       weight: 2,
       renderCell: (entry) => <Text>{formatRangeOnDay(entry, day, timezone)}</Text>,
     },
-    {
-      title: '',
-      weight: 1,
-      alignsEnd: true,
-      renderCell: (entry) => (
-        <IconButton
-          icon="chevron-forward"
-          isPlain
-          label={t('board.parkingList.open', { space: entry.resource.name, name: entry.driver })}
-          onPress={() => setOpenEntry(entry)}
-        />
-      ),
-    },
   ];
 
   return (
@@ -117,10 +104,15 @@ export function ParkingListScreen(): ReactNode {
               leading={<ResourceIcon type="parking" />}
               title={joinDetails(entry.resource.name, entry.plate)}
               detail={joinDetails(formatRangeOnDay(entry, day, timezone), entry.driver)}
+              trailing={<Chevron />}
             />
           </Card>
         )}
         tableColumns={columns}
+        getRowAction={(entry) => ({
+          label: t('board.parkingList.open', { space: entry.resource.name, name: entry.driver }),
+          onPress: () => setOpenEntry(entry),
+        })}
         emptyState={
           entries?.length ? (
             <NoSearchResults />

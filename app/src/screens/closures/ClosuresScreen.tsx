@@ -1,13 +1,12 @@
 import type { Closure } from '@lintel/core/contract/closures';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdminListScreen } from '../../components/admin/AdminListScreen';
 import { TimeZoneNote } from '../../components/buildings/TimeZoneNote';
 import { ClosureFormSheet } from '../../components/closures/ClosureFormSheet';
 import { ClosureIcon } from '../../components/closures/ClosureIcon';
 import { ClosureSheet } from '../../components/closures/ClosureSheet';
-import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import type { ListColumn } from '../../components/layout/ListScreen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { Pill } from '../../components/ui/Pill';
@@ -75,36 +74,22 @@ export function ClosuresScreen(): ReactNode {
         </Row>
       ),
     },
-    {
-      title: '',
-      weight: 2.2,
-      alignsEnd: true,
-      renderCell: (closure) => (
-        <Button
-          variant="outline"
-          isSmall
-          label={t('closures.open')}
-          accessibilityLabel={t('closures.openItem', { name: formatClosureScope(closure) })}
-          onPress={() => setOpenClosureId(closure.id)}
-        />
-      ),
-    },
   ];
 
   return (
     <>
-      <ListScreen
+      <AdminListScreen
         title={t('closures.title')}
-        subtitle={building.name}
-        parent="Admin"
-        mainAction={{ label: t('closures.add'), icon: 'add', onPress: () => setIsAdding(true) }}
+        addLabel={t('closures.add')}
+        onAdd={() => setIsAdding(true)}
         controls={<TimeZoneNote instants={closures.map(({ start }) => new Date(start))} />}
         query={query}
         items={closures}
-        getKey={({ id }) => id}
+        getOpenLabel={(closure) => t('closures.openItem', { name: formatClosureScope(closure) })}
+        onOpen={({ id }) => setOpenClosureId(id)}
         tableColumns={tableColumns}
-        renderCard={(closure) => (
-          <Card onPress={() => setOpenClosureId(closure.id)}>
+        renderCardContent={(closure) => (
+          <>
             <ItemSummary
               leading={<ClosureIcon reason={closure.reason} />}
               title={formatClosureScope(closure)}
@@ -112,7 +97,7 @@ export function ClosuresScreen(): ReactNode {
               trailing={<StatePill closure={closure} />}
             />
             <Text variant="detail">{formatClosureReason(closure)}</Text>
-          </Card>
+          </>
         )}
         emptyState={
           <EmptyState

@@ -8,10 +8,10 @@ import { MemberList } from '../../components/members/MemberList';
 import { MemberSheet } from '../../components/members/MemberSheet';
 import { MemberPills, MemberSummary } from '../../components/members/MemberSummary';
 import { ReviewButtons } from '../../components/members/ReviewButtons';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Checkbox } from '../../components/ui/Checkbox';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Chevron } from '../../components/ui/Icon';
 import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column, Row } from '../../components/ui/Stack';
@@ -82,7 +82,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         <Card onPress={() => setOpenMember(member)}>
           <MemberSummary
             member={member}
-            trailing={member.role === 'manager' && <MemberPills member={member} />}
+            trailing={member.role === 'manager' ? <MemberPills member={member} /> : <Chevron />}
           />
         </Card>
       );
@@ -158,19 +158,10 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
             </Column>
           </Row>
         )}
-        renderActionCell={(member) =>
-          isPending ? (
-            renderReviewButtons(member.displayName, [member.userId], getRowRef(member.userId))
-          ) : (
-            <Button
-              variant="outline"
-              isSmall
-              label={t('common.edit')}
-              accessibilityLabel={t('common.editItem', { name: member.displayName })}
-              onPress={() => setOpenMember(member)}
-            />
-          )
+        renderReviewCell={(member) =>
+          renderReviewButtons(member.displayName, [member.userId], getRowRef(member.userId))
         }
+        onOpen={setOpenMember}
       />
       {route.params?.sheet === 'invite' && (
         <InviteLinkSheet onClose={() => navigation.setParams({ sheet: undefined })} />

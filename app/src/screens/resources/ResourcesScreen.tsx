@@ -2,10 +2,12 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivationStatus, createActivationColumn } from '../../components/admin/ActivationStatus';
+import { AdminListScreen } from '../../components/admin/AdminListScreen';
 import { NoResources } from '../../components/bookings/NoResources';
 import { ExportSheet } from '../../components/csv-export/ExportSheet';
 import { SecondaryActions, type HeaderAction } from '../../components/layout/HeaderActions';
-import { ListScreen, type ListColumn } from '../../components/layout/ListScreen';
+import type { ListColumn } from '../../components/layout/ListScreen';
 import { NumberedRunSheet } from '../../components/resources/NumberedRunSheet';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { ResourceIcon } from '../../components/resources/ResourceIcon';
@@ -13,14 +15,9 @@ import {
   parseTypeParameter,
   ResourceTypeSwitch,
 } from '../../components/resources/ResourceTypeSwitch';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { NoSearchResults } from '../../components/ui/EmptyState';
-import { Icon } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
-import { Pill } from '../../components/ui/Pill';
 import { SearchField } from '../../components/ui/SearchField';
-import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
@@ -31,15 +28,6 @@ import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 function matchesSearch(resource: Resource, search: string): boolean {
   return normalizeSearchText(`${resource.name} ${formatResourceDetails(resource)}`).includes(
     normalizeSearchText(search),
-  );
-}
-
-function StatusPill({ isActive }: { isActive: boolean }): ReactNode {
-  const { t } = useTranslation();
-  return isActive ? (
-    <Pill tone="success" label={t('resources.active')} />
-  ) : (
-    <Pill label={t('resources.inactive')} />
   );
 }
 
@@ -98,39 +86,17 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         </Text>
       ),
     },
-    {
-      title: t('resources.status'),
-      weight: 2.5,
-      renderCell: ({ active }) => (
-        <Row>
-          <StatusPill isActive={active} />
-        </Row>
-      ),
-    },
-    {
-      title: '',
-      weight: 2,
-      alignsEnd: true,
-      renderCell: (resource) => (
-        <Button
-          variant="outline"
-          isSmall
-          label={t('common.edit')}
-          accessibilityLabel={t('common.editItem', { name: resource.name })}
-          onPress={() => setForm({ resourceId: resource.id })}
-        />
-      ),
-    },
+    createActivationColumn(),
   ];
 
   return (
     <>
-      <ListScreen
+      <AdminListScreen
         title={t('resources.title')}
-        subtitle={building.name}
-        parent="Admin"
+
         actions={<SecondaryActions actions={bulkActions} />}
-        mainAction={{ label: t(`resources.add.${type}`), icon: 'add', onPress: () => setForm({}) }}
+        addLabel={t(`resources.add.${type}`)}
+        onAdd={() => setForm({})}
         controls={
           <Toolbar>
             <ResourceTypeSwitch
@@ -144,23 +110,16 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
         items={query.data?.filter(
           (resource) => resource.type === type && matchesSearch(resource, search),
         )}
-        getKey={(resource) => resource.id}
+        getOpenLabel={({ name }) => t('common.editItem', { name })}
+        onOpen={({ id }) => setForm({ resourceId: id })}
         tableColumns={tableColumns}
-        renderCard={(resource) => (
-          <Card onPress={() => setForm({ resourceId: resource.id })}>
-            <ItemSummary
-              leading={<ResourceIcon type={type} isMuted={!resource.active} />}
-              title={resource.name}
-              detail={formatResourceDetails(resource)}
-              trailing={
-                resource.active ? (
-                  <Icon name="chevron-forward" color="secondary" />
-                ) : (
-                  <StatusPill isActive={false} />
-                )
-              }
-            />
-          </Card>
+        renderCardContent={(resource) => (
+          <ItemSummary
+            leading={<ResourceIcon type={type} isMuted={!resource.active} />}
+            title={resource.name}
+            detail={formatResourceDetails(resource)}
+            trailing={<ActivationStatus isActive={resource.active} />}
+          />
         )}
         emptyState={
           search ? <NoSearchResults /> : <NoResources type={type} onAdd={() => setForm({})} />

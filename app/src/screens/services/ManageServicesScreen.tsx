@@ -1,56 +1,70 @@
 import type { Service } from '@lintel/core/contract/services';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ListScreen } from '../../components/layout/ListScreen';
+import { ActivationStatus, createActivationColumn } from '../../components/admin/ActivationStatus';
+import { AdminListScreen } from '../../components/admin/AdminListScreen';
+import type { ListColumn } from '../../components/layout/ListScreen';
 import { NoServices } from '../../components/services/NoServices';
 import { ServiceFormSheet } from '../../components/services/ServiceFormSheet';
 import { ServiceIcon } from '../../components/services/ServiceIcon';
-import { Card } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
-import { Pill } from '../../components/ui/Pill';
+import { Text } from '../../components/ui/Text';
 import { useServices } from '../../services/services';
 import { useBuilding } from '../../stores/building';
-import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { joinDetails } from '../../utils/text';
 
 export function ManageServicesScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useServices(building.id, 'all');
-  const columnCount = useCardColumnCount();
   const [form, setForm] = useState<{ service?: Service }>();
+
+  const tableColumns: ListColumn<Service>[] = [
+    {
+      title: t('services.name'),
+      weight: 4,
+      renderCell: ({ name, kind, active }) => (
+        <ItemSummary leading={<ServiceIcon kind={kind} isMuted={!active} />} title={name} />
+      ),
+    },
+    {
+      title: t('services.hours'),
+      weight: 4,
+      renderCell: ({ hours }) => <Text numberOfLines={2}>{hours}</Text>,
+    },
+    {
+      title: t('services.requests'),
+      weight: 3,
+      renderCell: ({ acceptsRequests }) => (
+        <Text color="secondary">
+          {t(acceptsRequests ? 'services.requestsOn' : 'services.requestsOff')}
+        </Text>
+      ),
+    },
+    createActivationColumn(),
+  ];
 
   return (
     <>
-      <ListScreen
+      <AdminListScreen
         title={t('services.manage')}
-        subtitle={building.name}
-        parent="Admin"
-        mainAction={{ label: t('services.add'), icon: 'add', onPress: () => setForm({}) }}
+        addLabel={t('services.add')}
+        onAdd={() => setForm({})}
         query={query}
         items={query.data}
-        getKey={(service) => service.id}
-        cardColumnCount={columnCount}
-        renderCard={(service) => (
-          <Card onPress={() => setForm({ service })} style={styles.card}>
-            <ItemSummary
-              leading={<ServiceIcon kind={service.kind} isMuted={!service.active} />}
-              title={service.name}
-              detail={joinDetails(
-                service.hours,
-                service.acceptsRequests && t('services.acceptsRequests'),
-              )}
-              trailing={
-                service.active ? (
-                  <Icon name="chevron-forward" color="secondary" />
-                ) : (
-                  <Pill label={t('services.inactive')} />
-                )
-              }
-            />
-          </Card>
+        getOpenLabel={({ name }) => t('common.editItem', { name })}
+        onOpen={(service) => setForm({ service })}
+        tableColumns={tableColumns}
+        renderCardContent={(service) => (
+          <ItemSummary
+            leading={<ServiceIcon kind={service.kind} isMuted={!service.active} />}
+            title={service.name}
+            detail={joinDetails(
+              service.hours,
+              service.acceptsRequests && t('services.acceptsRequests'),
+            )}
+            trailing={<ActivationStatus isActive={service.active} />}
+          />
         )}
         emptyState={<NoServices />}
       />
@@ -63,5 +77,3 @@ export function ManageServicesScreen(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,36 +1,48 @@
+import type { Zone } from '@lintel/core/contract/zones';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '../../components/layout/ListScreen';
-import { Card } from '../../components/ui/Card';
+import { createActivationColumn } from '../../components/admin/ActivationStatus';
+import { AdminListScreen } from '../../components/admin/AdminListScreen';
+import { ItemSummary } from '../../components/ui/ItemSummary';
+import { Text } from '../../components/ui/Text';
 import { NoZones } from '../../components/zones/NoZones';
 import { ZoneFormSheet } from '../../components/zones/ZoneFormSheet';
-import { ZoneSummary } from '../../components/zones/ZoneSummary';
+import { ZoneIcon, ZoneSummary } from '../../components/zones/ZoneSummary';
 import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
-import { useCardColumnCount } from '../../theme/useCardColumnCount';
+import { formatFloor } from '../../utils/resource-text';
 
 export function ZonesScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useZones(useBuilding().id);
-  const columnCount = useCardColumnCount();
   const [form, setForm] = useState<{ zoneId?: string } | null>(null);
 
   return (
     <>
-      <ListScreen
+      <AdminListScreen<Zone>
         title={t('zones.title')}
-        subtitle={t('zones.subtitle')}
-        parent="Admin"
-        mainAction={{ label: t('zones.add'), icon: 'add', onPress: () => setForm({}) }}
+        addLabel={t('zones.add')}
+        onAdd={() => setForm({})}
         query={query}
         items={query.data}
-        getKey={(zone) => zone.id}
-        cardColumnCount={columnCount}
-        renderCard={(zone) => (
-          <Card onPress={() => setForm({ zoneId: zone.id })}>
-            <ZoneSummary zone={zone} />
-          </Card>
-        )}
+        getOpenLabel={({ name }) => t('common.editItem', { name })}
+        onOpen={({ id }) => setForm({ zoneId: id })}
+        tableColumns={[
+          {
+            title: t('zones.name'),
+            weight: 6,
+            renderCell: (zone) => (
+              <ItemSummary leading={<ZoneIcon zone={zone} />} title={zone.name} />
+            ),
+          },
+          {
+            title: t('zones.floor'),
+            weight: 5,
+            renderCell: (zone) => <Text>{formatFloor(zone)}</Text>,
+          },
+          createActivationColumn(),
+        ]}
+        renderCardContent={(zone) => <ZoneSummary zone={zone} />}
         emptyState={<NoZones onSetUp={() => setForm({})} />}
       />
       {form && (
