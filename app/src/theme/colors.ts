@@ -74,13 +74,3 @@ export const darkColors: Colors = {
 /** A foreground color that has a matching `…Wash` background. */
 export type Tone =
   'accent' | 'success' | 'warning' | 'danger' | 'info' | 'neutral' | 'peach' | 'pink';
-
-/** Each subject keeps one tone on every screen. */
-export const subjectTones = {
-  room: 'accent',
-  office: 'success',
-  parking: 'info',
-  help: 'peach',
-  feedback: 'pink',
-  documents: 'warning',
-} satisfies Record<string, Tone>;

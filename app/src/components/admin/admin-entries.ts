@@ -6,12 +6,8 @@ import { useOpenHelpRequestCount } from '../../services/help';
 import { usePendingMemberCount } from '../../services/members';
 import type { Destination, StaticScreenName } from '../../services/navigation';
 import { useOpenServiceRequestCount } from '../../services/service-requests';
-import { subjectTones } from '../../theme/colors';
-import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
-import { HELP_ICON } from '../help/help-summary';
-import { ZONE_ICON } from '../zones/ZoneSummary';
-import { NEWS_ICON } from '../news/NewsIcon';
 import type { IconTileProps } from '../ui/IconTile';
+import { subjectIcons } from '../ui/subject-icons';
 
 interface AdminEntry extends Pick<IconTileProps, 'icon' | 'tone'> {
   labelKey: ParseKeys;
@@ -36,8 +32,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     destination: ['Members', { status: 'pending' }],
     labelKey: 'admin.waitingForApproval',
     emptyKey: 'members.noRequests.title',
-    icon: 'person-add-outline',
-    tone: 'success',
+    ...subjectIcons.joinRequests,
     useCount: usePendingMemberCount,
   },
   {
@@ -45,7 +40,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     destination: ['HelpQueue'],
     labelKey: 'help.queue.adminRow',
     emptyKey: 'help.queue.none.open.title',
-    ...HELP_ICON,
+    ...subjectIcons.help,
     useCount: useOpenHelpRequestCount,
   },
   {
@@ -53,7 +48,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     destination: ['ServiceQueue'],
     labelKey: 'serviceRequests.queue.title',
     emptyKey: 'serviceRequests.queue.empty.open.title',
-    icon: 'file-tray-outline',
+    ...subjectIcons.serviceRequests,
     useCount: useOpenServiceRequestCount,
   },
   {
@@ -61,8 +56,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
     destination: ['ChatReports'],
     labelKey: 'moderation.adminRow',
     emptyKey: 'moderation.noReports.title',
-    icon: 'flag-outline',
-    tone: 'warning',
+    ...subjectIcons.messageReports,
     useCount: useReportCount,
   },
 ];
@@ -70,16 +64,15 @@ export const ADMIN_QUEUES: AdminQueue[] = [
 /** The tiles under "Day to day". */
 export const DAILY_LINKS: AdminLink[] = [
   { screen: 'ManagerBoard', labelKey: 'board.managerTitle', icon: 'calendar-number-outline' },
-  { screen: 'ParkingList', labelKey: 'board.parkingList.title', icon: 'car-outline', tone: 'info' },
-  { screen: 'Closures', labelKey: 'closures.title', icon: 'ban-outline', tone: 'danger' },
-  { screen: 'NewsList', labelKey: 'news.title', ...NEWS_ICON },
+  { screen: 'ParkingList', labelKey: 'board.parkingList.title', ...subjectIcons.parking },
+  { screen: 'Closures', labelKey: 'closures.title', ...subjectIcons.closures },
+  { screen: 'NewsList', labelKey: 'news.title', ...subjectIcons.news },
   {
     screen: 'Documents',
     labelKey: 'documents.title',
-    icon: 'folder-open-outline',
-    tone: subjectTones.documents,
+    ...subjectIcons.documents,
   },
-  { screen: 'FeedbackResults', labelKey: 'feedback.title', ...FEEDBACK_ICON },
+  { screen: 'FeedbackResults', labelKey: 'feedback.title', ...subjectIcons.feedback },
 ];
 
 /** The rows under "Looking back". */
@@ -95,18 +88,17 @@ export const HISTORY_LINKS: (AdminLink & { detailKey: ParseKeys })[] = [
     screen: 'Activity',
     labelKey: 'activity.title',
     detailKey: 'activity.subtitle',
-    icon: 'time-outline',
-    tone: 'neutral',
+    ...subjectIcons.activity,
   },
 ];
 
 /** The tiles under "Set up". */
 export const SET_UP_LINKS: AdminLink[] = [
-  { screen: 'Resources', labelKey: 'resources.title', icon: 'business-outline' },
-  { screen: 'ManageServices', labelKey: 'services.title', icon: 'cafe-outline', tone: 'peach' },
-  { screen: 'Zones', labelKey: 'zones.title', ...ZONE_ICON },
-  { screen: 'Members', labelKey: 'members.title', icon: 'people-outline', tone: 'success' },
-  { screen: 'FloorPlans', labelKey: 'floorPlans.title', icon: 'location-outline', tone: 'info' },
+  { screen: 'Resources', labelKey: 'resources.title', ...subjectIcons.resources },
+  { screen: 'ManageServices', labelKey: 'services.title', ...subjectIcons.services },
+  { screen: 'Zones', labelKey: 'zones.title', ...subjectIcons.zones },
+  { screen: 'Members', labelKey: 'members.title', ...subjectIcons.members },
+  { screen: 'FloorPlans', labelKey: 'floorPlans.title', ...subjectIcons.floorPlans },
   {
     screen: 'BuildingSettings',
     labelKey: 'buildingSettings.tile',

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useDaySummary } from '../../services/board';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
 import { formatShare } from '../../utils/usage-text';
-import { RESOURCE_ICONS } from '../resources/ResourceIcon';
 import { FigureCard } from '../ui/FigureCard';
 import { Grid } from '../ui/Grid';
+import { subjectIcons } from '../ui/subject-icons';
 
 const MIN_FOUR_COLUMN_WIDTH = 900;
 
@@ -30,23 +29,20 @@ export function DayFigures({ date }: { date: LocalDate }): ReactNode {
   return (
     <Grid columnCount={contentWidth >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2}>
       <FigureCard
-        icon={RESOURCE_ICONS.room}
-        tone={subjectTones.room}
+        {...subjectIcons.room}
 
         value={summary ? formatShare(summary.roomShare) : NO_VALUE}
         label={t(isCompact ? `${shortLabels}.room` : 'board.figures.room')}
       />
       {!isCompact && (
         <FigureCard
-          icon={RESOURCE_ICONS.office}
-          tone={subjectTones.office}
+          {...subjectIcons.office}
           value={summary ? t(fractionKey, summary.office) : NO_VALUE}
           label={t('board.figures.office')}
         />
       )}
       <FigureCard
-        icon={RESOURCE_ICONS.parking}
-        tone={subjectTones.parking}
+        {...subjectIcons.parking}
 
         value={summary ? t(fractionKey, summary.parking) : NO_VALUE}
         label={t(isCompact ? `${shortLabels}.parking` : 'board.figures.parking')}

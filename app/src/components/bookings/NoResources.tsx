@@ -2,10 +2,9 @@ import type { ResourceType } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
-import { RESOURCE_ICONS } from '../resources/ResourceIcon';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function NoResources({ type, onAdd }: { type: ResourceType; onAdd(): void }): ReactNode {
   const { t } = useTranslation();
@@ -13,8 +12,7 @@ export function NoResources({ type, onAdd }: { type: ResourceType; onAdd(): void
   const audience = role === 'manager' && type === 'office' ? 'managerOfOffices' : role;
   return (
     <EmptyState
-      icon={RESOURCE_ICONS[type]}
-      tone={subjectTones[type]}
+      {...subjectIcons[type]}
       title={t(`resources.none.${type}`)}
       message={t(`resources.noneMessage.${audience}`)}
     >

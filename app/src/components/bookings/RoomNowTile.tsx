@@ -9,8 +9,8 @@ import { fetchRoomSchedules } from '../../services/availability';
 import { navigateTo } from '../../services/navigation';
 import { useBookingPreferences } from '../../stores/booking-preferences';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { ActionTile } from '../ui/ActionTile';
+import { subjectIcons } from '../ui/subject-icons';
 import { ConfirmBookingSheet } from './ConfirmBookingSheet';
 
 const FALLBACK_DURATION_MINUTES = 30;
@@ -39,7 +39,7 @@ export function RoomNowTile(): ReactNode {
     <>
       <ActionTile
         icon={search.isPending ? 'hourglass-outline' : 'flash-outline'}
-        tone={subjectTones.room}
+        tone={subjectIcons.room.tone}
         label={t('home.roomNow')}
         onPress={search.run}
       />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { UserAvatar } from '../accounts/UserAvatar';
 import { Avatar, type AvatarProps } from '../ui/Avatar';
 import { IconTile } from '../ui/IconTile';
+import { subjectIcons } from '../ui/subject-icons';
 
 interface SenderAvatarProps extends Pick<AvatarProps, 'size'> {
   message: Message;
@@ -16,6 +17,6 @@ export function SenderAvatar({ message, size }: SenderAvatarProps): ReactNode {
 
 export function ConversationAvatar({ conversation }: { conversation: Conversation }): ReactNode {
   const { type, peer } = conversation;
-  if (type === 'building') return <IconTile icon="people-outline" />;
+  if (type === 'building') return <IconTile {...subjectIcons.chat} />;
   return peer ? <UserAvatar user={peer} /> : <Avatar name={DELETED_USER_NAME} />;
 }

@@ -15,6 +15,7 @@ import { QueryPlaceholder, StaleDataBanner } from '../layout/QueryContent';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Stack';
+import { subjectIcons } from '../ui/subject-icons';
 import { Composer } from './Composer';
 import { IncomingMessageAnnouncement } from './IncomingMessageAnnouncement';
 import { MessageList } from './MessageList';
@@ -48,7 +49,7 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
         <ScrollView contentContainerStyle={styles.placeholder}>
           {query.data ? (
             <EmptyState
-              icon="chatbubbles-outline"
+              {...subjectIcons.chat}
               title={t('chat.noMessages.title')}
               message={t(`chat.noMessages.${type}`)}
             />

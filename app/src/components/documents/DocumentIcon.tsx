@@ -1,14 +1,14 @@
 import type { BuildingDocument } from '@lintel/core/contract/documents';
 import type { ReactNode } from 'react';
 import type { DocumentView } from '../../hooks/useDocumentList';
-import { subjectTones } from '../../theme/colors';
 import { isPdf } from '../../utils/document-text';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
+import { subjectIcons } from '../ui/subject-icons';
 
 export const VIEW_ICONS: Record<DocumentView, IconTileProps> = {
   plans: { icon: 'map-outline', tone: 'info' },
   safety: { icon: 'medkit-outline', tone: 'danger' },
-  manuals: { icon: 'book-outline', tone: subjectTones.documents },
+  manuals: { icon: 'book-outline', tone: subjectIcons.documents.tone },
   saved: { icon: 'download-outline', tone: 'success' },
 };
 

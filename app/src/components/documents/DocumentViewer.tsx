@@ -2,13 +2,13 @@ import type { BuildingDocument } from '@lintel/core/contract/documents';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewableFile } from '../../services/documents/viewing';
-import { subjectTones } from '../../theme/colors';
 import { formatFileDetails, isPdf } from '../../utils/document-text';
 import { QueryPlaceholder } from '../layout/QueryContent';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column } from '../ui/Stack';
+import { subjectIcons } from '../ui/subject-icons';
 import { ImageViewer } from './ImageViewer';
 import { PdfViewer } from './PdfViewer';
 
@@ -23,7 +23,7 @@ export function DocumentViewer({ document }: { document: BuildingDocument }): Re
       <Column>
         <EmptyState
           icon="cloud-download-outline"
-          tone={subjectTones.documents}
+          tone={subjectIcons.documents.tone}
           title={t('documents.viewer.opening')}
           message={formatFileDetails(document)}
         />

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { openInSystemViewer, type ViewableFile } from '../../services/documents/viewing';
-import { subjectTones } from '../../theme/colors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { subjectIcons } from '../ui/subject-icons';
 
 export interface ViewerProps extends ViewableFile {
   title: string;
@@ -16,7 +16,7 @@ export function SystemViewerCard({ title, file }: ViewerProps): ReactNode {
   return (
     <EmptyState
       icon="document-text-outline"
-      tone={subjectTones.documents}
+      tone={subjectIcons.documents.tone}
       title={title}
       message={t('documents.viewer.systemViewer')}
     >

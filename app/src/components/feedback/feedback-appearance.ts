@@ -1,10 +1,8 @@
 import type { FeedbackTopic } from '@lintel/core/contract/feedback';
 import { MAX_RATING } from '@lintel/core/rules/ratings';
 import { t } from 'i18next';
-import { subjectTones, type Tone } from '../../theme/colors';
+import type { Tone } from '../../theme/colors';
 import type { IconName } from '../ui/Icon';
-
-export const FEEDBACK_ICON = { icon: 'thermometer-outline', tone: subjectTones.feedback } as const;
 
 export const TOPIC_ICONS: Record<FeedbackTopic, IconName> = {
   temperature: 'thermometer-outline',

@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Stack';
+import { subjectIcons } from '../ui/subject-icons';
 import { PlanEditor } from './PlanEditor';
 
 interface FloorSetupProps {
@@ -90,8 +91,7 @@ export function FloorSetup({ floor, plan, resources }: FloorSetupProps): ReactNo
         </>
       ) : (
         <EmptyState
-          icon="map-outline"
-          tone="info"
+          {...subjectIcons.floorPlans}
           title={t('floorPlans.image.none', { floor: floorLabel })}
           message={t('floorPlans.image.hint', { megabytes: MAX_PLAN_MEGABYTES })}
         >

@@ -11,7 +11,7 @@ import { formatDateAndTimeRange } from '../../utils/format-time';
 import { formatLocation } from '../../utils/location-text';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
-import { HELP_ICON } from './help-summary';
+import { subjectIcons } from '../ui/subject-icons';
 
 /** Opens the help form with the booking's details filled in. */
 export function BookingHelpLinks({ booking }: { booking: Booking }): ReactNode {
@@ -35,14 +35,14 @@ export function BookingHelpLinks({ booking }: { booking: Booking }): ReactNode {
   return (
     <RowGroup>
       <GroupRow
-        leading={<IconTile {...HELP_ICON} />}
+        leading={<IconTile {...subjectIcons.help} />}
         title={t('help.booking.problem.title')}
         detail={t('help.booking.problem.detail')}
         onPress={() => navigateTo('NewHelpRequest', { category: 'maintenance', location })}
       />
       {(state === 'running' || (state === 'upcoming' && startsToday)) && (
         <GroupRow
-          leading={<IconTile {...HELP_ICON} icon="hand-left-outline" />}
+          leading={<IconTile {...subjectIcons.help} icon="hand-left-outline" />}
           title={t('help.booking.occupied.title')}
           detail={t('help.booking.occupied.detail')}
           onPress={reportOccupiedSpace}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { HELP_ICON } from './help-summary';
+import { subjectIcons } from '../ui/subject-icons';
 import type { HelpQueueFilterProps } from './HelpQueueFilters';
 
 export function EmptyHelpQueue({ filter, onChange }: HelpQueueFilterProps): ReactNode {
@@ -10,7 +10,7 @@ export function EmptyHelpQueue({ filter, onChange }: HelpQueueFilterProps): Reac
   if (!filter.category && !filter.assignee) {
     return (
       <EmptyState
-        {...HELP_ICON}
+        {...subjectIcons.help}
         title={t(`help.queue.none.${filter.status}.title`)}
         message={t(`help.queue.none.${filter.status}.message`)}
       />

@@ -6,14 +6,14 @@ import { useBuilding } from '../../stores/building';
 import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow } from '../ui/RowGroup';
-import { HELP_ICON } from './help-summary';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function HelpQueueRow(): ReactNode {
   const { t } = useTranslation();
   const openCount = useOpenHelpRequestCount(useBuilding());
   return (
     <GroupRow
-      leading={<IconTile {...HELP_ICON} />}
+      leading={<IconTile {...subjectIcons.help} />}
       title={t('help.queue.title')}
       detail={openCount === 0 ? t('help.queue.none.open.title') : undefined}
       trailing={<Badge count={openCount} />}

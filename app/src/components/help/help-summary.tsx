@@ -1,11 +1,9 @@
 import type { HelpCategory, HelpRequestFields } from '@lintel/core/contract/help';
 import { t } from 'i18next';
-import { subjectTones } from '../../theme/colors';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import type { ItemSummaryProps } from '../ui/ItemSummary';
-
-export const HELP_ICON = { icon: 'help-buoy-outline', tone: subjectTones.help } as const;
+import { subjectIcons } from '../ui/subject-icons';
 
 export const CATEGORY_ICONS: Record<HelpCategory, IconName> = {
   it: 'laptop-outline',
@@ -21,7 +19,7 @@ export function getHelpSummary({
   description,
 }: HelpRequestFields): ItemSummaryProps {
   return {
-    leading: <IconTile icon={CATEGORY_ICONS[category]} tone={subjectTones.help} />,
+    leading: <IconTile icon={CATEGORY_ICONS[category]} tone={subjectIcons.help.tone} />,
     title: description || t('help.erasedText'),
     detail: location,
   };

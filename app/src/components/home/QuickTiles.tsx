@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo } from '../../services/navigation';
-import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
 import { RoomNowTile } from '../bookings/RoomNowTile';
-import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
-import { HELP_ICON } from '../help/help-summary';
 import { ActionTile } from '../ui/ActionTile';
 import { ActionTileGrid } from '../ui/ActionTileGrid';
 import { Section } from '../ui/Section';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function QuickTiles(): ReactNode {
   const { t } = useTranslation();
@@ -17,18 +15,17 @@ export function QuickTiles(): ReactNode {
     <ActionTileGrid>
       <RoomNowTile />
       <ActionTile
-        {...HELP_ICON}
+        {...subjectIcons.help}
         label={t('help.form.title')}
         onPress={() => navigateTo('NewHelpRequest')}
       />
       <ActionTile
-        {...FEEDBACK_ICON}
+        {...subjectIcons.feedback}
         label={t('feedback.title')}
         onPress={() => navigateTo('Feedback')}
       />
       <ActionTile
-        icon="folder-open-outline"
-        tone={subjectTones.documents}
+        {...subjectIcons.documents}
         label={t('documents.title')}
         onPress={() => navigateTo('Documents')}
       />

@@ -4,25 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { hideSetup, useIsSetupHidden } from '../../services/home';
 import { navigateTo, type Destination } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { AccountBanners } from '../accounts/AccountBanners';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { Pill } from '../ui/Pill';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+import { subjectIcons } from '../ui/subject-icons';
 
 const STEP_LINKS: Record<SetupStep, IconTileProps & { destination: Destination }> = {
-  resources: { icon: 'business-outline', destination: ['Resources'] },
-  services: { icon: 'cafe-outline', tone: 'peach', destination: ['ManageServices'] },
-  zones: { icon: 'map-outline', tone: subjectTones.feedback, destination: ['Zones'] },
+  resources: { ...subjectIcons.resources, destination: ['Resources'] },
+  services: { ...subjectIcons.services, destination: ['ManageServices'] },
+  zones: { ...subjectIcons.zones, destination: ['Zones'] },
   documents: {
-    icon: 'folder-open-outline',
-    tone: subjectTones.documents,
+    ...subjectIcons.documents,
     destination: ['Documents', { folder: 'safety' }],
   },
   members: {
-    icon: 'person-add-outline',
-    tone: 'info',
+    ...subjectIcons.joinRequests,
     destination: ['Members', { sheet: 'invite' }],
   },
 };

@@ -9,6 +9,7 @@ import { formatDate } from '../../utils/format-time';
 import type { HeaderAction } from '../layout/HeaderActions';
 import { ListScreen, type ListColumn } from '../layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../ui/EmptyState';
+import { subjectIcons } from '../ui/subject-icons';
 import type { RowAction } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { MemberPills } from './MemberSummary';
@@ -85,8 +86,7 @@ export function MemberList({
           <NoSearchResults />
         ) : (
           <EmptyState
-            icon="checkmark-done-outline"
-            tone="success"
+            {...subjectIcons.joinRequests}
             title={t('members.noRequests.title')}
             message={t('members.noRequests.message')}
           />

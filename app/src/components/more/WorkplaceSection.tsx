@@ -3,13 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo, type StaticScreenName } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import { FEEDBACK_ICON } from '../feedback/feedback-appearance';
-import { HELP_ICON } from '../help/help-summary';
-import { NEWS_ICON } from '../news/NewsIcon';
-import { subjectTones } from '../../theme/colors';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+import { subjectIcons } from '../ui/subject-icons';
 
 interface WorkplaceLink extends Pick<IconTileProps, 'icon' | 'tone'> {
   screen: StaticScreenName;
@@ -29,29 +26,37 @@ const WORKPLACE_LINKS: WorkplaceLink[] = [
   },
   {
     screen: 'MyBookings',
-    icon: 'calendar-outline',
+    ...subjectIcons.bookings,
     titleKey: 'bookings.mine.title',
     detailKey: 'more.bookingsDetail',
   },
-  { screen: 'NewsList', ...NEWS_ICON, titleKey: 'news.title', detailKey: 'news.moreDetail' },
-  { screen: 'HelpRequests', ...HELP_ICON, titleKey: 'help.title', detailKey: 'help.moreDetail' },
+  {
+    screen: 'NewsList',
+    ...subjectIcons.news,
+    titleKey: 'news.title',
+    detailKey: 'news.moreDetail',
+  },
+  {
+    screen: 'HelpRequests',
+    ...subjectIcons.help,
+    titleKey: 'help.title',
+    detailKey: 'help.moreDetail',
+  },
   {
     screen: 'Feedback',
-    ...FEEDBACK_ICON,
+    ...subjectIcons.feedback,
     titleKey: 'feedback.title',
     detailKey: 'feedback.moreDetail',
   },
   {
     screen: 'MyServiceRequests',
-    icon: 'cafe-outline',
-    tone: 'success',
+    ...subjectIcons.serviceRequests,
     titleKey: 'serviceRequests.mine.title',
     detailKey: 'serviceRequests.mine.moreDetail',
   },
   {
     screen: 'Documents',
-    icon: 'folder-open-outline',
-    tone: subjectTones.documents,
+    ...subjectIcons.documents,
     titleKey: 'documents.title',
     detailKey: 'documents.summary',
   },

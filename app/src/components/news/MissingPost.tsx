@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { replaceScreen } from '../../services/navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { NEWS_ICON } from './NewsIcon';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function MissingPost(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState {...NEWS_ICON} title={t('news.missing.title')} message={t('news.missing.message')}>
+    <EmptyState
+      {...subjectIcons.news}
+      title={t('news.missing.title')}
+      message={t('news.missing.message')}
+    >
       <Button
         isSmall
         variant="soft"

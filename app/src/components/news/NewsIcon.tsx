@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { IconTile } from '../ui/IconTile';
-
-export const NEWS_ICON = { icon: 'megaphone-outline', tone: 'pink' } as const;
+import { subjectIcons } from '../ui/subject-icons';
 
 export function NewsIcon(): ReactNode {
-  return <IconTile {...NEWS_ICON} />;
+  return <IconTile {...subjectIcons.news} />;
 }

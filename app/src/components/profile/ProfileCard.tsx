@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useQueuedProfilePhoto } from '../../services/accounts';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
-import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
 import { UploadStatus } from '../outbox/UploadStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
+import { subjectIcons } from '../ui/subject-icons';
 import { Text } from '../ui/Text';
 import { ProfilePhotoButton } from './ProfilePhotoButton';
 import { ProfileSheet } from './ProfileSheet';
@@ -47,7 +47,7 @@ export function ProfileCard(): ReactNode {
           </Column>
           <Row gap="xs" wraps>
             <Pill tone="accent" label={t(`members.roles.${building.role}`)} />
-            {user.plate !== null && <Pill tone={subjectTones.parking} label={user.plate} />}
+            {user.plate !== null && <Pill tone={subjectIcons.parking.tone} label={user.plate} />}
           </Row>
         </Column>
         {!isCompact && editButton}

@@ -1,14 +1,7 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
-import { subjectTones } from '../../theme/colors';
-import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
-
-export const RESOURCE_ICONS: Record<ResourceType, IconName> = {
-  room: 'people-outline',
-  office: 'desktop-outline',
-  parking: 'car-outline',
-};
+import { subjectIcons } from '../ui/subject-icons';
 
 export function ResourceIcon({
   type,
@@ -17,5 +10,7 @@ export function ResourceIcon({
   type: ResourceType;
   isMuted?: boolean;
 }): ReactNode {
-  return <IconTile icon={RESOURCE_ICONS[type]} tone={isMuted ? 'neutral' : subjectTones[type]} />;
+  return (
+    <IconTile icon={subjectIcons[type].icon} tone={isMuted ? 'neutral' : subjectIcons[type].tone} />
+  );
 }

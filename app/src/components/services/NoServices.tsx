@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function NoServices({ onAdd }: { onAdd?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { role } = useBuilding();
   return (
     <EmptyState
-      icon="cafe-outline"
-      tone="success"
+      {...subjectIcons.services}
       title={t('services.none.title')}
       message={t(`services.none.${role}`)}
     >

@@ -42,7 +42,7 @@ export function ServiceCard({ service, onOpen, onRequest }: ServiceCardProps): R
           <Row fills>
             {ownOpenRequestCount > 0 && (
               <Pill
-                tone="warning"
+                tone="info"
                 label={t('serviceRequests.openCount', { count: ownOpenRequestCount })}
               />
             )}

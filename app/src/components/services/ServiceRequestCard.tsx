@@ -12,7 +12,7 @@ import { Row } from '../ui/Stack';
 import { InsetPanel } from './InsetPanel';
 
 const TONE_BY_STATUS = {
-  open: 'warning',
+  open: 'info',
   done: 'success',
   cancelled: 'neutral',
   declined: 'danger',

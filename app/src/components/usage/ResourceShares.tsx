@@ -2,7 +2,6 @@ import type { ResourceUsage } from '@lintel/core/contract/usage';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { subjectTones } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { formatDuration } from '../../utils/format-time';
@@ -15,6 +14,7 @@ import { Pill } from '../ui/Pill';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
+import { subjectIcons } from '../ui/subject-icons';
 import { Text } from '../ui/Text';
 
 const COLLAPSED_BAR_COUNT = 12;
@@ -30,7 +30,7 @@ function ShareBar({ resource }: { resource: ResourceUsage }): ReactNode {
   );
   const fill = {
     width: `${(share ?? 0) * 100}%`,
-    backgroundColor: colors[subjectTones[type]],
+    backgroundColor: colors[subjectIcons[type].tone],
   } as const;
   return (
     <Column accessible role="listitem" gap="xs">

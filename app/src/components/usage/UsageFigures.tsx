@@ -3,13 +3,12 @@ import type { Usage } from '@lintel/core/contract/usage';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { useLayout } from '../../theme/useLayout';
 import { formatDate } from '../../utils/format-time';
 import { formatMeasuredHours, formatShare } from '../../utils/usage-text';
-import { RESOURCE_ICONS } from '../resources/ResourceIcon';
 import { FigureCard } from '../ui/FigureCard';
 import { Grid } from '../ui/Grid';
+import { subjectIcons } from '../ui/subject-icons';
 import { Text } from '../ui/Text';
 import { countUnmetRequests } from './UnmetParkingChart';
 
@@ -26,8 +25,7 @@ export function UsageFigures({ usage }: { usage: Usage }): ReactNode {
         {RESOURCE_TYPES.map((type) => (
           <FigureCard
             key={type}
-            icon={RESOURCE_ICONS[type]}
-            tone={subjectTones[type]}
+            {...subjectIcons[type]}
             value={formatShare(usage.types[type].share)}
             label={t(isCompact ? `usage.shortLabels.${type}` : `usage.bookedShare.${type}`)}
           />

@@ -4,13 +4,17 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { ZONE_ICON } from './ZoneSummary';
+import { subjectIcons } from '../ui/subject-icons';
 
 export function NoZones({ onSetUp = () => navigateTo('Zones') }: { onSetUp?(): void }): ReactNode {
   const { t } = useTranslation();
   const { role } = useBuilding();
   return (
-    <EmptyState {...ZONE_ICON} title={t('zones.none.title')} message={t(`zones.none.${role}`)}>
+    <EmptyState
+      {...subjectIcons.zones}
+      title={t('zones.none.title')}
+      message={t(`zones.none.${role}`)}
+    >
       {role === 'manager' && (
         <Button isSmall variant="soft" label={t('zones.none.action')} onPress={onSetUp} />
       )}

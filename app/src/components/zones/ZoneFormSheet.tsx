@@ -9,7 +9,7 @@ import { ActivationButton } from '../admin/ActivationButton';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { IconTile } from '../ui/IconTile';
-import { ZONE_ICON } from './ZoneSummary';
+import { subjectIcons } from '../ui/subject-icons';
 
 interface ZoneFormSheetProps {
   /** The zone to edit; without it, the form adds one. */
@@ -40,7 +40,7 @@ export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode 
 
   return (
     <FormSheet
-      leading={<IconTile {...ZONE_ICON} />}
+      leading={<IconTile {...subjectIcons.zones} />}
       title={t(zone ? 'zones.edit' : 'zones.add')}
       form={form}
       secondaryButton={

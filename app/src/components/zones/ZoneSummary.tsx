@@ -5,11 +5,10 @@ import { joinDetails } from '../../utils/text';
 import { ActivationStatus } from '../admin/ActivationStatus';
 import { IconTile } from '../ui/IconTile';
 import { ItemSummary } from '../ui/ItemSummary';
-
-export const ZONE_ICON = { icon: 'map-outline', tone: 'info' } as const;
+import { subjectIcons } from '../ui/subject-icons';
 
 export function ZoneIcon({ zone }: { zone: Zone }): ReactNode {
-  const { icon, tone } = ZONE_ICON;
+  const { icon, tone } = subjectIcons.zones;
   return <IconTile icon={icon} tone={zone.active ? tone : 'neutral'} />;
 }
 

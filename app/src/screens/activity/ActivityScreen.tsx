@@ -12,6 +12,7 @@ import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconTile, type IconTileProps } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Stack';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Text } from '../../components/ui/Text';
 import { useNow } from '../../hooks/useNow';
 import { useActivity } from '../../services/activity';
@@ -22,9 +23,9 @@ import { formatTimestamp } from '../../utils/format-timestamp';
 import { joinDetails } from '../../utils/text';
 
 const SUBJECT_ICONS: Record<ActivitySubject, IconTileProps> = {
-  bookings: { icon: 'calendar-outline', tone: 'accent' },
-  members: { icon: 'people-outline', tone: 'success' },
-  resources: { icon: 'business-outline', tone: 'info' },
+  bookings: subjectIcons.bookings,
+  members: subjectIcons.members,
+  resources: subjectIcons.resources,
 };
 
 export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>): ReactNode {
@@ -97,8 +98,7 @@ export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>): 
       ]}
       emptyState={
         <EmptyState
-          icon="time-outline"
-          tone="neutral"
+          {...subjectIcons.activity}
           title={t('activity.empty.title')}
           message={t('activity.empty.message')}
         />

@@ -12,6 +12,7 @@ import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { Chevron } from '../../components/ui/Icon';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Text } from '../../components/ui/Text';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { useNow } from '../../hooks/useNow';
@@ -118,8 +119,7 @@ export function ParkingListScreen(): ReactNode {
             <NoSearchResults />
           ) : (
             <EmptyState
-              icon="car-outline"
-              tone="info"
+              {...subjectIcons.parking}
               title={t('board.parkingList.empty.title')}
               message={t('board.parkingList.empty.message')}
             />

@@ -16,6 +16,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { SectionHeader } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { useMyBookings, useMyPastBookings } from '../../services/bookings';
@@ -96,7 +97,7 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
         )}
         emptyState={
           <EmptyState
-            icon="calendar-clear-outline"
+            {...subjectIcons.bookings}
             title={t(`bookings.mine.${period}.emptyTitle`)}
             message={t(`bookings.mine.${period}.emptyMessage`)}
           >

@@ -5,6 +5,7 @@ import { ReportCard } from '../../components/chat/ReportCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { useMessageReports, useMutedMembers } from '../../services/chat/moderation';
 import type { ScreenProps } from '../../services/navigation';
@@ -67,8 +68,7 @@ export function ChatReportsScreen({ route, navigation }: ScreenProps<'ChatReport
       renderCard={(report) => <ReportCard key={report.id} report={report} />}
       emptyState={
         <EmptyState
-          icon="checkmark-done-outline"
-          tone="success"
+          {...subjectIcons.messageReports}
           title={t('moderation.noReports.title')}
           message={t('moderation.noReports.message')}
         />

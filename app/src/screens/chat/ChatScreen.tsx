@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { useListedConversations } from '../../hooks/useListedConversations';
 import { useConversations } from '../../services/chat/conversations';
 import { navigateTo } from '../../services/navigation';
@@ -25,7 +26,7 @@ export function ChatScreen(): ReactNode {
 
   const emptyState = (
     <EmptyState
-      icon="chatbubbles-outline"
+      {...subjectIcons.chat}
       title={t('chat.noDirectConversations.title')}
       message={t('chat.noDirectConversations.message')}
     >

@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { useAction } from '../../hooks/useAction';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -63,7 +64,7 @@ export function DirectoryScreen(): ReactNode {
           <NoSearchResults />
         ) : (
           <EmptyState
-            icon="people-outline"
+            {...subjectIcons.members}
             title={t('chat.directory.alone.title')}
             message={t('chat.directory.alone.message')}
           />

@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Stack';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Text } from '../../components/ui/Text';
 import { useNow } from '../../hooks/useNow';
 import { useClosures } from '../../services/closures';
@@ -101,7 +102,7 @@ export function ClosuresScreen(): ReactNode {
         )}
         emptyState={
           <EmptyState
-            icon="ban-outline"
+            {...subjectIcons.closures}
             title={t('closures.empty.title')}
             message={t('closures.empty.message')}
           />

@@ -8,16 +8,17 @@ import { Card } from '../../components/ui/Card';
 import { IconTile, type IconTileProps } from '../../components/ui/IconTile';
 import { Section } from '../../components/ui/Section';
 import { Column, Row } from '../../components/ui/Stack';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Text } from '../../components/ui/Text';
 import { useAccountScreenName } from '../../hooks/useAccountScreenName';
 import { navigateTo } from '../../services/navigation';
 
 const STORED_TOPICS = [
   { name: 'profile', icon: 'person-outline', tone: 'accent' },
-  { name: 'bookings', icon: 'calendar-outline', tone: 'success' },
-  { name: 'messages', icon: 'chatbubbles-outline', tone: 'info' },
-  { name: 'requests', icon: 'help-buoy-outline', tone: 'peach' },
-  { name: 'feedback', icon: 'star-outline', tone: 'pink' },
+  { name: 'bookings', ...subjectIcons.bookings },
+  { name: 'messages', ...subjectIcons.chat },
+  { name: 'requests', ...subjectIcons.help },
+  { name: 'feedback', ...subjectIcons.feedback },
   { name: 'photos', icon: 'image-outline', tone: 'warning' },
   { name: 'devices', icon: 'phone-portrait-outline', tone: 'neutral' },
 ] as const;

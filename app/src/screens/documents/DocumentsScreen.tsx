@@ -10,11 +10,11 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionHeader } from '../../components/ui/Section';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { useDocumentList, type DocumentView } from '../../hooks/useDocumentList';
 import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
 
 function NoDocuments({ view }: { view: DocumentView | undefined }): ReactNode {
@@ -31,8 +31,7 @@ function NoDocuments({ view }: { view: DocumentView | undefined }): ReactNode {
   }
   return (
     <EmptyState
-      icon="folder-open-outline"
-      tone={subjectTones.documents}
+      {...subjectIcons.documents}
       title={t('documents.empty.title')}
       message={t(`documents.empty.${role}`)}
     />

@@ -12,11 +12,11 @@ import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Section, SectionHeader } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { useFeedbackComments, useFeedbackSummary, useFeedbackTrend } from '../../services/feedback';
 import type { ScreenProps } from '../../services/navigation';
 import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { formatFloor } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
@@ -86,7 +86,7 @@ export function ZoneFeedbackScreen({ route, navigation }: ScreenProps<'ZoneFeedb
       emptyState={
         <EmptyState
           icon="chatbox-outline"
-          tone={subjectTones.feedback}
+          tone={subjectIcons.feedback.tone}
           title={t('feedback.zone.noComments.title')}
           message={t('feedback.zone.noComments.message', { count: SUMMARY_WINDOW_DAYS })}
         />

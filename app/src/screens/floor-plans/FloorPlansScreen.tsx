@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { useFloorPlans } from '../../services/floor-plans';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
@@ -26,8 +27,7 @@ export function FloorPlansScreen({ route, navigation }: ScreenProps<'FloorPlans'
     if (floor === undefined) {
       return (
         <EmptyState
-          icon="map-outline"
-          tone="info"
+          {...subjectIcons.floorPlans}
           title={t('floorPlans.noResources.title')}
           message={t('floorPlans.noResources.message')}
         >

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HELP_ICON } from '../../components/help/help-summary';
 import { HelpQueueRow } from '../../components/help/HelpQueueRow';
 import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { QueuedHelpRequestCard } from '../../components/help/QueuedHelpRequestCard';
@@ -9,6 +8,7 @@ import { PhotoTiles } from '../../components/media/PhotoTiles';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { useMyHelpRequests, useQueuedHelpRequests } from '../../services/help';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
@@ -56,7 +56,7 @@ export function HelpRequestsScreen(): ReactNode {
       }
       emptyState={
         <EmptyState
-          {...HELP_ICON}
+          {...subjectIcons.help}
           title={t('help.mine.none.title')}
           message={t('help.mine.none.message')}
         >

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { NewsCard } from '../../components/news/NewsCard';
-import { NEWS_ICON } from '../../components/news/NewsIcon';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { navigateTo } from '../../services/navigation';
 import { listStoredNewsPosts, useNewsPosts } from '../../services/news/posts';
 import { useBuilding } from '../../stores/building';
@@ -37,7 +37,7 @@ export function NewsListScreen(): ReactNode {
       renderCard={(post) => <NewsCard post={post} />}
       emptyState={
         <EmptyState
-          {...NEWS_ICON}
+          {...subjectIcons.news}
           title={t('news.none.title')}
           message={t(`news.none.${building.role}`)}
         />

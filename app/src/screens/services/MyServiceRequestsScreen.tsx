@@ -6,6 +6,7 @@ import { ServiceRequestCard } from '../../components/services/ServiceRequestCard
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { useAction } from '../../hooks/useAction';
 import { cancelServiceRequest, useOwnServiceRequests } from '../../services/service-requests';
 import { useBuilding } from '../../stores/building';
@@ -51,7 +52,7 @@ export function MyServiceRequestsScreen(): ReactNode {
         )}
         emptyState={
           <EmptyState
-            icon="file-tray-outline"
+            {...subjectIcons.serviceRequests}
             title={t('serviceRequests.mine.emptyTitle')}
             message={t('serviceRequests.mine.emptyMessage')}
           />

@@ -11,6 +11,7 @@ import { ServiceRequestCard } from '../../components/services/ServiceRequestCard
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import type { ScreenProps } from '../../services/navigation';
 import { useServiceQueue } from '../../services/service-requests';
 import { useBuilding } from '../../stores/building';
@@ -73,7 +74,7 @@ export function ServiceQueueScreen({ route, navigation }: ScreenProps<'ServiceQu
         )}
         emptyState={
           <EmptyState
-            icon="file-tray-outline"
+            {...subjectIcons.serviceRequests}
             title={t(`serviceRequests.queue.empty.${status}.title`)}
             message={t(`serviceRequests.queue.empty.${status}.message`)}
           />

@@ -12,6 +12,7 @@ import {
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
+import { subjectIcons } from '../../components/ui/subject-icons';
 import { Toolbar } from '../../components/ui/Toolbar';
 import { HeatMap } from '../../components/usage/HeatMap';
 import { LeastUsedResources, ResourceShares } from '../../components/usage/ResourceShares';
@@ -21,7 +22,6 @@ import { useNow } from '../../hooks/useNow';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useUsage } from '../../services/usage';
 import { useBuilding } from '../../stores/building';
-import { subjectTones } from '../../theme/colors';
 import { formatDate } from '../../utils/format-time';
 
 const DAY_COUNTS = [7, 30, 90];
@@ -48,7 +48,11 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactN
       <SplitColumns>
         <>
           <Section title={t('usage.heatMap.title')}>
-            <HeatMap heatMap={heatMap} measuredHours={measuredHours} tone={subjectTones[type]} />
+            <HeatMap
+              heatMap={heatMap}
+              measuredHours={measuredHours}
+              tone={subjectIcons[type].tone}
+            />
           </Section>
           {type === 'parking' && (
             <Section title={t('usage.unmet.title')}>
