@@ -21,6 +21,7 @@ export const sizes = {
   rail: 72,
   sidebar: 260,
   toolbarControl: 360,
+  emptyState: 380,
   cardScreen: 440,
   dialog: 480,
   palette: 580,

@@ -2,7 +2,6 @@ import type { ResourceType } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 
@@ -15,8 +14,7 @@ export function NoResources({ type, onAdd }: { type: ResourceType; onAdd(): void
       {...subjectIcons[type]}
       title={t(`resources.none.${type}`)}
       message={t(`resources.noneMessage.${audience}`)}
-    >
-      {role === 'manager' && <Button icon="add" label={t('common.add')} onPress={onAdd} />}
-    </EmptyState>
+      action={role === 'manager' && { label: t('common.add'), icon: 'add', onPress: onAdd }}
+    />
   );
 }

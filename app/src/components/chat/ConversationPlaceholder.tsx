@@ -6,7 +6,6 @@ import { replaceScreen } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { spacing } from '../../theme/metrics';
 import { QueryPlaceholder } from '../layout/QueryContent';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Replaces the thread while the list of conversations does not have the requested one. */
@@ -21,9 +20,9 @@ export function ConversationPlaceholder(): ReactNode {
           tone="neutral"
           title={t('chat.notFound.title')}
           message={t('chat.notFound.message')}
-        >
-          <Button isSmall label={t('chat.notFound.action')} onPress={() => replaceScreen('Chat')} />
-        </EmptyState>
+          action={{ label: t('chat.notFound.action'), onPress: () => replaceScreen('Chat') }}
+          isPlain
+        />
       ) : (
         <QueryPlaceholder query={query} />
       )}

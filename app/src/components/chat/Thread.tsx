@@ -49,6 +49,7 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
         <ScrollView contentContainerStyle={styles.placeholder}>
           {query.data ? (
             <EmptyState
+              isPlain
               {...subjectIcons.chat}
               title={t('chat.noMessages.title')}
               message={t(`chat.noMessages.${type}`)}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { openInSystemViewer, type ViewableFile } from '../../services/documents/viewing';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 
@@ -19,8 +18,7 @@ export function SystemViewerCard({ title, file }: ViewerProps): ReactNode {
       tone={subjectIcons.documents.tone}
       title={title}
       message={t('documents.viewer.systemViewer')}
-    >
-      <Button icon="open-outline" label={t('documents.viewer.openPdf')} onPress={open.run} />
-    </EmptyState>
+      action={{ label: t('documents.viewer.openPdf'), icon: 'open-outline', onPress: open.run }}
+    />
   );
 }

@@ -94,9 +94,8 @@ export function FloorSetup({ floor, plan, resources }: FloorSetupProps): ReactNo
           {...subjectIcons.floorPlans}
           title={t('floorPlans.image.none', { floor: floorLabel })}
           message={t('floorPlans.image.hint', { megabytes: MAX_PLAN_MEGABYTES })}
-        >
-          <Button isSmall label={t('floorPlans.image.upload')} {...uploadProps} />
-        </EmptyState>
+          action={{ label: t('floorPlans.image.upload'), ...uploadProps }}
+        />
       )}
     </>
   );

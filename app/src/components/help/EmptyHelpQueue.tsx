@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 import type { HelpQueueFilterProps } from './HelpQueueFilters';
@@ -22,13 +21,10 @@ export function EmptyHelpQueue({ filter, onChange }: HelpQueueFilterProps): Reac
       tone="neutral"
       title={t('common.noResults.title')}
       message={t('help.queue.noMatches')}
-    >
-      <Button
-        isSmall
-        variant="soft"
-        label={t('help.queue.clearFilters')}
-        onPress={() => onChange({ category: undefined, assignee: undefined })}
-      />
-    </EmptyState>
+      action={{
+        label: t('help.queue.clearFilters'),
+        onPress: () => onChange({ category: undefined, assignee: undefined }),
+      }}
+    />
   );
 }

@@ -3,7 +3,6 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPorts } from '../../ports';
 import { sizes, spacing } from '../../theme/metrics';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 interface ErrorBoundaryState {
@@ -30,9 +29,8 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
           tone="danger"
           title={t('common.crash.title')}
           message={t('common.crash.message')}
-        >
-          <Button label={t('common.retry')} onPress={() => this.setState({ hasError: false })} />
-        </EmptyState>
+          action={{ label: t('common.retry'), onPress: () => this.setState({ hasError: false }) }}
+        />
       </View>
     );
   }

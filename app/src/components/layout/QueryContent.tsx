@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConnectionError, describeError } from '../../utils/errors';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -26,9 +25,7 @@ export function QueryPlaceholder({
   skeletonRowCount,
 }: QueryPlaceholderProps<unknown>): ReactNode {
   const { t } = useTranslation();
-  const retryButton = !query.isPaused && (
-    <Button isSmall variant="soft" label={t('common.retry')} onPress={query.refetch} />
-  );
+  const retryAction = !query.isPaused && { label: t('common.retry'), onPress: query.refetch };
 
   if (query.isPaused || query.error instanceof ConnectionError) {
     return (
@@ -37,9 +34,8 @@ export function QueryPlaceholder({
         tone="warning"
         title={t('common.noConnection.title')}
         message={t('common.noConnection.message')}
-      >
-        {retryButton}
-      </EmptyState>
+        action={retryAction}
+      />
     );
   }
   if (query.error) {
@@ -49,9 +45,8 @@ export function QueryPlaceholder({
         tone="danger"
         title={t('common.loadFailed')}
         message={describeError(query.error)}
-      >
-        {retryButton}
-      </EmptyState>
+        action={retryAction}
+      />
     );
   }
   return <Skeleton rowCount={skeletonRowCount} />;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { replaceScreen } from '../../services/navigation';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 
@@ -12,13 +11,7 @@ export function MissingPost(): ReactNode {
       {...subjectIcons.news}
       title={t('news.missing.title')}
       message={t('news.missing.message')}
-    >
-      <Button
-        isSmall
-        variant="soft"
-        label={t('news.missing.action')}
-        onPress={() => replaceScreen('NewsList')}
-      />
-    </EmptyState>
+      action={{ label: t('news.missing.action'), onPress: () => replaceScreen('NewsList') }}
+    />
   );
 }

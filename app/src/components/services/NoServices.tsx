@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../stores/building';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 
-export function NoServices({ onAdd }: { onAdd?: () => void }): ReactNode {
+export function NoServices({ onAdd }: { onAdd(): void }): ReactNode {
   const { t } = useTranslation();
   const { role } = useBuilding();
   return (
@@ -13,10 +12,7 @@ export function NoServices({ onAdd }: { onAdd?: () => void }): ReactNode {
       {...subjectIcons.services}
       title={t('services.none.title')}
       message={t(`services.none.${role}`)}
-    >
-      {role === 'manager' && onAdd && (
-        <Button isSmall icon="add" label={t('services.add')} onPress={onAdd} />
-      )}
-    </EmptyState>
+      action={role === 'manager' && { label: t('common.add'), icon: 'add', onPress: onAdd }}
+    />
   );
 }

@@ -21,7 +21,7 @@ const COLORS_BY_VARIANT: Record<
   dangerOutline: { text: 'danger', background: 'card', border: 'hairline' },
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   ref?: Ref<View>;
   label: string;
   /** For a label that repeats on a screen: starts with `label` and adds what it applies to. */
@@ -84,6 +84,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

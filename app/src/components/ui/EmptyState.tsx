@@ -1,30 +1,41 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconTile, type IconTileProps } from './IconTile';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+type EmptyStateAction = Pick<ButtonProps, 'label' | 'icon' | 'isBusy' | 'onPress'>;
 
 interface EmptyStateProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   title: string;
   /** What to do next. */
   message: string;
+  action?: EmptyStateAction | false;
+  secondaryAction?: EmptyStateAction;
+  /** Without a card of its own. */
+  isPlain?: boolean;
 }
 
-/** `children` are the buttons. */
 export function EmptyState({
   icon,
   tone,
   title,
   message,
-  children,
-}: PropsWithChildren<EmptyStateProps>): ReactNode {
+  action,
+  secondaryAction,
+  isPlain,
+}: EmptyStateProps): ReactNode {
+  const { isCompact } = useLayout();
+  const Frame = isPlain ? View : Card;
   return (
-    <Card style={styles.card}>
+    <Frame style={[styles.frame, !isCompact && styles.wideFrame]}>
       <IconTile icon={icon} tone={tone} isLarge />
-      <Column gap="xs" style={styles.text}>
+      <Column gap="xs" style={styles.content}>
         <Text variant="figure" isCentered>
           {title}
         </Text>
@@ -32,8 +43,13 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {children}
-    </Card>
+      {action && (
+        <Row gap="sm" justify="center" wraps style={styles.content}>
+          <Button {...action} isSmall />
+          {secondaryAction && <Button {...secondaryAction} isSmall variant="outline" />}
+        </Row>
+      )}
+    </Frame>
   );
 }
 
@@ -50,6 +66,7 @@ export function NoSearchResults(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.lg, padding: spacing.xxl },
-  text: { width: '100%', maxWidth: sizes.cardScreen },
+  frame: { alignItems: 'center', gap: spacing.lg, padding: spacing.xxl },
+  wideFrame: { paddingVertical: 2 * spacing.xxl },
+  content: { width: '100%', maxWidth: sizes.emptyState },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { subjectIcons } from '../ui/subject-icons';
 
@@ -14,10 +13,7 @@ export function NoZones({ onSetUp = () => navigateTo('Zones') }: { onSetUp?(): v
       {...subjectIcons.zones}
       title={t('zones.none.title')}
       message={t(`zones.none.${role}`)}
-    >
-      {role === 'manager' && (
-        <Button isSmall variant="soft" label={t('zones.none.action')} onPress={onSetUp} />
-      )}
-    </EmptyState>
+      action={role === 'manager' && { label: t('zones.none.action'), onPress: onSetUp }}
+    />
   );
 }

@@ -47,6 +47,7 @@ export const serviceRequests = {
   mine: {
     title: 'My requests',
     moreDetail: 'To the concierge and other services',
+    emptyAction: 'See the services',
     emptyTitle: 'No requests yet',
     emptyMessage: 'Choose Request on a service, then follow it here.',
   },

@@ -9,7 +9,6 @@ import { MyHolds } from '../../components/closures/HoldCards';
 import { BookingHelpLinks } from '../../components/help/BookingHelpLinks';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useBooking, useMyBookings, useMyPastBookings } from '../../services/bookings';
@@ -43,9 +42,8 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
           tone="neutral"
           title={t('bookings.detail.missing.title')}
           message={t('bookings.detail.missing.message')}
-        >
-          <Button label={t('bookings.mine.title')} onPress={() => replaceScreen('MyBookings')} />
-        </EmptyState>
+          action={{ label: t('bookings.mine.title'), onPress: () => replaceScreen('MyBookings') }}
+        />
       ) : (
         <QueryContent query={{ ...query, data }}>
           {(booking) => (

@@ -10,7 +10,6 @@ import { CalendarFeedSheet } from '../../components/calendars/CalendarFeedSheet'
 import { MyHolds } from '../../components/closures/HoldCards';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { WaitlistSection } from '../../components/parking/WaitlistSection';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { SectionHeader } from '../../components/ui/Section';
@@ -100,9 +99,8 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
             {...subjectIcons.bookings}
             title={t(`bookings.mine.${period}.emptyTitle`)}
             message={t(`bookings.mine.${period}.emptyMessage`)}
-          >
-            <Button label={t('bookings.mine.emptyAction')} onPress={() => navigateTo('Book')} />
-          </EmptyState>
+            action={{ label: t('bookings.mine.emptyAction'), onPress: () => navigateTo('Book') }}
+          />
         }
       />
       {isFeedOpen && <CalendarFeedSheet onClose={() => setIsFeedOpen(false)} />}

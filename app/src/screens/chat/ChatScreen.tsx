@@ -5,7 +5,6 @@ import { ChatSplitView } from '../../components/chat/ChatSplitView';
 import { ConversationCard } from '../../components/chat/ConversationCard';
 import { NewMessageButton } from '../../components/chat/NewMessageButton';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
@@ -29,14 +28,8 @@ export function ChatScreen(): ReactNode {
       {...subjectIcons.chat}
       title={t('chat.noDirectConversations.title')}
       message={t('chat.noDirectConversations.message')}
-    >
-      <Button
-        isSmall
-        variant="soft"
-        label={t('chat.directory.open')}
-        onPress={() => navigateTo('Directory')}
-      />
-    </EmptyState>
+      action={{ label: t('chat.directory.open'), onPress: () => navigateTo('Directory') }}
+    />
   );
 
   return (

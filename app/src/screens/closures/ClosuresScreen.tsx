@@ -105,6 +105,7 @@ export function ClosuresScreen(): ReactNode {
             {...subjectIcons.closures}
             title={t('closures.empty.title')}
             message={t('closures.empty.message')}
+            action={{ label: t('common.add'), icon: 'add', onPress: () => setIsAdding(true) }}
           />
         }
       />

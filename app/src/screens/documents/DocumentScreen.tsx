@@ -8,7 +8,6 @@ import { DownloadStatus } from '../../components/documents/DownloadStatus';
 import { QueuedDocuments } from '../../components/documents/QueuedDocuments';
 import { QueryPlaceholder } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
@@ -86,14 +85,8 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
           tone="neutral"
           title={t('documents.viewer.deletedTitle')}
           message={t('documents.viewer.deletedMessage')}
-        >
-          <Button
-            isSmall
-            variant="soft"
-            label={t('documents.all')}
-            onPress={() => goBack('Documents')}
-          />
-        </EmptyState>
+          action={{ label: t('documents.all'), onPress: () => goBack('Documents') }}
+        />
       ) : (
         <QueryPlaceholder query={query} />
       )}

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
 
-function NoDocuments({ view }: { view: DocumentView | undefined }): ReactNode {
+function NoDocuments({ view, onAdd }: { view?: DocumentView; onAdd(): void }): ReactNode {
   const { t } = useTranslation();
   const { role } = useBuilding();
   if (view === 'saved') {
@@ -34,6 +34,7 @@ function NoDocuments({ view }: { view: DocumentView | undefined }): ReactNode {
       {...subjectIcons.documents}
       title={t('documents.empty.title')}
       message={t(`documents.empty.${role}`)}
+      action={role === 'manager' && { label: t('common.add'), icon: 'add', onPress: onAdd }}
     />
   );
 }
@@ -87,7 +88,9 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
             onEdit={isManager ? () => setForm({ document }) : undefined}
           />
         )}
-        emptyState={search ? <NoSearchResults /> : <NoDocuments view={view} />}
+        emptyState={
+          search ? <NoSearchResults /> : <NoDocuments view={view} onAdd={() => setForm({})} />
+        }
       />
       {form && (
         <DocumentFormSheet

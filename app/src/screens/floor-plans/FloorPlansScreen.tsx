@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { FloorSetup } from '../../components/floor-plans/FloorSetup';
 import { QueryContent, QueryPlaceholder } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { subjectIcons } from '../../components/ui/subject-icons';
@@ -30,13 +29,11 @@ export function FloorPlansScreen({ route, navigation }: ScreenProps<'FloorPlans'
           {...subjectIcons.floorPlans}
           title={t('floorPlans.noResources.title')}
           message={t('floorPlans.noResources.message')}
-        >
-          <Button
-            isSmall
-            label={t('floorPlans.noResources.action')}
-            onPress={() => navigateTo('Resources')}
-          />
-        </EmptyState>
+          action={{
+            label: t('floorPlans.noResources.action'),
+            onPress: () => navigateTo('Resources'),
+          }}
+        />
       );
     }
     return (

@@ -4,7 +4,6 @@ import { HelpRequestDetail } from '../../components/help/HelpRequestDetail';
 import { HelpStatusPill } from '../../components/help/HelpStatusPill';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useHelpRequest, useMyHelpRequests } from '../../services/help';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
@@ -34,9 +33,8 @@ export function HelpRequestScreen({ route }: ScreenProps<'HelpRequest'>): ReactN
           tone="neutral"
           title={t('help.detail.missing.title')}
           message={t('help.detail.missing.message')}
-        >
-          <Button isSmall label={t('help.title')} onPress={() => replaceScreen('HelpRequests')} />
-        </EmptyState>
+          action={{ label: t('help.title'), onPress: () => replaceScreen('HelpRequests') }}
+        />
       ) : (
         <QueryContent query={{ ...query, data }}>
           {(request) => <HelpRequestDetail key={request.id} request={request} isFullWidth />}

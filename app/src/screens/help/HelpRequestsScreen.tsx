@@ -5,7 +5,6 @@ import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { QueuedHelpRequestCard } from '../../components/help/QueuedHelpRequestCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { PhotoTiles } from '../../components/media/PhotoTiles';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { subjectIcons } from '../../components/ui/subject-icons';
@@ -59,9 +58,8 @@ export function HelpRequestsScreen(): ReactNode {
           {...subjectIcons.help}
           title={t('help.mine.none.title')}
           message={t('help.mine.none.message')}
-        >
-          <Button isSmall variant="soft" label={t('help.form.title')} onPress={openForm} />
-        </EmptyState>
+          action={{ label: t('help.form.title'), onPress: openForm }}
+        />
       }
     />
   );

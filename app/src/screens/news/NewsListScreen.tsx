@@ -40,6 +40,7 @@ export function NewsListScreen(): ReactNode {
           {...subjectIcons.news}
           title={t('news.none.title')}
           message={t(`news.none.${building.role}`)}
+          action={isManager && { label: t('common.add'), icon: 'add', onPress: openEditor }}
         />
       }
     />

@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { openNotification, useNotification } from '../../services/notifications';
@@ -30,9 +29,8 @@ export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'
           tone="neutral"
           title={t('notifications.goneTitle')}
           message={t('notifications.goneMessage')}
-        >
-          <Button label={t('common.continue')} onPress={() => replaceScreen(parent)} />
-        </EmptyState>
+          action={{ label: t('common.continue'), onPress: () => replaceScreen(parent) }}
+        />
       ) : (
         <QueryPlaceholder query={query} skeletonRowCount={1} />
       )}

@@ -66,7 +66,7 @@ export function ManageServicesScreen(): ReactNode {
             trailing={<ActivationStatus isActive={service.active} />}
           />
         )}
-        emptyState={<NoServices />}
+        emptyState={<NoServices onAdd={() => setForm({})} />}
       />
       {form && (
         <ServiceFormSheet

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { subjectIcons } from '../../components/ui/subject-icons';
 import { useAction } from '../../hooks/useAction';
+import { navigateTo } from '../../services/navigation';
 import { cancelServiceRequest, useOwnServiceRequests } from '../../services/service-requests';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
@@ -55,6 +56,10 @@ export function MyServiceRequestsScreen(): ReactNode {
             {...subjectIcons.serviceRequests}
             title={t('serviceRequests.mine.emptyTitle')}
             message={t('serviceRequests.mine.emptyMessage')}
+            action={{
+              label: t('serviceRequests.mine.emptyAction'),
+              onPress: () => navigateTo('Services'),
+            }}
           />
         }
       />

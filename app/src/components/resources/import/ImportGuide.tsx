@@ -7,13 +7,11 @@ import { useBuilding } from '../../../stores/building';
 import { describeColumn, describeFileError } from '../../../utils/import-text';
 import { Screen } from '../../layout/Screen';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Pill } from '../../ui/Pill';
 import { GroupRow, RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { SplitColumns } from '../../ui/SplitColumns';
-import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 const COLUMN_NOTES: Partial<Record<ResourceColumn, 'roomsOnly' | 'optional'>> = {
@@ -42,17 +40,13 @@ export function ImportGuide({ fileError, onChooseFile }: ImportGuideProps): Reac
           icon="cloud-upload-outline"
           title={t('resourceImport.intro.title')}
           message={t('resourceImport.intro.message')}
-        >
-          <Row gap="sm" justify="center" wraps>
-            <Button label={t('resourceImport.chooseFile')} onPress={onChooseFile} />
-            <Button
-              variant="outline"
-              label={t('resourceImport.downloadTemplate')}
-              isBusy={downloadTemplate.isPending}
-              onPress={downloadTemplate.run}
-            />
-          </Row>
-        </EmptyState>
+          action={{ label: t('resourceImport.chooseFile'), onPress: onChooseFile }}
+          secondaryAction={{
+            label: t('resourceImport.downloadTemplate'),
+            isBusy: downloadTemplate.isPending,
+            onPress: downloadTemplate.run,
+          }}
+        />
         <Section title={t('resourceImport.columnsTitle')}>
           <RowGroup>
             {RESOURCE_COLUMNS.map((column) => (
