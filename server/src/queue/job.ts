@@ -15,7 +15,7 @@ export interface JobHandler {
   intervalMinutes?: number;
 }
 
-/** The job becomes visible when `transaction` commits. It is retried until it succeeds. */
+/** The job becomes visible when `transaction` commits. The queue attempts it up to 25 times. */
 export async function enqueueJob<Payload>(
   { db }: Transaction,
   type: JobType<Payload>,
