@@ -19,7 +19,7 @@ test('a manager adds, edits and deactivates a service while an employee watches'
   await expect(employeePage.getByText(MARKUP)).toBeVisible();
   await expectNoAxeViolations(employeePage);
 
-  const serviceButton = page.getByRole('main').getByRole('button', { name: /^Canteen(?! was)/ });
+  const serviceButton = page.getByRole('button', { name: 'Edit Canteen' });
   await serviceButton.click();
   await page.getByRole('textbox', { name: 'Hours' }).fill('From noon');
   await page.keyboard.press('Enter');

@@ -17,6 +17,7 @@ import { Card } from '../ui/Card';
 import { CardHeaderButton } from '../ui/CardHeaderButton';
 import { Column, Row } from '../ui/Stack';
 import { createBookingSummary } from './booking-summary';
+import { BookingStatusPill } from './BookingStatusPill';
 
 interface BookingCardProps {
   booking: Booking;
@@ -60,7 +61,11 @@ export function BookingCard({ booking, onChange, onCancel }: BookingCardProps): 
     <Card>
       <Row gap="lg">
         <Column fills>
-          <CardHeaderButton {...createBookingSummary(booking, timezone)} onPress={openDetail} />
+          <CardHeaderButton
+            {...createBookingSummary(booking, timezone)}
+            {...(!isCompact && canEdit && { trailing: <BookingStatusPill booking={booking} /> })}
+            onPress={openDetail}
+          />
         </Column>
         {!isCompact && buttons}
       </Row>

@@ -18,7 +18,7 @@ const TONE_BY_STATE = {
 interface BookingStatusPillProps {
   booking: Booking;
   /** Shown for a booking that starts in more than an hour. */
-  fallback: ReactNode;
+  fallback?: ReactNode;
 }
 
 export function BookingStatusPill({ booking, fallback }: BookingStatusPillProps): ReactNode {

@@ -89,7 +89,7 @@ export function ChatSplitView({ conversationId }: { conversationId?: string }): 
 const useStyles = defineStyles(({ colors }) => ({
   content: { paddingBottom: spacing.xxl },
   list: { width: '38%', maxWidth: 360 },
-  cell: { paddingBottom: spacing.sm },
+  cell: { paddingBottom: spacing.md },
   thread: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
   threadHeader: {
     paddingHorizontal: spacing.lg,

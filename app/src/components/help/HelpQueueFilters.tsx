@@ -6,12 +6,12 @@ import {
 import { HELP_STATUSES, type HelpStatus } from '@lintel/core/rules/help-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useHelpRequestCounts, type HelpQueueFilter } from '../../services/help';
 import { useBuilding } from '../../stores/building';
 import { ChipGroup } from '../ui/ChipGroup';
+import { FieldCell, FieldRow } from '../ui/FieldRow';
 import { SelectField } from '../ui/SelectField';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 
 export interface HelpQueueFilterProps {
   filter: HelpQueueFilter;
@@ -39,16 +39,14 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
 
   return (
     <Column gap="sm">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <ChipGroup
-          label={t('help.queue.status')}
-          options={HELP_STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
-          value={filter.status}
-          onChange={(status) => onChange({ status })}
-        />
-      </ScrollView>
-      <Row gap="sm" align="stretch">
-        <Column fills>
+      <ChipGroup
+        label={t('help.queue.status')}
+        options={HELP_STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <FieldRow>
+        <FieldCell>
           <SelectField
             showsChevron
             label={t('help.form.category')}
@@ -59,8 +57,8 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
             value={category ?? 'all'}
             onChange={(value) => onChange({ category: value === 'all' ? undefined : value })}
           />
-        </Column>
-        <Column fills>
+        </FieldCell>
+        <FieldCell>
           <SelectField
             showsChevron
             label={t('help.queue.assignee')}
@@ -71,8 +69,8 @@ export function HelpQueueFilters({ filter, onChange }: HelpQueueFilterProps): Re
             value={assignee ?? 'all'}
             onChange={(value) => onChange({ assignee: value === 'all' ? undefined : value })}
           />
-        </Column>
-      </Row>
+        </FieldCell>
+      </FieldRow>
     </Column>
   );
 }

@@ -63,7 +63,11 @@ export function HelpQueueSplitView({
       <Column fills style={[screenStyles.content, styles.content]}>
         <ScreenHeader {...header} />
         <Row gap="xl" align="stretch" fills>
-          <Column role="region" aria-label={t('help.queue.requests')} style={styles.list}>
+          <Column
+            role="region"
+            aria-label={t('help.queue.requests')}
+            style={selectedId === undefined ? styles.fullList : styles.list}
+          >
             <HelpQueueFilters {...filterProps} />
             <QueryContent query={query}>
               {(requests) => (
@@ -113,7 +117,8 @@ export function HelpQueueSplitView({
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   list: { width: '45%' },
-  cell: { paddingBottom: spacing.sm },
+  fullList: { flex: 1 },
+  cell: { paddingBottom: spacing.md },
   detail: { flex: 1 },
   detailContent: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
 });

@@ -35,7 +35,6 @@ export interface ListScreenProps<Item> extends ScreenHeaderProps {
   /** Filters and summaries between the header and the items. */
   controls?: ReactNode;
   emptyState: ReactElement;
-  isNarrow?: boolean;
 }
 
 /** A virtualized, paged list with its loading, empty, error and offline states. */
@@ -50,10 +49,9 @@ export function ListScreen<Item>({
   getRowAction,
   controls,
   emptyState,
-  isNarrow,
   ...header
 }: ListScreenProps<Item>): ReactNode {
-  const screenStyles = useScreenStyles(isNarrow);
+  const screenStyles = useScreenStyles();
   const refreshControl = useRefreshControl();
   const { isCompact, cardGap } = useLayout();
   const columns = isCompact ? undefined : tableColumns;

@@ -5,6 +5,8 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
+/** A larger badge would cover the icon that it sits on. */
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 /** A count of items that need attention; renders nothing for zero. */
 export function Badge({
@@ -18,7 +20,12 @@ export function Badge({
   if (!count) return null;
   return (
     <View style={[styles.badge, isSolid && styles.solid]}>
-      <Text variant="captionStrong" color={isSolid ? 'onAccent' : 'danger'} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color={isSolid ? 'onAccent' : 'danger'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}
+      >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

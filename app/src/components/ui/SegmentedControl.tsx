@@ -44,6 +44,7 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     borderRadius: radii.control,
     backgroundColor: colors.segmentTrack,
   },

@@ -38,7 +38,7 @@ export function Sidebar({
 
   function renderLinks(entries: MenuEntry[]): ReactNode {
     return (
-      <Column gap={isRail ? 'sm' : 'xxs'} style={isDense && styles.denseLinks}>
+      <Column gap={isRail ? 'sm' : 'xxs'} style={isDense && !isRail && styles.denseLinks}>
         {entries.map((entry) => (
           <MenuLink
             key={entry.name}

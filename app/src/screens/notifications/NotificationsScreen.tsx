@@ -43,7 +43,7 @@ export function NotificationsScreen(): ReactNode {
           : t('notifications.unreadCount', { count: unreadCount })
       }
       parent="Home"
-      isNarrow
+
       actions={
         <IconButton
           icon="options-outline"
