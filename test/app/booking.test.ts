@@ -62,8 +62,8 @@ test("marks the user's own room and opens its booking", async () => {
   expect(await screen.findByText('Room booking')).toBeOnTheScreen();
 });
 
-test('"Every weekday" books Monday to Friday', async () => {
-  const { listBookings } = await setUpRooms();
+test('"Every weekday" requests Monday to Friday', async () => {
+  const { network } = await setUpRooms();
   await openTab('Book');
   await pressButton(/^Birch, Free/);
 
@@ -71,8 +71,8 @@ test('"Every weekday" books Monday to Friday', async () => {
   await pressButton(/^Every weekday/);
   await pressButton('Confirm');
 
-  const [firstBooking] = await listBookings();
-  expect(firstBooking?.series).toMatchObject({ weekdays: [1, 2, 3, 4, 5], intervalWeeks: 1 });
+  const [request] = network.listCalls('createSeries');
+  expect(request).toMatchObject({ weekdays: [1, 2, 3, 4, 5], intervalWeeks: 1 });
 });
 
 test('lists floors from the lowest up', () => {
