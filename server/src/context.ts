@@ -61,7 +61,7 @@ export interface Transaction extends Omit<ServerContext, 'pool' | 'mailer'> {
   isTransaction: true;
 }
 
-/** A transaction that holds the lock of each building it changes; see `runBuildingTransaction`. */
+/** A transaction that holds the lock of each building it changes; see `runLockedTransaction`. */
 export interface BuildingTransaction extends Transaction {
   holdsBuildingLock: true;
 }

@@ -3,7 +3,7 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
 import {
   runBuildingTransaction,
-  runReservationTransaction,
+  runLockedTransaction,
 } from '../bookings/operations/building-transaction';
 import { cancelMemberBooking, createMemberBooking, moveMemberBooking } from './operations';
 import { getBoard } from './queries/board';
@@ -17,7 +17,7 @@ export const boardHandlers: Handlers<ServerContext, typeof boardEndpoints> = {
   createMemberBooking,
 
   moveMemberBooking: (context, caller, input) =>
-    runReservationTransaction(context, caller.buildingId, (transaction) =>
+    runLockedTransaction(context, caller.buildingId, (transaction) =>
       moveMemberBooking(transaction, caller, input),
     ),
 

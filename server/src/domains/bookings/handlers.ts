@@ -6,11 +6,8 @@ import type { parkingEndpoints } from '@lintel/core/contract/parking';
 import type { ServerContext } from '../../context';
 import type { SocketContext } from '../../socket/types';
 import { subscribeToAvailability } from './operations/booking-events';
-import {
-  runBuildingTransaction,
-  runReservationTransaction,
-} from './operations/building-transaction';
-import { cancelBooking, cancelFollowingOccurrences } from './operations/cancel-booking';
+import { runLockedTransaction } from './operations/building-transaction';
+import { cancelOwnBooking } from './operations/cancel-booking';
 import { changeBooking } from './operations/change-booking';
 import { bookAnySpace, createBooking } from './operations/create-booking';
 import { createSeries, previewSeries } from './operations/create-series';
@@ -43,20 +40,14 @@ export const bookingHandlers: Handlers<ServerContext, typeof bookingEndpoints> =
   createBooking,
 
   changeBooking: (context, caller, { bookingId, ...changes }) =>
-    runReservationTransaction(context, caller.buildingId, async (transaction) =>
+    runLockedTransaction(context, caller.buildingId, async (transaction) =>
       changeBooking(transaction, await getOwnBooking(transaction.db, caller, bookingId), changes),
     ),
 
-  cancelBooking: (context, caller, { bookingId, scope }) =>
-    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
-      const booking = await getOwnBooking(transaction.db, caller, bookingId);
-      const cancellation = { cancelCause: 'owner', cancelledBy: caller.userId } as const;
-      const cancelledBooking = await cancelBooking(transaction, booking, cancellation);
-      if (scope === 'following') {
-        await cancelFollowingOccurrences(transaction, booking, cancellation);
-      }
-      return cancelledBooking;
-    }),
+  cancelBooking: (context, caller, input) =>
+    runLockedTransaction(context, caller.buildingId, (transaction) =>
+      cancelOwnBooking(transaction, caller, input),
+    ),
 };
 
 export const seriesHandlers: Handlers<ServerContext, typeof seriesEndpoints> = {
@@ -83,12 +74,12 @@ export const parkingHandlers: Handlers<ServerContext, typeof parkingEndpoints> =
   }),
 
   joinWaitlist: (context, caller, input) =>
-    runBuildingTransaction(context, caller.buildingId, async (transaction) => ({
+    runLockedTransaction(context, caller.buildingId, async (transaction) => ({
       entry: await joinWaitlist(transaction, caller, input),
     })),
 
   leaveWaitlist: (context, caller, { entryId }) =>
-    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
+    runLockedTransaction(context, caller.buildingId, async (transaction) => {
       await leaveWaitlist(transaction, caller, entryId);
       return {};
     }),

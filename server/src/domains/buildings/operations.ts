@@ -14,7 +14,7 @@ import { runTransaction } from '../../db/transaction';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limit';
 import { targetManagers } from '../../socket/audience';
 import { lockActiveUser } from '../accounts/queries';
-import { runBuildingTransaction } from '../bookings/operations/building-transaction';
+import { runLockedTransaction } from '../bookings/operations/building-transaction';
 import { publishMembershipChange, requestMembership } from '../members/operations';
 import { countActiveManagers, upsertMembership } from '../members/queries';
 import { findBuildingByInviteCode, serializeBuilding } from './queries';
@@ -75,7 +75,7 @@ export async function joinBuilding(
   if (!building) throw new ApiError('not_found', `No building has the invite code ${code}`);
   await refundRateLimit(context, WRONG_INVITE_CODES_PER_USER, userId);
 
-  return runBuildingTransaction(context, building.id, async (transaction) => {
+  return runLockedTransaction(context, building.id, async (transaction) => {
     await lockActiveUser(transaction.db, userId);
     if ((await countActiveManagers(transaction.db, building.id, NIL_UUID)) === 0) {
       throw new ApiError('not_found', `The building with the invite code ${code} awaits erasure`);

@@ -1,7 +1,7 @@
 import type { floorPlanEndpoints } from '@lintel/core/contract/floor-plans';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
-import { runBuildingTransaction } from '../bookings/operations/building-transaction';
+import { runLockedTransaction } from '../bookings/operations/building-transaction';
 import { deleteFloorPlan, deletePin, saveFloorPlan, savePin } from './operations';
 import { listFloorPlans } from './queries';
 
@@ -12,26 +12,24 @@ export const floorPlanHandlers: Handlers<ServerContext, typeof floorPlanEndpoint
   }),
 
   saveFloorPlan: (context, { buildingId, userId }, input) =>
-    runBuildingTransaction(context, buildingId, (transaction) =>
+    runLockedTransaction(context, buildingId, (transaction) =>
       saveFloorPlan(transaction, userId, input),
     ),
 
   deleteFloorPlan: async (context, { buildingId, userId }, input) => {
-    await runBuildingTransaction(context, buildingId, (transaction) =>
+    await runLockedTransaction(context, buildingId, (transaction) =>
       deleteFloorPlan(transaction, userId, input),
     );
     return {};
   },
 
   savePin: async (context, { buildingId }, input) => {
-    await runBuildingTransaction(context, buildingId, (transaction) => savePin(transaction, input));
+    await runLockedTransaction(context, buildingId, (transaction) => savePin(transaction, input));
     return {};
   },
 
   deletePin: async (context, { buildingId }, input) => {
-    await runBuildingTransaction(context, buildingId, (transaction) =>
-      deletePin(transaction, input),
-    );
+    await runLockedTransaction(context, buildingId, (transaction) => deletePin(transaction, input));
     return {};
   },
 };

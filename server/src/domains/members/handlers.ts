@@ -4,7 +4,10 @@ import type { memberEndpoints } from '@lintel/core/contract/members';
 import { isActiveManager } from '@lintel/core/rules/membership-rules';
 import type { ServerContext } from '../../context';
 import { changeMembership } from '../../workflows/change-membership';
-import { runBuildingTransaction } from '../bookings/operations/building-transaction';
+import {
+  runBuildingTransaction,
+  runLockedTransaction,
+} from '../bookings/operations/building-transaction';
 import { reviewJoinRequests } from './operations';
 import { countMembers, findMembership, listMembers } from './queries';
 
@@ -29,7 +32,7 @@ export const memberHandlers: Handlers<ServerContext, typeof memberEndpoints> = {
     }),
 
   reviewJoinRequests: (context, caller, input) =>
-    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+    runLockedTransaction(context, caller.buildingId, (transaction) =>
       reviewJoinRequests(transaction, caller, input),
     ),
 

@@ -1,48 +1,62 @@
-import type { BuildingTransaction, ServerContext, Transaction } from '../../../context';
+import type { BuildingTransaction, ServerContext } from '../../../context';
 import { buildLockStatement, type LockMode } from '../../../db/advisory-lock';
 import { runTransaction } from '../../../db/transaction';
+import type { MembershipKey } from '../../members/queries';
 import { listBuildingsWithDueEntries } from '../queries/waitlist';
-import { serveWaitlist } from './waitlist';
+import { serveDueEntries, serveWaitlist } from './waitlist';
+
+type Operation<Result> = (transaction: BuildingTransaction) => Promise<Result>;
 
 /**
- * Wraps every change to the bookings, members or resources of one or more buildings. Constraints
+ * Takes the lock under which the bookings, members and resources of a building change. Constraints
  * alone keep the data valid but can deadlock; with the lock, competing changes run in turn.
- * An exclusive transaction ends by serving the waitlist, so a space that it frees is granted before
- * anyone else can see it. Only the creation of one room or office booking may be "shared".
+ * An `operation` that frees or takes a parking space must serve the waitlist itself.
+ * Only the creation of one room or office booking may be "shared".
+ */
+export function runLockedTransaction<Result>(
+  context: ServerContext,
+  buildingIds: string | string[],
+  operation: Operation<Result>,
+  lockMode: LockMode = 'exclusive',
+): Promise<Result> {
+  // A fixed order prevents deadlocks between transactions that span buildings.
+  const sortedIds = typeof buildingIds === 'string' ? [buildingIds] : buildingIds.toSorted();
+  const lockStatements = sortedIds.map((id) => buildLockStatement(`building/${id}`, lockMode));
+  return runTransaction(
+    context,
+    (transaction) => operation({ holdsBuildingLock: true, ...transaction }),
+    lockStatements,
+  );
+}
+
+/**
+ * For a change that can free a parking space. It ends by serving the waitlist, so that the space is
+ * granted before anyone else can see it.
  */
 export function runBuildingTransaction<Result>(
   context: ServerContext,
   buildingIds: string | string[],
-  operation: (transaction: BuildingTransaction) => Promise<Result>,
-  lockMode: LockMode = 'exclusive',
+  operation: Operation<Result>,
 ): Promise<Result> {
-  // A fixed order prevents deadlocks between transactions that span buildings.
-  const sortedIds = [buildingIds].flat().toSorted();
-  const lockStatements = sortedIds.map((id) => buildLockStatement(`building/${id}`, lockMode));
-
-  async function runWhileLocked(transaction: Transaction): Promise<Result> {
-    const lockedTransaction: BuildingTransaction = { holdsBuildingLock: true, ...transaction };
-    const result = await operation(lockedTransaction);
-    if (lockMode === 'exclusive') {
-      for (const buildingId of sortedIds) await serveWaitlist(lockedTransaction, buildingId);
-    }
+  return runLockedTransaction(context, buildingIds, async (transaction) => {
+    const result = await operation(transaction);
+    for (const buildingId of [buildingIds].flat()) await serveWaitlist(transaction, buildingId);
     return result;
-  }
-  return runTransaction(context, runWhileLocked, lockStatements);
+  });
 }
 
-/**
- * An exclusive transaction for an operation that can take a parking space. It also serves the
- * waitlist first, because the passing of time alone can make a space fit an entry that has started.
- */
+/** For a change that only adds bookings of `owner`, which can supersede their waitlist entries. */
 export function runReservationTransaction<Result>(
   context: ServerContext,
-  buildingId: string,
-  operation: (transaction: BuildingTransaction) => Promise<Result>,
+  owner: MembershipKey,
+  operation: Operation<Result>,
 ): Promise<Result> {
-  return runBuildingTransaction(context, buildingId, async (transaction) => {
-    await serveWaitlist(transaction, buildingId);
-    return operation(transaction);
+  const { buildingId, userId } = owner;
+  return runLockedTransaction(context, buildingId, async (transaction) => {
+    await serveDueEntries(transaction, buildingId);
+    const result = await operation(transaction);
+    await serveWaitlist(transaction, buildingId, { userId });
+    return result;
   });
 }
 

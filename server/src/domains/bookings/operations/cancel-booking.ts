@@ -1,16 +1,17 @@
+import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BookingRecord, CancelCause } from '@lintel/core/contract/bookings';
 import { addLocalDays } from '@lintel/core/rules/building-time';
 import { and, eq, gt, gte, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { endMemberHolds } from '../../closures/operations/end-closure';
 import type { MembershipKey } from '../../members/queries';
-import { matchOwner } from '../queries/bookings';
+import { getOwnBooking, matchOwner } from '../queries/bookings';
 import { updateBookings, type UpdatedBooking } from '../queries/reservation';
 import { deleteOwnSeries, findOccurrenceDate, truncateSeries } from '../queries/series';
 import { bookings, isConfirmed } from '../tables';
 import { publishBookingChange } from './booking-events';
 import { checkNotStarted } from './change-booking';
-import { leaveWaitlist } from './waitlist';
+import { leaveWaitlist, serveWaitlist } from './waitlist';
 
 interface CancellationFields {
   cancelCause: CancelCause;
@@ -34,20 +35,8 @@ export async function cancelMatchingBookings(
   return cancelledBookings;
 }
 
-/** Idempotent: cancelling a cancelled booking returns it unchanged. */
-export async function cancelBooking(
-  transaction: BuildingTransaction,
-  booking: BookingRecord,
-  cancellation: CancellationFields,
-): Promise<BookingRecord> {
-  if (booking.status === 'cancelled') return booking;
-  checkNotStarted(booking, transaction.clock.now());
-  await cancelMatchingBookings(transaction, eq(bookings.id, booking.id), cancellation);
-  return { ...booking, status: 'cancelled' };
-}
-
 /** Ends the series of `booking` before it, and cancels the occurrences from there on. */
-export async function cancelFollowingOccurrences(
+async function cancelFollowingOccurrences(
   transaction: BuildingTransaction,
   { id, series }: BookingRecord,
   cancellation: CancellationFields,
@@ -62,6 +51,26 @@ export async function cancelFollowingOccurrences(
     gt(bookings.start, clock.now()),
   );
   await cancelMatchingBookings(transaction, isFollowing, cancellation);
+}
+
+/** Idempotent: cancelling a cancelled booking returns it unchanged. */
+export async function cancelOwnBooking(
+  transaction: BuildingTransaction,
+  owner: MembershipKey,
+  { bookingId, scope }: ParsedInput<'cancelBooking'>,
+): Promise<BookingRecord> {
+  const booking = await getOwnBooking(transaction.db, owner, bookingId);
+  const cancellation: CancellationFields = { cancelCause: 'owner', cancelledBy: owner.userId };
+  if (booking.status === 'confirmed') {
+    checkNotStarted(booking, transaction.clock.now());
+    await cancelMatchingBookings(transaction, eq(bookings.id, bookingId), cancellation);
+  }
+  if (scope === 'following') await cancelFollowingOccurrences(transaction, booking, cancellation);
+
+  // An occurrence of any series can have been moved to a parking space.
+  const canFreeParking = booking.resource.type === 'parking' || scope === 'following';
+  if (canFreeParking) await serveWaitlist(transaction, owner.buildingId);
+  return { ...booking, status: 'cancelled' };
 }
 
 /** Cancels the owner's bookings that have not started, and their series, waitlist entries and holds. */

@@ -11,6 +11,7 @@ import { updateBookings } from '../queries/reservation';
 import { bookings } from '../tables';
 import { publishBookingChange } from './booking-events';
 import { checkReservation } from './reserve-resource';
+import { serveDueEntries, serveWaitlist } from './waitlist';
 
 export function checkNotStarted(booking: BookingRecord, now: Date): void {
   if (hasStarted(booking, now)) {
@@ -43,6 +44,7 @@ export async function changeBooking(
   const resource = await getResource(db, buildingId, fields.resourceId);
   // A new title alone is allowed on a deactivated resource too.
   const isMoved = fields.resourceId !== booking.resourceId || !isSameRange(fields, booking);
+  if (isMoved && resource.type === 'parking') await serveDueEntries(transaction, buildingId);
   const checked = isMoved
     ? await checkReservation(transaction, { id, buildingId, userId, ...fields })
     : undefined;
@@ -56,6 +58,8 @@ export async function changeBooking(
   if (isMoved) {
     publishBookingChange(transaction, booking, 'released');
     publishBookingChange(transaction, changedBooking, 'reserved');
+    const isParkingChanged = resource.type === 'parking' || booking.resource.type === 'parking';
+    if (isParkingChanged) await serveWaitlist(transaction, buildingId);
   } else {
     transaction.publishEvent(targetUsers([userId]), 'bookings:changed', { buildingId });
     transaction.publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });

@@ -8,7 +8,7 @@ import type { MembershipKey } from '../../members/queries';
 import { getResource } from '../../resources/queries';
 import { findOwnBooking, type BookingOwner } from '../queries/bookings';
 import { loadScheduleSnapshot } from '../queries/schedule-snapshot';
-import { runBuildingTransaction, runReservationTransaction } from './building-transaction';
+import { runLockedTransaction, runReservationTransaction } from './building-transaction';
 import { createReservationPlan } from './reservation-plan';
 import { checkTimeRules } from './reservation-rules';
 import { reserveResource } from './reserve-resource';
@@ -33,12 +33,12 @@ async function createIdempotently(
 /** `onReserved` runs in the booking's transaction, and not for a retry. */
 export async function createBooking(
   context: ServerContext,
-  { resourceType, ...owner }: MembershipKey & Pick<MemberCaller, 'resourceType'>,
+  owner: MembershipKey & Pick<MemberCaller, 'resourceType'>,
   input: ParsedInput<'createBooking'>,
   onReserved?: (transaction: BuildingTransaction, booking: BookingRecord) => Promise<void>,
 ): Promise<BookingRecord> {
   const type =
-    resourceType ?? (await getResource(context.db, owner.buildingId, input.resourceId)).type;
+    owner.resourceType ?? (await getResource(context.db, owner.buildingId, input.resourceId)).type;
   return createIdempotently(context.db, owner, input.id, (id) => {
     const { buildingId, userId } = owner;
     const { resourceId, start, end, title } = input;
@@ -49,8 +49,8 @@ export async function createBooking(
       return booking;
     };
     return type === 'parking'
-      ? runReservationTransaction(context, owner.buildingId, operation)
-      : runBuildingTransaction(context, owner.buildingId, operation, 'shared');
+      ? runReservationTransaction(context, owner, operation)
+      : runLockedTransaction(context, owner.buildingId, operation, 'shared');
   });
 }
 
@@ -61,7 +61,7 @@ export function bookAnySpace(
 ): Promise<BookingRecord> {
   const { buildingId, userId, timezone } = owner;
   return createIdempotently(context.db, owner, requestedId, (id) =>
-    runReservationTransaction(context, buildingId, async (transaction) => {
+    runReservationTransaction(context, owner, async (transaction) => {
       // This also bounds the window of the snapshot.
       checkTimeRules(request, transaction.clock.now(), timezone);
       const snapshot = await loadScheduleSnapshot(transaction.db, buildingId, request);

@@ -81,7 +81,7 @@ export function createSeries(
   input: ParsedInput<'createSeries'>,
 ): Promise<HandlerResult<'createSeries'>> {
   const { buildingId, userId, timezone } = owner;
-  return runReservationTransaction(context, buildingId, async (transaction) => {
+  return runReservationTransaction(context, owner, async (transaction) => {
     const { db } = transaction;
     const earlierSeries = input.id ? await findSeries(db, input.id) : undefined;
     if (earlierSeries?.userId === userId && earlierSeries.buildingId === buildingId) {

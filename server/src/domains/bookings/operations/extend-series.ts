@@ -31,9 +31,9 @@ async function extendSeries(
 /** Books the occurrences whose dates have entered the booking window. */
 export async function extendDueSeries(context: ServerContext): Promise<void> {
   const unfinishedSeries = await listUnfinishedSeries(context.db);
-  for (const { id, buildingId, processedThrough, timezone } of unfinishedSeries) {
+  for (const { id, owner, processedThrough, timezone } of unfinishedSeries) {
     if (processedThrough >= getLastStartDate(context.clock.now(), timezone)) continue;
-    await runReservationTransaction(context, buildingId, (transaction) =>
+    await runReservationTransaction(context, owner, (transaction) =>
       extendSeries(transaction, id, timezone),
     );
   }

@@ -22,6 +22,7 @@ import {
   listOwnWaitlistEntries,
   listWaitingUserIds,
   upsertWaitlistEntry,
+  type EntryFilter,
   type QueuedEntry,
 } from '../queries/waitlist';
 import { waitlistEntries } from '../tables';
@@ -92,9 +93,10 @@ async function grantSpaces(
 export async function serveWaitlist(
   transaction: BuildingTransaction,
   buildingId: string,
+  filter: EntryFilter = {},
 ): Promise<void> {
   const { db, clock } = transaction;
-  const entries = await listBuildingWaitlist(db, buildingId);
+  const entries = await listBuildingWaitlist(db, buildingId, filter);
   const now = clock.now();
   const supersededEntries = entries.filter(({ heldBookingId }) => heldBookingId);
   const unmetEntries = entries.filter(({ heldBookingId }) => !heldBookingId);
@@ -110,6 +112,17 @@ export async function serveWaitlist(
   if (finishedEntryIds.length > 0) {
     await deleteEntries(transaction, buildingId, inArray(waitlistEntries.id, finishedEntryIds));
   }
+}
+
+/**
+ * Precedes every change that can take a parking space, because the passing of time alone can make
+ * a space fit an entry that has started. No other entry can have become grantable.
+ */
+export function serveDueEntries(
+  transaction: BuildingTransaction,
+  buildingId: string,
+): Promise<void> {
+  return serveWaitlist(transaction, buildingId, { dueAt: transaction.clock.now() });
 }
 
 /**
@@ -142,7 +155,8 @@ export async function joinWaitlist(
   await upsertWaitlistEntry(db, entry);
   publishEvent(targetUsers([userId]), 'waitlist:changed', { buildingId });
   publishEvent(targetManagers(buildingId), 'board:changed', { buildingId });
-  await serveWaitlist(transaction, buildingId);
+  await serveDueEntries(transaction, buildingId);
+  await serveWaitlist(transaction, buildingId, { userId });
   const ownEntries = await listOwnWaitlistEntries(db, owner, now);
   return ownEntries.find((ownEntry) => ownEntry.date === date) ?? null;
 }

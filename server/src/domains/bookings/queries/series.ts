@@ -68,11 +68,11 @@ export async function deleteOwnSeries(
 /** The series with unprocessed dates. Where two compete for a date, the older one comes first. */
 export function listUnfinishedSeries(
   db: Database,
-): Promise<{ id: string; buildingId: string; processedThrough: LocalDate; timezone: string }[]> {
+): Promise<{ id: string; owner: MembershipKey; processedThrough: LocalDate; timezone: string }[]> {
   return db
     .select({
       id: bookingSeries.id,
-      buildingId: bookingSeries.buildingId,
+      owner: { buildingId: bookingSeries.buildingId, userId: bookingSeries.userId },
       processedThrough: bookingSeries.processedThrough,
       timezone: buildings.timezone,
     })

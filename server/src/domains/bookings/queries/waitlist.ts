@@ -1,6 +1,18 @@
 import type { WaitlistEntryRecord } from '@lintel/core/contract/parking';
 import type { LocalDate } from '@lintel/core/rules/building-time';
-import { and, count, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  lte,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
@@ -14,9 +26,19 @@ export interface QueuedEntry extends WaitlistRow {
   heldBookingId: string | null;
 }
 
+export interface EntryFilter {
+  userId?: string;
+  /** Selects the entries that have started or expired at this time. */
+  dueAt?: Date;
+}
+
+function matchDueEntries(now: Date | Placeholder): SQL | undefined {
+  return or(lte(waitlistEntries.start, now), lte(waitlistEntries.expiresAt, now));
+}
+
 const buildingWaitlistQuery = definePreparedQuery(
   'list_building_waitlist',
-  (db, values: Placeholders<{ buildingId: string }>) =>
+  (db, values: Placeholders<EntryFilter & { buildingId: string }>) =>
     db
       .select({
         ...getTableColumns(waitlistEntries),
@@ -34,13 +56,23 @@ const buildingWaitlistQuery = definePreparedQuery(
           isConfirmed,
         ),
       )
-      .where(eq(waitlistEntries.buildingId, values.buildingId))
+      .where(
+        and(
+          eq(waitlistEntries.buildingId, values.buildingId),
+          values.userId && eq(waitlistEntries.userId, values.userId),
+          values.dueAt && matchDueEntries(values.dueAt),
+        ),
+      )
       .orderBy(waitlistEntries.sequence),
 );
 
-/** All of the building's entries, in the order of joining. */
-export function listBuildingWaitlist(db: Database, buildingId: string): Promise<QueuedEntry[]> {
-  return buildingWaitlistQuery(db, { buildingId });
+/** In the order of joining. */
+export function listBuildingWaitlist(
+  db: Database,
+  buildingId: string,
+  filter: EntryFilter,
+): Promise<QueuedEntry[]> {
+  return buildingWaitlistQuery(db, { buildingId, ...filter });
 }
 
 const ownEntriesQuery = definePreparedQuery(
@@ -111,6 +143,6 @@ export async function listBuildingsWithDueEntries(db: Database, now: Date): Prom
   const rows = await db
     .selectDistinct({ buildingId: waitlistEntries.buildingId })
     .from(waitlistEntries)
-    .where(or(lte(waitlistEntries.start, now), lte(waitlistEntries.expiresAt, now)));
+    .where(matchDueEntries(now));
   return rows.map(({ buildingId }) => buildingId);
 }
