@@ -8,6 +8,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { consumeCallLimits, PUBLIC_CALLS_PER_IP } from './call-limits';
 import type { Database, ServerContext } from './context';
 import { hashToken } from './crypto';
+import { selectJsonObject } from './db/json-object';
 import { definePreparedQuery, type Placeholders } from './db/prepared-query';
 import { accessTokens, sessions, users } from './domains/accounts/tables';
 import { bookings } from './domains/bookings/tables';
@@ -21,10 +22,12 @@ import { consumeProcessRateLimit } from './rate-limit';
 // Authorization for HTTP and sockets. Nothing is cached, so a revocation applies to the next call.
 
 interface Authentication extends UserCaller {
-  expiresAt: Date;
-  deletionRequestedAt: Date | null;
-  building: { id: string; timezone: string } | null;
-  membership: { role: Role; status: MembershipStatus } | null;
+  expiresAt: string;
+  deletionRequestedAt: string | null;
+  buildingId: string | null;
+  timezone: string | null;
+  role: Role | null;
+  status: MembershipStatus | null;
   resourceType: ResourceType | null;
 }
 
@@ -36,7 +39,7 @@ interface AuthenticationValues {
 type AuthenticationQuery = (
   db: Database,
   values: AuthenticationValues,
-) => Promise<Authentication[]>;
+) => Promise<{ authentication: Authentication }[]>;
 
 function defineAuthenticationQuery(
   name: string,
@@ -46,13 +49,17 @@ function defineAuthenticationQuery(
   return definePreparedQuery(name, (db, { tokenHash }: Placeholders<AuthenticationValues>) =>
     db
       .select({
-        userId: sessions.userId,
-        sessionId: accessTokens.sessionId,
-        expiresAt: accessTokens.expiresAt,
-        deletionRequestedAt: users.deletionRequestedAt,
-        building: { id: buildings.id, timezone: buildings.timezone },
-        membership: { role: memberships.role, status: memberships.status },
-        resourceType,
+        authentication: selectJsonObject({
+          userId: sessions.userId,
+          sessionId: accessTokens.sessionId,
+          expiresAt: accessTokens.expiresAt,
+          deletionRequestedAt: users.deletionRequestedAt,
+          buildingId: buildings.id,
+          timezone: buildings.timezone,
+          role: memberships.role,
+          status: memberships.status,
+          resourceType,
+        }),
       })
       .from(accessTokens)
       .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
@@ -96,14 +103,14 @@ export async function authenticateToken(
   scope: { field: ScopeField; id: string | null } = { field: 'buildingId', id: null },
 ): Promise<Authentication> {
   if (!accessToken) throw new ApiError('signed_out', 'The request has no bearer token');
-  const [authentication] = await queryByScopeField[scope.field](db, {
+  const [row] = await queryByScopeField[scope.field](db, {
     tokenHash: hashToken(accessToken),
     scopeId: scope.id,
   });
-  if (!authentication || authentication.expiresAt <= clock.now()) {
+  if (!row || Date.parse(row.authentication.expiresAt) <= clock.now().getTime()) {
     throw new ApiError('signed_out', 'The access token is unknown, expired or revoked');
   }
-  return authentication;
+  return row.authentication;
 }
 
 /** Like `authenticateToken`, but also accepts a token that the user's deletion request revoked. */
@@ -139,8 +146,16 @@ export async function authorizeCall(
 
   const field = procedure.scopeField ?? 'buildingId';
   const id = field in rawInput ? (idSchema.safeParse(rawInput[field]).data ?? null) : null;
-  const { userId, sessionId, deletionRequestedAt, building, membership, resourceType } =
-    await authenticateToken(context, accessToken, { field, id });
+  const {
+    userId,
+    sessionId,
+    deletionRequestedAt,
+    buildingId,
+    timezone,
+    role,
+    status,
+    resourceType,
+  } = await authenticateToken(context, accessToken, { field, id });
   consumeCallLimits(context.clock, procedure, userId);
   if (procedure.access === 'session') return { userId, sessionId };
 
@@ -151,24 +166,17 @@ export async function authorizeCall(
 
   // A missing or malformed id is reported as `invalid_input`.
   if (id === null) parseInput(procedure.input, rawInput);
-  if (!building && field !== 'buildingId') {
+  if (!buildingId && field !== 'buildingId') {
     throw new ApiError('not_found', `No record has ${field} ${id}`);
   }
-  if (membership?.status === 'pending') {
+  if (status === 'pending') {
     throw new ApiError('membership_pending', 'The membership has not been approved yet');
   }
-  if (!building || membership?.status !== 'active') {
+  if (!buildingId || !timezone || !role || status !== 'active') {
     throw new ApiError('not_member', 'The caller is not a member of the building');
   }
-  if (procedure.access !== 'member' && membership.role !== 'manager') {
+  if (procedure.access !== 'member' && role !== 'manager') {
     throw new ApiError('manager_only', 'The call requires the manager role');
   }
-  return {
-    userId,
-    sessionId,
-    buildingId: building.id,
-    timezone: building.timezone,
-    role: membership.role,
-    ...(resourceType && { resourceType }),
-  };
+  return { userId, sessionId, buildingId, timezone, role, resourceType: resourceType ?? undefined };
 }

@@ -1,5 +1,6 @@
 // The release entry: `npm start`.
 import { fileURLToPath } from 'node:url';
+import { destination } from 'pino';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { buildServer } from './build-server';
@@ -12,7 +13,11 @@ import { prepareDatabase, prepareDirectory, startListening } from './startup';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
-const logger = createLogger('info');
+// Buffered, because a system call for each request's line is costly. pino flushes at exit.
+const logger = createLogger(
+  'info',
+  destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
+);
 
 /** The listeners stay, because Ctrl+C arrives twice: from the terminal and from npm. */
 function waitForStopSignal(): Promise<NodeJS.Signals> {

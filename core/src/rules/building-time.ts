@@ -20,8 +20,19 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+const MAX_CACHED_OFFSETS = 10_000;
+const offsetMsByKey = new Map<string, number>();
+
+/** Cached by the minute, because each `tzOffset` formats a date through Intl. */
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute;
+  const key = `${Math.floor(epochMs / millisecondsInMinute)} ${timeZone}`;
+  let offsetMs = offsetMsByKey.get(key);
+  if (offsetMs === undefined) {
+    offsetMs = tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute;
+    if (offsetMsByKey.size === MAX_CACHED_OFFSETS) offsetMsByKey.clear();
+    offsetMsByKey.set(key, offsetMs);
+  }
+  return offsetMs;
 }
 
 /** Returns a Date whose UTC fields equal the wall clock in `timeZone` at `instant`. */

@@ -1,4 +1,3 @@
-import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
@@ -64,7 +63,6 @@ export async function createHttpServer(
   });
   registerSecurityHeaders(http, sentryOrigin);
   if (trustProxy) registerHttpsCheck(http, trustProxy);
-  await http.register(cookie);
   if (corsOrigin) {
     await http.register(cors, {
       origin: corsOrigin,

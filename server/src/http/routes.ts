@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { endpoints, type EndpointName, type Endpoints } from '@lintel/core/contract/api';
 import { hasRequestBody, type Endpoint } from '@lintel/core/contract/endpoint';
@@ -66,7 +67,10 @@ function createRoute(
             );
       // An upload is parsed only after authorization.
       const uploadFields = endpoint.bodyType && (await readUploadFields(endpoint, request));
-      const input = parseInput(endpoint.input, { ...uploadFields, ...rawInput });
+      const input = parseInput(
+        endpoint.input,
+        uploadFields ? { ...uploadFields, ...rawInput } : rawInput,
+      );
       const output = await handler(context, caller, input);
 
       reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
@@ -87,8 +91,8 @@ export function registerRoutes(
 ): void {
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
     const route = createRoute(context, endpoint, handlers[name as EndpointName] as UntypedHandler);
+    // A scope of its own keeps a plugin's parser and hooks away from the other routes.
     if (endpoint.bodyType === 'multipart/form-data') {
-      // A scope of its own keeps the plugin's parser and hooks away from the JSON routes.
       http.register(async (scope) => {
         await scope.register(multipart);
         scope.route({ ...route, onResponse: discardUnreadBody });
@@ -96,6 +100,11 @@ export function registerRoutes(
     } else if (endpoint.bodyType === 'text/csv') {
       http.register(async (scope) => {
         registerCsvParser(scope);
+        scope.route(route);
+      });
+    } else if (endpoint.carriesRefreshToken) {
+      http.register(async (scope) => {
+        await scope.register(cookie);
         scope.route(route);
       });
     } else {

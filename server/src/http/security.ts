@@ -32,12 +32,14 @@ export function registerSecurityHeaders(
 
 /** Refuses plain HTTP, except for the health check, which load balancers send directly. */
 export function registerHttpsCheck(http: FastifyInstance, trustProxy: ProxyTrust): void {
-  http.addHook('onRequest', async (request) => {
+  http.addHook('onRequest', (request, _reply, done) => {
     const isHealthCheck = request.routeOptions.url === endpoints.getHealth.path;
-    if (isHealthCheck || isHttpsRequest(request.raw, trustProxy)) return;
-    throw new ApiError(
-      'https_required',
-      'Expected X-Forwarded-Proto: https from a proxy that TRUST_PROXY covers',
+    if (isHealthCheck || isHttpsRequest(request.raw, trustProxy)) return done();
+    done(
+      new ApiError(
+        'https_required',
+        'Expected X-Forwarded-Proto: https from a proxy that TRUST_PROXY covers',
+      ),
     );
   });
 }

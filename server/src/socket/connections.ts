@@ -62,7 +62,7 @@ async function authenticateSocket(context: ServerContext, socket: ClientSocket):
   if (socketCount >= MAX_SOCKETS_PER_USER) {
     throw new ApiError('try_later', `The user has ${MAX_SOCKETS_PER_USER} open sockets`);
   }
-  socket.data = { userId, sessionId, expiresAt, accessToken };
+  socket.data = { userId, sessionId, expiresAt: new Date(expiresAt), accessToken };
 }
 
 async function executeCommand(

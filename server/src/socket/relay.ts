@@ -50,8 +50,9 @@ export async function startRelay(
   const logError = (error: unknown): void => logger.warn({ error }, 'Event relay failed');
 
   function receiveMessage(text: string): void {
+    // A process also receives its own messages.
+    if (text.includes(processId)) return;
     const { events, ...header } = JSON.parse(text) as RelayMessage;
-    if (header.processId === processId) return;
     gapDetector.recordMessage(header, events.length);
     for (const envelope of events) onEvent(envelope);
   }
