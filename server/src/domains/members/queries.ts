@@ -28,7 +28,7 @@ import {
   decodeCursor,
   textCursorSchema,
 } from '../../db/pagination';
-import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
+import { definePreparedQuery, matchAnyId, type Placeholders } from '../../db/prepared-query';
 import { sessions, users } from '../accounts/tables';
 import { buildings } from '../buildings/tables';
 import { memberships } from './tables';
@@ -174,6 +174,27 @@ export async function listMembers(
     .orderBy(...sortColumns)
     .limit(limit + 1);
   return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
+}
+
+const managersQuery = definePreparedQuery(
+  'list_manager_ids',
+  (db, { buildingIds }: Placeholders<{ buildingIds: string[] }>) =>
+    db
+      .select({ userId: memberships.userId })
+      .from(memberships)
+      .where(
+        and(
+          matchAnyId(memberships.buildingId, buildingIds),
+          eq(memberships.status, 'active').inlineParams(),
+          eq(memberships.role, 'manager').inlineParams(),
+        ),
+      ),
+);
+
+/** The ids of the users who manage any of `buildingIds`. */
+export async function findManagerIds(db: Database, buildingIds: string[]): Promise<Set<string>> {
+  const rows = await managersQuery(db, { buildingIds });
+  return new Set(rows.map(({ userId }) => userId));
 }
 
 const sessionRolesQuery = definePreparedQuery(
