@@ -20,6 +20,8 @@ export const users = pgTable(
     deletionRequestedAt: defineInstantColumn(),
   },
   (table) => [
+    // In a building that has most of the users, a page of members then needs no sort of them all.
+    index('users_search_name_index').on(table.searchName, table.id),
     index('users_awaiting_deletion_index')
       .on(table.id)
       .where(sql`${table.deletionRequestedAt} is not null`),

@@ -1,0 +1,1 @@
+CREATE INDEX "users_search_name_index" ON "users" USING btree ("search_name","id");
