@@ -50,11 +50,13 @@ async function recomputeParkingDates(
     latestFirst.filter(keepsDate).map(({ userId, parkingDate }) => getDayKey(userId, parkingDate)),
   );
   const dateByBookingId = new Map<string, LocalDate | null>();
-  for (const { id, userId, start } of latestFirst.filter((booking) => !keepsDate(booking))) {
+  const recomputedBookings = latestFirst.filter((booking) => !keepsDate(booking));
+  for (const { id, userId, start, parkingDate } of recomputedBookings) {
     const date = getLocalDate(start, timezone);
     const key = getDayKey(userId, date);
     // The unique index admits one booking per date, so an ended one gives way to a later one.
-    dateByBookingId.set(id, usedKeys.has(key) ? null : date);
+    const newDate = usedKeys.has(key) ? null : date;
+    if (newDate !== parkingDate) dateByBookingId.set(id, newDate);
     usedKeys.add(key);
   }
   await setParkingDates(db, dateByBookingId);
