@@ -1,10 +1,12 @@
 import { getMediaUrl, MEDIA_URL_PREFIX, type MediaFile } from '@lintel/core/contract/media';
 import type { Role } from '@lintel/core/contract/members';
-import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { users } from '../accounts/tables';
 import { memberships } from '../members/tables';
 import type { AttachmentType } from './attachment-type';
+import { attachmentTypes } from './registry';
 import { mediaFiles, type MediaRow } from './tables';
 
 const PHOTO_BATCH_SIZE = 500;
@@ -35,24 +37,43 @@ export function selectMediaUrls(type: AttachmentType): SQL<string[]> {
   return sql`array(select ${MEDIA_URL_PREFIX}::text || ${mediaFiles.id} from ${mediaFiles} where ${condition} order by ${mediaFiles.sortIndex})`;
 }
 
-/** Also returns the role of `viewerId`, if they are an active member of the file's building. */
+const availableMediaQuery = definePreparedQuery(
+  'find_available_media',
+  (db, { mediaId, viewerId }: Placeholders<{ mediaId: string; viewerId: string }>) => {
+    const recordConditions = attachmentTypes.map((type) =>
+      and(eq(mediaFiles.attachmentType, type.name), matchExistingRecord(type)),
+    );
+    return db
+      .select({ media: mediaFiles, viewerRole: memberships.role })
+      .from(mediaFiles)
+      .leftJoin(
+        memberships,
+        and(
+          eq(memberships.buildingId, mediaFiles.buildingId),
+          eq(memberships.userId, viewerId),
+          eq(memberships.status, 'active'),
+        ),
+      )
+      .where(
+        and(
+          eq(mediaFiles.id, mediaId),
+          isAvailable,
+          or(isNull(mediaFiles.recordId), ...recordConditions),
+        ),
+      );
+  },
+);
+
+/**
+ * Omits a file whose record is gone. Also returns the role of `viewerId`, if they are an active
+ * member of the file's building.
+ */
 export async function findAvailableMedia(
   db: Database,
   mediaId: string,
   viewerId: string,
 ): Promise<{ media: MediaRow; viewerRole: Role | null } | undefined> {
-  const [row] = await db
-    .select({ media: mediaFiles, viewerRole: memberships.role })
-    .from(mediaFiles)
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.buildingId, mediaFiles.buildingId),
-        eq(memberships.userId, viewerId),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .where(and(eq(mediaFiles.id, mediaId), isAvailable));
+  const [row] = await availableMediaQuery(db, { mediaId, viewerId });
   return row;
 }
 

@@ -3,7 +3,6 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { UserCaller } from '@lintel/core/contract/handlers';
 import type { FileResponse } from '@lintel/core/contract/schemas';
-import { eq } from 'drizzle-orm';
 import type { Database, ServerContext } from '../../../context';
 import { findAvailableMedia } from '../queries';
 import { attachmentTypes } from '../registry';
@@ -24,10 +23,6 @@ async function findVisibleMedia(
 
   const type = attachmentTypes.find(({ name }) => name === media.attachmentType);
   if (!type) throw new Error(`Attachment type ${media.attachmentType} is not registered`);
-  const { recordIdColumn } = type;
-  const recordCount = await db.$count(recordIdColumn.table, eq(recordIdColumn, media.recordId));
-  if (recordCount === 0) return null;
-
   const viewer = { userId, isManager: viewerRole === 'manager' };
   return (await type.canView(db, viewer, media.recordId)) ? media : null;
 }
