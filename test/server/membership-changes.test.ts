@@ -123,6 +123,17 @@ describe('managers', () => {
     expect(await getOutcome(update)).toBe('invalid_transition');
   });
 
+  test("a promoted one starts getting managers' events on an open socket", async () => {
+    const { buildingId, manager } = await createBuilding(server);
+    const user = await insertTestMember(server, buildingId);
+    const { socket, listPayloads } = await connectSocket(server, user);
+    await socket.emitWithAck('building:subscribe', { buildingId });
+
+    await manager.call('updateMember', { buildingId, userId: user.id, role: 'manager' });
+
+    await expect.poll(() => listPayloads('members:changed')).toEqual([{ buildingId }]);
+  });
+
   test("a demoted one stops getting managers' events on an open socket", async () => {
     const { buildingId, manager, addRoom } = await createBuilding(server);
     const user = await insertTestMember(server, buildingId, { role: 'manager' });
