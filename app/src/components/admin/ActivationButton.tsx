@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface ActivationButtonProps {
   name: string;
@@ -20,39 +20,28 @@ export function ActivationButton({
   onChange,
 }: ActivationButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const toggle = useAction(async () => {
-    await onChange(!isActive);
-    setIsConfirming(false);
-  });
+  const reactivation = useAction(() => onChange(true));
 
   if (!isActive) {
     return (
       <Button
         variant="soft"
         label={t('resources.reactivate.label')}
-        isBusy={toggle.isPending}
-        onPress={toggle.run}
+        isBusy={reactivation.isPending}
+        onPress={reactivation.run}
       />
     );
   }
   return (
-    <>
-      <Button
-        variant="dangerOutline"
-        label={t('resources.deactivate.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('resources.deactivate.title', { name })}
-          message={consequence}
-          confirmLabel={t('resources.deactivate.label')}
-          isBusy={toggle.isPending}
-          onConfirm={toggle.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerOutline"
+      label={t('resources.deactivate.label')}
+      confirmation={{
+        title: t('resources.deactivate.title', { name }),
+        message: consequence,
+        confirmLabel: t('resources.deactivate.label'),
+      }}
+      onConfirm={() => onChange(false)}
+    />
   );
 }

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { regenerateInviteCode } from '../../services/buildings';
 import { copyText } from '../../services/clipboard';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
+import { ConfirmIconButton } from '../layout/ConfirmButton';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -15,12 +14,12 @@ import { InviteLinkSheet } from './InviteLinkSheet';
 export function InviteCodeCard(): ReactNode {
   const { t } = useTranslation();
   const { id: buildingId, inviteCode = '' } = useBuilding();
-  const [openSheet, setOpenSheet] = useState<'link' | 'regenerate' | null>(null);
-  const regenerate = useAction(async () => {
+  const [isLinkOpen, setIsLinkOpen] = useState(false);
+
+  async function regenerateCode(): Promise<void> {
     await regenerateInviteCode(buildingId);
-    setOpenSheet(null);
     showToast(t('buildings.invite.regenerated'));
-  });
+  }
 
   return (
     <Card>
@@ -37,26 +36,21 @@ export function InviteCodeCard(): ReactNode {
           <IconButton
             icon="qr-code-outline"
             label={t('buildings.invite.showLink')}
-            onPress={() => setOpenSheet('link')}
+            onPress={() => setIsLinkOpen(true)}
           />
-          <IconButton
+          <ConfirmIconButton
             icon="refresh-outline"
             label={t('buildings.invite.regenerate')}
-            onPress={() => setOpenSheet('regenerate')}
+            confirmation={{
+              title: t('buildings.invite.regenerateTitle'),
+              message: t('buildings.invite.regenerateMessage'),
+              confirmLabel: t('buildings.invite.regenerate'),
+            }}
+            onConfirm={regenerateCode}
           />
         </Row>
       </Row>
-      {openSheet === 'link' && <InviteLinkSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'regenerate' && (
-        <ConfirmSheet
-          title={t('buildings.invite.regenerateTitle')}
-          message={t('buildings.invite.regenerateMessage')}
-          confirmLabel={t('buildings.invite.regenerate')}
-          isBusy={regenerate.isPending}
-          onConfirm={regenerate.run}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
+      {isLinkOpen && <InviteLinkSheet onClose={() => setIsLinkOpen(false)} />}
     </Card>
   );
 }

@@ -6,10 +6,10 @@ import { createCalendarFeed, deleteCalendarFeed, useCalendarFeed } from '../../s
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { formatDate } from '../../utils/format-time';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { QueryContent } from '../layout/QueryContent';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
@@ -20,19 +20,18 @@ export function CalendarFeedSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useCalendarFeed(building.id);
-  const [url, setUrl] = useState<string | null>(null);
-  const [actionToConfirm, setActionToConfirm] = useState<'replace' | 'turnOff' | null>(null);
+  const [url, setUrl] = useState<string>();
 
-  const creation = useAction(async () => {
+  async function createFeed(): Promise<void> {
     setUrl(await createCalendarFeed(building.id));
-    setActionToConfirm(null);
-  });
-  const deletion = useAction(async () => {
+  }
+
+  async function deleteFeed(): Promise<void> {
     await deleteCalendarFeed(building.id);
-    setActionToConfirm(null);
     showToast(t('calendars.turnedOff'));
-  });
-  const confirmedAction = actionToConfirm === 'replace' ? creation : deletion;
+  }
+
+  const creation = useAction(createFeed);
 
   function renderControls(createdAt: string | null): ReactNode {
     if (!createdAt) {
@@ -52,15 +51,25 @@ export function CalendarFeedSheet({ onClose }: { onClose(): void }): ReactNode {
           icon="checkmark-circle-outline"
           text={t('calendars.activeSince', { date })}
         />
-        <Button
+        <ConfirmButton
           variant="outline"
           label={t('calendars.replace.label')}
-          onPress={() => setActionToConfirm('replace')}
+          confirmation={{
+            title: t('calendars.replace.title'),
+            message: t('calendars.replace.message'),
+            confirmLabel: t('calendars.replace.label'),
+          }}
+          onConfirm={createFeed}
         />
-        <Button
+        <ConfirmButton
           variant="dangerOutline"
           label={t('calendars.turnOff.label')}
-          onPress={() => setActionToConfirm('turnOff')}
+          confirmation={{
+            title: t('calendars.turnOff.title'),
+            message: t('calendars.turnOff.message'),
+            confirmLabel: t('calendars.turnOff.label'),
+          }}
+          onConfirm={deleteFeed}
         />
       </Column>
     );
@@ -81,16 +90,6 @@ export function CalendarFeedSheet({ onClose }: { onClose(): void }): ReactNode {
             {({ createdAt }) => renderControls(createdAt)}
           </QueryContent>
         </>
-      )}
-      {actionToConfirm && (
-        <ConfirmSheet
-          title={t(`calendars.${actionToConfirm}.title`)}
-          message={t(`calendars.${actionToConfirm}.message`)}
-          confirmLabel={t(`calendars.${actionToConfirm}.label`)}
-          isBusy={confirmedAction.isPending}
-          onConfirm={confirmedAction.run}
-          onClose={() => setActionToConfirm(null)}
-        />
       )}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type { Conversation } from '@lintel/core/contract/chat';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { setPeerBlocked } from '../../services/chat/conversations';
@@ -8,7 +8,7 @@ import {
   useNotificationSettings,
 } from '../../services/notification-settings';
 import { showToast } from '../../stores/toast';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmIconButton } from '../layout/ConfirmButton';
 import { IconButton } from '../ui/IconButton';
 
 function ChannelAlertButton(): ReactNode {
@@ -29,32 +29,20 @@ function ChannelAlertButton(): ReactNode {
 
 function BlockButton({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const block = useAction(async () => {
-    await setPeerBlocked(conversation, true);
-    setIsConfirming(false);
-  });
   if (!conversation.peer || conversation.sendRestriction === 'recipient_blocked') return null;
 
   const name = conversation.peer.displayName;
   return (
-    <>
-      <IconButton
-        icon="ban-outline"
-        label={t('chat.block.label', { name })}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('chat.block.title', { name })}
-          message={t('chat.block.message')}
-          confirmLabel={t('chat.block.confirm')}
-          isBusy={block.isPending}
-          onConfirm={block.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmIconButton
+      icon="ban-outline"
+      label={t('chat.block.label', { name })}
+      confirmation={{
+        title: t('chat.block.title', { name }),
+        message: t('chat.block.message'),
+        confirmLabel: t('chat.block.confirm'),
+      }}
+      onConfirm={() => setPeerBlocked(conversation, true)}
+    />
   );
 }
 

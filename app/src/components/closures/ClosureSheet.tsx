@@ -1,7 +1,6 @@
 import type { Closure } from '@lintel/core/contract/closures';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { cancelClosureBookings, endClosure, useClosureImpact } from '../../services/closures';
 import { useBuilding } from '../../stores/building';
@@ -13,8 +12,8 @@ import {
   formatClosureScope,
   getClosureKind,
 } from '../../utils/closure-text';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -32,7 +31,6 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const now = useNow();
-  const [question, setQuestion] = useState<'end' | 'cancelBookings'>();
   const [isEditing, setIsEditing] = useState(false);
   const { buildingId, resourceId, floor, start, end, heldFor } = closure;
   const target = { buildingId, resourceId, floor, start, end, heldForUserId: heldFor?.id };
@@ -41,15 +39,15 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
   const state = getClosureState(closure, now);
   const kind = getClosureKind(closure);
 
-  const ending = useAction(async () => {
+  async function confirmEnd(): Promise<void> {
     await endClosure(closure);
     showToast(t(`closures.actions.${kind}.${state}.done`));
     onClose();
-  });
-  const cancellation = useAction(async () => {
+  }
+
+  async function cancelBookings(): Promise<void> {
     showToast(t('closures.impact.cancelled', { count: await cancelClosureBookings(closure) }));
-    setQuestion(undefined);
-  });
+  }
 
   if (isEditing) return <ClosureFormSheet closure={closure} onClose={onClose} />;
   return (
@@ -66,41 +64,31 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactNode
           <Column gap="sm">
             <Button label={t(`closures.actions.${kind}.edit`)} onPress={() => setIsEditing(true)} />
             {count > 0 && (
-              <Button
+              <ConfirmButton
                 variant="dangerOutline"
                 label={t('closures.impact.cancelCount', { count })}
-                onPress={() => setQuestion('cancelBookings')}
+                confirmation={{
+                  title: t('closures.impact.cancelTitle', { count }),
+                  message: t('closures.impact.cancelHint'),
+                  confirmLabel: t('closures.impact.cancelCount', { count }),
+                  cancelLabel: t('closures.impact.keep'),
+                }}
+                onConfirm={cancelBookings}
               />
             )}
-            <Button
+            <ConfirmButton
               variant="outline"
               label={t(`closures.actions.${kind}.${state}.label`)}
-              onPress={() => setQuestion('end')}
+              confirmation={{
+                title: t(`closures.actions.${kind}.${state}.title`),
+                message: t('closures.actions.endMessage'),
+                confirmLabel: t(`closures.actions.${kind}.${state}.label`),
+                cancelLabel: t(`closures.actions.${kind}.keep`),
+              }}
+              onConfirm={confirmEnd}
             />
           </Column>
         </>
-      )}
-      {question === 'cancelBookings' && (
-        <ConfirmSheet
-          title={t('closures.impact.cancelTitle', { count })}
-          message={t('closures.impact.cancelHint')}
-          confirmLabel={t('closures.impact.cancelCount', { count })}
-          cancelLabel={t('closures.impact.keep')}
-          isBusy={cancellation.isPending}
-          onConfirm={cancellation.run}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
-      {question === 'end' && (
-        <ConfirmSheet
-          title={t(`closures.actions.${kind}.${state}.title`)}
-          message={t('closures.actions.endMessage')}
-          confirmLabel={t(`closures.actions.${kind}.${state}.label`)}
-          cancelLabel={t(`closures.actions.${kind}.keep`)}
-          isBusy={ending.isPending}
-          onConfirm={ending.run}
-          onClose={() => setQuestion(undefined)}
-        />
       )}
     </Sheet>
   );

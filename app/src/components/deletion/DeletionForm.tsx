@@ -10,10 +10,10 @@ import { useAction } from '../../hooks/useAction';
 import { downloadPersonalData, requestDeletion } from '../../services/deletion';
 import { spacing } from '../../theme/metrics';
 import { formatDeviceDate } from '../../utils/format-device-time';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Section } from '../ui/Section';
 import { SplitColumns } from '../ui/SplitColumns';
 import { Text } from '../ui/Text';
@@ -29,81 +29,72 @@ export function DeletionForm({ email, preview }: DeletionFormProps): ReactNode {
   const { t } = useTranslation();
   const [eraseMessages, setEraseMessages] = useState(false);
   const [chosenSuccessors, setChosenSuccessors] = useState<Record<string, Successor>>({});
-  const [isConfirming, setIsConfirming] = useState(false);
 
   const promotions = preview.successions.flatMap<Promotion>(({ successor, ...building }) =>
     successor ? { ...building, successor: chosenSuccessors[building.buildingId] ?? successor } : [],
   );
   const download = useAction(downloadPersonalData);
-  const submit = useAction(() =>
-    requestDeletion({
-      eraseMessages,
-      successors: promotions.map(({ buildingId, successor }) => ({
-        buildingId,
-        userId: successor.userId,
-      })),
-    }),
-  );
+
+  function submitRequest(): Promise<void> {
+    const successors = promotions.map(({ buildingId, successor }) => ({
+      buildingId,
+      userId: successor.userId,
+    }));
+    return requestDeletion({ eraseMessages, successors });
+  }
 
   return (
-    <>
-      <SplitColumns>
-        <>
-          <DeletionSummary preview={preview} eraseMessages={eraseMessages} />
-          {preview.counts.messages !== undefined && (
-            <Card style={styles.option}>
-              <Checkbox
-                label={t('deletion.eraseMessages')}
-                isChecked={eraseMessages}
-                onChange={setEraseMessages}
-              />
-            </Card>
-          )}
-        </>
-        <>
-          <SuccessorSection
-            promotions={promotions}
-            onChange={(buildingId, successor) =>
-              setChosenSuccessors({ ...chosenSuccessors, [buildingId]: successor })
-            }
-          />
-          <Section title={t('deletion.sections.actions')}>
-            <Card>
-              <Text color="secondary">
-                {t('deletion.gracePeriod', { dayCount: ERASURE_DELAY_DAYS })}
-              </Text>
-              <Button
-                variant="outline"
-                icon="download-outline"
-                label={t('deletion.download.first')}
-                isBusy={download.isPending}
-                onPress={download.run}
-              />
-              <Button
-                variant="danger"
-                label={t('deletion.title')}
-                // The request wipes the device, which would discard a download in progress.
-                disabled={download.isPending}
-                onPress={() => setIsConfirming(true)}
-              />
-            </Card>
-          </Section>
-        </>
-      </SplitColumns>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('deletion.confirm.title')}
-          message={t('deletion.confirm.message', {
-            email,
-            date: formatDeviceDate(new Date(preview.eraseAt), 'longDate'),
-          })}
-          confirmLabel={t('deletion.confirm.submit')}
-          isBusy={submit.isPending}
-          onConfirm={submit.run}
-          onClose={() => setIsConfirming(false)}
+    <SplitColumns>
+      <>
+        <DeletionSummary preview={preview} eraseMessages={eraseMessages} />
+        {preview.counts.messages !== undefined && (
+          <Card style={styles.option}>
+            <Checkbox
+              label={t('deletion.eraseMessages')}
+              isChecked={eraseMessages}
+              onChange={setEraseMessages}
+            />
+          </Card>
+        )}
+      </>
+      <>
+        <SuccessorSection
+          promotions={promotions}
+          onChange={(buildingId, successor) =>
+            setChosenSuccessors({ ...chosenSuccessors, [buildingId]: successor })
+          }
         />
-      )}
-    </>
+        <Section title={t('deletion.sections.actions')}>
+          <Card>
+            <Text color="secondary">
+              {t('deletion.gracePeriod', { dayCount: ERASURE_DELAY_DAYS })}
+            </Text>
+            <Button
+              variant="outline"
+              icon="download-outline"
+              label={t('deletion.download.first')}
+              isBusy={download.isPending}
+              onPress={download.run}
+            />
+            <ConfirmButton
+              variant="danger"
+              label={t('deletion.title')}
+              // The request wipes the device, which would discard a download in progress.
+              disabled={download.isPending}
+              confirmation={{
+                title: t('deletion.confirm.title'),
+                message: t('deletion.confirm.message', {
+                  email,
+                  date: formatDeviceDate(new Date(preview.eraseAt), 'longDate'),
+                }),
+                confirmLabel: t('deletion.confirm.submit'),
+              }}
+              onConfirm={submitRequest}
+            />
+          </Card>
+        </Section>
+      </>
+    </SplitColumns>
   );
 }
 

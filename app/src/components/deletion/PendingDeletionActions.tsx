@@ -1,19 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { signOut } from '../../services/client/session';
 import { downloadPersonalData, expediteErasure, keepAccount } from '../../services/deletion';
 import { showToast } from '../../stores/toast';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { ScreenActions } from '../layout/StandaloneScreen';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Row } from '../ui/Stack';
 
 export function PendingDeletionActions(): ReactNode {
   const { t } = useTranslation();
-  const [isConfirmingErasure, setIsConfirmingErasure] = useState(false);
   const download = useAction(downloadPersonalData);
-  const erase = useAction(expediteErasure);
   const keep = useAction(async () => {
     await keepAccount();
     showToast(t('deletion.pending.kept'));
@@ -30,25 +28,20 @@ export function PendingDeletionActions(): ReactNode {
           isBusy={download.isPending}
           onPress={download.run}
         />
-        <Button
+        <ConfirmButton
           fills
           variant="dangerOutline"
           label={t('deletion.eraseNow.label')}
           disabled={download.isPending}
-          onPress={() => setIsConfirmingErasure(true)}
+          confirmation={{
+            title: t('deletion.eraseNow.title'),
+            message: t('deletion.eraseNow.message'),
+            confirmLabel: t('deletion.eraseNow.submit'),
+          }}
+          onConfirm={expediteErasure}
         />
       </Row>
       <Button variant="plain" label={t('accounts.signOut.label')} onPress={() => void signOut()} />
-      {isConfirmingErasure && (
-        <ConfirmSheet
-          title={t('deletion.eraseNow.title')}
-          message={t('deletion.eraseNow.message')}
-          confirmLabel={t('deletion.eraseNow.submit')}
-          isBusy={erase.isPending}
-          onConfirm={erase.run}
-          onClose={() => setIsConfirmingErasure(false)}
-        />
-      )}
     </ScreenActions>
   );
 }

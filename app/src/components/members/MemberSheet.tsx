@@ -1,14 +1,14 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { Member } from '@lintel/core/contract/members';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { updateMember } from '../../services/members';
 import { showToast } from '../../stores/toast';
 import { joinDetails } from '../../utils/text';
 import { UserAvatar } from '../accounts/UserAvatar';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -23,12 +23,30 @@ const CHANGES = {
 export function MemberSheet({ member, onClose }: { member: Member; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { buildingId, userId, displayName: name } = member;
-  const [actionToConfirm, setActionToConfirm] = useState<'demote' | 'remove' | null>(null);
-  const change = useAction(async (action: keyof typeof CHANGES) => {
+
+  async function applyChange(action: keyof typeof CHANGES): Promise<void> {
     await updateMember({ buildingId, userId, ...CHANGES[action] });
     showToast(t(`members.${action}.done`, { name }));
     onClose();
-  });
+  }
+
+  function renderConfirmButton(action: 'demote' | 'remove'): ReactNode {
+    const label = t(`members.${action}.label`);
+    return (
+      <ConfirmButton
+        variant={action === 'remove' ? 'dangerOutline' : 'outline'}
+        label={label}
+        confirmation={{
+          title: t(`members.${action}.title`, { name }),
+          message: t(`members.${action}.message`),
+          confirmLabel: label,
+        }}
+        onConfirm={() => applyChange(action)}
+      />
+    );
+  }
+
+  const promotion = useAction(() => applyChange('promote'));
 
   return (
     <Sheet
@@ -40,35 +58,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
       <Text color="secondary">{t('members.managerRights')}</Text>
       <Column gap="sm">
         {member.role === 'manager' ? (
-          <Button
-            variant="outline"
-            label={t('members.demote.label')}
-            onPress={() => setActionToConfirm('demote')}
-          />
+          renderConfirmButton('demote')
         ) : (
           <Button
             variant="soft"
             label={t('members.promote.label')}
-            isBusy={change.isPending}
-            onPress={() => change.run('promote')}
+            isBusy={promotion.isPending}
+            onPress={promotion.run}
           />
         )}
-        <Button
-          variant="dangerOutline"
-          label={t('members.remove.label')}
-          onPress={() => setActionToConfirm('remove')}
-        />
+        {renderConfirmButton('remove')}
       </Column>
-      {actionToConfirm && (
-        <ConfirmSheet
-          title={t(`members.${actionToConfirm}.title`, { name })}
-          message={t(`members.${actionToConfirm}.message`)}
-          confirmLabel={t(`members.${actionToConfirm}.label`)}
-          isBusy={change.isPending}
-          onConfirm={() => change.run(actionToConfirm)}
-          onClose={() => setActionToConfirm(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NewsEditor } from '../../hooks/useNewsEditor';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column } from '../ui/Stack';
 
@@ -15,14 +15,8 @@ interface DraftActionsProps {
 
 export function DraftActions({ editor, onSubmit }: DraftActionsProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { form, draft, isNewPost, hasChanges } = editor;
   const hasLocalImage = draft.image !== null && typeof draft.image !== 'string';
-
-  function discardChanges(): void {
-    editor.discardChanges();
-    setIsConfirming(false);
-  }
 
   return (
     <Column gap="sm">
@@ -44,21 +38,17 @@ export function DraftActions({ editor, onSubmit }: DraftActionsProps): ReactNode
         onPress={onSubmit}
       />
       {hasChanges && (
-        <Button
+        <ConfirmButton
           variant="plain"
           label={t('news.discard.label')}
           disabled={form.isSubmitting}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('news.discard.title')}
-          message={t('news.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={discardChanges}
-          onClose={() => setIsConfirming(false)}
+          confirmation={{
+            title: t('news.discard.title'),
+            message: t('news.discard.message'),
+            confirmLabel: t('common.discard.confirm'),
+            cancelLabel: t('common.discard.cancel'),
+          }}
+          onConfirm={editor.discardChanges}
         />
       )}
     </Column>

@@ -1,23 +1,22 @@
 import type { PostScope } from '@lintel/core/contract/news';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { goBack, navigateTo } from '../../services/navigation';
 import { discardDraft } from '../../services/news/drafts';
 import { deleteNewsPost } from '../../services/news/posts';
 import { showToast } from '../../stores/toast';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmIconButton } from '../layout/ConfirmButton';
 import { IconButton } from '../ui/IconButton';
 
 export function PostActions({ scope }: { scope: PostScope }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAction(async () => {
+
+  async function confirmDeletion(): Promise<void> {
     await deleteNewsPost(scope);
     discardDraft(scope);
     showToast(t('news.delete.done'));
     goBack('NewsList');
-  });
+  }
 
   return (
     <>
@@ -26,21 +25,16 @@ export function PostActions({ scope }: { scope: PostScope }): ReactNode {
         label={t('news.edit')}
         onPress={() => navigateTo('NewsEditor', { postId: scope.postId })}
       />
-      <IconButton
+      <ConfirmIconButton
         icon="trash-outline"
         label={t('news.delete.label')}
-        onPress={() => setIsConfirming(true)}
+        confirmation={{
+          title: t('news.delete.title'),
+          message: t('news.delete.message'),
+          confirmLabel: t('news.delete.label'),
+        }}
+        onConfirm={confirmDeletion}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('news.delete.title')}
-          message={t('news.delete.message')}
-          confirmLabel={t('news.delete.label')}
-          isBusy={deletion.isPending}
-          onConfirm={deletion.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

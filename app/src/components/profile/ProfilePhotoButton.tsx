@@ -1,18 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
 import { queueProfilePhoto, updateProfile } from '../../services/accounts';
 import type { LocalFile } from '../../services/files';
 import { removeOutboxItem, type OutboxItem } from '../../services/outbox/queue';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { MediaImage } from '../media/MediaImage';
 import { PhotoPickerSheet } from '../media/PhotoPickerSheet';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -23,27 +21,18 @@ interface ProfilePhotoButtonProps {
 
 function RemovePhotoButton({ onRemoved }: { onRemoved(): void }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAction(() => updateProfile({ photoUrl: null }).then(onRemoved));
   return (
-    <>
-      <Button
-        variant="dangerOutline"
-        icon="trash-outline"
-        label={t('profile.photo.remove')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('profile.photo.removeTitle')}
-          message={t('profile.photo.removeMessage')}
-          confirmLabel={t('profile.photo.remove')}
-          isBusy={removal.isPending}
-          onConfirm={removal.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerOutline"
+      icon="trash-outline"
+      label={t('profile.photo.remove')}
+      confirmation={{
+        title: t('profile.photo.removeTitle'),
+        message: t('profile.photo.removeMessage'),
+        confirmLabel: t('profile.photo.remove'),
+      }}
+      onConfirm={() => updateProfile({ photoUrl: null }).then(onRemoved)}
+    />
   );
 }
 

@@ -1,12 +1,10 @@
 import type { Session } from '@lintel/core/contract/account-security';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { endOtherSessions } from '../../services/account-security';
 import { showToast } from '../../stores/toast';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -15,31 +13,24 @@ import { SessionRow } from './SessionRow';
 
 function SignOutOthersButton(): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useAction(async () => {
+
+  async function signOutOthers(): Promise<void> {
     await endOtherSessions();
-    setIsConfirming(false);
     showToast(t('devices.signOutOthers.done'));
-  });
+  }
+
   return (
-    <>
-      <Button
-        variant="dangerOutline"
-        icon="log-out-outline"
-        label={t('devices.signOutOthers.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('devices.signOutOthers.title')}
-          message={t('devices.signOutOthers.message')}
-          confirmLabel={t('accounts.signOut.label')}
-          isBusy={signOut.isPending}
-          onConfirm={signOut.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerOutline"
+      icon="log-out-outline"
+      label={t('devices.signOutOthers.label')}
+      confirmation={{
+        title: t('devices.signOutOthers.title'),
+        message: t('devices.signOutOthers.message'),
+        confirmLabel: t('accounts.signOut.label'),
+      }}
+      onConfirm={signOutOthers}
+    />
   );
 }
 

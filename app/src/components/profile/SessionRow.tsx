@@ -1,14 +1,12 @@
 import type { Session } from '@lintel/core/contract/account-security';
 import { getLocalDate } from '@lintel/core/rules/building-time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { endSession } from '../../services/account-security';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { formatDate, formatTime } from '../../utils/format-time';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconButton } from '../ui/IconButton';
+import { ConfirmIconButton } from '../layout/ConfirmButton';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow } from '../ui/RowGroup';
 
@@ -17,14 +15,14 @@ const ICON_BY_DEVICE_TYPE = { phone: 'phone-portrait-outline', browser: 'globe-o
 export function SessionRow({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { device, isCurrent } = session;
   const name = device?.name ?? t('devices.unknown');
   const instant = new Date(isCurrent ? session.createdAt : session.refreshedAt);
-  const signOut = useAction(async () => {
+
+  async function signOutDevice(): Promise<void> {
     await endSession(session.id);
     showToast(t('devices.signOutOne.done', { name }));
-  });
+  }
 
   return (
     <>
@@ -42,24 +40,19 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
         })}
         trailing={
           !isCurrent && (
-            <IconButton
+            <ConfirmIconButton
               icon="log-out-outline"
               label={t('devices.signOutOne.label', { name })}
-              onPress={() => setIsConfirming(true)}
+              confirmation={{
+                title: t('devices.signOutOne.title', { name }),
+                message: t('devices.signOutOne.message'),
+                confirmLabel: t('accounts.signOut.label'),
+              }}
+              onConfirm={signOutDevice}
             />
           )
         }
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('devices.signOutOne.title', { name })}
-          message={t('devices.signOutOne.message')}
-          confirmLabel={t('accounts.signOut.label')}
-          isBusy={signOut.isPending}
-          onConfirm={signOut.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

@@ -5,12 +5,15 @@ import { Overlay } from './overlay/Overlay';
 import { SheetActions } from './SheetActions';
 import { Text } from './Text';
 
-interface ConfirmSheetProps {
+export interface ConfirmationTexts {
   title: string;
   /** The consequences of confirming. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+}
+
+interface ConfirmSheetProps extends ConfirmationTexts {
   isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;

@@ -6,7 +6,7 @@ import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
