@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
+import { dropResponse } from '../fakes/network';
 import { createBuilding } from '../support/factories';
 import { fillField, openTab, pressButton, pressControl } from './support/actions';
 import { renderAppAs } from './support/render-app';
@@ -35,6 +36,24 @@ test("the invite step on Home shares the building's link", async () => {
   await pressButton('Share invitation');
 
   expect(share.mock.lastCall?.[0].message).toContain(`/join/${inviteCode}`);
+});
+
+test('a building is created once although its response was lost', async () => {
+  const backend = createFakeBackend();
+  const { manager } = await createBuilding(backend);
+  const { network } = await renderAppAs(backend, manager);
+  await openTab('More');
+  await pressButton(/Switch building/);
+  await pressButton(/^Create building/);
+  await fillField('Building name', 'Annex');
+  const stopIntercepting = network.interceptCalls('createBuilding', dropResponse);
+  await pressButton('Create building');
+  stopIntercepting();
+
+  await pressButton('Create building');
+
+  const { items } = await manager.call('listBuildings', {});
+  expect(items).toMatchObject([{ name: 'Alder House' }, { name: 'Annex' }]);
 });
 
 test('the last manager hands the building over when leaving', async () => {

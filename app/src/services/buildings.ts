@@ -26,8 +26,13 @@ export function reloadBuildings(): Promise<void> {
   return invalidateQueries(BUILDING_LIST_KEY);
 }
 
+/** Returns the user's building of that name and address if there is one, as after a lost response. */
 export async function createBuilding(input: RequestInput<'createBuilding'>): Promise<Building> {
-  const building = await callApi('createBuilding', input);
+  const existingBuilding = (await fetchBuildings()).find(
+    ({ role, name, addressLabel }) =>
+      role === 'manager' && name === input.name && addressLabel === input.addressLabel,
+  );
+  const building = existingBuilding ?? (await callApi('createBuilding', input));
   await reloadBuildings();
   return building;
 }
