@@ -89,6 +89,25 @@ test('a manager extends a closure and cancels the booking that it then affects',
   expect(items).toMatchObject([{ id, note: 'Lift', ...getParisRange('08:00', '15:00') }]);
 });
 
+test('a help request about a booked space leads to "Give another space"', async () => {
+  const { manager, mira, buildingId, addParkingSpace, book, renderApp } = await setUpBuilding();
+  await book(await addParkingSpace('P01'), getParisRange('07:00', '17:00'));
+  await addParkingSpace('P02');
+  await mira.call('createHelpRequest', {
+    buildingId,
+    category: 'other',
+    location: 'P01 · Level −1',
+    description: 'Someone is in P01.',
+  });
+  await renderApp(manager);
+  await pressButton(/^Open help requests/);
+  await pressButton(/^Someone is in P01/);
+
+  await pressButton(/^Their booking of P01/);
+
+  expect(await screen.findByRole('button', { name: 'Give another space' })).toBeEnabled();
+});
+
 test('"Give another space" preselects the most similar free space', async () => {
   const { manager, mira, buildingId, addParkingSpace, book, renderApp } = await setUpBuilding();
   const range = getParisRange('07:00', '17:00');

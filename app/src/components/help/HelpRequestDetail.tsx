@@ -23,6 +23,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AssigneeField } from './AssigneeField';
 import { HelpTimeline } from './HelpTimeline';
+import { RequesterParkingRow } from './RequesterParkingRow';
 import { StatusChangeSheet } from './StatusChangeSheet';
 
 interface HelpRequestDetailProps {
@@ -72,6 +73,7 @@ export function HelpRequestDetail({ request, isFullWidth }: HelpRequestDetailPro
             )}
           </Card>
         </Section>
+        {isManager && request.category === 'other' && <RequesterParkingRow request={request} />}
         {isManager && request.status !== 'closed' && <AssigneeField request={request} />}
         {allowedStatuses.map((status) => (
           <Button

@@ -46,6 +46,7 @@ export const help = {
     reopenWindow: 'You can reopen it for {{count}} days',
     reopenUntil: 'Not fixed? You can reopen it until {{deadline}}.',
     closedAutomatically: 'Automatically',
+    parking: { title: 'Their booking of {{name}}', detail: 'Open it to find them another space' },
     missing: {
       title: "This request isn't available",
       message: 'It belongs to someone else or to another building.',
