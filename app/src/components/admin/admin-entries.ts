@@ -54,7 +54,7 @@ export const ADMIN_QUEUES: AdminQueue[] = [
   {
     name: 'messageReports',
     destination: ['ChatReports'],
-    labelKey: 'moderation.adminRow',
+    labelKey: 'moderation.title',
     emptyKey: 'moderation.noReports.title',
     ...subjectIcons.messageReports,
     useCount: useReportCount,

@@ -7,12 +7,16 @@ import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { describeContent } from '../../utils/chat-text';
+import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MessagePhoto } from './MessagePhoto';
 import { getLinkActions, MessageText } from './MessageText';
+
+/** Enough of a message for a screen reader to tell its options button from the others. */
+const LABEL_EXCERPT_LENGTH = 60;
 
 interface MessageBubbleProps {
   entry: ThreadEntry;
@@ -78,7 +82,10 @@ export function MessageBubble({
       <View style={styles.optionsSlot}>
         {Platform.OS === 'web' && (
           <Touchable
-            aria-label={t('chat.message.actions')}
+            aria-label={joinDetails(
+              t('chat.message.actions'),
+              entry.text?.slice(0, LABEL_EXCERPT_LENGTH),
+            )}
             onPress={onOpenOptions}
             onFocus={() => setShowsOptionsButton(true)}
             onBlur={() => setShowsOptionsButton(false)}

@@ -92,9 +92,8 @@ export const chat = {
 };
 
 export const moderation = {
-  title: 'Chat reports',
+  title: 'Reported messages',
   subtitle: 'Review, delete or mute',
-  adminRow: 'Reported messages',
   view: 'Show',
   reports: 'Reports',
   muted: 'Muted',

@@ -11,7 +11,8 @@ export const notifications = {
   emptyTitle: 'Nothing new',
   emptyMessage: 'Changes to your bookings, answers to your requests and news will appear here.',
   goneTitle: 'This notification is gone',
-  goneMessage: "It's too old, or it belongs to another account or to a building you have left.",
+  goneMessage:
+    'Someone may have dealt with it already. Otherwise it is too old, or meant for another account.',
   kinds: notificationTexts,
   unknownKind: { title: 'New in {{building}}', body: 'Update Lintel to read this.' },
   denied: {
