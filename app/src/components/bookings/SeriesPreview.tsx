@@ -8,6 +8,7 @@ import { describeError } from '../../utils/errors';
 import { formatDate } from '../../utils/format-time';
 import { Banner } from '../ui/Banner';
 import { Pill } from '../ui/Pill';
+import { SpokenDetail } from '../ui/SpokenDetail';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
@@ -72,12 +73,12 @@ export function SeriesPreview({ request, resourceName }: SeriesPreviewProps): Re
         )}
       </Row>
       {[...groupSkippedDates(occurrences)].map(([reason, dates]) => (
-        <Text key={reason} variant="detail">
+        <SpokenDetail key={reason}>
           {t('series.skipped', {
             count: dates.length,
             cause: t(`series.skipCause.${reason}`, { name: resourceName, dates: dates.join(', ') }),
           })}
-        </Text>
+        </SpokenDetail>
       ))}
       {firstScheduled && (
         <Text variant="detail">

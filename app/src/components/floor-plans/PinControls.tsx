@@ -10,6 +10,7 @@ import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Column, Row } from '../ui/Stack';
+import { usePhoneAnnouncement } from '../ui/usePhoneAnnouncement';
 
 const CENTER: PlanPoint = { x: 0.5, y: 0.5 };
 
@@ -31,13 +32,15 @@ interface PinControlsProps {
 /** Places, moves and removes a pin without a pointer. */
 export function PinControls({ resource, point, onChange, onDone }: PinControlsProps): ReactNode {
   const { t } = useTranslation();
+  const hint = t(point ? 'floorPlans.editor.moveHint' : 'floorPlans.editor.placeHint');
+  usePhoneAnnouncement(hint, resource.id);
   return (
     <Card isHighlighted>
       <Column aria-live="polite">
         <ItemSummary
           leading={<ResourceIcon type={resource.type} />}
           title={resource.name}
-          detail={t(point ? 'floorPlans.editor.moveHint' : 'floorPlans.editor.placeHint')}
+          detail={hint}
           trailing={<IconButton isPlain icon="close" label={t('common.done')} onPress={onDone} />}
         />
       </Column>
