@@ -60,6 +60,20 @@ export interface FocusManager {
   focusDialog(): void;
 }
 
+export interface CalendarEvent {
+  title: string;
+  location: string;
+  startDate: Date;
+  endDate: Date;
+}
+
+export interface DeviceCalendar {
+  /** Resolves with whether the app may add events. */
+  requestPermission(): Promise<boolean>;
+  /** Shows the system's form for a new event, filled in with `event`. */
+  openEventForm(event: CalendarEvent): Promise<void>;
+}
+
 export interface Ports {
   apiUrl: string;
   /** The origin of the web app, for links that are shared with other people. */
@@ -72,6 +86,8 @@ export interface Ports {
   /** Survives a reload and ends with the browser tab. Absent on phones, which never reload. */
   tabStorage?: Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
   fileStore: FileStore;
+  /** Absent where a calendar app imports an .ics file. */
+  calendar?: DeviceCalendar;
   /** Shown in the user's list of signed-in devices. */
   device: Device;
   /** Absent in the release, which has no push vendor. */

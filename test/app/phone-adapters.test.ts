@@ -2,10 +2,15 @@ import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { watchNetwork } from '@lintel/app/src/adapters/network';
 import { androidStorage } from '@lintel/app/src/adapters/phone/android-storage';
 import { phoneFileStore } from '@lintel/app/src/adapters/phone/file-store';
+import { iosCalendar } from '@lintel/app/src/adapters/phone/ios-calendar';
 import { createSecureTokenStore } from '@lintel/app/src/adapters/phone/secure-token-store';
+import { initializeI18n } from '@lintel/app/src/i18n/initialize';
 import { installPorts } from '@lintel/app/src/ports';
+import { addBookingToCalendar } from '@lintel/app/src/services/calendars';
 import { restoreSession } from '@lintel/app/src/services/client/session';
+import { useToastStore } from '@lintel/app/src/stores/toast';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requestCalendarPermissions } from 'expo-calendar';
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { addNetworkStateListener } from 'expo-network';
@@ -18,6 +23,12 @@ import { listDeviceFiles } from './support/photos';
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
 const mockKeychain = new Map<string, string>();
+const mockAddEventWithForm = jest.fn();
+
+jest.mock('expo-calendar', () => ({
+  requestCalendarPermissions: jest.fn(),
+  getDefaultCalendarSync: () => ({ addEventWithForm: mockAddEventWithForm }),
+}));
 
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async (key: string) => mockKeychain.get(key) ?? null),
@@ -111,6 +122,42 @@ test('clearing the file store deletes a photo that the picker left behind', asyn
   await phoneFileStore.clear();
 
   expect(listDeviceFiles()).toEqual([]);
+});
+
+describe('the iOS calendar', () => {
+  const booking = {
+    title: 'Design review',
+    start: '2027-06-08T08:00:00.000Z',
+    end: '2027-06-08T09:00:00.000Z',
+    resource: { type: 'room', name: 'Birch', floor: '2' },
+  };
+
+  beforeEach(() => {
+    initializeI18n();
+    mockAddEventWithForm.mockClear();
+    installPorts(createFakeDevice(createFakeBackend(), { calendar: iosCalendar }).ports);
+  });
+
+  test('opens its form with the booking', async () => {
+    jest.mocked(requestCalendarPermissions).mockResolvedValue({ granted: true });
+
+    await addBookingToCalendar(booking);
+
+    expect(mockAddEventWithForm).toHaveBeenCalledWith({
+      title: 'Design review',
+      location: 'Birch · Floor 2',
+      startDate: new Date(booking.start),
+      endDate: new Date(booking.end),
+    });
+  });
+
+  test('explains a denied permission', async () => {
+    jest.mocked(requestCalendarPermissions).mockResolvedValue({ granted: false });
+
+    await addBookingToCalendar(booking);
+
+    expect(useToastStore.getState().toast?.text).toBe('Lintel has no access to your calendar');
+  });
 });
 
 test('a calendar file goes to a view intent on Android only', async () => {

@@ -1,6 +1,12 @@
 import type { ResponseBody } from '@lintel/core/contract/api';
 import type { Booking } from '@lintel/core/contract/bookings';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { Linking } from 'react-native';
+import { getPorts } from '../ports';
+import { showToast } from '../stores/toast';
+import { formatFloor } from '../utils/resource-text';
+import { joinDetails } from '../utils/text';
 import { callApi } from './client/api';
 import { queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
@@ -10,12 +16,31 @@ function getFeedKey(buildingId: string): QueryKey {
   return getBuildingKey(buildingId, 'calendarFeed');
 }
 
-export function exportBookingCalendar({ id, buildingId }: Booking): Promise<void> {
+function exportBookingCalendar({ id, buildingId }: Booking): Promise<void> {
   // With `buildingId`, the downloaded file is deleted when the membership ends.
   const input = { bookingId: id, buildingId };
   return exportFile('exportBookingCalendar', input, {
     fileName: 'booking.ics',
     mimeType: 'text/calendar',
+  });
+}
+
+export async function addBookingToCalendar(booking: Booking): Promise<void> {
+  const { calendar } = getPorts();
+  if (!calendar) return exportBookingCalendar(booking);
+  if (!(await calendar.requestPermission())) {
+    return showToast(t('calendars.accessDenied'), {
+      tone: 'info',
+      detail: t('calendars.allowAccess'),
+      onPress: () => void Linking.openSettings(),
+    });
+  }
+  const { title, resource, start, end } = booking;
+  return calendar.openEventForm({
+    title: title || resource.name,
+    location: joinDetails(resource.name, formatFloor(resource)),
+    startDate: new Date(start),
+    endDate: new Date(end),
   });
 }
 

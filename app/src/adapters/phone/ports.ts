@@ -9,6 +9,7 @@ import { createCommonPorts } from '../common-ports';
 import { androidStorage } from './android-storage';
 import { describePhone } from './device';
 import { phoneFileStore } from './file-store';
+import { iosCalendar } from './ios-calendar';
 import { createSecureTokenStore } from './secure-token-store';
 
 export function createPhonePorts(apiUrl: string): Ports {
@@ -18,6 +19,8 @@ export function createPhonePorts(apiUrl: string): Ports {
     tokenStore: createSecureTokenStore(),
     storage: Platform.OS === 'android' ? androidStorage : AsyncStorage,
     fileStore: phoneFileStore,
+    // Calendar is not in the iOS share sheet, so it cannot take an .ics file from there.
+    calendar: Platform.OS === 'ios' ? iosCalendar : undefined,
     device: describePhone(),
     createDateFormat: createPlatformDateFormat,
   };

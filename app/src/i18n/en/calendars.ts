@@ -1,5 +1,7 @@
 export const calendars = {
   addBooking: 'Add to calendar',
+  accessDenied: 'Lintel has no access to your calendar',
+  allowAccess: 'Tap to allow it in Settings.',
   title: 'Calendar sync',
   detail: 'Your bookings in Outlook, Google or Apple',
   introduction:
