@@ -27,19 +27,18 @@ export interface FloorAvailability {
   pinnedResources: PinnedResource[];
 }
 
-interface PlanAvailability {
-  /** The plans that show at least one match of the search. */
-  floors: FloorAvailability[];
-  unplacedMatches: ResourceSchedule[];
+/** The resources that have a pin on any plan. */
+export function usePlacedResourceIds(): Set<string> {
+  const { data: plans } = useFloorPlans(useBuilding().id);
+  return new Set(plans?.flatMap(({ pins }) => pins.map(({ resourceId }) => resourceId)));
 }
 
-/** Distributes the matches of a search over the floor plans. */
+/** The floor plans that show at least one match of the search. */
 export function usePlanAvailability({
   schedules,
-  matches,
   filters,
   slot,
-}: ResourceSearch): PlanAvailability {
+}: ResourceSearch): FloorAvailability[] {
   const { t } = useTranslation();
   const { id: buildingId, timezone } = useBuilding();
   const { data: plans = [] } = useFloorPlans(buildingId);
@@ -70,9 +69,5 @@ export function usePlanAvailability({
     return { plan, label, pinnedResources };
   }
 
-  const placedIds = new Set(plans.flatMap(({ pins }) => pins.map(({ resourceId }) => resourceId)));
-  return {
-    floors: plans.map(getFloorAvailability).filter((floor) => floor.pinnedResources.length > 0),
-    unplacedMatches: matches.filter(({ resource }) => !placedIds.has(resource.id)),
-  };
+  return plans.map(getFloorAvailability).filter((floor) => floor.pinnedResources.length > 0);
 }

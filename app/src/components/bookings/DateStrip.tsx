@@ -1,7 +1,7 @@
 import type { LocalDate } from '@lintel/core/rules/building-time';
 import { listBookableDates } from '@lintel/core/rules/slots';
 import { daysInWeek } from 'date-fns/constants';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
@@ -25,7 +25,8 @@ export function DateStrip({ value, onChange, getCaption }: DateStripProps): Reac
   const { isCompact } = useLayout();
   const building = useBuilding();
   const { data: closures = [] } = useClosures(building.id);
-  const dates = listBookableDates(useNow(), building.timezone);
+  const now = useNow();
+  const dates = useMemo(() => listBookableDates(now, building.timezone), [now, building.timezone]);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const [viewportWidth, setViewportWidth] = useState(0);

@@ -1,7 +1,8 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FloorAvailability, PinnedResource } from '../../hooks/usePlanAvailability';
+import { usePlanAvailability, type PinnedResource } from '../../hooks/usePlanAvailability';
+import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { formatPinLabel } from '../../utils/floor-plans';
 import { ScrollIntoView } from '../layout/ScrollIntoView';
 import { Card } from '../ui/Card';
@@ -18,7 +19,7 @@ import { PlanViewer } from './PlanViewer';
 const STATUSES = ['free', 'taken', 'own'] as const;
 
 interface BookingPlanProps {
-  floors: FloorAvailability[];
+  search: ResourceSearch;
   /** Adds the heading of the list that follows the plan. */
   hasUnplacedMatches: boolean;
   onBook(resource: Resource): void;
@@ -41,12 +42,13 @@ function PinLegend(): ReactNode {
 
 /** The Book screen's results as pins, one floor at a time. */
 export function BookingPlan({
-  floors,
+  search,
   hasUnplacedMatches,
   onBook,
   onShowList,
 }: BookingPlanProps): ReactNode {
   const { t } = useTranslation();
+  const floors = usePlanAvailability(search);
   const [planId, setPlanId] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
   const floor = floors.find(({ plan }) => plan.id === planId) ?? floors[0];

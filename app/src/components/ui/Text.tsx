@@ -45,7 +45,7 @@ export function Text({
   );
 }
 
-export const useTextColorStyles = defineStyles(({ colors }) =>
+const useTextColorStyles = defineStyles(({ colors }) =>
   mapToStyles(colors, (color) => ({ color })),
 );
 

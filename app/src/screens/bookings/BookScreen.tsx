@@ -16,13 +16,14 @@ import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet'
 import { parseTypeParameter } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
 import { useOwnBookingIds } from '../../hooks/useOwnBookingIds';
-import { usePlanAvailability } from '../../hooks/usePlanAvailability';
+import { usePlacedResourceIds } from '../../hooks/usePlanAvailability';
 import { useResourceSearch } from '../../hooks/useResourceSearch';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { createDayScale } from '../../utils/day-scale';
+import { matchesFilters } from '../../utils/resource-filters';
 
 const MIN_CARD_WIDTH = 350;
 const MIN_TILE_WIDTH = { compact: 84, wide: 120 };
@@ -35,16 +36,19 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const { timezone } = useBuilding();
   const { isCompact, contentWidth } = useLayout();
   const search = useResourceSearch(parseTypeParameter(route.params?.type), route.params);
-  // A changed control paints at once, and the results follow in an interruptible render.
+  // A changed control paints at once, and the results follow in a later frame.
   const deferredSearch = useDeferredValue(search);
-  const { type, slot, setSlot, schedules, matches, filterOptions } = deferredSearch;
+  const { type, slot, setSlot, schedules, matches, filters, filterOptions } = deferredSearch;
   const ownBookingIds = useOwnBookingIds(slot);
-  const { floors, unplacedMatches } = usePlanAvailability(deferredSearch);
+  const placedIds = usePlacedResourceIds();
   const [draft, setDraft] = useState<PartialDraft>();
   const [isAddingResource, setIsAddingResource] = useState(false);
 
   const linkedSchedule = schedules.find(({ resource }) => resource.id === route.params?.resourceId);
-  const hasPlan = floors.length > 0;
+  const hasPlan = schedules.some(
+    ({ resource }) => placedIds.has(resource.id) && matchesFilters(resource, filters),
+  );
+  const unplacedMatches = matches.filter(({ resource }) => !placedIds.has(resource.id));
   const showsPlan = hasPlan && route.params?.view === 'plan';
   const listedMatches = showsPlan ? unplacedMatches : matches;
   const scale = createDayScale(slot, timezone);
@@ -90,7 +94,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   function renderPlan(): ReactNode {
     return (
       <BookingPlan
-        floors={floors}
+        search={deferredSearch}
         hasUnplacedMatches={unplacedMatches.length > 0}
         onBook={(resource) => setDraft({ resource })}
         onShowList={() => navigation.setParams({ view: undefined })}
