@@ -21,16 +21,14 @@ interface MenuLinkProps {
   isStacked: boolean;
 }
 
-/** Must be keyed by `entry.name`, because each entry brings its own hook. */
-export function MenuLink({
-  entry: { useBadgeCount, ...entry },
+function BadgedLink({
+  entry,
   isActive,
   isStacked,
-}: MenuLinkProps): ReactNode {
-  'use no memo';
+  badgeCount,
+}: MenuLinkProps & { badgeCount?: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const badgeCount = useBadgeCount(useBuilding());
   const label = t(entry.labelKey);
   const color = isActive ? 'accent' : 'secondary';
   const icon = (
@@ -79,6 +77,13 @@ export function MenuLink({
       <Badge count={badgeCount} />
     </Touchable>
   );
+}
+
+/** Must be keyed by `entry.name`, because each entry brings its own hook. */
+export function MenuLink(props: MenuLinkProps): ReactNode {
+  'use no memo';
+  const { useBadgeCount } = props.entry;
+  return <BadgedLink {...props} badgeCount={useBadgeCount(useBuilding())} />;
 }
 
 const useStyles = defineStyles(({ colors }) => ({

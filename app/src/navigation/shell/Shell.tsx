@@ -3,7 +3,7 @@ import {
   getFocusedRouteNameFromRoute,
   type NavigationState,
 } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SidebarScreensContext } from '../../components/layout/ScreenHeader';
@@ -33,7 +33,7 @@ export function Shell({
   const { left, right } = useSafeAreaInsets();
   const { navigation, isCompact } = useLayout();
   const screenName = getFocusedScreenName(state);
-  const ancestry = listRouteAncestry(screenName);
+  const ancestry = useMemo(() => listRouteAncestry(screenName), [screenName]);
   const hasMenu = ancestry.some((name) => TAB_NAMES.includes(name));
 
   return (
