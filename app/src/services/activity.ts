@@ -1,7 +1,7 @@
 import type { ActivityEntry, ActivitySubject } from '@lintel/core/contract/activity';
 import { callApi } from './client/api';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries } from './client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -13,7 +13,7 @@ export function useActivity(
     queryKey: getBuildingKey(buildingId, 'activity', subject),
     fetchPage: (cursor) => callApi('listActivity', { buildingId, subject, cursor }),
     // Other people's names are not needed offline.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

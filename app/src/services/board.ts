@@ -12,9 +12,9 @@ import { throttleTask } from '../utils/throttle';
 import { useAvailabilitySubscription } from './availability-subscription';
 import { reloadAfterWrite } from './bookings';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
 import { fetchAllPages } from './client/pagination';
-import { queryClient } from './client/query-client';
+import { MEMORY_ONLY, queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -81,7 +81,7 @@ export function useBoard(
     queryFn: () =>
       fetchAllPages((cursor) => callApi('getBoard', { buildingId, type, date, cursor })),
     // Other people's names and plates are not needed offline.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
@@ -103,9 +103,7 @@ export async function createMemberBooking(
   buildingId: string,
   input: RequestInput<'createMemberBooking'>,
 ): Promise<Booking> {
-  const write = sendIdempotently(input, (inputWithId) =>
-    callApi('createMemberBooking', inputWithId),
-  );
+  const write = callApiIdempotently('createMemberBooking', input);
   const booking = await reloadAfterWrite(buildingId, write);
   // The id belonged to a booking that was made, despite a lost response, and then cancelled.
   return booking.status === 'cancelled' ? createMemberBooking(buildingId, input) : booking;

@@ -3,7 +3,8 @@ import type { Occurrence } from '@lintel/core/contract/booking-series';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { reloadAfterWrite } from './bookings';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
+import { MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 
 export function useSeriesPreview(
@@ -14,11 +15,11 @@ export function useSeriesPreview(
     queryFn: async () => (await callApi('previewSeries', input)).occurrences,
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
 export async function createSeries(request: RequestInput<'createSeries'>): Promise<Occurrence[]> {
-  const write = sendIdempotently(request, (input) => callApi('createSeries', input));
+  const write = callApiIdempotently('createSeries', request);
   return (await reloadAfterWrite(request.buildingId, write)).occurrences;
 }

@@ -4,8 +4,9 @@ import { formatIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { reloadAfterWrite, reloadBookings } from './bookings';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
 import { fetchAllPages } from './client/pagination';
+import { MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -29,14 +30,14 @@ export function useClosureImpact(
     queryFn: target ? () => callApi('previewClosure', target) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
 export function createClosure(
   request: RequestInput<'createClosure'>,
 ): Promise<ResponseBody<'createClosure'>> {
-  const write = sendIdempotently(request, (input) => callApi('createClosure', input));
+  const write = callApiIdempotently('createClosure', request);
   return reloadAfterWrite(request.buildingId, write);
 }
 

@@ -7,6 +7,7 @@ import { ConnectionError, reportUnexpectedError } from '../utils/errors';
 import { sendWithAccessToken } from './client/access-token';
 import { callApi } from './client/api';
 import { sendRequest } from './client/http';
+import { MEMORY_ONLY } from './client/query-client';
 import { clearSession, saveSession, saveUser } from './client/session';
 import { exportFile } from './files';
 import { navigateTo } from './navigation';
@@ -20,7 +21,7 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
     // No event reports a change of the counts.
     staleTime: 0,
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

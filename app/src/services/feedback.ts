@@ -2,9 +2,9 @@ import type { RequestInput, ResponseBody } from '@lintel/core/contract/api';
 import type { FeedbackComment, TopicSummary, ZoneFilter } from '@lintel/core/contract/feedback';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
 import { fetchAllPages, usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries } from './client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -13,7 +13,7 @@ function reloadFeedback({ buildingId }: { buildingId: string }): Promise<void> {
 }
 
 export async function createFeedback(input: RequestInput<'createFeedback'>): Promise<void> {
-  await sendIdempotently(input, (inputWithId) => callApi('createFeedback', inputWithId));
+  await callApiIdempotently('createFeedback', input);
   await reloadFeedback(input);
 }
 
@@ -38,7 +38,7 @@ export function useFeedbackComments(filter: ZoneFilter): PagedQuery<FeedbackComm
     queryKey: getBuildingKey(filter.buildingId, 'feedback', 'comments', filter),
     fetchPage: (cursor) => callApi('listFeedbackComments', { ...filter, cursor }),
     // Other people's text is not stored on the device.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -15,7 +15,7 @@ import { getCurrentUserId } from '../stores/session';
 import { showToast } from '../stores/toast';
 import { callApi } from './client/api';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries, queryClient } from './client/query-client';
+import { invalidateQueries, MEMORY_ONLY, queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 import type { LocalFile } from './files';
@@ -98,7 +98,7 @@ export function useHelpQueue(buildingId: string, filter: HelpQueueFilter): Paged
     queryKey: getHelpKey(buildingId, 'queue', filter),
     fetchPage: (cursor) => callApi('listHelpRequests', { buildingId, ...filter, cursor }),
     // Other people's requests are not stored on the device.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
@@ -109,7 +109,7 @@ export function useHelpRequest(building: Building, requestId: string): UseQueryR
   return useQuery({
     queryKey,
     queryFn: () => callApi('getHelpRequest', { buildingId: building.id, requestId }),
-    meta: isActiveManager(building) && !isOwnRequest ? { maxStoredAgeMs: 0 } : undefined,
+    meta: isActiveManager(building) && !isOwnRequest ? MEMORY_ONLY : undefined,
   });
 }
 
@@ -142,7 +142,7 @@ export function useHelpAssignees(
   return useQuery({
     queryKey: getHelpKey(buildingId, 'assignees'),
     queryFn: () => callApi('listHelpAssignees', { buildingId }),
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -8,9 +8,9 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { LocalFile, TransferOptions } from '../file-store';
 import { getPorts } from '../ports';
-import { useBuildingStore } from '../stores/building';
+import { getActiveBuildingId, useBuildingStore } from '../stores/building';
 import { callApi } from './client/api';
-import { queryClient } from './client/query-client';
+import { MEMORY_ONLY, queryClient } from './client/query-client';
 import {
   defineLocalFile,
   deleteCachedFiles,
@@ -99,15 +99,13 @@ function defineImageQuery(
     networkMode: 'always',
     // The system can evict the file, and a URI is not valid after a restart.
     staleTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   };
 }
 
 /** Resolves to a local URI. A media URL is downloaded once, into the open building's cache. */
 export function useImageUri(source: ImageSource, variant: MediaVariant): UseQueryResult<string> {
-  const buildingId = useBuildingStore(({ building }) =>
-    building?.status === 'active' ? building.id : null,
-  );
+  const buildingId = useBuildingStore(getActiveBuildingId);
   return useQuery(defineImageQuery(source, variant, buildingId));
 }
 

@@ -6,7 +6,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { reloadBuildings } from './buildings';
 import { callApi } from './client/api';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries } from './client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
 
@@ -23,7 +23,7 @@ export function useMembers({
     fetchPage: (cursor) => callApi('listMembers', { buildingId, ...filter, cursor }),
     keepsPreviousItems: Boolean(filter.search),
     // Other people's names and addresses are not needed offline.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -6,7 +6,7 @@ import { reportUnexpectedError } from '../utils/errors';
 import { observeBuildingList, switchToBuilding } from './buildings';
 import { callApi } from './client/api';
 import { prefetchPagedQuery, usePagedQuery, type PagedQuery } from './client/pagination';
-import { invalidateQueries, queryClient } from './client/query-client';
+import { invalidateQueries, MEMORY_ONLY, queryClient } from './client/query-client';
 import type { EventHandlers } from './client/socket';
 
 const INBOX_KEY = ['notifications'];
@@ -40,7 +40,7 @@ export function useNotification(notificationId: string): UseQueryResult<InboxNot
     queryKey: ['notification', notificationId],
     queryFn: () => callApi('getNotification', { notificationId }),
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -1,9 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getPorts, type Unsubscribe } from '../ports';
 import type { PushGateway } from '../push-gateway';
 import { usePushStore } from '../stores/push';
 import { reportUnexpectedError } from '../utils/errors';
+import { watchResume } from './client/watch-resume';
 import { openAlert, showAlertToast, watchAlerts } from './notification-alerts';
 
 function registerDevice(gateway: PushGateway): void {
@@ -15,13 +15,11 @@ function registerDevice(gateway: PushGateway): void {
 }
 
 function connectGateway(gateway: PushGateway): Unsubscribe {
-  // The permission can change in the system settings, and a registration can fail while offline.
-  const subscriptions = [focusManager, onlineManager].map((manager) =>
-    manager.subscribe((isActive) => {
-      if (isActive) registerDevice(gateway);
-    }),
-  );
-  subscriptions.push(gateway.onNotification(openAlert));
+  const subscriptions = [
+    // The permission can change in the system settings, and a registration can fail while offline.
+    watchResume(() => registerDevice(gateway)),
+    gateway.onNotification(openAlert),
+  ];
   registerDevice(gateway);
 
   return () => {

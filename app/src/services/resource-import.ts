@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPorts } from '../ports';
 import { callApi } from './client/api';
+import { MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import { reloadResources } from './resources';
 
@@ -50,7 +51,7 @@ export function useImportPreview(buildingId: string, file: CsvFile): UseQueryRes
     queryKey: getBuildingKey(buildingId, 'importPreview', file.id),
     queryFn: () => callApi('importResources', { buildingId, csv: file.bytes, preview: 'true' }),
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

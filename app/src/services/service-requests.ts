@@ -8,8 +8,9 @@ import type {
 import { isActiveManager } from '@lintel/core/rules/membership-rules';
 import { useQuery } from '@tanstack/react-query';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
+import { MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import { reloadServices } from './services';
 
@@ -28,7 +29,7 @@ export function useServiceQueue(
     queryKey: getBuildingKey(buildingId, 'services', 'queue', status),
     fetchPage: (cursor) => callApi('listServiceRequests', { buildingId, status, cursor }),
     // The queue holds other people's private text.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
@@ -45,7 +46,7 @@ export function useOpenServiceRequestCount(building: Building): number | undefin
 export async function createServiceRequest(
   input: RequestInput<'createServiceRequest'>,
 ): Promise<void> {
-  await sendIdempotently(input, (fields) => callApi('createServiceRequest', fields));
+  await callApiIdempotently('createServiceRequest', input);
   await reloadServices(input);
 }
 

@@ -1,7 +1,7 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import type { ListedService } from '@lintel/core/contract/services';
 import { callApi } from './client/api';
-import { sendIdempotently } from './client/idempotency';
+import { callApiIdempotently } from './client/idempotency';
 import { usePagedQuery, type PagedQuery } from './client/pagination';
 import { invalidateQueries } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
@@ -23,7 +23,7 @@ export function useServices(
 }
 
 export async function createService(input: RequestInput<'createService'>): Promise<void> {
-  await sendIdempotently(input, (fields) => callApi('createService', fields));
+  await callApiIdempotently('createService', input);
   await reloadServices(input);
 }
 

@@ -7,7 +7,6 @@ import { availabilityEventHandlers } from './availability';
 import { boardEventHandlers, startBoardService } from './board';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
-import { watchConnection } from './catch-up';
 import { startDraftService } from './chat/drafts';
 import { chatEventHandlers } from './chat/messages';
 import { moderationEventHandlers } from './chat/moderation';
@@ -31,6 +30,7 @@ import { startOutboxService } from './outbox/service';
 import { parkingEventHandlers } from './parking';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
+import { watchConnection } from './resynchronization';
 import { serviceEventHandlers } from './services';
 import { zoneEventHandlers } from './zones';
 

@@ -1,10 +1,17 @@
 import type { Building } from '@lintel/core/contract/buildings';
 import { createUserStore } from './user-stores';
 
-/** The building that the user has open. */
-export const useBuildingStore = createUserStore<{ building: Building | null }>('building', {
-  building: null,
-});
+interface BuildingState {
+  /** The building that the user has open. */
+  building: Building | null;
+}
+
+export const useBuildingStore = createUserStore<BuildingState>('building', { building: null });
+
+/** Null unless the user is an active member of the open building. */
+export function getActiveBuildingId({ building }: BuildingState): string | null {
+  return building?.status === 'active' ? building.id : null;
+}
 
 export function selectBuilding(building: Building | null): void {
   useBuildingStore.setState({ building });

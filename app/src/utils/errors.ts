@@ -15,6 +15,12 @@ export function isMissingRecordError(error: unknown): boolean {
   return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
 }
 
+/** For the `catch` of a lookup whose null result must replace a stored copy of the record. */
+export function mapMissingRecordToNull(error: unknown): null {
+  if (isMissingRecordError(error)) return null;
+  throw error;
+}
+
 export function reportUnexpectedError(error: unknown): void {
   const isExpected = error instanceof ApiError || error instanceof ConnectionError;
   if (!isExpected) getPorts().reportError(error);

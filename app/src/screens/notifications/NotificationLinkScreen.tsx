@@ -5,7 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { replaceScreen, type ScreenProps } from '../../services/navigation';
 import { openNotification, useNotification } from '../../services/notifications';
-import { useBuildingStore } from '../../stores/building';
+import { getActiveBuildingId, useBuildingStore } from '../../stores/building';
 import { showErrorToast } from '../../stores/toast';
 import { isMissingRecordError } from '../../utils/errors';
 
@@ -14,7 +14,7 @@ export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'
   const { t } = useTranslation();
   const query = useNotification(route.params.notificationId);
   const notification = query.data;
-  const isMember = useBuildingStore((state) => state.building?.status === 'active');
+  const isMember = useBuildingStore(getActiveBuildingId) !== null;
   const parent = isMember ? 'Notifications' : 'BuildingChoice';
 
   useEffect(() => {

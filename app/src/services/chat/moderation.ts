@@ -7,7 +7,7 @@ import { isActiveManager } from '@lintel/core/rules/membership-rules';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '../client/api';
 import { fetchAllPages } from '../client/pagination';
-import { invalidateQueries } from '../client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import type { EventHandlers } from '../client/socket';
 
@@ -23,7 +23,7 @@ export function useMessageReports(building: Building): UseQueryResult<MessageRep
     queryFn: () => fetchAllPages((cursor) => callApi('listMessageReports', { buildingId, cursor })),
     enabled: isActiveManager(building),
     // A report can quote other people's direct messages.
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 
@@ -38,7 +38,7 @@ export function useMutedMembers(building: Building): UseQueryResult<ChatMember[]
     queryKey: getBuildingKey(buildingId, 'moderation', 'mutes', building.role),
     queryFn: () => fetchAllPages((cursor) => callApi('listMutedMembers', { buildingId, cursor })),
     enabled: isActiveManager(building),
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -6,7 +6,7 @@ import { reportUnexpectedError } from '../../utils/errors';
 import { eraseIfMatching, getLastSequence, insertMessage } from '../../utils/messages';
 import { callApi } from '../client/api';
 import { loadWithUpdates, updateLiveQuery } from '../client/live-query';
-import { invalidateQueries, queryClient } from '../client/query-client';
+import { invalidateQueries, MEMORY_ONLY, queryClient } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import { sendCommand } from '../client/socket';
 import { deleteCachedImage } from '../media';
@@ -76,7 +76,7 @@ export function useThread(scope: ConversationScope): UseQueryResult<Message[]> {
     gcTime: 0,
     // It compares by index, so prepending a page would copy every message.
     structuralSharing: false,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

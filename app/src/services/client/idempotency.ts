@@ -1,6 +1,8 @@
+import type { EndpointName, RequestInput, ResponseBody } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import { randomUUID } from 'expo-crypto';
 import { createUserStore } from '../../stores/user-stores';
+import { callApi } from './api';
 
 /** The last create whose outcome is unknown: it is in flight, or its response was lost. */
 const useUnsettledRequestStore = createUserStore<{ request: { key: string; id: string } | null }>(
@@ -29,4 +31,12 @@ export async function sendIdempotently<Input extends object, Result>(
     if (error instanceof ApiError && error.status < 500) clearUnsettledRequest();
     throw error;
   }
+}
+
+/** `callApi` for an endpoint that creates a record under an id that the client chooses. */
+export function callApiIdempotently<Name extends EndpointName>(
+  name: Name,
+  input: RequestInput<Name> & { id?: string },
+): Promise<ResponseBody<Name>> {
+  return sendIdempotently(input, (inputWithId) => callApi(name, inputWithId));
 }

@@ -1,5 +1,11 @@
 import { ApiError } from '@lintel/core/contract/errors';
-import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+  type QueryMeta,
+} from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { reportUnexpectedError } from '../../utils/errors';
 
@@ -11,6 +17,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+/** The `meta` of a query whose result is never stored on the device. */
+export const MEMORY_ONLY: QueryMeta = { maxStoredAgeMs: 0 };
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: reportUnexpectedError }),

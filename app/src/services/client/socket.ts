@@ -5,12 +5,12 @@ import type {
   SocketEventName,
   SocketEvents,
 } from '@lintel/core/contract/api';
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { getPorts, type SocketConnection, type Unsubscribe } from '../../ports';
 import { ConnectionError, reportUnexpectedError } from '../../utils/errors';
 import { getAccessToken } from './access-token';
 import { parseErrorBody } from './http';
+import { watchResume } from './watch-resume';
 
 export type EventHandlers = {
   [Name in SocketEventName]?: (payload: SocketEvents[Name]) => unknown;
@@ -65,14 +65,10 @@ export function openSocket(handlerGroups: EventHandlers[]): Unsubscribe {
   });
   connection = socket;
 
-  const subscriptions = [onlineManager, focusManager].map((manager) =>
-    manager.subscribe((isActive) => {
-      if (isActive) socket.connect();
-    }),
-  );
+  const stopWatchingResume = watchResume(() => socket.connect());
 
   return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    stopWatchingResume();
     clearTimeout(retryTimer);
     socket.close();
     connection = undefined;

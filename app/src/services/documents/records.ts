@@ -4,10 +4,10 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 import { t } from 'i18next';
 import { showToast } from '../../stores/toast';
 import { describeDocumentError } from '../../utils/document-text';
-import { isMissingRecordError } from '../../utils/errors';
+import { mapMissingRecordToNull } from '../../utils/errors';
 import { callApi } from '../client/api';
 import { listCachedItems, usePagedQuery, type PagedQuery } from '../client/pagination';
-import { invalidateQueries } from '../client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
 import type { EventHandlers } from '../client/socket';
 import type { PickedFile } from '../file-picker';
@@ -48,7 +48,7 @@ export function useDocuments(
     fetchPage: (cursor) => callApi('listDocuments', { buildingId, ...filter, cursor }),
     enabled,
     keepsPreviousItems: isSearch,
-    meta: isSearch ? { maxStoredAgeMs: 0 } : undefined,
+    meta: isSearch ? MEMORY_ONLY : undefined,
   });
 }
 
@@ -64,11 +64,7 @@ export function useDocument(
 ): UseQueryResult<BuildingDocument | null> {
   return useQuery({
     queryKey: getDocumentsKey(buildingId, 'detail', documentId),
-    queryFn: () =>
-      callApi('getDocument', { buildingId, documentId }).catch((error: unknown) => {
-        if (isMissingRecordError(error)) return null;
-        throw error;
-      }),
+    queryFn: () => callApi('getDocument', { buildingId, documentId }).catch(mapMissingRecordToNull),
   });
 }
 

@@ -1,12 +1,11 @@
 import type { BuildingDocument } from '@lintel/core/contract/documents';
-import { ApiError } from '@lintel/core/contract/errors';
 import { getMediaId } from '@lintel/core/contract/media';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { TransferOptions } from '../../file-store';
 import { getPorts } from '../../ports';
-import { invalidateQueries } from '../client/query-client';
+import { invalidateQueries, MEMORY_ONLY } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
-import { downloadFile, type LocalFile } from '../files';
+import { downloadFile, requireFileUri, type LocalFile } from '../files';
 import { defineDocumentFile, findOfflineCopy } from './offline-copies';
 
 export interface ViewableFile {
@@ -30,9 +29,7 @@ async function loadIntoCache(
   if (!(await findStoredFile(file, fileUrl))) {
     await downloadFile('getMedia', { mediaId: getMediaId(fileUrl) }, file, options);
   }
-  const cachedFile = await findStoredFile(file, fileUrl);
-  if (!cachedFile) throw new ApiError('not_found', 'file is no longer in the file store');
-  return cachedFile;
+  return { file, fileUrl, uri: await requireFileUri(file) };
 }
 
 async function loadViewableFile(
@@ -56,7 +53,7 @@ export function useViewableFile(
     networkMode: 'always',
     // The file can be evicted or removed, and a URI is not valid after a restart.
     gcTime: 0,
-    meta: { maxStoredAgeMs: 0 },
+    meta: MEMORY_ONLY,
   });
 }
 

@@ -1,6 +1,6 @@
 import type { NewsPost, PostScope } from '@lintel/core/contract/news';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { isMissingRecordError } from '../../utils/errors';
+import { mapMissingRecordToNull } from '../../utils/errors';
 import { callApi } from '../client/api';
 import { usePagedQuery, type PagedQuery } from '../client/pagination';
 import { invalidateQueries, queryClient } from '../client/query-client';
@@ -50,11 +50,7 @@ export function useNewsPosts(buildingId: string): PagedQuery<NewsPost> {
 export function useNewsPost(scope: PostScope): UseQueryResult<NewsPost | null> {
   return useQuery({
     queryKey: getPostKey(scope),
-    queryFn: () =>
-      callApi('getNewsPost', scope).catch((error: unknown) => {
-        if (isMissingRecordError(error)) return null;
-        throw error;
-      }),
+    queryFn: () => callApi('getNewsPost', scope).catch(mapMissingRecordToNull),
   });
 }
 

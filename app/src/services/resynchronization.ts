@@ -1,14 +1,9 @@
-import type { Building } from '@lintel/core/contract/buildings';
 import type { Unsubscribe } from '../ports';
-import { useBuildingStore } from '../stores/building';
+import { getActiveBuildingId, useBuildingStore } from '../stores/building';
 import { reportUnexpectedError } from '../utils/errors';
 import { reloadUser } from './accounts';
 import { invalidateQueries } from './client/query-client';
 import { sendCommand, useSocketStore } from './client/socket';
-
-function getActiveBuildingId({ building }: { building: Building | null }): string | undefined {
-  return building?.status === 'active' ? building.id : undefined;
-}
 
 /** Subscribes first and reloads second, so that no change falls between the two. */
 async function synchronizeWithServer(): Promise<void> {
