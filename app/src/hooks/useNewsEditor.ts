@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ImageSource } from '../services/media';
 import {
-  createDraft,
-  discardDraft,
-  getDraftChanges,
-  publishDraft,
-  saveDraftChanges,
+  createNewsDraft,
+  discardNewsDraft,
+  getNewsDraftChanges,
+  publishNewsDraft,
+  saveNewsDraftChanges,
   type NewsDraft,
 } from '../services/news/drafts';
 import { useBuilding } from '../stores/building';
@@ -42,15 +42,15 @@ export function useNewsEditor(
   const buildingId = useBuilding().id;
   const postId = post?.id;
   const scope = { buildingId, postId };
-  const [original] = useState(() => createDraft(post));
+  const [original] = useState(() => createNewsDraft(post));
   const [uploadProgress, setUploadProgress] = useState(0);
 
   const form = useSchemaForm<NewsDraft, NewsDraft>({
     schema: draftSchema,
-    defaultValues: { ...original, ...getDraftChanges(scope) },
+    defaultValues: { ...original, ...getNewsDraftChanges(scope) },
     onSubmit: async () => {
       setUploadProgress(0);
-      onPublished(await publishDraft(scope, { onProgress: setUploadProgress }));
+      onPublished(await publishNewsDraft(scope, { onProgress: setUploadProgress }));
     },
   });
   const [title, body, image, notify] = useWatch({
@@ -60,7 +60,10 @@ export function useNewsEditor(
   const draft = { title, body, image, notify };
 
   useEffect(() => {
-    saveDraftChanges({ buildingId, postId }, pickChanges({ title, body, image, notify }, original));
+    saveNewsDraftChanges(
+      { buildingId, postId },
+      pickChanges({ title, body, image, notify }, original),
+    );
   }, [buildingId, postId, original, title, body, image, notify]);
 
   return {
@@ -70,7 +73,7 @@ export function useNewsEditor(
     hasChanges: Object.keys(pickChanges(draft, original)).length > 0,
     uploadProgress,
     discardChanges: () => {
-      discardDraft(scope);
+      discardNewsDraft(scope);
       form.reset(original);
     },
   };

@@ -1,10 +1,7 @@
 import type { Home } from '@lintel/core/contract/home';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Unsubscribe } from '../ports';
 import { useBuildingStore } from '../stores/building';
-import { createUserStore } from '../stores/user-stores';
 import { storeMyBookings } from './bookings';
-import { watchActiveBuildingIds } from './buildings';
 import { callApi } from './client/api';
 import type { EventHandlers } from './client/socket';
 import { storeHelpRequests } from './help';
@@ -42,25 +39,3 @@ export const homeEventHandlers: EventHandlers = {
   'zones:changed': reloadManagerHome,
   'documents:changed': reloadManagerHome,
 };
-
-const useHiddenSetupStore = createUserStore<{ buildingIds: string[] }>('hidden-setup', {
-  buildingIds: [],
-});
-
-export function useIsSetupHidden(buildingId: string): boolean {
-  return useHiddenSetupStore(({ buildingIds }) => buildingIds.includes(buildingId));
-}
-
-export function hideSetup(buildingId: string): void {
-  useHiddenSetupStore.setState(({ buildingIds }) => ({
-    buildingIds: [...buildingIds, buildingId],
-  }));
-}
-
-export function startHiddenSetupService(): Unsubscribe {
-  return watchActiveBuildingIds((activeIds) =>
-    useHiddenSetupStore.setState(({ buildingIds }) => ({
-      buildingIds: buildingIds.filter((id) => activeIds.includes(id)),
-    })),
-  );
-}

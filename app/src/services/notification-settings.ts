@@ -11,7 +11,7 @@ interface SettingChange {
 }
 
 const settingsQuery = queryOptions({
-  queryKey: ['notificationSettings'],
+  queryKey: ['notification-settings'],
   queryFn: () => callApi('getNotificationSettings', {}),
 });
 

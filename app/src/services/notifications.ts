@@ -46,7 +46,7 @@ export function useNotification(notificationId: string): UseQueryResult<InboxNot
 
 export function useUnreadNotificationCount(): number | undefined {
   return useQuery({
-    queryKey: [...INBOX_KEY, 'unreadCount'],
+    queryKey: [...INBOX_KEY, 'unread-count'],
     queryFn: () => callApi('countUnreadNotifications', {}),
   }).data?.count;
 }

@@ -48,7 +48,7 @@ export async function pickCsvFile(): Promise<CsvFile | undefined> {
 
 export function useImportPreview(buildingId: string, file: CsvFile): UseQueryResult<ImportResult> {
   return useQuery({
-    queryKey: getBuildingKey(buildingId, 'importPreview', file.id),
+    queryKey: getBuildingKey(buildingId, 'import-preview', file.id),
     queryFn: () => callApi('importResources', { buildingId, csv: file.bytes, preview: 'true' }),
     gcTime: 0,
     meta: MEMORY_ONLY,

@@ -30,7 +30,7 @@ export function useResources(buildingId: string): UseQueryResult<Resource[]> {
 
 export function useHasResources(buildingId: string): UseQueryResult<boolean> {
   return useQuery({
-    queryKey: [...getBuildingKey(buildingId, 'resources'), 'exists'],
+    queryKey: getBuildingKey(buildingId, 'resources', 'exists'),
     queryFn: async () => {
       const { items } = await callApi('listResources', { buildingId, limit: 1 });
       return items.length > 0;

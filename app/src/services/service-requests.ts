@@ -14,7 +14,7 @@ import { MEMORY_ONLY } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import { reloadServices } from './services';
 
-export function useOwnServiceRequests(buildingId: string): PagedQuery<ServiceRequest> {
+export function useMyServiceRequests(buildingId: string): PagedQuery<ServiceRequest> {
   return usePagedQuery({
     queryKey: getBuildingKey(buildingId, 'services', 'own-requests'),
     fetchPage: (cursor) => callApi('listOwnServiceRequests', { buildingId, cursor }),

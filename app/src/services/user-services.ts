@@ -7,7 +7,7 @@ import { availabilityEventHandlers } from './availability';
 import { boardEventHandlers, startBoardService } from './board';
 import { bookingEventHandlers } from './bookings';
 import { buildingEventHandlers, watchBuildingList } from './buildings';
-import { startDraftService } from './chat/drafts';
+import { startChatDraftService } from './chat/drafts';
 import { chatEventHandlers } from './chat/messages';
 import { moderationEventHandlers } from './chat/moderation';
 import { openSocket, type EventHandlers } from './client/socket';
@@ -19,8 +19,8 @@ import { startFileCleanupService } from './files';
 import { floorPlanEventHandlers } from './floor-plans';
 import { helpEventHandlers } from './help';
 import { startHelpDraftService } from './help-drafts';
-import { hiddenPeopleEventHandlers, startHiddenPeopleService } from './hidden-people';
-import { homeEventHandlers, startHiddenSetupService } from './home';
+import { startHiddenSetupService } from './hidden-setup';
+import { homeEventHandlers } from './home';
 import { memberEventHandlers } from './members';
 import { startNewsDraftService } from './news/drafts';
 import { newsEventHandlers } from './news/posts';
@@ -28,6 +28,7 @@ import { alertEventHandlers } from './notification-alerts';
 import { notificationEventHandlers, startStoredInboxService } from './notifications';
 import { startOutboxService } from './outbox/service';
 import { parkingEventHandlers } from './parking';
+import { personalDataEventHandlers, startPersonalDataService } from './personal-data-revisions';
 import { startPushService } from './push';
 import { resourceEventHandlers } from './resources';
 import { watchConnection } from './resynchronization';
@@ -43,7 +44,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
   alertEventHandlers,
   notificationEventHandlers,
   accountSecurityEventHandlers,
-  hiddenPeopleEventHandlers,
+  personalDataEventHandlers,
   chatEventHandlers,
   moderationEventHandlers,
   availabilityEventHandlers,
@@ -68,8 +69,8 @@ const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
   startPushService,
   startFileCleanupService,
   startDeviceDescriptionService,
-  startHiddenPeopleService,
-  startDraftService,
+  startPersonalDataService,
+  startChatDraftService,
   startOutboxService,
   startNewsDraftService,
   startHelpDraftService,

@@ -47,7 +47,7 @@ export function formatDayBreak(date: LocalDate, today: LocalDate): string {
 }
 
 /** The time for an instant of today, and the date otherwise. */
-export function formatActivityTime(instant: Date, now: Date, timeZone: string): string {
+export function formatLastMessageTime(instant: Date, now: Date, timeZone: string): string {
   const date = getLocalDate(instant, timeZone);
   const today = getLocalDate(now, timeZone);
   if (date === today) return formatTime(instant, timeZone);

@@ -49,7 +49,13 @@ export function listRowNotes({ problems, changedColumns, active }: ImportRow): s
   return notes;
 }
 
-export function formatRowDetails({ type, floor, capacity, equipment, active }: ImportRow): string {
+export function formatImportRowDetails({
+  type,
+  floor,
+  capacity,
+  equipment,
+  active,
+}: ImportRow): string {
   const showsSeats = type !== 'parking' && capacity !== undefined;
   return joinDetails(
     type && t(`resources.types.${type}`),

@@ -4,8 +4,8 @@ import { useRoute } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type TextInput } from 'react-native';
-import { saveDraft, useDraft } from '../../services/chat/drafts';
-import { sendDraft } from '../../services/chat/messages';
+import { saveChatDraft, useChatDraft } from '../../services/chat/drafts';
+import { sendChatDraft } from '../../services/chat/messages';
 import { deleteLocalFile, type LocalFile } from '../../services/files';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -30,7 +30,7 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { text, photo } = useDraft(scope);
+  const { text, photo } = useChatDraft(scope);
   const [isFocused, setIsFocused] = useState(false);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const inputRef = useRef<TextInput>(null);
@@ -43,14 +43,14 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
 
   function sendMessage(): void {
     if (!canSend) return;
-    sendDraft(scope);
+    sendChatDraft(scope);
     onSent();
     // In a browser, Send takes the focus when it is pressed and drops it when it is disabled.
     if (Platform.OS === 'web') inputRef.current?.focus();
   }
 
   function replacePhoto(newPhoto: LocalFile | undefined): void {
-    saveDraft(scope, { photo: newPhoto });
+    saveChatDraft(scope, { photo: newPhoto });
     if (photo) deleteLocalFile(photo).catch(reportUnexpectedError);
   }
 
@@ -76,7 +76,7 @@ export function Composer({ scope, onSent }: ComposerProps): ReactNode {
             placeholder={t('chat.composer.label')}
             placeholderTextColor={colors.secondary}
             value={text}
-            onChangeText={(newText) => saveDraft(scope, { text: newText })}
+            onChangeText={(newText) => saveChatDraft(scope, { text: newText })}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             onSend={sendMessage}

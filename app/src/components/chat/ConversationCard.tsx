@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { getConversationScope } from '../../services/chat/conversations';
-import { useDraft } from '../../services/chat/drafts';
+import { useChatDraft } from '../../services/chat/drafts';
 import { useQueuedMessages } from '../../services/chat/messages';
 import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import type { ColorName } from '../../theme/colors';
-import { formatActivityTime, formatPreview, getConversationTitle } from '../../utils/chat-text';
+import { formatLastMessageTime, formatPreview, getConversationTitle } from '../../utils/chat-text';
 import { joinDetails } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -30,7 +30,7 @@ function usePreview({ conversation, isSelected }: ConversationCardProps): {
 } {
   const { t } = useTranslation();
   const user = useUser();
-  const draft = useDraft(getConversationScope(conversation));
+  const draft = useChatDraft(getConversationScope(conversation));
   const queuedMessages = useQueuedMessages(conversation.buildingId).filter(
     (message) => message.conversationId === conversation.id,
   );
@@ -54,7 +54,7 @@ export function ConversationCard({ conversation, isSelected }: ConversationCardP
   const { id, lastMessage, unreadCount } = conversation;
   const title = getConversationTitle(conversation, building.name);
   const time =
-    lastMessage && formatActivityTime(new Date(lastMessage.sentAt), now, building.timezone);
+    lastMessage && formatLastMessageTime(new Date(lastMessage.sentAt), now, building.timezone);
   const unreadLabel = unreadCount > 0 && t('chat.unreadCount', { count: unreadCount });
 
   return (

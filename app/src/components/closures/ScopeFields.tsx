@@ -19,13 +19,13 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetField } from '../ui/SheetField';
 import { Column } from '../ui/Stack';
 
-interface ResourceSearchProps {
+interface ResourcePickerProps {
   values: ClosureForm['values'];
   onChange(resourceId: string): void;
 }
 
 /** A hold is nearly always for a parking space, so free spaces lead its list, ordinary ones first. */
-function ResourceSearch({ values, onChange }: ResourceSearchProps): ReactNode {
+function ResourcePicker({ values, onChange }: ResourcePickerProps): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { resourceId, period, reason } = values;
@@ -106,7 +106,7 @@ export function ScopeFields({ form, isResourceOnly }: ScopeFieldsProps): ReactNo
           {({ label, value, onChange }) => (
             <SheetField label={label} valueLabel={resources.find(({ id }) => id === value)?.name}>
               {(closeSheet) => (
-                <ResourceSearch
+                <ResourcePicker
                   values={form.values}
                   onChange={(resourceId) => {
                     onChange(resourceId);

@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { getHelpSummary } from './help-summary';
+import { createHelpSummary } from './help-summary';
 import { HelpStatusPill } from './HelpStatusPill';
 
 interface HelpRequestCardProps {
@@ -26,7 +26,7 @@ export function HelpRequestCard({ request, isSelected, onPress }: HelpRequestCar
   const openRequest = (): void => navigateTo('HelpRequest', { requestId: request.id });
   return (
     <Card fills isHighlighted={isSelected} onPress={onPress ?? openRequest}>
-      <ItemSummary {...getHelpSummary(request)} />
+      <ItemSummary {...createHelpSummary(request)} />
       <Row>
         <Column fills>
           <Text variant="caption" numberOfLines={2}>

@@ -2,13 +2,13 @@ import type { HelpRequest } from '@lintel/core/contract/help';
 import type { ReactNode } from 'react';
 import { navigateTo } from '../../services/navigation';
 import { GroupRow } from '../ui/RowGroup';
-import { getHelpSummary } from './help-summary';
+import { createHelpSummary } from './help-summary';
 import { HelpStatusPill } from './HelpStatusPill';
 
 export function HelpRequestRow({ request }: { request: HelpRequest }): ReactNode {
   return (
     <GroupRow
-      {...getHelpSummary(request)}
+      {...createHelpSummary(request)}
       trailing={<HelpStatusPill status={request.status} />}
       onPress={() => navigateTo('HelpRequest', { requestId: request.id })}
     />

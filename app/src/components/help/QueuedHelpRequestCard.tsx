@@ -3,7 +3,7 @@ import type { QueuedHelpRequest } from '../../services/help';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 import { Card } from '../ui/Card';
 import { ItemSummary } from '../ui/ItemSummary';
-import { getHelpSummary } from './help-summary';
+import { createHelpSummary } from './help-summary';
 
 interface QueuedHelpRequestCardProps {
   item: QueuedHelpRequest;
@@ -14,7 +14,7 @@ interface QueuedHelpRequestCardProps {
 export function QueuedHelpRequestCard({ item, photos }: QueuedHelpRequestCardProps): ReactNode {
   return (
     <Card>
-      <ItemSummary {...getHelpSummary(item.payload)} />
+      <ItemSummary {...createHelpSummary(item.payload)} />
       {photos}
       <OutboxStatus item={item} />
     </Card>

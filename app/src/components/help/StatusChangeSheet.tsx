@@ -10,7 +10,7 @@ import { showToast } from '../../stores/toast';
 import { Banner } from '../ui/Banner';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
-import { getHelpSummary } from './help-summary';
+import { createHelpSummary } from './help-summary';
 
 const noteFormSchema = z.object({ note: helpNoteSchema });
 
@@ -23,7 +23,7 @@ interface StatusChangeSheetProps {
 export function StatusChangeSheet({ request, status, onClose }: StatusChangeSheetProps): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const { leading, detail } = getHelpSummary(request);
+  const { leading, detail } = createHelpSummary(request);
   const form = useSchemaForm({
     schema: noteFormSchema,
     defaultValues: { note: '' },

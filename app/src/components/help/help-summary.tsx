@@ -13,7 +13,7 @@ export const CATEGORY_ICONS: Record<HelpCategory, IconName> = {
 };
 
 /** What every list shows of a stored or queued request. */
-export function getHelpSummary({
+export function createHelpSummary({
   category,
   location,
   description,

@@ -1,7 +1,7 @@
 import { SETUP_STEPS, type ManagerTasks, type SetupStep } from '@lintel/core/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hideSetup, useIsSetupHidden } from '../../services/home';
+import { hideSetup, useIsSetupHidden } from '../../services/hidden-setup';
 import { navigateTo, type Destination } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { AccountBanners } from '../accounts/AccountBanners';

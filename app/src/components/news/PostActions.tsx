@@ -2,7 +2,7 @@ import type { PostScope } from '@lintel/core/contract/news';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack, navigateTo } from '../../services/navigation';
-import { discardDraft } from '../../services/news/drafts';
+import { discardNewsDraft } from '../../services/news/drafts';
 import { deleteNewsPost } from '../../services/news/posts';
 import { showToast } from '../../stores/toast';
 import { ConfirmIconButton } from '../layout/ConfirmButton';
@@ -13,7 +13,7 @@ export function PostActions({ scope }: { scope: PostScope }): ReactNode {
 
   async function confirmDeletion(): Promise<void> {
     await deleteNewsPost(scope);
-    discardDraft(scope);
+    discardNewsDraft(scope);
     showToast(t('news.delete.done'));
     goBack('NewsList');
   }

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { subjectIcons } from '../../components/ui/subject-icons';
 import { useAction } from '../../hooks/useAction';
 import { navigateTo } from '../../services/navigation';
-import { cancelServiceRequest, useOwnServiceRequests } from '../../services/service-requests';
+import { cancelServiceRequest, useMyServiceRequests } from '../../services/service-requests';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
@@ -17,7 +17,7 @@ import { useCardColumnCount } from '../../theme/useCardColumnCount';
 export function MyServiceRequestsScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
-  const query = useOwnServiceRequests(building.id);
+  const query = useMyServiceRequests(building.id);
   const columnCount = useCardColumnCount();
   const [selectedRequestId, setSelectedRequestId] = useState<string>();
   const closeSheet = (): void => setSelectedRequestId(undefined);

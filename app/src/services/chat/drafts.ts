@@ -5,28 +5,28 @@ import { startDraftCleanup } from '../draft-cleanup';
 import type { LocalFile } from '../files';
 
 /** What was entered in a conversation's composer and not sent. */
-interface Draft {
+interface ChatDraft {
   text: string;
   photo?: LocalFile;
 }
 
 interface DraftState {
-  drafts: (Draft & ConversationScope)[];
+  drafts: (ChatDraft & ConversationScope)[];
 }
 
-const EMPTY_DRAFT: Draft = { text: '', photo: undefined };
+const EMPTY_DRAFT: ChatDraft = { text: '', photo: undefined };
 
 const useDraftStore = createUserStore<DraftState>('chat-drafts', { drafts: [] });
 
-function selectDraft({ drafts }: DraftState, { conversationId }: ConversationScope): Draft {
+function selectDraft({ drafts }: DraftState, { conversationId }: ConversationScope): ChatDraft {
   return drafts.find((draft) => draft.conversationId === conversationId) ?? EMPTY_DRAFT;
 }
 
-export function useDraft(scope: ConversationScope): Draft {
+export function useChatDraft(scope: ConversationScope): ChatDraft {
   return useDraftStore((state) => selectDraft(state, scope));
 }
 
-export function saveDraft(scope: ConversationScope, changes: Partial<Draft>): void {
+export function saveChatDraft(scope: ConversationScope, changes: Partial<ChatDraft>): void {
   useDraftStore.setState((state) => {
     const draft = { ...scope, ...selectDraft(state, scope), ...changes };
     const others = state.drafts.filter((other) => other.conversationId !== scope.conversationId);
@@ -35,12 +35,12 @@ export function saveDraft(scope: ConversationScope, changes: Partial<Draft>): vo
 }
 
 /** Empties the draft and returns its content. The caller then owns the photo's file. */
-export function takeDraft(scope: ConversationScope): Draft {
+export function takeChatDraft(scope: ConversationScope): ChatDraft {
   const draft = selectDraft(useDraftStore.getState(), scope);
-  saveDraft(scope, EMPTY_DRAFT);
+  saveChatDraft(scope, EMPTY_DRAFT);
   return draft;
 }
 
-export function startDraftService(): Unsubscribe {
+export function startChatDraftService(): Unsubscribe {
   return startDraftCleanup(useDraftStore);
 }

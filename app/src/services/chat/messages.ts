@@ -10,7 +10,7 @@ import {
   eraseMessageInList,
   reloadConversations,
 } from './conversations';
-import { takeDraft } from './drafts';
+import { takeChatDraft } from './drafts';
 import { reloadModeration } from './moderation';
 import { addMessageToThread, eraseMessageInThread } from './threads';
 
@@ -46,8 +46,8 @@ const messageOutbox = defineOutboxKind<{ conversationId: string; text: string }>
 });
 
 /** Moves the conversation's draft to the outbox. A second call finds it empty and does nothing. */
-export function sendDraft(scope: ConversationScope): void {
-  const { text, photo } = takeDraft(scope);
+export function sendChatDraft(scope: ConversationScope): void {
+  const { text, photo } = takeChatDraft(scope);
   if (text.trim() === '' && !photo) return;
   messageOutbox.enqueue({
     buildingId: scope.buildingId,

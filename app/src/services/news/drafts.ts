@@ -31,11 +31,11 @@ function hasScope(draft: StoredDraft, { buildingId, postId }: DraftScope): boole
   return draft.buildingId === buildingId && draft.postId === postId;
 }
 
-export function getDraftChanges(scope: DraftScope): Partial<NewsDraft> {
+export function getNewsDraftChanges(scope: DraftScope): Partial<NewsDraft> {
   return useDraftStore.getState().drafts.find((draft) => hasScope(draft, scope))?.changes ?? {};
 }
 
-export function saveDraftChanges(scope: DraftScope, changes: Partial<NewsDraft>): void {
+export function saveNewsDraftChanges(scope: DraftScope, changes: Partial<NewsDraft>): void {
   useDraftStore.setState(({ drafts }) => {
     const others = drafts.filter((draft) => !hasScope(draft, scope));
     const isEmpty = Object.keys(changes).length === 0;
@@ -43,10 +43,10 @@ export function saveDraftChanges(scope: DraftScope, changes: Partial<NewsDraft>)
   });
 }
 
-export function discardDraft(scope: DraftScope): void {
-  const { image } = getDraftChanges(scope);
+export function discardNewsDraft(scope: DraftScope): void {
+  const { image } = getNewsDraftChanges(scope);
   if (image && typeof image !== 'string') void deleteLocalFile(image);
-  saveDraftChanges(scope, {});
+  saveNewsDraftChanges(scope, {});
 }
 
 async function resolveImageUrl(
@@ -59,29 +59,32 @@ async function resolveImageUrl(
 
 async function sendDraft(scope: DraftScope, options: TransferOptions): Promise<NewsPost> {
   const { buildingId, postId } = scope;
-  const changes = getDraftChanges(scope);
+  const changes = getNewsDraftChanges(scope);
   if (postId) {
     const { title, body, image } = changes;
     const imageUrl = await resolveImageUrl(image, options);
     return callApi('updateNewsPost', { buildingId, postId, title, body, imageUrl });
   }
   // The id is tied to the local file, because each attempt uploads it under a new URL.
-  const draft = { buildingId, ...createDraft(), ...changes };
+  const draft = { buildingId, ...createNewsDraft(), ...changes };
   return sendIdempotently(draft, async ({ image, ...fields }) =>
     callApi('createNewsPost', { ...fields, imageUrl: await resolveImageUrl(image, options) }),
   );
 }
 
 /** The editor's values before any change. */
-export function createDraft(post?: NewsPost): NewsDraft {
+export function createNewsDraft(post?: NewsPost): NewsDraft {
   const { title = '', body = '', imageUrl = null } = post ?? {};
   return { title, body, image: imageUrl, notify: true };
 }
 
 /** Creates or updates the post. After a failure, the draft and its image stay. */
-export async function publishDraft(scope: DraftScope, options: TransferOptions): Promise<NewsPost> {
+export async function publishNewsDraft(
+  scope: DraftScope,
+  options: TransferOptions,
+): Promise<NewsPost> {
   const post = await sendDraft(scope, options);
-  discardDraft(scope);
+  discardNewsDraft(scope);
   storeNewsPosts([post]);
   void reloadNews(scope);
   return post;

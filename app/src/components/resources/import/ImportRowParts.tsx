@@ -2,7 +2,7 @@ import type { ImportRow } from '@lintel/core/contract/resource-import';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../theme/colors';
-import { formatRowDetails, listRowNotes } from '../../../utils/import-text';
+import { formatImportRowDetails, listRowNotes } from '../../../utils/import-text';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ItemSummary } from '../../ui/ItemSummary';
@@ -40,7 +40,7 @@ export function ImportRowSummary({
         )
       }
       title={row.name ?? t('resourceImport.unnamed')}
-      detail={formatRowDetails(row)}
+      detail={formatImportRowDetails(row)}
       trailing={trailing}
     />
   );

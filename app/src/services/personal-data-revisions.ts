@@ -32,10 +32,10 @@ function dropOutdatedCaches(buildings: Building[]): void {
 }
 
 /** Compares revisions, so that it also covers a request that was made while the app was closed. */
-export function startHiddenPeopleService(): Unsubscribe {
+export function startPersonalDataService(): Unsubscribe {
   return observeBuildingList(dropOutdatedCaches);
 }
 
-export const hiddenPeopleEventHandlers: EventHandlers = {
+export const personalDataEventHandlers: EventHandlers = {
   'personal-data:changed': reloadBuildings,
 };
