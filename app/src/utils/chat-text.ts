@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@lintel/core/contract/chat';
-import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import { getLocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
 import { formatDate, formatRelativeDate, formatTime } from './format-time';
 import { formatZonedTime } from './format-timestamp';
@@ -38,18 +38,10 @@ export function formatSentTime(message: Message, timeZone: string): string {
   return `${date}, ${formatZonedTime(new Date(message.sentAt), timeZone)}`;
 }
 
-function isSameYear(first: LocalDate, second: LocalDate): boolean {
-  return first.startsWith(second.slice(0, 'YYYY'.length));
-}
-
-export function formatDayBreak(date: LocalDate, today: LocalDate): string {
-  return formatRelativeDate(date, today, isSameYear(date, today) ? 'longDate' : 'dateWithYear');
-}
-
 /** The time for an instant of today, and the date otherwise. */
 export function formatLastMessageTime(instant: Date, now: Date, timeZone: string): string {
   const date = getLocalDate(instant, timeZone);
   const today = getLocalDate(now, timeZone);
   if (date === today) return formatTime(instant, timeZone);
-  return formatRelativeDate(date, today, isSameYear(date, today) ? 'dayAndMonth' : 'dateWithYear');
+  return formatRelativeDate(date, today, 'dayAndMonth');
 }

@@ -8,7 +8,7 @@ import {
 import { findBusyUntil, parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { t } from 'i18next';
 import { coversWholeDays, getPeriodDates } from './closure-period';
-import { formatDate, formatLaterTime, formatTime } from './format-time';
+import { formatDate, formatLaterTime, formatTime, pickDateFormat } from './format-time';
 import { formatFloor } from './resource-text';
 import { joinDetails } from './text';
 
@@ -46,8 +46,7 @@ export function formatClosurePeriod(
 ): string {
   const period = parseIsoRange(closure);
   const { firstDate, lastDate } = getPeriodDates(period, timeZone);
-  const currentYear = getLocalDate(now, timeZone).slice(0, 'YYYY'.length);
-  const dateFormat = lastDate.startsWith(currentYear) ? 'shortDate' : 'dateWithYear';
+  const dateFormat = pickDateFormat(lastDate, getLocalDate(now, timeZone), 'shortDate');
   const firstDay = formatDate(firstDate, dateFormat);
   const lastDay = formatDate(lastDate, dateFormat);
   const isOneDay = firstDate === lastDate;

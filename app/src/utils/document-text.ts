@@ -1,9 +1,8 @@
 import { MAX_DOCUMENT_TITLE_LENGTH, type BuildingDocument } from '@lintel/core/contract/documents';
 import { hasErrorCode } from '@lintel/core/contract/errors';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
 import { describeError } from './errors';
-import { formatDate } from './format-time';
+import { formatDateInZone } from './format-time';
 import { joinDetails } from './text';
 
 type FileProperties = Pick<BuildingDocument, 'mimeType' | 'sizeBytes'>;
@@ -47,7 +46,7 @@ export function formatFileDetails(file: FileProperties): string {
 }
 
 export function formatUploadDate({ uploadedAt }: BuildingDocument, timeZone: string): string {
-  return formatDate(getLocalDate(new Date(uploadedAt), timeZone), 'dateWithYear');
+  return formatDateInZone(new Date(uploadedAt), timeZone, 'dateWithYear');
 }
 
 export function describeDocumentError(error: unknown): string {

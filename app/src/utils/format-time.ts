@@ -6,7 +6,7 @@ import {
   type LocalDate,
 } from '@lintel/core/rules/building-time';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
-import { minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { t } from 'i18next';
 import { getPorts } from '../ports';
 
@@ -69,14 +69,32 @@ export function formatDate(date: LocalDate, formatName: DateFormatName): string 
   return formatWallClock(new Date(date), formatName);
 }
 
+export function formatDateInZone(
+  instant: Date,
+  timeZone: string,
+  formatName: DateFormatName,
+): string {
+  return formatDate(getLocalDate(instant, timeZone), formatName);
+}
+
+/** `formatName` for a date in the year of `today`, and otherwise the format that names the year. */
+export function pickDateFormat(
+  date: LocalDate,
+  today: LocalDate,
+  formatName: DateFormatName,
+): DateFormatName {
+  return date.startsWith(today.slice(0, 'YYYY'.length)) ? formatName : 'dateWithYear';
+}
+
 export function formatDateAndTime(instant: Date, timeZone: string): string {
-  return `${formatDate(getLocalDate(instant, timeZone), 'shortDate')}, ${formatTime(instant, timeZone)}`;
+  return `${formatDateInZone(instant, timeZone, 'shortDate')}, ${formatTime(instant, timeZone)}`;
 }
 
 export function formatDateAndTimeRange(range: TimeRange, timeZone: string): string {
-  return `${formatDate(getLocalDate(range.start, timeZone), 'shortDate')}, ${formatTimeRange(range, timeZone)}`;
+  return `${formatDateInZone(range.start, timeZone, 'shortDate')}, ${formatTimeRange(range, timeZone)}`;
 }
 
+/** "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not the current one. */
 export function formatRelativeDate(
   date: LocalDate,
   today: LocalDate,
@@ -85,7 +103,7 @@ export function formatRelativeDate(
   if (date === today) return t('time.today');
   if (date === addLocalDays(today, 1)) return t('time.tomorrow');
   if (date === addLocalDays(today, -1)) return t('time.yesterday');
-  return formatDate(date, formatName);
+  return formatDate(date, pickDateFormat(date, today, formatName));
 }
 
 export function formatDuration(totalMinutes: number): string {
@@ -95,4 +113,8 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0
     ? t('time.hours', { count: hours })
     : t('time.hoursAndMinutes', { hours, minutes });
+}
+
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return formatTime(new Date(minuteOfDay * millisecondsInMinute), 'UTC');
 }

@@ -1,4 +1,4 @@
-import { getLocalDate, getWallClock } from '@lintel/core/rules/building-time';
+import { getLocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
 import { formatRelativeDate, formatTime } from './format-time';
 import { differsFromDeviceTime, formatTimeZone } from './time-zones';
@@ -12,11 +12,10 @@ export function formatZonedTime(instant: Date, timeZone: string): string {
 
 /** For example "Yesterday, 16:42". A date outside the current year includes its year. */
 export function formatTimestamp(instant: Date, now: Date, timeZone: string): string {
-  const getYear = (date: Date): number => getWallClock(date, timeZone).getUTCFullYear();
   const date = formatRelativeDate(
     getLocalDate(instant, timeZone),
     getLocalDate(now, timeZone),
-    getYear(instant) === getYear(now) ? 'shortDate' : 'dateWithYear',
+    'shortDate',
   );
   return `${date}, ${formatZonedTime(instant, timeZone)}`;
 }

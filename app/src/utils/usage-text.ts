@@ -1,17 +1,12 @@
 import type { MeasuredHours } from '@lintel/core/contract/usage';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
-import { formatTime } from './format-time';
+import { formatMinuteOfDay } from './format-time';
 import { formatWeekdays } from './recurrence-text';
 
 export function formatShare(share: number | null): string {
   if (share === null) return '–';
   const percent = Math.round(share * 100);
   return percent === 0 && share > 0 ? t('usage.underOnePercent') : t('usage.percent', { percent });
-}
-
-export function formatMinuteOfDay(minuteOfDay: number): string {
-  return formatTime(new Date(minuteOfDay * millisecondsInMinute), 'UTC');
 }
 
 function formatDayHours({ startMinute, endMinute }: MeasuredHours[number]): string {

@@ -10,7 +10,7 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import type { BoardBlock, BoardRow, MemberBooking } from '../../utils/board-rows';
-import { formatDate } from '../../utils/format-time';
+import { formatDate, pickDateFormat } from '../../utils/format-time';
 import { listFilterOptions } from '../../utils/resource-filters';
 import { NoResources } from '../bookings/NoResources';
 import type { BookingTarget } from '../bookings/TargetFields';
@@ -99,8 +99,7 @@ export function Board({
     };
   }
 
-  const isThisYear = date.slice(0, 'YYYY'.length) === today.slice(0, 'YYYY'.length);
-  const dateText = formatDate(date, isThisYear ? 'longDate' : 'dateWithYear');
+  const dateText = formatDate(date, pickDateFormat(date, today, 'longDate'));
   const screenProps = {
     parent,
     actions,

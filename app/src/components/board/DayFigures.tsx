@@ -1,7 +1,7 @@
-import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import type { LocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { useDaySummary } from '../../services/board';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
@@ -20,7 +20,7 @@ export function DayFigures({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { isCompact, contentWidth } = useLayout();
-  const isToday = date === getLocalDate(useNow(), building.timezone);
+  const isToday = date === useToday();
   const summary = useDaySummary(building, date).data;
   const waitingCount = isToday ? summary?.nextDayWaitingCount : summary?.waitingCount;
   const fractionKey = isCompact ? 'board.figures.shortFraction' : 'board.figures.fraction';

@@ -1,5 +1,4 @@
 import type { BookingDetail } from '@lintel/core/contract/bookings';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import { getDurationMinutes, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { createDayScale } from '../../utils/day-scale';
 import {
   formatDate,
   formatDateAndTime,
+  formatDateInZone,
   formatDuration,
   formatTimeRange,
 } from '../../utils/format-time';
@@ -42,7 +42,7 @@ export function BookingFacts({ booking }: { booking: BookingDetail }): ReactNode
           <Row gap="sm" justify="space-between" wraps>
             <Text color="secondary">
               {joinDetails(
-                formatDate(getLocalDate(range.start, timezone), 'longDate'),
+                formatDateInZone(range.start, timezone, 'longDate'),
                 formatDuration(getDurationMinutes(range)),
               )}
             </Text>

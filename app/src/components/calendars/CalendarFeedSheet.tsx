@@ -1,11 +1,10 @@
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { createCalendarFeed, deleteCalendarFeed, useCalendarFeed } from '../../services/calendars';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
-import { formatDate } from '../../utils/format-time';
+import { formatDateInZone } from '../../utils/format-time';
 import { ConfirmButton } from '../layout/ConfirmButton';
 import { QueryContent } from '../layout/QueryContent';
 import { Banner } from '../ui/Banner';
@@ -43,7 +42,7 @@ export function CalendarFeedSheet({ onClose }: { onClose(): void }): ReactNode {
         />
       );
     }
-    const date = formatDate(getLocalDate(new Date(createdAt), building.timezone), 'dateWithYear');
+    const date = formatDateInZone(new Date(createdAt), building.timezone, 'dateWithYear');
     return (
       <Column gap="sm">
         <Banner

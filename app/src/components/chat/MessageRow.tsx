@@ -1,15 +1,14 @@
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { isQueued, type ThreadEntry } from '../../services/chat/messages';
 import { useBuilding } from '../../stores/building';
 import { useUser } from '../../stores/session';
 import { defineStyles } from '../../theme/define-styles';
 import { sizes, spacing } from '../../theme/metrics';
-import { formatDayBreak, getSenderName } from '../../utils/chat-text';
-import { formatTime } from '../../utils/format-time';
+import { getSenderName } from '../../utils/chat-text';
+import { formatRelativeDate, formatTime } from '../../utils/format-time';
 import { getSentDate, isSameGroup } from '../../utils/messages';
 import { joinDetails } from '../../utils/text';
 import { OutboxStatus } from '../outbox/OutboxStatus';
@@ -40,7 +39,7 @@ export function MessageRow({
   const styles = useStyles();
   const user = useUser();
   const { timezone } = useBuilding();
-  const now = useNow();
+  const today = useToday();
 
   const date = getSentDate(entry, timezone);
   const time = formatTime(new Date(entry.sentAt), timezone);
@@ -54,7 +53,7 @@ export function MessageRow({
     <Column testID="message" style={[styles.row, startsGroup && styles.groupStart]}>
       {startsDay && (
         <Text variant="overline" isCentered style={styles.dayBreak}>
-          {formatDayBreak(date, getLocalDate(now, timezone))}
+          {formatRelativeDate(date, today, 'longDate')}
         </Text>
       )}
       {isFirstUnread && (

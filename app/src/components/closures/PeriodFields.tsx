@@ -1,16 +1,11 @@
 import { STEP_MINUTES } from '@lintel/core/rules/booking-rules';
-import {
-  getDayRange,
-  getLocalDate,
-  resolveWallClock,
-  type LocalDate,
-} from '@lintel/core/rules/building-time';
+import { getDayRange, resolveWallClock, type LocalDate } from '@lintel/core/rules/building-time';
 import { listSteps } from '@lintel/core/rules/slots';
 import { getDurationMinutes, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { addMinutes } from 'date-fns/addMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { useBuilding } from '../../stores/building';
 import { sizes } from '../../theme/metrics';
 import {
@@ -46,7 +41,7 @@ function listQuarterHours(date: LocalDate, timeZone: string): Date[] {
 export function PeriodFields({ period, onChange }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const today = getLocalDate(useNow(), timezone);
+  const today = useToday();
   const [isAllDay, setIsAllDay] = useState(coversWholeDays(period, timezone));
   const { firstDate, lastDate } = getPeriodDates(period, timezone);
 

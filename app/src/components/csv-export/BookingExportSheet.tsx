@@ -1,9 +1,8 @@
 import { RESOURCE_TYPES, type ResourceType } from '@lintel/core/contract/resources';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { exportBookings } from '../../services/csv-export';
 import { useBuilding } from '../../stores/building';
 import { sizes } from '../../theme/metrics';
@@ -30,7 +29,7 @@ interface BookingExportSheetProps {
 export function BookingExportSheet({ initialPeriod, onClose }: BookingExportSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id: buildingId, timezone } = useBuilding();
-  const namedPeriods = getNamedPeriods(getLocalDate(useNow(), timezone));
+  const namedPeriods = getNamedPeriods(useToday());
   const [period, setPeriod] = useState(initialPeriod ?? namedPeriods.thisMonth);
   const [type, setType] = useState<ResourceType | 'all'>('all');
   const isReversed = period.lastDate < period.firstDate;

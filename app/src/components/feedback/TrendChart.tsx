@@ -1,5 +1,4 @@
 import type { TrendWeek } from '@lintel/core/contract/feedback';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import { MIN_RATING_COUNT } from '@lintel/core/rules/ratings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { useBuilding } from '../../stores/building';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { formatDate } from '../../utils/format-time';
+import { formatDateInZone } from '../../utils/format-time';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -20,7 +19,7 @@ function WeekColumn({ week }: { week: TrendWeek }): ReactNode {
   const styles = useStyles();
   const { timezone } = useBuilding();
   const { start, average } = week;
-  const date = formatDate(getLocalDate(new Date(start), timezone), 'dayAndMonth');
+  const date = formatDateInZone(new Date(start), timezone, 'dayAndMonth');
   return (
     <Column
       gap="xs"

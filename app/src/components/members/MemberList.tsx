@@ -1,11 +1,10 @@
 import type { Member } from '@lintel/core/contract/members';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../../services/client/pagination';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
-import { formatDate } from '../../utils/format-time';
+import { formatDateInZone } from '../../utils/format-time';
 import type { HeaderAction } from '../layout/HeaderActions';
 import { ListScreen, type ListColumn } from '../layout/ListScreen';
 import { EmptyState, NoSearchResults } from '../ui/EmptyState';
@@ -57,7 +56,7 @@ export function MemberList({
       weight: 3,
       renderCell: ({ joinedAt }) => (
         <Text color="secondary">
-          {formatDate(getLocalDate(new Date(joinedAt), timezone), 'dateWithYear')}
+          {formatDateInZone(new Date(joinedAt), timezone, 'dateWithYear')}
         </Text>
       ),
     },

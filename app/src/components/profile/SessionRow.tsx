@@ -1,11 +1,10 @@
 import type { Session } from '@lintel/core/contract/account-security';
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { endSession } from '../../services/account-security';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
-import { formatDate, formatTime } from '../../utils/format-time';
+import { formatDateInZone, formatTime } from '../../utils/format-time';
 import { ConfirmIconButton } from '../layout/ConfirmButton';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow } from '../ui/RowGroup';
@@ -35,7 +34,7 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
         }
         title={name}
         detail={t(isCurrent ? 'devices.signedIn' : 'devices.lastActive', {
-          date: formatDate(getLocalDate(instant, timezone), 'shortDate'),
+          date: formatDateInZone(instant, timezone, 'shortDate'),
           time: formatTime(instant, timezone),
         })}
         trailing={

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,7 +16,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { GroupRow, RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { useMemberCounts } from '../../services/members';
 import { navigateTo } from '../../services/navigation';
 import { useHasResources } from '../../services/resources';
@@ -26,7 +25,7 @@ import { useBuilding } from '../../stores/building';
 export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
-  const today = getLocalDate(useNow(), building.timezone);
+  const today = useToday();
   const countsQuery = useMemberCounts(building);
   const hasResources = useHasResources(building.id).data;
 

@@ -1,5 +1,5 @@
 import type { Usage } from '@lintel/core/contract/usage';
-import { addLocalDays, getLocalDate } from '@lintel/core/rules/building-time';
+import { addLocalDays } from '@lintel/core/rules/building-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoResources } from '../../components/bookings/NoResources';
@@ -18,25 +18,24 @@ import { HeatMap } from '../../components/usage/HeatMap';
 import { LeastUsedResources, ResourceShares } from '../../components/usage/ResourceShares';
 import { UnmetParkingChart } from '../../components/usage/UnmetParkingChart';
 import { UsageFigures } from '../../components/usage/UsageFigures';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useUsage } from '../../services/usage';
 import { useBuilding } from '../../stores/building';
-import { formatDate } from '../../utils/format-time';
+import { formatDate, pickDateFormat } from '../../utils/format-time';
 
 const DAY_COUNTS = [7, 30, 90];
 const DEFAULT_DAY_COUNT = 30;
 
 export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactNode {
   const { t } = useTranslation();
-  const { id: buildingId, timezone } = useBuilding();
+  const { id: buildingId } = useBuilding();
   const type = parseTypeParameter(route.params?.type);
   const dayCount =
     DAY_COUNTS.find((count) => String(count) === route.params?.days) ?? DEFAULT_DAY_COUNT;
-  const today = getLocalDate(useNow(), timezone);
+  const today = useToday();
   const period = { from: addLocalDays(today, 1 - dayCount), to: today };
-  const isWithinOneYear = period.from.startsWith(today.slice(0, 'YYYY'.length));
-  const firstDay = formatDate(period.from, isWithinOneYear ? 'dayAndMonth' : 'dateWithYear');
+  const firstDay = formatDate(period.from, pickDateFormat(period.from, today, 'dayAndMonth'));
   const query = useUsage(buildingId, period);
 
   function renderCharts({ types, measuredHours, unmetParking }: Usage): ReactNode {
