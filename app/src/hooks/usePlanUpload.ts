@@ -1,10 +1,10 @@
 import { ApiError } from '@lintel/core/contract/errors';
+import { isSameFloor } from '@lintel/core/rules/floors';
 import { useMutation } from '@tanstack/react-query';
 import { pickFile } from '../services/file-picker';
 import { queueFloorPlan, useQueuedFloorPlans } from '../services/floor-plans';
 import { removeOutboxItem, type OutboxItem } from '../services/outbox/queue';
 import { useBuilding } from '../stores/building';
-import { isSameFloor } from '../utils/floor-plans';
 import { describePlanError } from '../utils/plan-text';
 
 const PLAN_MIME_TYPES = ['image/png', 'image/jpeg', 'image/webp'];

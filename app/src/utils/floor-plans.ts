@@ -1,5 +1,6 @@
 import type { FloorPlan, PinChange, PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
+import { isSameFloor } from '@lintel/core/rules/floors';
 import { t } from 'i18next';
 import { clampPoint } from './plan-geometry';
 import { formatFloor } from './resource-text';
@@ -34,10 +35,6 @@ export function applyPinChange(
 /** Maps each resource id to its point. */
 export function indexPins(plan: FloorPlan): Map<string, PlanPoint> {
   return new Map(plan.pins.map(({ resourceId, x, y }) => [resourceId, { x, y }]));
-}
-
-export function isSameFloor(a: string, b: string | undefined): boolean {
-  return a.toLowerCase() === b?.toLowerCase();
 }
 
 export function listFloors(items: { floor: string }[]): string[] {

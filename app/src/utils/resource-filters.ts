@@ -1,7 +1,9 @@
 import type { Resource } from '@lintel/core/contract/resources';
+import { isSameFloor } from '@lintel/core/rules/floors';
 import { isAssignable, PARKING_FEATURES, type ParkingFeature } from '@lintel/core/rules/parking';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
-import { compareFloors, compareNames } from './text';
+import { listFloors } from './floor-plans';
+import { compareNames } from './text';
 
 export interface ResourceFilters {
   minCapacity: number;
@@ -38,7 +40,7 @@ function listDistinctLabels(labels: string[]): string[] {
 
 export function listFilterOptions(resources: Resource[]): FilterOptions {
   return {
-    floors: listDistinctLabels(resources.map(({ floor }) => floor)).sort(compareFloors),
+    floors: listFloors(resources).filter(Boolean),
     equipment: listDistinctLabels(resources.flatMap(({ equipment }) => equipment)).sort(
       compareNames,
     ),
@@ -65,7 +67,7 @@ export function matchesFilters(resource: Resource, filters: ResourceFilters): bo
   if (resource.type === 'parking') return isAssignable(resource, filters.feature);
   return (
     resource.capacity >= filters.minCapacity &&
-    (filters.floor === null || includesLabel([resource.floor], filters.floor)) &&
+    (filters.floor === null || isSameFloor(resource.floor, filters.floor)) &&
     filters.equipment.every((item) => includesLabel(resource.equipment, item))
   );
 }

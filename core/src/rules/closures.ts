@@ -1,4 +1,5 @@
 import type { Resource } from '../contract/resources';
+import { isSameFloor } from './floors';
 import type { UnixRange } from './time-ranges';
 
 export const CLOSURE_REASONS = [
@@ -42,13 +43,12 @@ export interface ResourceClosure extends Pick<ClosureRule, 'range' | 'reason' | 
   isHeldForCaller: boolean;
 }
 
-/** Floors compare without case, as they do in a resource's unique key. */
 export function coversResource(
   { resourceId, floor }: ClosureScope,
   resource: Pick<Resource, 'id' | 'floor'>,
 ): boolean {
   if (resourceId !== null) return resourceId === resource.id;
-  return floor === null || floor.toLowerCase() === resource.floor.toLowerCase();
+  return floor === null || isSameFloor(floor, resource.floor);
 }
 
 /** Without `userId`, returns what every member sees for whom nothing is held. */

@@ -1,6 +1,6 @@
 import type { Closure } from '@lintel/core/contract/closures';
 import { createBoardScale, proposeSlot } from '@lintel/core/rules/board-layout';
-import { normalizeSearchText } from '@lintel/core/rules/search-text';
+import { isSameFloor } from '@lintel/core/rules/floors';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,8 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import type { BoardBlock, BoardRow, MemberBooking } from '../../utils/board-rows';
+import { listFloors } from '../../utils/floor-plans';
 import { formatDate, pickDateFormat } from '../../utils/format-time';
-import { listFilterOptions } from '../../utils/resource-filters';
 import { NoResources } from '../bookings/NoResources';
 import type { BookingTarget } from '../bookings/TargetFields';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
@@ -62,11 +62,10 @@ export function Board({
   const { date, today, type } = view;
 
   const allRows = query.data ?? [];
-  const { floors } = listFilterOptions(allRows.map(({ resource }) => resource));
+  const floors = listFloors(allRows.map(({ resource }) => resource)).filter(Boolean);
   const floor = floors.find((option) => option === view.floor);
   const rows = allRows.filter(
-    ({ resource }) =>
-      floor === undefined || normalizeSearchText(resource.floor) === normalizeSearchText(floor),
+    ({ resource }) => floor === undefined || isSameFloor(resource.floor, floor),
   );
 
   const isTimeline = contentWidth >= MIN_TIMELINE_WIDTH;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FeedbackFormState } from '../../hooks/useFeedbackForm';
 import { sizes } from '../../theme/metrics';
-import { formatLocation } from '../../utils/location-text';
+import { formatLocation } from '../../utils/resource-text';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';

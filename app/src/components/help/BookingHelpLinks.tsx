@@ -8,7 +8,7 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { getBookingState } from '../../utils/booking-state';
 import { formatDateAndTimeRange } from '../../utils/format-time';
-import { formatLocation } from '../../utils/location-text';
+import { formatLocation } from '../../utils/resource-text';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { subjectIcons } from '../ui/subject-icons';

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { useResources } from '../../services/resources';
 import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
-import { formatLocation } from '../../utils/location-text';
+import { formatLocation } from '../../utils/resource-text';
 import { ChipGroup } from '../ui/ChipGroup';
 
 const MAX_SUGGESTION_COUNT = 4;

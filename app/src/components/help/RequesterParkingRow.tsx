@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useBoard } from '../../services/board';
 import { useBuilding } from '../../stores/building';
 import { listMemberBookings, type MemberBooking } from '../../utils/board-rows';
-import { formatLocation } from '../../utils/location-text';
+import { formatLocation } from '../../utils/resource-text';
 import { MemberBookingSheet } from '../board/MemberBookingSheet';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { GroupRow, RowGroup } from '../ui/RowGroup';

@@ -1,5 +1,6 @@
 import type { FloorPlan } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
+import { isSameFloor } from '@lintel/core/rules/floors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloorSetup } from '../../components/floor-plans/FloorSetup';
@@ -12,7 +13,7 @@ import { useFloorPlans } from '../../services/floor-plans';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
-import { formatPlanFloor, isSameFloor, listFloors } from '../../utils/floor-plans';
+import { formatPlanFloor, listFloors } from '../../utils/floor-plans';
 
 export function FloorPlansScreen({ route, navigation }: ScreenProps<'FloorPlans'>): ReactNode {
   const { t } = useTranslation();

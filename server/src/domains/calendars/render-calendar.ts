@@ -1,5 +1,6 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import type { FileResponse } from '@lintel/core/contract/schemas';
+import { parseNumberedFloor } from '@lintel/core/rules/floors';
 import { secondsInHour } from 'date-fns/constants';
 import {
   ICalCalendar,
@@ -10,13 +11,13 @@ import {
 } from 'ical-generator';
 import type { CalendarEntry } from './queries/entries';
 
-/** Worded as in the app: a number gets a prefix, and a name such as "Mezzanine" stands alone. */
-function formatFloor({ type, floor }: Pick<Resource, 'type' | 'floor'>): string {
-  if (!/^-?\d+$/.test(floor)) return floor;
-  return `${type === 'parking' ? 'Level' : 'Floor'} ${floor}`;
-}
-
 const TYPE_LABELS = { room: 'Room', office: 'Office', parking: 'Parking' };
+const FLOOR_LABELS = { floor: 'Floor', level: 'Level' };
+
+function formatFloor(resource: Pick<Resource, 'type' | 'floor'>): string {
+  const numbered = parseNumberedFloor(resource);
+  return numbered ? `${FLOOR_LABELS[numbered.kind]} ${numbered.number}` : resource.floor;
+}
 
 // Dates without a time zone are written in UTC, which every calendar converts correctly.
 function createEvent(
