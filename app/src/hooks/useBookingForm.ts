@@ -1,6 +1,5 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
-import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +12,14 @@ import { resolveRecurrence, type BookingDraft } from '../utils/booking-draft';
 import { formatDate, formatDateAndTimeRange } from '../utils/format-time';
 import { joinDetails } from '../utils/text';
 import { useNow } from './useNow';
+import { useSubmission, type Submission } from './useSubmission';
 
-export interface BookingForm {
+export interface BookingForm extends Submission {
   draft: BookingDraft;
   /** Set while the draft has a recurrence. */
   seriesRequest: RequestInput<'previewSeries'> | undefined;
   /** Also clears `error`. */
   updateDraft(changes: Partial<BookingDraft>): void;
-  submit(): void;
-  isSubmitting: boolean;
-  error: Error | null;
 }
 
 /** Edits a draft and books it, as one booking or as a series. A rejection keeps the draft. */
@@ -62,25 +59,16 @@ export function useBookingForm(initialDraft: BookingDraft, onBooked: () => void)
     });
   }
 
-  const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: () => (seriesRequest ? submitSeries(seriesRequest) : submitBooking()),
-    onSuccess: () => {
-      void notificationAsync(NotificationFeedbackType.Success);
-      onBooked();
-    },
+  const submission = useSubmission(async () => {
+    await (seriesRequest ? submitSeries(seriesRequest) : submitBooking());
+    void notificationAsync(NotificationFeedbackType.Success);
+    onBooked();
   });
 
-  return {
-    draft,
-    seriesRequest,
-    updateDraft: (changes) => {
-      if (error) reset();
-      setDraft((current) => ({ ...current, ...changes }));
-    },
-    submit: () => {
-      if (!isPending) mutate();
-    },
-    isSubmitting: isPending,
-    error,
-  };
+  function updateDraft(changes: Partial<BookingDraft>): void {
+    submission.clearError();
+    setDraft((current) => ({ ...current, ...changes }));
+  }
+
+  return { ...submission, draft, seriesRequest, updateDraft };
 }

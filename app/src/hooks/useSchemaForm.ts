@@ -20,6 +20,8 @@ interface SchemaFormOptions<Input extends FieldValues, Output> {
   onSubmit(values: Output): Promise<unknown>;
   /** Server errors to show beside a field. `message` defaults to the code's translation. */
   fieldErrors?: Partial<Record<ErrorCode, { field: Path<NoInfer<Input>>; message?: string }>>;
+  /** Replaces the general wording of `errorMessage`. */
+  describeFailure?(error: unknown): string;
 }
 
 export interface SchemaForm<Input extends FieldValues, Output> extends Pick<
@@ -39,6 +41,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
   fieldErrors,
+  describeFailure = describeError,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: describeIssue }),
@@ -64,7 +67,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     for (const [field, message] of fieldMessages) {
       form.setError(field, { message }, { shouldFocus: true });
     }
-    if (fieldMessages.length === 0) setErrorMessage(describeError(error));
+    if (fieldMessages.length === 0) setErrorMessage(describeFailure(error));
   }
 
   async function submitForm(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Booking } from '@lintel/core/contract/bookings';
-import type { Resource } from '@lintel/core/contract/resources';
+import type { Resource, ResourceType } from '@lintel/core/contract/resources';
 import { findTimeViolation, getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { getPrimaryFeature, isAssignable, type ParkingFeature } from '@lintel/core/rules/parking';
@@ -30,6 +30,10 @@ export interface BookingDraft {
   title?: string;
   recurrence?: DraftRecurrence;
   isEditingTime?: boolean;
+}
+
+export function getDraftType({ resource }: BookingDraft): ResourceType {
+  return resource?.type ?? 'parking';
 }
 
 /** The schedule of the draft's resource, or those of the spaces that it could be assigned. */

@@ -1,5 +1,6 @@
 import type { Closure } from '@lintel/core/contract/closures';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import type { ClosureReason } from '@lintel/core/rules/closures';
 import {
   findClosedRange,
   type ClosedRange,
@@ -12,8 +13,12 @@ import { formatDate, formatLaterTime, formatTime, pickDateFormat } from './forma
 import { formatFloor } from './resource-text';
 import { joinDetails } from './text';
 
+export function isHoldReason(reason: ClosureReason): boolean {
+  return reason === 'member' || reason === 'visitor';
+}
+
 export function getClosureKind({ reason, heldFor }: Closure): 'closure' | 'hold' {
-  return heldFor || reason === 'member' || reason === 'visitor' ? 'hold' : 'closure';
+  return heldFor || isHoldReason(reason) ? 'hold' : 'closure';
 }
 
 export function formatClosureScope({ resource, floor }: Closure): string {

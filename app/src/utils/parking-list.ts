@@ -4,7 +4,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { parseIsoRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { listMemberBookings, type MemberBooking } from './board-rows';
-import { formatClosureReason } from './closure-text';
+import { formatClosureReason, isHoldReason } from './closure-text';
 import { compareNames } from './text';
 
 /** A car that may be in a space. Exactly one of `booking` and `hold` is set. */
@@ -24,7 +24,7 @@ export function listParkingEntries(spaces: BoardResource[], closures: Closure[])
     .map((booking) => ({ ...booking, driver: booking.ownerName, booking }));
   for (const hold of closures) {
     const { id, resource, reason } = hold;
-    if (resource?.type === 'parking' && (reason === 'member' || reason === 'visitor')) {
+    if (resource?.type === 'parking' && isHoldReason(reason)) {
       entries.push({
         ...parseIsoRange(hold),
         id,

@@ -1,9 +1,9 @@
 import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import { useSubmission } from '../../hooks/useSubmission';
 import { createMemberBooking } from '../../services/board';
 import { showToast } from '../../stores/toast';
 import { describeMemberError } from '../../utils/board-text';
@@ -39,26 +39,26 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
   const [title, setTitle] = useState('');
   const { resource, slot } = target;
 
-  const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: ({ userId }: PickedMember) =>
-      createMemberBooking(resource.buildingId, {
-        userId,
-        resourceId: resource.id,
-        ...formatIsoRange(slot),
-        title,
-      }),
-    onSuccess: (booking, { displayName }) => {
-      showToast(t('board.book.done', { resource: booking.resource.name, name: displayName }));
-      onClose();
-    },
+  const { submit, isSubmitting, error, clearError } = useSubmission(async () => {
+    if (!member) return;
+    const input = {
+      userId: member.userId,
+      resourceId: resource.id,
+      ...formatIsoRange(slot),
+      title,
+    };
+    await createMemberBooking(resource.buildingId, input);
+    showToast(t('board.book.done', { resource: resource.name, name: member.displayName }));
+    onClose();
   });
 
-  function submitBooking(): void {
-    if (member && !isPending) mutate(member);
+  function changeTarget(nextTarget: BookingTarget): void {
+    clearError();
+    setTarget(nextTarget);
   }
 
   function clearMember(): void {
-    reset();
+    clearError();
     setMember(undefined);
   }
 
@@ -84,13 +84,13 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
           trailing={<TextLink label={t('board.book.changeMember')} onPress={clearMember} />}
         />
       </RowGroup>
-      <TargetFields target={target} onChange={setTarget}>
+      <TargetFields target={target} onChange={changeTarget}>
         {resource.type !== 'parking' && (
-          <TitleField value={title} onChange={setTitle} onSubmit={submitBooking} />
+          <TitleField value={title} onChange={setTitle} onSubmit={submit} />
         )}
       </TargetFields>
       {error && <Banner tone="danger" text={describeMemberError(error, member.displayName)} />}
-      <Button label={t('common.confirm')} isBusy={isPending} onPress={submitBooking} />
+      <Button label={t('common.confirm')} isBusy={isSubmitting} onPress={submit} />
       {hasStarted(slot, now) && (
         <Text variant="detail" isCentered>
           {t('bookings.confirm.cannotCancel')}

@@ -1,6 +1,5 @@
 import { reasonFormSchema } from '@lintel/core/contract/board';
 import { formatIsoRange, isSameRange } from '@lintel/core/rules/time-ranges';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -32,26 +31,21 @@ export function MoveMemberBookingSheet({
   const { resource, slot } = target;
   const isUnchanged = resource.id === booking.resource.id && isSameRange(slot, booking);
 
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: (reason: string) =>
-      moveMemberBooking(resource.buildingId, {
+  const form = useSchemaForm({
+    schema: reasonFormSchema,
+    defaultValues: { reason: '' },
+    describeFailure: (error) => describeMemberError(error, booking.ownerName),
+    onSubmit: async ({ reason }) => {
+      setWasSubmitted(true);
+      if (isUnchanged) return;
+      await moveMemberBooking(resource.buildingId, {
         bookingId: booking.id,
         resourceId: resource.id,
         ...formatIsoRange(slot),
         reason,
-      }),
-    onSuccess: () => {
+      });
       showToast(t('board.move.done'));
       onClose();
-    },
-  });
-  const form = useSchemaForm({
-    schema: reasonFormSchema,
-    defaultValues: { reason: '' },
-    onSubmit: ({ reason }) => {
-      setWasSubmitted(true);
-      if (!isUnchanged && !isPending) mutate(reason);
-      return Promise.resolve();
     },
   });
 
@@ -75,8 +69,8 @@ export function MoveMemberBookingSheet({
         hint={t('board.reason.hint', { name: booking.ownerName })}
       />
       {wasSubmitted && isUnchanged && <Banner text={t('board.move.unchanged')} />}
-      {error && <Banner tone="danger" text={describeMemberError(error, booking.ownerName)} />}
-      <Button label={t('board.move.confirm')} isBusy={isPending} onPress={form.submit} />
+      <Banner tone="danger" text={form.errorMessage} />
+      <Button label={t('board.move.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ interface AvailabilityCardProps {
   schedule: ResourceSchedule;
   slot: TimeRange;
   scale: DayScale;
-  /** The user holds this resource during at least a part of `slot`. */
+  /** The user has booked this resource during at least a part of `slot`. */
   isOwn: boolean;
   onPress(): void;
   onPickSlot(slot: TimeRange): void;

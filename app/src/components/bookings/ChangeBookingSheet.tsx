@@ -1,8 +1,9 @@
 import type { Booking } from '@lintel/core/contract/bookings';
 import { formatIsoRange, parseIsoRange } from '@lintel/core/rules/time-ranges';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExistingBookingLink } from '../../hooks/useExistingBookingLink';
+import { useSubmission } from '../../hooks/useSubmission';
 import { changeBooking } from '../../services/bookings';
 import { showToast } from '../../stores/toast';
 import { describeError } from '../../utils/errors';
@@ -10,8 +11,7 @@ import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { useHeldBookingAction } from './ConflictOptions';
-import { TargetFields } from './TargetFields';
+import { TargetFields, type BookingTarget } from './TargetFields';
 import { TitleField } from './TitleField';
 
 interface ChangeBookingSheetProps {
@@ -28,16 +28,18 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
   const [title, setTitle] = useState(booking.title ?? '');
   const { resource, slot } = target;
 
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: () =>
-      changeBooking(booking, { resourceId: resource.id, ...formatIsoRange(slot), title }),
-    onSuccess: () => {
-      showToast(t('bookings.change.done'));
-      onClose();
-    },
+  const { submit, isSubmitting, error, clearError } = useSubmission(async () => {
+    await changeBooking(booking, { resourceId: resource.id, ...formatIsoRange(slot), title });
+    showToast(t('bookings.change.done'));
+    onClose();
   });
 
-  const heldBookingAction = useHeldBookingAction(error, onClose);
+  const existingBookingLink = useExistingBookingLink(error, onClose);
+
+  function changeTarget(nextTarget: BookingTarget): void {
+    clearError();
+    setTarget(nextTarget);
+  }
 
   return (
     <Sheet
@@ -47,11 +49,11 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
       hasUnsavedChanges={title.trim() !== (booking.title ?? '')}
       onClose={onClose}
     >
-      <TargetFields target={target} movedBooking={booking} onChange={setTarget}>
-        <TitleField value={title} onChange={setTitle} onSubmit={mutate} />
+      <TargetFields target={target} movedBooking={booking} onChange={changeTarget}>
+        <TitleField value={title} onChange={setTitle} onSubmit={submit} />
       </TargetFields>
-      {error && <Banner tone="danger" text={describeError(error)} action={heldBookingAction} />}
-      <Button label={t('common.save')} isBusy={isPending} onPress={mutate} />
+      {error && <Banner tone="danger" text={describeError(error)} action={existingBookingLink} />}
+      <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
     </Sheet>
   );
 }

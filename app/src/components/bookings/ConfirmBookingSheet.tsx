@@ -8,7 +8,7 @@ import { useBookingForm } from '../../hooks/useBookingForm';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
-import { listRequestedSchedules, type BookingDraft } from '../../utils/booking-draft';
+import { getDraftType, listRequestedSchedules, type BookingDraft } from '../../utils/booking-draft';
 import { ConnectionError, describeError } from '../../utils/errors';
 import { formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
@@ -44,7 +44,7 @@ export function ConfirmBookingSheet({
   const form = useBookingForm(initialDraft, onClose);
   const { draft, updateDraft, seriesRequest, error } = form;
   const { resource, slot, feature = null, title = '' } = draft;
-  const type = resource?.type ?? 'parking';
+  const type = getDraftType(draft);
   const { data: schedules } = useSchedules(
     building,
     type,

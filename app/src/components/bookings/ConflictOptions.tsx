@@ -4,15 +4,15 @@ import type { ResourceSchedule } from '@lintel/core/rules/schedules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BookingForm } from '../../hooks/useBookingForm';
+import { useExistingBookingLink } from '../../hooks/useExistingBookingLink';
 import { useNow } from '../../hooks/useNow';
 import { navigateTo } from '../../services/navigation';
 import { useBookingPreferences } from '../../stores/booking-preferences';
 import { useBuilding } from '../../stores/building';
-import { listRequestedSchedules } from '../../utils/booking-draft';
+import { getDraftType, listRequestedSchedules } from '../../utils/booking-draft';
 import { WaitlistForm } from '../parking/WaitlistForm';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stack';
-import type { LinkAction } from '../ui/TextLink';
 import { Alternatives } from './Alternatives';
 
 const CONFLICT_CODES = [
@@ -29,20 +29,6 @@ export function getConflictCode(error: unknown): (typeof CONFLICT_CODES)[number]
   return CONFLICT_CODES.find((code) => hasErrorCode(error, code));
 }
 
-/** For a `parking_limit` error: closes the sheet and opens the booking that is already held. */
-export function useHeldBookingAction(error: unknown, onClose: () => void): LinkAction | undefined {
-  const { t } = useTranslation();
-  const bookingId = hasErrorCode(error, 'parking_limit') && error.details.bookingId;
-  if (!bookingId) return undefined;
-  return {
-    label: t('bookings.conflict.showBooking'),
-    onPress: () => {
-      onClose();
-      navigateTo('Booking', { bookingId });
-    },
-  };
-}
-
 interface ConflictOptionsProps {
   form: BookingForm;
   schedules: ResourceSchedule[];
@@ -54,7 +40,7 @@ function DraftAlternatives({ form, schedules, onClose }: ConflictOptionsProps): 
   const { timezone } = useBuilding();
   const now = useNow();
   const { resource, slot, feature = null } = form.draft;
-  const type = resource?.type ?? 'parking';
+  const type = getDraftType(form.draft);
   const { minCapacity } = useBookingPreferences(type).filters;
 
   const requestedSchedules = listRequestedSchedules(schedules, form.draft);
@@ -86,15 +72,15 @@ function DraftAlternatives({ form, schedules, onClose }: ConflictOptionsProps): 
 export function ConflictOptions(props: ConflictOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { form, onClose } = props;
-  const heldBookingAction = useHeldBookingAction(form.error, onClose);
-  const type = form.draft.resource?.type ?? 'parking';
+  const existingBookingLink = useExistingBookingLink(form.error, onClose);
+  const type = getDraftType(form.draft);
   const isOverLimit =
-    heldBookingAction !== undefined || hasErrorCode(form.error, 'weekly_parking_limit');
+    existingBookingLink !== undefined || hasErrorCode(form.error, 'weekly_parking_limit');
   return (
     <>
       {!isOverLimit && <DraftAlternatives {...props} />}
       <Column gap="sm">
-        {heldBookingAction && <Button {...heldBookingAction} />}
+        {existingBookingLink && <Button {...existingBookingLink} />}
         <Button
           variant="outline"
           label={t(`bookings.conflict.back.${type}`)}

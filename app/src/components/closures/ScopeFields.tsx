@@ -8,6 +8,7 @@ import { CLOSURE_SCOPES, type ClosureForm } from '../../hooks/useClosureForm';
 import { useSchedules } from '../../services/availability';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
+import { isHoldReason } from '../../utils/closure-text';
 import { listFloors } from '../../utils/floor-plans';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
@@ -32,8 +33,7 @@ function ResourcePicker({ values, onChange }: ResourcePickerProps): ReactNode {
   const query = useResources(building.id);
   const firstDate = getLocalDate(period.start, building.timezone);
   const { data: parkingSchedules = [] } = useSchedules(building, 'parking', firstDate);
-  const isHold = reason === 'member' || reason === 'visitor';
-  const freeSpaces = isHold ? listFreeResources(parkingSchedules, period) : [];
+  const freeSpaces = isHoldReason(reason) ? listFreeResources(parkingSchedules, period) : [];
   const freeSpaceIds = new Set(freeSpaces.map(({ id }) => id));
 
   function createOption(resource: Resource): SearchableOption {

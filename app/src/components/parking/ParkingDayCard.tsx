@@ -21,7 +21,7 @@ interface ParkingDayCardProps {
   onPickAnySpace(): void;
 }
 
-/** The main action of the chosen day: see the space that is held, book any, or join the waitlist. */
+/** The main action of the chosen day: see the booked space, book any, or join the waitlist. */
 export function ParkingDayCard({ search, onPickAnySpace }: ParkingDayCardProps): ReactNode {
   const { t } = useTranslation();
   const { timezone, maxParkingDaysPerWeek: maxDays } = useBuilding();

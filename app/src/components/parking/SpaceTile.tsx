@@ -25,7 +25,7 @@ const COLOR_BY_STATUS = {
 interface SpaceTileProps {
   schedule: ResourceSchedule;
   slot: TimeRange;
-  /** The user holds this space during `slot`. */
+  /** The user has booked this space during `slot`. */
   isOwn: boolean;
   /** For a building whose spaces are on several floors, where names can repeat. */
   showsFloor: boolean;
