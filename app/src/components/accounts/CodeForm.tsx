@@ -2,8 +2,7 @@ import { endpoints } from '@lintel/core/contract/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { SubmitButton } from '../ui/SubmitButton';
 import { VerificationCodeField } from './VerificationCodeField';
 
 interface CodeFormProps {
@@ -23,8 +22,7 @@ export function CodeForm({ submitLabel, onSubmit }: CodeFormProps): ReactNode {
   return (
     <>
       <VerificationCodeField form={form} name="code" onComplete={form.submit} />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { replaceScreen } from '../../services/navigation';
 import { useAuthDraftStore, type CodeScreenName } from '../../stores/auth-draft';
 import { CardScreen } from '../layout/CardScreen';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
+import { SubmitButton } from '../ui/SubmitButton';
 import { EmailField } from './AccountFields';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -60,12 +60,7 @@ export function MailedCodeFlow({
       ) : (
         <>
           <EmailField form={emailForm} name="email" autoFocus />
-          <Banner tone="danger" text={emailForm.errorMessage} />
-          <Button
-            label={t('accounts.code.request')}
-            isBusy={emailForm.isSubmitting}
-            onPress={emailForm.submit}
-          />
+          <SubmitButton form={emailForm} label={t('accounts.code.request')} />
         </>
       )}
       <Row gap="none" justify="center" wraps>

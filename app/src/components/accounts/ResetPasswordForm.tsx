@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { resetPassword } from '../../services/accounts';
 import { showToast } from '../../stores/toast';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { SubmitButton } from '../ui/SubmitButton';
 import { PasswordField } from './AccountFields';
 import { VerificationCodeField } from './VerificationCodeField';
 
@@ -24,8 +23,7 @@ export function ResetPasswordForm({ email }: { email: string }): ReactNode {
     <>
       <VerificationCodeField form={form} name="code" onComplete={() => form.setFocus('password')} />
       <PasswordField form={form} name="password" label={t('accounts.newPassword')} isNew />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('accounts.reset.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('accounts.reset.submit')} />
     </>
   );
 }

@@ -1,32 +1,40 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../stores/toast';
 import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
 
 interface ActivationButtonProps {
-  name: string;
-  isActive: boolean;
-  /** What deactivating does; shown before the manager confirms it. */
-  consequence: string;
-  onChange(isActive: boolean): Promise<void>;
+  /** Selects the texts that say what deactivating and reactivating do. */
+  subject: 'resources' | 'services' | 'zones';
+  record: { name: string; active: boolean };
+  saveActive(active: boolean): Promise<unknown>;
+  onSaved?(): void;
 }
 
 /** Deactivates a record after asking, or reactivates it. */
 export function ActivationButton({
-  name,
-  isActive,
-  consequence,
-  onChange,
+  subject,
+  record: { name, active },
+  saveActive,
+  onSaved,
 }: ActivationButtonProps): ReactNode {
   const { t } = useTranslation();
-  const reactivation = useAction(() => onChange(true));
 
-  if (!isActive) {
+  async function toggleActive(): Promise<void> {
+    await saveActive(!active);
+    showToast(t(active ? 'admin.deactivate.done' : `${subject}.reactivated`, { name }));
+    onSaved?.();
+  }
+
+  const reactivation = useAction(toggleActive);
+
+  if (!active) {
     return (
       <Button
         variant="soft"
-        label={t('resources.reactivate.label')}
+        label={t('admin.reactivate')}
         isBusy={reactivation.isPending}
         onPress={reactivation.run}
       />
@@ -35,13 +43,13 @@ export function ActivationButton({
   return (
     <ConfirmButton
       variant="dangerOutline"
-      label={t('resources.deactivate.label')}
+      label={t('admin.deactivate.label')}
       confirmation={{
-        title: t('resources.deactivate.title', { name }),
-        message: consequence,
-        confirmLabel: t('resources.deactivate.label'),
+        title: t('admin.deactivate.title', { name }),
+        message: t(`${subject}.deactivationMessage`),
+        confirmLabel: t('admin.deactivate.label'),
       }}
-      onConfirm={() => onChange(false)}
+      onConfirm={toggleActive}
     />
   );
 }

@@ -11,9 +11,9 @@ import { joinDetails } from '../../utils/text';
 import { TargetFields, type BookingTarget } from '../bookings/TargetFields';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
+import { SubmitButton } from '../ui/SubmitButton';
 
 export function MoveMemberBookingSheet({
   booking,
@@ -69,8 +69,7 @@ export function MoveMemberBookingSheet({
         hint={t('board.reason.hint', { name: booking.ownerName })}
       />
       {wasSubmitted && isUnchanged && <Banner text={t('board.move.unchanged')} />}
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('board.move.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('board.move.confirm')} />
     </Sheet>
   );
 }

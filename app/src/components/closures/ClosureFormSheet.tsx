@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useClosureForm, type ClosureFormOptions } from '../../hooks/useClosureForm';
 import { formatClosureScope, getClosureKind } from '../../utils/closure-text';
 import { joinDetails } from '../../utils/text';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
+import { SubmitButton } from '../ui/SubmitButton';
 import { Text } from '../ui/Text';
 import { AffectedBookings } from './AffectedBookings';
 import { ClosureIcon } from './ClosureIcon';
@@ -93,14 +92,12 @@ export function ClosureFormSheet({ closure, prefill, onClose }: ClosureFormSheet
           </Text>
         </Column>
       )}
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button
+      <SubmitButton
+        form={form}
         variant={cancelCount > 0 ? 'danger' : 'primary'}
         label={cancelCount > 0 ? texts.submitAndCancel : texts.submit}
         // Nothing is cancelled before the manager has seen how many bookings that is.
         disabled={bookingAction === 'cancel' && !isImpactShown}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
       />
     </Sheet>
   );

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { FeedbackFormState } from '../../hooks/useFeedbackForm';
 import { sizes } from '../../theme/metrics';
 import { formatLocation } from '../../utils/resource-text';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { ChoiceTiles } from '../ui/ChoiceTiles';
 import { FormChoiceField } from '../ui/FormChoiceField';
 import { FormTextField } from '../ui/FormTextField';
 import { SelectField } from '../ui/SelectField';
 import { Column } from '../ui/Stack';
+import { SubmitButton } from '../ui/SubmitButton';
 import { Text } from '../ui/Text';
 import { NoZones } from '../zones/NoZones';
 import { TOPIC_ICONS } from './feedback-appearance';
@@ -98,8 +97,7 @@ export function FeedbackForm({ form, zones }: FeedbackFormProps): ReactNode {
         label={t('feedback.form.comment')}
         placeholder={t('feedback.form.commentExample')}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('feedback.form.send')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('feedback.form.send')} />
       <Text variant="detail" isCentered>
         {t('feedback.form.limit')}
       </Text>

@@ -38,16 +38,10 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
     onSubmit: async (values) => {
       if (resource) await updateResource({ ...values, buildingId, resourceId: resource.id });
       else await createResource({ ...values, buildingId, type });
-      showToast(t(resource ? 'resources.saved' : 'resources.added', { name: values.name }));
+      showToast(t(resource ? 'admin.saved' : 'admin.added', { name: values.name }));
       onClose();
     },
   });
-
-  async function setActive({ id: resourceId, name }: Resource, active: boolean): Promise<void> {
-    await updateResource({ buildingId, resourceId, active });
-    showToast(t(active ? 'resources.reactivate.done' : 'resources.deactivate.done', { name }));
-    if (!form.isDirty) onClose();
-  }
 
   return (
     <FormSheet
@@ -57,10 +51,10 @@ export function ResourceFormSheet({ type, resource, onClose }: ResourceFormSheet
       secondaryButton={
         resource && (
           <ActivationButton
-            name={resource.name}
-            isActive={resource.active}
-            consequence={t('resources.deactivate.message')}
-            onChange={(active) => setActive(resource, active)}
+            subject="resources"
+            record={resource}
+            saveActive={(active) => updateResource({ buildingId, resourceId: resource.id, active })}
+            onSaved={form.isDirty ? undefined : onClose}
           />
         )
       }

@@ -43,7 +43,7 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
     onSubmit: async (values) => {
       if (service) await updateService({ ...values, buildingId, serviceId: service.id });
       else await createService({ ...values, buildingId });
-      showToast(t(service ? 'services.saved' : 'services.added', { name: values.name }));
+      showToast(t(service ? 'admin.saved' : 'admin.added', { name: values.name }));
       onClose();
     },
   });
@@ -65,12 +65,6 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
     form.setValue('kind', nextKind, { shouldDirty: true });
   }
 
-  async function setActive({ id: serviceId, name }: Service, active: boolean): Promise<void> {
-    await updateService({ buildingId, serviceId, active });
-    showToast(t(active ? 'services.reactivated' : 'services.deactivated', { name }));
-    if (!form.isDirty) onClose();
-  }
-
   return (
     <FormSheet
       leading={<ServiceIcon kind={kind} />}
@@ -79,10 +73,10 @@ export function ServiceFormSheet({ service, onClose }: ServiceFormSheetProps): R
       secondaryButton={
         service && (
           <ActivationButton
-            name={service.name}
-            isActive={service.active}
-            consequence={t('services.deactivationMessage')}
-            onChange={(active) => setActive(service, active)}
+            subject="services"
+            record={service}
+            saveActive={(active) => updateService({ buildingId, serviceId: service.id, active })}
+            onSaved={form.isDirty ? undefined : onClose}
           />
         )
       }

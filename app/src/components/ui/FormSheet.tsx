@@ -4,13 +4,13 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { SheetActions } from './SheetActions';
+import type { SubmittableForm } from './SubmitButton';
 
 interface FormSheetProps extends Omit<SheetProps, 'hasUnsavedChanges'> {
-  form: { isDirty: boolean; isSubmitting: boolean; errorMessage?: string; submit(): void };
+  form: SubmittableForm & { isDirty: boolean };
   /** Defaults to "Save". */
   submitLabel?: string;
   isDestructive?: boolean;
-  isSubmitDisabled?: boolean;
   secondaryButton?: ReactNode;
 }
 
@@ -19,7 +19,6 @@ export function FormSheet({
   form,
   submitLabel,
   isDestructive,
-  isSubmitDisabled,
   secondaryButton,
   children,
   ...sheet
@@ -33,7 +32,6 @@ export function FormSheet({
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={submitLabel ?? t('common.save')}
-          disabled={isSubmitDisabled}
           isBusy={form.isSubmitting}
           onPress={form.submit}
         />

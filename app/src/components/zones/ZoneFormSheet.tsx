@@ -27,16 +27,10 @@ export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode 
     onSubmit: async (values) => {
       if (zone) await updateZone({ ...values, buildingId, zoneId: zone.id });
       else await createZone({ ...values, buildingId });
-      showToast(t(zone ? 'zones.saved' : 'zones.added', { name: values.name }));
+      showToast(t(zone ? 'admin.saved' : 'admin.added', { name: values.name }));
       onClose();
     },
   });
-
-  async function setActive({ id, name }: Zone, active: boolean): Promise<void> {
-    await updateZone({ buildingId, zoneId: id, active });
-    showToast(t(active ? 'zones.reactivated' : 'zones.deactivated', { name }));
-    if (!form.isDirty) onClose();
-  }
 
   return (
     <FormSheet
@@ -46,10 +40,10 @@ export function ZoneFormSheet({ zone, onClose }: ZoneFormSheetProps): ReactNode 
       secondaryButton={
         zone && (
           <ActivationButton
-            name={zone.name}
-            isActive={zone.active}
-            consequence={t('zones.deactivationConsequence')}
-            onChange={(active) => setActive(zone, active)}
+            subject="zones"
+            record={zone}
+            saveActive={(active) => updateZone({ buildingId, zoneId: zone.id, active })}
+            onSaved={form.isDirty ? undefined : onClose}
           />
         )
       }

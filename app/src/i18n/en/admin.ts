@@ -8,4 +8,12 @@ export const admin = {
   setUp: 'Set up',
   history: 'Looking back',
   usageDetail: 'What gets booked, and when',
+  added: '{{name}} was added',
+  saved: '{{name}} was saved',
+  deactivate: {
+    label: 'Deactivate',
+    title: 'Deactivate {{name}}?',
+    done: '{{name}} was deactivated',
+  },
+  reactivate: 'Reactivate',
 };

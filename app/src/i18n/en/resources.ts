@@ -16,8 +16,6 @@ export const resources = {
   levelNumber: 'Level {{floor}}',
   seatCount_one: '{{count}} seat',
   seatCount_other: '{{count}} seats',
-  added: '{{name}} was added',
-  saved: '{{name}} was saved',
   types: { room: 'Room', office: 'Office', parking: 'Parking' },
   add: { room: 'Add a room', office: 'Add an office or desk', parking: 'Add a parking space' },
   edit: { room: 'Edit room', office: 'Edit office or desk', parking: 'Edit parking space' },
@@ -47,14 +45,9 @@ export const resources = {
     accessible: 'Accessible',
     motorbike: 'Motorbike',
   },
-  deactivate: {
-    label: 'Deactivate',
-    title: 'Deactivate {{name}}?',
-    message:
-      'Nobody can book it until you reactivate it. Upcoming bookings stay, and their owners are told.',
-    done: '{{name}} was deactivated',
-  },
-  reactivate: { label: 'Reactivate', done: '{{name}} can be booked again' },
+  deactivationMessage:
+    'Nobody can book it until you reactivate it. Upcoming bookings stay, and their owners are told.',
+  reactivated: '{{name}} can be booked again',
 };
 
 export const resourceErrors = {

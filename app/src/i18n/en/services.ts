@@ -3,8 +3,6 @@ export const services = {
   manage: 'Manage services',
   add: 'Add a service',
   edit: 'Edit service',
-  added: '{{name}} was added',
-  saved: '{{name}} was saved',
   kind: 'Kind',
   kinds: { canteen: 'Canteen', concierge: 'Concierge', sport: 'Sport', other: 'Other' },
   name: 'Name',
@@ -26,7 +24,6 @@ export const services = {
   },
   deactivationMessage:
     'It leaves the Services tab until you reactivate it. Open requests stay in the queue.',
-  deactivated: '{{name}} was deactivated',
   reactivated: '{{name}} is available again',
 };
 

@@ -5,17 +5,14 @@ export const zones = {
   floor: 'Floor',
   add: 'Add a zone',
   edit: 'Edit zone',
-  added: '{{name}} was added',
-  saved: '{{name}} was saved',
   none: {
     title: 'No zones set up yet',
     action: 'Set up zones',
     manager: 'Add the areas that people can rate, such as an open space or a kitchen.',
     employee: 'Feedback opens once a manager has added the areas of this building.',
   },
-  deactivationConsequence:
+  deactivationMessage:
     'People can no longer rate it. Its feedback stays, and you can reactivate it at any time.',
-  deactivated: '{{name}} was deactivated',
   reactivated: '{{name}} can be rated again',
 };
 

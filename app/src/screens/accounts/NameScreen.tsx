@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { NameField } from '../../components/accounts/AccountFields';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { CardScreen } from '../../components/layout/CardScreen';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
+import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateProfile } from '../../services/accounts';
 
@@ -26,8 +25,7 @@ export function NameScreen(): ReactNode {
       subtitle={t('accounts.askName.subtitle')}
     >
       <NameField form={form} name="displayName" autoFocus />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('common.continue')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('common.continue')} />
       <SignOutButton isPlain />
     </CardScreen>
   );

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, NameField, PasswordField } from '../../components/accounts/AccountFields';
 import { CardScreen } from '../../components/layout/CardScreen';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Stack';
+import { SubmitButton } from '../../components/ui/SubmitButton';
 import { Text } from '../../components/ui/Text';
 import { TextLink } from '../../components/ui/TextLink';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -49,12 +48,7 @@ export function SignUpScreen(): ReactNode {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField form={form} name="password" isNew />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button
-        label={t('accounts.signUp.submit')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('accounts.signUp.submit')} />
       <Row gap="xs" justify="center" wraps>
         <Text variant="detail">{t('accounts.signUp.haveAccount')}</Text>
         <TextLink label={t('accounts.signIn.title')} onPress={() => goBack('SignIn')} />

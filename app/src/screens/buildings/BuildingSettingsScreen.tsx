@@ -6,12 +6,11 @@ import { OpeningHoursSection } from '../../components/building-settings/OpeningH
 import { ParkingLimitSection } from '../../components/building-settings/ParkingLimitSection';
 import { TimeZoneField } from '../../components/building-settings/TimeZoneField';
 import { Screen } from '../../components/layout/Screen';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
+import { SubmitButton } from '../../components/ui/SubmitButton';
 import { Text } from '../../components/ui/Text';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -81,8 +80,7 @@ export function BuildingSettingsScreen(): ReactNode {
               <ParkingLimitSection value={field.value} onChange={field.onChange} />
             )}
           />
-          <Banner tone="danger" text={form.errorMessage} />
-          <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+          <SubmitButton form={form} label={t('common.save')} />
           <Text variant="detail" isCentered>
             {t('buildingSettings.rulesHint')}
           </Text>

@@ -5,6 +5,7 @@ import { CardScreen } from '../../components/layout/CardScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createBuilding } from '../../services/buildings';
 import { goBack, openBuilding } from '../../services/navigation';
@@ -43,12 +44,7 @@ export function CreateBuildingScreen(): ReactNode {
         icon="globe-outline"
         text={t('buildings.create.timeZone', { timeZone: formatTimeZone(timezone) })}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button
-        label={t('buildings.create.title')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('buildings.create.title')} />
       <Button
         variant="plain"
         isSmall

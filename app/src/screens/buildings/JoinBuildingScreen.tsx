@@ -2,9 +2,9 @@ import { endpoints } from '@lintel/core/contract/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardScreen } from '../../components/layout/CardScreen';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { joinBuilding } from '../../services/buildings';
 import { goBack, openBuilding, type ScreenProps } from '../../services/navigation';
@@ -33,8 +33,7 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactNode {
         autoComplete="off"
         autoFocus={!linkCode}
       />
-      <Banner tone="danger" text={form.errorMessage} />
-      <Button label={t('buildings.join.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('buildings.join.submit')} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
   const cardColumnCount = useCardColumnCount();
   const view = parseViewParameter(route.params?.folder);
   const [search, setSearch] = useState('');
-  const [form, setForm] = useState<{ document?: BuildingDocument } | null>(null);
+  const [formSheet, setFormSheet] = useState<{ document?: BuildingDocument }>();
   const query = useDocumentList(view, search);
   const isManager = building.role === 'manager';
 
@@ -62,7 +62,7 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
         offlineMessage={t('documents.offline')}
         mainAction={
           isManager
-            ? { label: t('documents.form.upload'), icon: 'add', onPress: () => setForm({}) }
+            ? { label: t('documents.form.upload'), icon: 'add', onPress: () => setFormSheet({}) }
             : undefined
         }
         controls={
@@ -85,18 +85,18 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>)
         renderCard={(document) => (
           <DocumentCard
             document={document}
-            onEdit={isManager ? () => setForm({ document }) : undefined}
+            onEdit={isManager ? () => setFormSheet({ document }) : undefined}
           />
         )}
         emptyState={
-          search ? <NoSearchResults /> : <NoDocuments view={view} onAdd={() => setForm({})} />
+          search ? <NoSearchResults /> : <NoDocuments view={view} onAdd={() => setFormSheet({})} />
         }
       />
-      {form && (
+      {formSheet && (
         <DocumentFormSheet
-          document={form.document}
+          document={formSheet.document}
           defaultFolder={view === 'saved' ? undefined : view}
-          onClose={() => setForm(null)}
+          onClose={() => setFormSheet(undefined)}
         />
       )}
     </>

@@ -37,8 +37,8 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
   const query = useResources(building.id);
   const type = parseTypeParameter(route.params?.type);
   const [search, setSearch] = useState('');
-  const [form, setForm] = useState<{ resourceId?: string } | null>(null);
-  const [bulkSheet, setBulkSheet] = useState<'numberedRun' | 'export' | null>(null);
+  const [formSheet, setFormSheet] = useState<{ resourceId?: string }>();
+  const [bulkSheet, setBulkSheet] = useState<'numberedRun' | 'export'>();
 
   const bulkActions: HeaderAction[] = [
     {
@@ -96,7 +96,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
 
         actions={<SecondaryActions actions={bulkActions} />}
         addLabel={t(`resources.add.${type}`)}
-        onAdd={() => setForm({})}
+        onAdd={() => setFormSheet({})}
         controls={
           <Toolbar>
             <ResourceTypeSwitch
@@ -111,7 +111,7 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
           (resource) => resource.type === type && matchesSearch(resource, search),
         )}
         getOpenLabel={({ name }) => t('common.editItem', { name })}
-        onOpen={({ id }) => setForm({ resourceId: id })}
+        onOpen={({ id }) => setFormSheet({ resourceId: id })}
         tableColumns={tableColumns}
         renderCardContent={(resource) => (
           <ItemSummary
@@ -122,22 +122,22 @@ export function ResourcesScreen({ route, navigation }: ScreenProps<'Resources'>)
           />
         )}
         emptyState={
-          search ? <NoSearchResults /> : <NoResources type={type} onAdd={() => setForm({})} />
+          search ? <NoSearchResults /> : <NoResources type={type} onAdd={() => setFormSheet({})} />
         }
       />
       {bulkSheet === 'numberedRun' && (
         <NumberedRunSheet
           type={type}
           resources={query.data ?? []}
-          onClose={() => setBulkSheet(null)}
+          onClose={() => setBulkSheet(undefined)}
         />
       )}
-      {bulkSheet === 'export' && <ExportSheet onClose={() => setBulkSheet(null)} />}
-      {form && (
+      {bulkSheet === 'export' && <ExportSheet onClose={() => setBulkSheet(undefined)} />}
+      {formSheet && (
         <ResourceFormSheet
           type={type}
-          resource={query.data?.find(({ id }) => id === form.resourceId)}
-          onClose={() => setForm(null)}
+          resource={query.data?.find(({ id }) => id === formSheet.resourceId)}
+          onClose={() => setFormSheet(undefined)}
         />
       )}
     </>

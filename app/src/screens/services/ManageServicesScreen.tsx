@@ -17,7 +17,7 @@ export function ManageServicesScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const query = useServices(building.id, 'all');
-  const [form, setForm] = useState<{ service?: Service }>();
+  const [formSheet, setFormSheet] = useState<{ service?: Service }>();
 
   const tableColumns: ListColumn<Service>[] = [
     {
@@ -49,11 +49,11 @@ export function ManageServicesScreen(): ReactNode {
       <AdminListScreen
         title={t('services.manage')}
         addLabel={t('services.add')}
-        onAdd={() => setForm({})}
+        onAdd={() => setFormSheet({})}
         query={query}
         items={query.data}
         getOpenLabel={({ name }) => t('common.editItem', { name })}
-        onOpen={(service) => setForm({ service })}
+        onOpen={(service) => setFormSheet({ service })}
         tableColumns={tableColumns}
         renderCardContent={(service) => (
           <ItemSummary
@@ -66,12 +66,12 @@ export function ManageServicesScreen(): ReactNode {
             trailing={<ActivationStatus isActive={service.active} />}
           />
         )}
-        emptyState={<NoServices onAdd={() => setForm({})} />}
+        emptyState={<NoServices onAdd={() => setFormSheet({})} />}
       />
-      {form && (
+      {formSheet && (
         <ServiceFormSheet
-          service={query.data?.find(({ id }) => id === form.service?.id) ?? form.service}
-          onClose={() => setForm(undefined)}
+          service={query.data?.find(({ id }) => id === formSheet.service?.id) ?? formSheet.service}
+          onClose={() => setFormSheet(undefined)}
         />
       )}
     </>

@@ -15,18 +15,18 @@ import { formatFloor } from '../../utils/resource-text';
 export function ZonesScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useZones(useBuilding().id);
-  const [form, setForm] = useState<{ zoneId?: string } | null>(null);
+  const [formSheet, setFormSheet] = useState<{ zoneId?: string }>();
 
   return (
     <>
       <AdminListScreen<Zone>
         title={t('zones.title')}
         addLabel={t('zones.add')}
-        onAdd={() => setForm({})}
+        onAdd={() => setFormSheet({})}
         query={query}
         items={query.data}
         getOpenLabel={({ name }) => t('common.editItem', { name })}
-        onOpen={({ id }) => setForm({ zoneId: id })}
+        onOpen={({ id }) => setFormSheet({ zoneId: id })}
         tableColumns={[
           {
             title: t('zones.name'),
@@ -43,12 +43,12 @@ export function ZonesScreen(): ReactNode {
           createActivationColumn(),
         ]}
         renderCardContent={(zone) => <ZoneSummary zone={zone} />}
-        emptyState={<NoZones onSetUp={() => setForm({})} />}
+        emptyState={<NoZones onSetUp={() => setFormSheet({})} />}
       />
-      {form && (
+      {formSheet && (
         <ZoneFormSheet
-          zone={query.data?.find(({ id }) => id === form.zoneId)}
-          onClose={() => setForm(null)}
+          zone={query.data?.find(({ id }) => id === formSheet.zoneId)}
+          onClose={() => setFormSheet(undefined)}
         />
       )}
     </>
