@@ -1,9 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { signInWithCode } from '@lintel/app/src/services/accounts';
 import { callApi } from '@lintel/app/src/services/client/api';
 import { signOut } from '@lintel/app/src/services/client/session';
 import { getCurrentUserId, useSessionStore } from '@lintel/app/src/stores/session';
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
+import { createFakeDevice } from '../fakes/device';
 import { getUser } from '../fakes/domains/accounts';
 import {
   createResponseDelay,
@@ -14,7 +16,7 @@ import {
 import { createBuilding } from '../support/factories';
 import { getParisInstant, getParisRange } from '../support/time';
 import { advanceTime, openTab, pressButton, setOnline } from './support/actions';
-import { renderAppAs, signIn } from './support/render-app';
+import { renderApp, renderAppAs, signIn } from './support/render-app';
 
 /** Mira on Home with a booking of Birch. Her socket is cut, so only responses tell her anything. */
 async function renderHome() {
@@ -198,4 +200,16 @@ describe('a 403 response', () => {
 
     expect(await screen.findByRole('button', { name: 'Keep my account' })).toBeOnTheScreen();
   });
+});
+
+test('a code sign-in says that it removed the password of an unconfirmed account', async () => {
+  const backend = createFakeBackend();
+  const { email, call } = await (await createBuilding(backend)).addEmployee();
+  await call('requestSignInCode', { email });
+  const code = await backend.mailbox.readCode(email, /sign-in code/);
+  await renderApp(createFakeDevice(backend));
+
+  await act(() => signInWithCode({ email, code }));
+
+  expect(await screen.findByText(/we removed the earlier password/)).toBeOnTheScreen();
 });
