@@ -8,14 +8,12 @@ import {
 } from '@lintel/core/contract/schemas';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Placeholders } from './prepared-query';
+import type { Bindable } from './prepared-query';
 
 // Keyset pagination: a cursor is the sort value and id of the last row of the previous page.
 
 export const textCursorSchema = z.tuple([createTextSchema(1000), idSchema]);
 export const instantCursorSchema = z.tuple([instantSchema, idSchema]);
-
-export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export function decodeCursor<Key>(
   cursor: string | undefined,
@@ -31,25 +29,18 @@ export function decodeCursor<Key>(
   }
 }
 
-/** The condition for rows after `key` in ascending order of `columns`. */
-export function buildAfterCondition(
-  columns: SQLWrapper[],
-  key: unknown[] | undefined,
-): SQL | undefined {
-  return key && sql`${columns} > ${key}`;
-}
-
-/** The values with which a prepared query selects one page. */
+/** The values with which a query selects one page. */
 export interface PageValues {
+  /** One more than the page's size; the extra row signals another page. */
   rowLimit: number;
   /** The key of the last row of the previous page, if there is one. */
   lastValue?: string | Date;
-  lastId?: string;
+  lastId?: string | number;
 }
 
 export function getPageValues(
   { cursor, limit }: PageInput,
-  schema: z.ZodType<[string | Date, string]>,
+  schema: z.ZodType<[string | Date, string | number]>,
 ): PageValues {
   const [lastValue, lastId] = decodeCursor(cursor, schema) ?? [];
   return { rowLimit: limit + 1, lastValue, lastId };
@@ -59,13 +50,14 @@ export function getPageValues(
 export function matchNextRows(
   columns: SQLWrapper[],
   order: 'ascending' | 'descending',
-  { lastValue, lastId }: Placeholders<Partial<PageValues>>,
+  { lastValue, lastId }: Bindable<Partial<PageValues>>,
 ): SQL | undefined {
+  if (lastId === undefined) return undefined;
   const operator = sql.raw(order === 'ascending' ? '>' : '<');
-  return lastId && sql`${columns} ${operator} ${[lastValue, lastId]}`;
+  return sql`${columns} ${operator} ${[lastValue, lastId]}`;
 }
 
-/** `rows` must have been selected with a limit of `limit + 1`; the extra row signals another page. */
+/** `rows` must have been selected with the `rowLimit` for `limit`. */
 export function createPage<Row>(
   rows: Row[],
   limit: number,

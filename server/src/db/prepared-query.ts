@@ -5,7 +5,7 @@ import type { Database } from '../context';
 export type Placeholders<Values> = { [Key in keyof Values]: Placeholder };
 
 /** For a condition that prepared and unprepared queries share. */
-export type Bindable<Values> = { [Key in keyof Values]: Values[Key] | Placeholder };
+export type Bindable<Values> = { [Key in keyof Values]: Values[Key] | SQLWrapper };
 
 interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;

@@ -4,7 +4,6 @@ import { and, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import { ZipFile } from 'yazl';
 import type { Database, ServerContext } from '../context';
-import { buildAfterCondition } from '../db/pagination';
 import type { DataSubject, PersonalRows } from './declaration';
 import { listPersonalFiles, listPersonalRows } from './personal-rows';
 
@@ -45,7 +44,7 @@ async function* streamRowsAsJson(
         key: sql<unknown[]>`json_build_array${keyColumns}`,
       })
       .from(table)
-      .where(and(matchSubject(subject), buildAfterCondition(keyColumns, lastKey)))
+      .where(and(matchSubject(subject), lastKey && sql`${keyColumns} > ${lastKey}`))
       .orderBy(...keyColumns)
       .limit(BATCH_SIZE);
     if (rows.length > 0) {

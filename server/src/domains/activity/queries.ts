@@ -1,11 +1,11 @@
 import type { ActivityEntryRecord } from '@lintel/core/contract/activity';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import { instantSchema, type Page } from '@lintel/core/contract/schemas';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../../context';
-import { createPage, decodeCursor } from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows } from '../../db/pagination';
 import { selectIfUserShown, selectShownName } from '../accounts/shown-user';
 import { users } from '../accounts/tables';
 import { resources } from '../resources/tables';
@@ -20,7 +20,7 @@ export async function listActivity(
   db: Database,
   { buildingId, subject, cursor, limit }: ParsedInput<'listActivity'>,
 ): Promise<Page<ActivityEntryRecord>> {
-  const beforeKey = decodeCursor(cursor, cursorSchema);
+  const page = getPageValues({ cursor, limit }, cursorSchema);
   const { id, sequence, action, facts, createdAt } = activityEntries;
   const rows = await db
     .select({
@@ -45,11 +45,11 @@ export async function listActivity(
       and(
         eq(activityEntries.buildingId, buildingId),
         subject && eq(activityEntries.subject, subject),
-        beforeKey && sql`${[createdAt, sequence]} < ${beforeKey}`,
+        matchNextRows([createdAt, sequence], 'descending', page),
       ),
     )
     .orderBy(desc(createdAt), desc(sequence))
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   const { items, nextCursor } = createPage(rows, limit, (row) => [
     row.entry.createdAt,
     row.sequence,

@@ -9,7 +9,6 @@ import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { requireFirstRow } from '../../db/errors';
-import { NIL_UUID } from '../../db/pagination';
 import { runTransaction } from '../../db/transaction';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limit';
 import { targetManagers } from '../../socket/audience';
@@ -77,7 +76,7 @@ export async function joinBuilding(
 
   return runLockedTransaction(context, building.id, async (transaction) => {
     await lockActiveUser(transaction.db, userId);
-    if ((await countActiveManagers(transaction.db, building.id, NIL_UUID)) === 0) {
+    if ((await countActiveManagers(transaction.db, building.id)) === 0) {
       throw new ApiError('not_found', `The building with the invite code ${code} awaits erasure`);
     }
     return requestMembership(transaction, { buildingId: building.id, userId });

@@ -4,12 +4,7 @@ import { isActiveManager, type MembershipState } from '@lintel/core/rules/member
 import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
 import { memberships } from '../members/tables';
 import { buildings, type BuildingRow } from './tables';
 
@@ -41,6 +36,7 @@ export async function listBuildings(
   { cursor, limit }: PageInput,
 ): Promise<Page<Building>> {
   const sortColumns = [buildings.name, buildings.id];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select({ building: buildings, membership: memberships })
     .from(memberships)
@@ -49,11 +45,11 @@ export async function listBuildings(
       and(
         eq(memberships.userId, userId),
         ne(memberships.status, 'removed'),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   const items = rows.map((row) => serializeBuilding(row.building, row.membership));
   return createPage(items, limit, ({ name, id }) => [name, id]);
 }

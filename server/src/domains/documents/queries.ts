@@ -6,17 +6,12 @@ import type { Page } from '@lintel/core/contract/schemas';
 import { normalizeSearchText, splitSearchWords } from '@lintel/core/rules/search-text';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
 import { mediaFiles } from '../media/tables';
 import { documentFileAttachment } from './attachments';
 import { documents } from './tables';
 
-const SORT_COLUMNS = [documents.searchTitle, documents.id];
+const sortColumns = [documents.searchTitle, documents.id];
 
 async function selectDocuments(
   db: Database,
@@ -44,7 +39,7 @@ async function selectDocuments(
       ),
     )
     .where(and(eq(documents.buildingId, buildingId), condition))
-    .orderBy(...SORT_COLUMNS)
+    .orderBy(...sortColumns)
     .limit(limit);
   return rows.map(({ mediaId, ...row }) => ({ ...row, buildingId, fileUrl: getMediaUrl(mediaId) }));
 }
@@ -73,11 +68,12 @@ export async function listDocuments(
   db: Database,
   { buildingId, folder, search = '', cursor, limit }: ParsedInput<'listDocuments'>,
 ): Promise<Page<DocumentRecord>> {
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const condition = and(
     folder && eq(documents.folder, folder),
     ...splitSearchWords(search).map((word) => sql`strpos(${documents.searchTitle}, ${word}) > 0`),
-    buildAfterCondition(SORT_COLUMNS, decodeCursor(cursor, textCursorSchema)),
+    matchNextRows(sortColumns, 'ascending', page),
   );
-  const rows = await selectDocuments(db, buildingId, condition, limit + 1);
+  const rows = await selectDocuments(db, buildingId, condition, page.rowLimit);
   return createPage(rows, limit, ({ title, id }) => [normalizeSearchText(title), id]);
 }

@@ -18,9 +18,10 @@ import { z } from 'zod';
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
 import {
-  buildAfterCondition,
   createPage,
   decodeCursor,
+  getPageValues,
+  matchNextRows,
   textCursorSchema,
 } from '../../db/pagination';
 import { feedback } from './tables';
@@ -52,6 +53,7 @@ export async function getFeedbackSummary(
   { buildingId, cursor, limit }: ParsedInput<'getFeedbackSummary'>,
 ): Promise<Page<TopicSummary>> {
   const groupColumns = [feedback.topic, feedback.zoneId];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select({
       zoneId: feedback.zoneId,
@@ -64,12 +66,12 @@ export async function getFeedbackSummary(
       and(
         eq(feedback.buildingId, buildingId),
         gt(feedback.createdAt, getSummaryStart(now)),
-        buildAfterCondition(groupColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(groupColumns, 'ascending', page),
       ),
     )
     .groupBy(...groupColumns)
     .orderBy(...groupColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   const summaries = rows.map(({ total, ...row }) => ({
     ...row,
     average: computeAverageRating(total, row.count),

@@ -22,12 +22,7 @@ import {
 } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
 import { definePreparedQuery, matchAnyId, type Placeholders } from '../../db/prepared-query';
 import { sessions, users } from '../accounts/tables';
 import { buildings } from '../buildings/tables';
@@ -88,7 +83,7 @@ export async function updateMembership(
 export async function countActiveManagers(
   db: Database,
   buildingId: string,
-  excludedUserId: string,
+  excludedUserId?: string,
 ): Promise<number> {
   const rows = await db
     .select({ managerCount: count() })
@@ -99,7 +94,7 @@ export async function countActiveManagers(
         eq(memberships.buildingId, buildingId),
         eq(memberships.status, 'active'),
         eq(memberships.role, 'manager'),
-        ne(memberships.userId, excludedUserId),
+        excludedUserId ? ne(memberships.userId, excludedUserId) : undefined,
       ),
     );
   return requireFirstRow(rows).managerCount;
@@ -153,6 +148,7 @@ export async function listMembers(
 ): Promise<Page<MemberRecord>> {
   const isManager = viewerRole === 'manager';
   const sortColumns = [users.searchName, users.id];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select({
       ...getTableColumns(memberships),
@@ -168,11 +164,11 @@ export async function listMembers(
         inArray(memberships.status, isManager ? ['active', 'pending'] : ['active']),
         status && eq(memberships.status, status),
         search ? matchSearchText(search, isManager) : undefined,
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
 }
 

@@ -5,12 +5,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../context';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
 import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
 import { resourceColumns, resources } from './tables';
 
@@ -43,6 +38,7 @@ export async function listResources(
   { buildingId, type, cursor, limit }: ParsedInput<'listResources'>,
 ): Promise<Page<Resource>> {
   const sortColumns = [resources.name, resources.id];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select(resourceColumns)
     .from(resources)
@@ -51,10 +47,10 @@ export async function listResources(
         eq(resources.buildingId, buildingId),
         type && eq(resources.type, type),
         eq(resources.active, true).if(viewerRole !== 'manager'),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, ({ name, id }) => [name, id]);
 }

@@ -5,12 +5,7 @@ import type { Page } from '@lintel/core/contract/schemas';
 import type { Zone } from '@lintel/core/contract/zones';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../context';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
 import { zones } from './tables';
 
 export async function getZone(db: Database, buildingId: string, zoneId: string): Promise<Zone> {
@@ -28,6 +23,7 @@ export async function listZones(
   { buildingId, cursor, limit }: ParsedInput<'listZones'>,
 ): Promise<Page<Zone>> {
   const sortColumns = [zones.name, zones.id];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select()
     .from(zones)
@@ -35,10 +31,10 @@ export async function listZones(
       and(
         eq(zones.buildingId, buildingId),
         eq(zones.active, true).if(viewerRole !== 'manager'),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, ({ name, id }) => [name, id]);
 }

@@ -5,10 +5,10 @@ import { subSeconds } from 'date-fns/subSeconds';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
+  getPageValues,
   instantCursorSchema,
+  matchNextRows,
 } from '../../../db/pagination';
 import { sessions } from '../tables';
 import { endSessions, SESSION_IDLE_TIMEOUT_SECONDS } from './sessions';
@@ -19,6 +19,7 @@ export async function listSessions(
   { cursor, limit }: PageInput,
 ): Promise<Page<SessionRecord>> {
   const sortColumns = [sessions.createdAt, sessions.id];
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const rows = await db
     .select({
       id: sessions.id,
@@ -32,11 +33,11 @@ export async function listSessions(
       and(
         eq(sessions.userId, userId),
         gt(sessions.refreshedAt, subSeconds(clock.now(), SESSION_IDLE_TIMEOUT_SECONDS)),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, instantCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 

@@ -7,11 +7,10 @@ import { and, desc, eq, gt, gte, lte, not, notExists, or, sql, type SQL } from '
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
+  getPageValues,
   instantCursorSchema,
-  NIL_UUID,
+  matchNextRows,
 } from '../../../db/pagination';
 import {
   definePreparedQuery,
@@ -23,6 +22,8 @@ import { users } from '../../accounts/tables';
 import type { MembershipKey } from '../../members/queries';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, bookingSeries, isConfirmed } from '../tables';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** The member for whom a booking is made. */
 export interface BookingOwner extends MembershipKey {
@@ -137,11 +138,8 @@ export async function findCancellation(
   return { cause: row.cause, cancelledAt: row.cancelledAt, cancelledByName, reason: row.reason };
 }
 
-interface UpcomingValues extends MembershipKey {
+interface UpcomingValues extends MembershipKey, Required<PageValues> {
   now: Date;
-  afterStart: Date;
-  afterId: string;
-  rowLimit: number;
 }
 
 const upcomingBookingsQuery = definePreparedQuery(
@@ -158,10 +156,10 @@ const upcomingBookingsQuery = definePreparedQuery(
           eq(bookings.buildingId, values.buildingId),
           isConfirmed,
           gt(bookings.end, values.now),
-          buildAfterCondition(sortColumns, [
-            hideFromPlanner(values.afterStart, 'timestamptz'),
-            values.afterId,
-          ]),
+          matchNextRows(sortColumns, 'ascending', {
+            lastValue: hideFromPlanner(values.lastValue, 'timestamptz'),
+            lastId: values.lastId,
+          }),
         ),
       )
       .orderBy(...sortColumns)
@@ -174,17 +172,15 @@ export async function listUpcomingBookings(
   now: Date,
   { cursor, limit }: PageInput,
 ): Promise<Page<BookingRecord>> {
-  const [afterStart, afterId] = decodeCursor(cursor, instantCursorSchema) ?? [
-    subMinutes(now, MAX_BOOKING_MINUTES),
-    NIL_UUID,
-  ];
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const rows = await upcomingBookingsQuery(db, {
     buildingId,
     userId,
     now,
-    afterStart,
-    afterId,
-    rowLimit: limit + 1,
+    rowLimit: page.rowLimit,
+    // The first page has a key too, so that the index scan skips the owner's history.
+    lastValue: page.lastValue ?? subMinutes(now, MAX_BOOKING_MINUTES),
+    lastId: page.lastId ?? NIL_UUID,
   });
   return createPage(rows, limit, ({ start, id }) => [start, id]);
 }
@@ -195,13 +191,13 @@ export async function listPastBookings(
   now: Date,
   { cursor, limit }: PageInput,
 ): Promise<Page<BookingRecord>> {
-  const beforeKey = decodeCursor(cursor, instantCursorSchema);
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const condition = and(
     matchOwner(owner),
     or(lte(bookings.end, now), not(isConfirmed)),
-    beforeKey && sql`${sortColumns} < ${beforeKey}`,
+    matchNextRows(sortColumns, 'descending', page),
   );
-  const rows = await listBookings(db, condition, limit + 1);
+  const rows = await listBookings(db, condition, page.rowLimit);
   return createPage(rows, limit, ({ start, id }) => [start, id]);
 }
 

@@ -6,10 +6,10 @@ import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
+  getPageValues,
   instantCursorSchema,
+  matchNextRows,
   textCursorSchema,
 } from '../../../db/pagination';
 import { isUserShown, selectShownName } from '../../accounts/shown-user';
@@ -26,6 +26,7 @@ export async function listMessageReports(
   { buildingId, cursor, limit }: ParsedInput<'listMessageReports'>,
 ): Promise<Page<MessageReportRecord>> {
   const sortColumns = [messageReports.createdAt, messageReports.id];
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const rows = await db
     .select({
       id: messageReports.id,
@@ -40,13 +41,10 @@ export async function listMessageReports(
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .leftJoin(users, eq(users.id, messageReports.reporterId))
     .where(
-      and(
-        eq(messageReports.buildingId, buildingId),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, instantCursorSchema)),
-      ),
+      and(eq(messageReports.buildingId, buildingId), matchNextRows(sortColumns, 'ascending', page)),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
 
   const messageIds = rows.map((row) => row.messageId);
   const messageById = await findMessages(db, messageIds);
@@ -62,6 +60,7 @@ export async function listMutedMembers(
   { buildingId, cursor, limit }: ParsedInput<'listMutedMembers'>,
 ): Promise<Page<ChatMember>> {
   const sortColumns = [users.searchName, users.id];
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select({ userId: users.id, displayName: users.displayName, photoUrl: users.photoUrl })
     .from(chatMutes)
@@ -70,10 +69,10 @@ export async function listMutedMembers(
       and(
         eq(chatMutes.buildingId, buildingId),
         isUserShown(),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
 }

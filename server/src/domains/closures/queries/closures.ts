@@ -19,10 +19,10 @@ import {
 } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
+  getPageValues,
   instantCursorSchema,
+  matchNextRows,
 } from '../../../db/pagination';
 import {
   definePreparedQuery,
@@ -146,12 +146,13 @@ export async function listClosures(
   now: Date,
   { start = now, end, cursor, limit }: ParsedInput<'listClosures'>,
 ): Promise<Page<ClosureRecord>> {
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const condition = and(
     gt(closures.end, start),
     end && lt(closures.start, end),
-    buildAfterCondition(sortColumns, decodeCursor(cursor, instantCursorSchema)),
+    matchNextRows(sortColumns, 'ascending', page),
   );
-  const rows = await selectClosures(db, viewer, condition, limit + 1);
+  const rows = await selectClosures(db, viewer, condition, page.rowLimit);
   return createPage(rows, limit, (row) => [row.start, row.id]);
 }
 

@@ -2,7 +2,6 @@ import type { Succession, Successor } from '@lintel/core/contract/deletion';
 import { and, desc, eq, ne, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
-import { NIL_UUID } from '../../../db/pagination';
 import { users } from '../../accounts/tables';
 import { buildings } from '../../buildings/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
@@ -72,8 +71,9 @@ export async function listBuildingIdsWithoutOtherMember(
 export async function findSuccessor(
   db: Database,
   { buildingId, userId }: MembershipKey,
-  preferredUserId: string = NIL_UUID,
+  preferredUserId?: string,
 ): Promise<Successor | null> {
+  const preferredFirst = preferredUserId ? [desc(eq(users.id, preferredUserId))] : [];
   const [row] = await db
     .select({ userId: users.id, displayName: users.displayName, photoUrl: users.photoUrl })
     .from(memberships)
@@ -85,12 +85,7 @@ export async function findSuccessor(
         ne(memberships.userId, userId),
       ),
     )
-    .orderBy(
-      desc(eq(users.id, preferredUserId)),
-      desc(users.emailConfirmed),
-      memberships.joinedAt,
-      users.id,
-    )
+    .orderBy(...preferredFirst, desc(users.emailConfirmed), memberships.joinedAt, users.id)
     .limit(1);
   return row ?? null;
 }

@@ -6,10 +6,10 @@ import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import {
-  buildAfterCondition,
   createPage,
-  decodeCursor,
+  getPageValues,
   instantCursorSchema,
+  matchNextRows,
 } from '../../../db/pagination';
 import { selectIfUserShown, selectShownName, selectShownPhotoUrl } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
@@ -23,10 +23,7 @@ async function selectRequestPage(
   { cursor, limit, isOldestFirst }: PageInput & { isOldestFirst?: boolean },
 ): Promise<Page<ServiceRequestRecord>> {
   const sortColumns = [serviceRequests.createdAt, serviceRequests.id];
-  const key = decodeCursor(cursor, instantCursorSchema);
-  const isAfterCursor = isOldestFirst
-    ? buildAfterCondition(sortColumns, key)
-    : key && sql`${sortColumns} < ${key}`;
+  const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const rows = await db
     .select({
       id: serviceRequests.id,
@@ -46,9 +43,11 @@ async function selectRequestPage(
     .from(serviceRequests)
     .innerJoin(services, eq(services.id, serviceRequests.serviceId))
     .leftJoin(users, eq(users.id, serviceRequests.userId))
-    .where(and(condition, isAfterCursor))
+    .where(
+      and(condition, matchNextRows(sortColumns, isOldestFirst ? 'ascending' : 'descending', page)),
+    )
     .orderBy(...sortColumns.map(isOldestFirst ? asc : desc))
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 

@@ -5,12 +5,7 @@ import type { Page } from '@lintel/core/contract/schemas';
 import type { ListedService, Service } from '@lintel/core/contract/services';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
-import {
-  buildAfterCondition,
-  createPage,
-  decodeCursor,
-  textCursorSchema,
-} from '../../../db/pagination';
+import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../../db/pagination';
 import { serviceRequests, services } from '../tables';
 import { isOpenRequest } from './requests';
 
@@ -39,6 +34,7 @@ export async function listServices(
     eq(serviceRequests.serviceId, services.id),
     isOpenRequest,
   );
+  const page = getPageValues({ cursor, limit }, textCursorSchema);
   const rows = await db
     .select({
       ...getTableColumns(services),
@@ -49,10 +45,10 @@ export async function listServices(
       and(
         eq(services.buildingId, buildingId),
         eq(services.active, true).if(role !== 'manager' || include === 'active'),
-        buildAfterCondition(sortColumns, decodeCursor(cursor, textCursorSchema)),
+        matchNextRows(sortColumns, 'ascending', page),
       ),
     )
     .orderBy(...sortColumns)
-    .limit(limit + 1);
+    .limit(page.rowLimit);
   return createPage(rows, limit, ({ name, id }) => [name, id]);
 }
