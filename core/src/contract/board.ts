@@ -11,14 +11,14 @@ import {
   fullPageFields,
   idSchema,
   instantSchema,
+  unixRangeSchema,
 } from './schemas';
 
 export const boardDateSchema = z.iso.date().regex(/^2/, 'Expected a year from 2000 to 2999');
 
 const boardBookingSchema = z.object({
   id: idSchema,
-  /** `[start, end]` in Unix seconds. */
-  range: z.tuple([z.int(), z.int()]),
+  range: unixRangeSchema,
   /** Null from the owner's deletion request on, as are `title` and `plate`. */
   userId: idSchema.nullable(),
   ownerName: z.string(),

@@ -13,6 +13,7 @@ import {
   idSchema,
   instantSchema,
   pageFields,
+  unixRangeSchema,
 } from './schemas';
 
 const bookingStatusSchema = z.enum(['confirmed', 'cancelled']);
@@ -72,7 +73,7 @@ export const resourceBusyTimesSchema = resourceSchema.extend({
    * `[start, end]` in Unix seconds, in order, of each booking that could overlap one that starts
    * on a requested day. Clients check other times of that day without another request.
    */
-  busy: z.array(z.tuple([z.int(), z.int()])),
+  busy: z.array(unixRangeSchema),
   /** The closures of the resource on those days. Absent if it has none. */
   closures: z.array(resourceClosureSchema).optional(),
 });

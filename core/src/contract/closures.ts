@@ -10,6 +10,7 @@ import {
   fullPageFields,
   idSchema,
   instantSchema,
+  unixRangeSchema,
 } from './schemas';
 
 export const MAX_PREVIEWED_BOOKINGS = 50;
@@ -19,8 +20,7 @@ const closureReasonSchema = z.enum(CLOSURE_REASONS);
 export const closureNoteSchema = createTextSchema(120);
 
 export const resourceClosureSchema = z.object({
-  /** `[start, end]` in Unix seconds. */
-  range: z.tuple([z.int(), z.int()]),
+  range: unixRangeSchema,
   reason: closureReasonSchema,
   note: z.string(),
   /** The caller can book the resource during this closure, and nobody else can. */

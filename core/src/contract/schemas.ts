@@ -21,6 +21,9 @@ export const instantSchema = z.codec(
   { decode: (text) => parseISO(text.replace(' ', '+')), encode: (date) => date.toISOString() },
 );
 
+/** `[start, end]` in Unix seconds. */
+export const unixRangeSchema = z.tuple([z.int(), z.int()]);
+
 export const emptySchema = z.object({});
 
 export const buildingScopeSchema = z.object({ buildingId: idSchema });

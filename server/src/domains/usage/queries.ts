@@ -1,15 +1,15 @@
 import type { Usage, UsagePeriod } from '@lintel/core/contract/usage';
-import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import type { BuildingHours } from '@lintel/core/rules/opening-hours';
 import type { TimeRange, UnixRange } from '@lintel/core/rules/time-ranges';
 import type { BookedResource, ResourceState, UsageRecords } from '@lintel/core/rules/usage';
 import { createUsageTimeline } from '@lintel/core/rules/usage-timeline';
 import type { PastVersion } from '@lintel/core/rules/versions';
 import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, between, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../context';
-import { bookings, isConfirmed } from '../bookings/tables';
+import { selectUnixRange } from '../../db/columns';
+import { getOverlapBounds, matchOverlappingBookings } from '../bookings/queries/overlap';
+import { bookings } from '../bookings/tables';
 import { getBuildingRules } from '../buildings/queries';
 import { buildingHistory } from '../buildings/tables';
 import { listOverlappingClosures } from '../closures/queries/closures';
@@ -53,18 +53,10 @@ async function listBookedResources(
   range: TimeRange,
 ): Promise<BookedResource[]> {
   const bookedRanges = db
-    .select({
-      range: sql`array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[]`,
-    })
+    .select({ range: selectUnixRange(bookings) })
     .from(bookings)
     .where(
-      and(
-        eq(bookings.resourceId, resources.id),
-        isConfirmed,
-        gt(bookings.start, subMinutes(range.start, MAX_BOOKING_MINUTES)),
-        lt(bookings.start, range.end),
-        gt(bookings.end, range.start),
-      ),
+      and(eq(bookings.resourceId, resources.id), matchOverlappingBookings(getOverlapBounds(range))),
     );
   const { id, type, name, floor, active, createdAt } = resources;
   const rows = await db

@@ -2,12 +2,12 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BoardResource } from '@lintel/core/contract/board';
 import type { ResourceType } from '@lintel/core/contract/resources';
 import type { Page } from '@lintel/core/contract/schemas';
-import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getDayRange } from '@lintel/core/rules/building-time';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, exists, gt, lt, or, sql } from 'drizzle-orm';
+import { and, eq, exists, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { selectUnixRange } from '../../../db/columns';
 import { requireFirstRow } from '../../../db/errors';
+import { selectJsonObject } from '../../../db/json-object';
 import {
   createPage,
   getPageValues,
@@ -18,34 +18,33 @@ import {
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
-import { bookings, isConfirmed } from '../../bookings/tables';
+import {
+  getOverlapBounds,
+  matchOverlappingBookings,
+  type OverlapBounds,
+} from '../../bookings/queries/overlap';
+import { bookings } from '../../bookings/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 
-const isResourceBookingOfDay = and(
-  eq(bookings.resourceId, resources.id),
-  isConfirmed,
-  gt(bookings.start, sql.placeholder('earliestStart')),
-  lt(bookings.start, sql.placeholder('dayEnd')),
-  gt(bookings.end, sql.placeholder('dayStart')),
-);
+const bookingJson = selectJsonObject({
+  id: bookings.id,
+  range: selectUnixRange(bookings),
+  userId: selectIfUserShown(users.id),
+  ownerName: selectShownName(),
+  title: selectIfUserShown(bookings.title),
+  plate: sql`case when ${resources.type} = 'parking' then ${selectIfUserShown(users.plate)} end`,
+});
 
-const bookingJson = sql`json_build_object(
-  'id', ${bookings.id},
-  'range', array[date_part('epoch', ${bookings.start}), date_part('epoch', ${bookings.end})]::bigint[],
-  'userId', ${selectIfUserShown(users.id)},
-  'ownerName', ${selectShownName()},
-  'title', ${selectIfUserShown(bookings.title)},
-  'plate', case when ${resources.type} = 'parking' then ${selectIfUserShown(users.plate)} end)`;
-
-interface BoardValues extends PageValues {
+interface BoardValues extends OverlapBounds, PageValues {
   buildingId: string;
   type: ResourceType;
-  earliestStart: Date;
-  dayStart: Date;
-  dayEnd: Date;
 }
 
 const boardQuery = definePreparedQuery('get_board', (db, values: Placeholders<BoardValues>) => {
+  const isResourceBookingOfDay = and(
+    eq(bookings.resourceId, resources.id),
+    matchOverlappingBookings(values),
+  );
   const dayBookings = db
     .select({ bookingJson })
     .from(bookings)
@@ -83,13 +82,10 @@ export async function getBoard(
   timezone: string,
   { buildingId, type, date, cursor, limit }: ParsedInput<'getBoard'>,
 ): Promise<Page<BoardResource>> {
-  const day = getDayRange(date, timezone);
   const rows = await boardQuery(db, {
     buildingId,
     type,
-    earliestStart: subMinutes(day.start, MAX_BOOKING_MINUTES),
-    dayStart: day.start,
-    dayEnd: day.end,
+    ...getOverlapBounds(getDayRange(date, timezone)),
     ...getPageValues({ cursor, limit }, textCursorSchema),
   });
   return createPage(requireFirstRow(rows).items, limit, ({ name, id }) => [name, id]);

@@ -1,20 +1,20 @@
 import type { BuildingRules } from '@lintel/core/contract/buildings';
 import type { Resource, ResourceType } from '@lintel/core/contract/resources';
-import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import type { ClosureRule } from '@lintel/core/rules/closures';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { selectUnixRange } from '../../../db/columns';
 import { requireFirstRow } from '../../../db/errors';
 import { selectJsonObject } from '../../../db/json-object';
 import { matchNextRows, type PageValues } from '../../../db/pagination';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { buildingRuleColumns } from '../../buildings/queries';
 import { buildings } from '../../buildings/tables';
-import { selectClosureRules, type ClosureWindow } from '../../closures/queries/closures';
+import { selectClosureRules } from '../../closures/queries/closures';
 import { resourceColumns, resources } from '../../resources/tables';
-import { bookings, isConfirmed } from '../tables';
+import { bookings } from '../tables';
+import { getOverlapBounds, matchOverlappingBookings, type OverlapBounds } from './overlap';
 
 /** The active resources of `type`, or else the one resource `resourceId`, active or not. */
 export interface ResourceScope {
@@ -27,8 +27,7 @@ interface BusyTimesFilter extends ResourceScope, Partial<PageValues> {
   minCapacity?: number;
 }
 
-interface BusyTimesValues extends BusyTimesFilter, ClosureWindow {
-  earliestStart: Date;
+interface BusyTimesValues extends BusyTimesFilter, OverlapBounds {
   slotStart?: Date;
   slotEnd?: Date;
 }
@@ -40,24 +39,15 @@ const busyTimesQuery = definePreparedQuery(
     const ranges = db
       .select({ start: bookings.start, end: bookings.end })
       .from(bookings)
-      .where(
-        and(
-          eq(bookings.resourceId, resources.id),
-          isConfirmed,
-          gt(bookings.start, values.earliestStart),
-          lt(bookings.start, values.windowEnd),
-          gt(bookings.end, values.windowStart),
-        ),
-      )
+      .where(and(eq(bookings.resourceId, resources.id), matchOverlappingBookings(values)))
       .orderBy(bookings.start)
       .as('ranges');
-    const unixRange = sql`array[date_part('epoch', ${ranges.start}), date_part('epoch', ${ranges.end})]::bigint[]`;
     const overlapsSlot = slotStart
       ? sql`${ranges.start} < ${slotEnd} and ${ranges.end} > ${slotStart}`
       : sql`false`;
     const schedule = db
       .select({
-        busy: sql`coalesce(array_agg(${unixRange}), '{}')`.as('busy'),
+        busy: sql`coalesce(array_agg(${selectUnixRange(ranges)}), '{}')`.as('busy'),
         free: sql`bool_or(${overlapsSlot}) is not true`.as('free'),
       })
       .from(ranges)
@@ -127,11 +117,9 @@ export async function listBusyTimes(
   slot?: TimeRange,
 ): Promise<BusyTimes> {
   const rows = await busyTimesQuery(db, {
-    earliestStart: subMinutes(window.start, MAX_BOOKING_MINUTES),
-    windowStart: window.start,
-    windowEnd: window.end,
     slotStart: slot?.start,
     slotEnd: slot?.end,
+    ...getOverlapBounds(window),
     ...filter,
   });
   const { ids, floors, jsonLines, closures, rules } = requireFirstRow(rows);

@@ -1,14 +1,13 @@
 import type { Resource } from '@lintel/core/contract/resources';
-import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { visibleUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
-import { bookings, isConfirmed, type BookingRow } from '../tables';
+import { bookings, type BookingRow } from '../tables';
+import { getOverlapBounds, matchOverlappingBookings, type OverlapBounds } from './overlap';
 
 export async function isActiveMember(
   db: Database,
@@ -89,22 +88,14 @@ export async function isBookingIdUsed(db: Database, bookingId: string): Promise<
 
 const overlappingBookingQuery = definePreparedQuery(
   'list_overlapping_bookings',
-  (
-    db,
-    values: Placeholders<
-      Pick<BookingRow, 'id' | 'resourceId' | 'start' | 'end'> & { earliestStart: Date }
-    >,
-  ) =>
+  (db, values: Placeholders<Pick<BookingRow, 'id' | 'resourceId'> & OverlapBounds>) =>
     db
       .select({ id: bookings.id })
       .from(bookings)
       .where(
         and(
           eq(bookings.resourceId, values.resourceId),
-          isConfirmed,
-          gt(bookings.start, values.earliestStart),
-          lt(bookings.start, values.end),
-          gt(bookings.end, values.start),
+          matchOverlappingBookings(values),
           ne(bookings.id, values.id),
         ),
       ),
@@ -115,8 +106,7 @@ export async function hasOverlappingBooking(
   db: Database,
   { id, resourceId, start, end }: Pick<BookingRow, 'id' | 'resourceId' | 'start' | 'end'>,
 ): Promise<boolean> {
-  const earliestStart = subMinutes(start, MAX_BOOKING_MINUTES);
-  const values = { id, resourceId, start, end, earliestStart };
+  const values = { id, resourceId, ...getOverlapBounds({ start, end }) };
   return (await overlappingBookingQuery(db, values)).length > 0;
 }
 

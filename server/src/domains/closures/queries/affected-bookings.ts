@@ -1,13 +1,12 @@
 import type { AffectedBooking } from '@lintel/core/contract/closures';
-import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { coversResource } from '@lintel/core/rules/closures';
 import { max } from 'date-fns/max';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, inArray, lt, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
-import { bookings, isConfirmed } from '../../bookings/tables';
+import { getOverlapBounds, matchOverlappingBookings } from '../../bookings/queries/overlap';
+import { bookings } from '../../bookings/tables';
 import { resources } from '../../resources/tables';
 import type { ClosureRow } from '../tables';
 
@@ -48,10 +47,7 @@ export async function listAffectedBookings(
     .where(
       and(
         inArray(bookings.resourceId, await listCoveredResourceIds(db, target)),
-        isConfirmed,
-        gt(bookings.start, subMinutes(start, MAX_BOOKING_MINUTES)),
-        lt(bookings.start, target.end),
-        gt(bookings.end, start),
+        matchOverlappingBookings(getOverlapBounds({ start, end: target.end })),
         target.heldForUserId ? ne(bookings.userId, target.heldForUserId) : undefined,
       ),
     )

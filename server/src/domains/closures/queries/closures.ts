@@ -18,6 +18,8 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { selectUnixRange } from '../../../db/columns';
+import { selectJsonObject } from '../../../db/json-object';
 import {
   createPage,
   getPageValues,
@@ -61,17 +63,11 @@ export function selectClosureRules(
   values: Placeholders<ClosureWindow>,
   condition?: SQLWrapper,
 ): SQL<ClosureRule[]> {
+  const { resourceId, floor, reason, note, heldForUserId } = closures;
+  const range = selectUnixRange(closures);
+  const rule = selectJsonObject({ resourceId, floor, range, reason, note, heldForUserId });
   const rules = db
-    .select({
-      items: sql`json_agg(json_build_object(
-        'resourceId', ${closures.resourceId},
-        'floor', ${closures.floor},
-        'range', array[date_part('epoch', ${closures.start}), date_part('epoch', ${closures.end})],
-        'reason', ${closures.reason},
-        'note', ${closures.note},
-        'heldForUserId', ${closures.heldForUserId}
-      ) order by ${closures.start})`,
-    })
+    .select({ items: sql`json_agg(${rule} order by ${closures.start})` })
     .from(closures)
     .where(
       and(
