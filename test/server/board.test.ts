@@ -49,6 +49,18 @@ test('the 25th hour of a long day belongs to that day alone', async () => {
   expect(await Promise.all(['2027-10-31', '2027-11-01'].map(listBookingIds))).toEqual([[id], []]);
 });
 
+test("omits a former member's plate from their past parking", async () => {
+  const { buildingId, manager, mira, addParkingSpace } = await setUpBoard();
+  const { id: resourceId } = await addParkingSpace();
+  await mira.call('createBooking', { resourceId, ...getParisRange('07:00', '08:00') });
+  await mira.call('leaveBuilding', { buildingId });
+  await mira.call('updateProfile', { plate: 'AB-204-CD' });
+
+  const board = await manager.call('getBoard', { buildingId, date: '2027-06-08', type: 'parking' });
+
+  expect(board.items).toMatchObject([{ bookings: [{ userId: mira.id, plate: null }] }]);
+});
+
 test("an employee's responses and events say nothing about another member's booking", async () => {
   const { buildingId, manager, mira, ravi, addParkingSpace } = await setUpBoard();
   const { id: resourceId } = await addParkingSpace();

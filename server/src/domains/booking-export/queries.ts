@@ -1,13 +1,13 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
 import type { ExportedBooking } from '@lintel/core/csv/booking-csv';
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
-import { and, eq, gte, lt, min, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, min, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
 import { selectIfUserShown, selectShownName } from '../accounts/shown-user';
 import { users } from '../accounts/tables';
+import { selectParkingPlate } from '../bookings/queries/bookings';
 import { bookings, isConfirmed } from '../bookings/tables';
-import { memberships } from '../members/tables';
 import { resources } from '../resources/tables';
 
 // Both queries probe the availability index once per resource, so their cost is flat in history.
@@ -77,19 +77,12 @@ export function listExportedBookings(
       resourceName: resources.name,
       floor: resources.floor,
       ownerName: selectShownName(),
-      // The plate is the profile's present one, which a former building has no right to.
-      plate: sql<
-        string | null
-      >`case when ${memberships.status} = 'active' then ${selectIfUserShown(users.plate)} end`,
+      plate: selectParkingPlate(),
       title: selectIfUserShown(booking.title),
     })
     .from(resources)
     .crossJoinLateral(booking)
     .leftJoin(users, eq(users.id, booking.userId))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.buildingId, filter.buildingId), eq(memberships.userId, booking.userId)),
-    )
     .where(matchResources(filter))
     .orderBy(booking.start, resources.type, resources.name, resources.floor);
 }

@@ -18,6 +18,7 @@ import {
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
+import { selectParkingPlate } from '../../bookings/queries/bookings';
 import {
   getOverlapBounds,
   matchOverlappingBookings,
@@ -32,7 +33,7 @@ const bookingJson = selectJsonObject({
   userId: selectIfUserShown(users.id),
   ownerName: selectShownName(),
   title: selectIfUserShown(bookings.title),
-  plate: sql`case when ${resources.type} = 'parking' then ${selectIfUserShown(users.plate)} end`,
+  plate: selectParkingPlate(),
 });
 
 interface BoardValues extends OverlapBounds, PageValues {

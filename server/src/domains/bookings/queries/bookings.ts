@@ -11,6 +11,7 @@ import {
   getPageValues,
   instantCursorSchema,
   matchNextRows,
+  type PageValues,
 } from '../../../db/pagination';
 import {
   definePreparedQuery,
@@ -19,7 +20,8 @@ import {
 } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
-import type { MembershipKey } from '../../members/queries';
+import { visibleUserJoin, type MembershipKey } from '../../members/queries';
+import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, bookingSeries, isConfirmed } from '../tables';
 
@@ -59,6 +61,20 @@ const sortColumns = [bookings.start, bookings.id];
 
 export function matchOwner({ buildingId, userId }: MembershipKey): SQL | undefined {
   return and(eq(bookings.userId, userId), eq(bookings.buildingId, buildingId));
+}
+
+/**
+ * For a query that joins a booking's resource and owner. The plate is the profile's present one,
+ * which a building that its owner has left has no right to.
+ */
+export function selectParkingPlate(): SQL<string | null> {
+  const isOwnerMembership = and(
+    eq(memberships.buildingId, resources.buildingId),
+    visibleUserJoin,
+    eq(memberships.status, 'active').inlineParams(),
+  );
+  const plate = sql`(select ${users.plate} from ${memberships} where ${isOwnerMembership})`;
+  return sql`case when ${resources.type} = 'parking' then ${plate} end`;
 }
 
 /** Excludes a booking that starts when its owner's previous one on that resource ends. */
