@@ -1,27 +1,17 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
-import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { runTransaction } from '@lintel/server/db/transaction';
+import { notifyOwners } from '@lintel/server/domains/bookings/operations/booking-notifications';
 import { deleteExpiredNotifications } from '@lintel/server/domains/notifications/operations/inbox';
-import { sendNotification } from '@lintel/server/domains/notifications/operations/send-notification';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { callHandler, type SeedContext } from './seed-context';
 
 function notifyOwner(
   { server }: SeedContext,
-  { userId, buildingId }: MemberCaller,
   kind: 'booking_reminder' | 'space_granted',
-  { id, resource, start, end }: BookingRecord,
+  booking: BookingRecord,
 ): Promise<void> {
-  const facts = {
-    bookingId: id,
-    resourceName: resource.name,
-    start: start.toISOString(),
-    end: end.toISOString(),
-  };
-  return runTransaction(server, (transaction) =>
-    sendNotification(transaction, { kind, facts, buildingId, to: [userId] }),
-  );
+  return runTransaction(server, (transaction) => notifyOwners(transaction, kind, [booking]));
 }
 
 /** Gives the test logins the reminders of their past rooms, and the grant of a parking space. */
@@ -35,11 +25,11 @@ export async function seedNotifications(seed: SeedContext): Promise<void> {
     for (const booking of items) {
       if (booking.resource.type !== 'room' || booking.start > now) continue;
       clock.set(subMinutes(booking.start, 15));
-      await notifyOwner(seed, login, 'booking_reminder', booking);
+      await notifyOwner(seed, 'booking_reminder', booking);
     }
 
     clock.set(subMinutes(now, 40));
     const parking = items.find(({ resource, end }) => resource.type === 'parking' && end > now);
-    if (parking) await notifyOwner(seed, login, 'space_granted', parking);
+    if (parking) await notifyOwner(seed, 'space_granted', parking);
   }
 }

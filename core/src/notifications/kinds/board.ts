@@ -1,6 +1,5 @@
 import { defineNotificationKind } from '../kind';
-
-type BookingFacts = { bookingId: string; resourceName: string; start: string; end: string };
+import { getBookingPath, type BookingFacts } from './bookings';
 
 export const boardNotificationKinds = {
   booking_created: defineNotificationKind<BookingFacts>({
@@ -9,7 +8,7 @@ export const boardNotificationKinds = {
       title: '{{resourceName}} was booked for you',
       body: '{{actor}} booked it for {{date}}, {{time}}.',
     },
-    getPath: ({ bookingId }) => `bookings/${bookingId}`,
+    getPath: getBookingPath,
   }),
   booking_moved: defineNotificationKind<BookingFacts & { note: string }>({
     category: 'bookings',
@@ -18,6 +17,6 @@ export const boardNotificationKinds = {
       body: '{{actor}} moved it to {{resourceName}} on {{date}}, {{time}}.',
       body_note: '{{actor}} moved it to {{resourceName}} on {{date}}, {{time}}. Reason: {{note}}',
     },
-    getPath: ({ bookingId }) => `bookings/${bookingId}`,
+    getPath: getBookingPath,
   }),
 };

@@ -1,10 +1,17 @@
+import { formatIsoRange, type TimeRange } from '../../rules/time-ranges';
 import { defineNotificationKind } from '../kind';
 
-type BookingFacts = { bookingId: string; resourceName: string; start: string; end: string };
+export type BookingFacts = { bookingId: string; resourceName: string; start: string; end: string };
 
 type SlotFacts = { start: string; end: string };
 
-function getBookingPath({ bookingId }: BookingFacts): string {
+export function getBookingFacts(
+  booking: TimeRange & { id: string; resource: { name: string } },
+): BookingFacts {
+  return { bookingId: booking.id, resourceName: booking.resource.name, ...formatIsoRange(booking) };
+}
+
+export function getBookingPath({ bookingId }: BookingFacts): string {
   return `bookings/${bookingId}`;
 }
 

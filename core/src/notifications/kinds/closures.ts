@@ -1,6 +1,5 @@
 import { defineNotificationKind } from '../kind';
-
-type BookingFacts = { bookingId: string; resourceName: string; start: string; end: string };
+import { getBookingPath, type BookingFacts } from './bookings';
 
 type HoldFacts = { resourceName: string; start: string };
 
@@ -15,7 +14,7 @@ export const closureNotificationKinds = {
       body: '{{actor}} cancelled {{resourceName}} on {{date}}, {{time}}.',
       body_note: '{{actor}} cancelled {{resourceName}} on {{date}}, {{time}}. Reason: {{note}}',
     },
-    getPath: ({ bookingId }) => `bookings/${bookingId}`,
+    getPath: getBookingPath,
   }),
   bookings_cancelled: defineNotificationKind<CancellationFacts & { bookingCount: number }>({
     category: 'bookings',
@@ -33,7 +32,7 @@ export const closureNotificationKinds = {
       title: '{{resourceName}} is closed during your booking',
       body: '{{reasonText}}. Your booking on {{date}}, {{time}} was not cancelled.',
     },
-    getPath: ({ bookingId }) => `bookings/${bookingId}`,
+    getPath: getBookingPath,
   }),
   resource_held: defineNotificationKind<HoldFacts>({
     category: 'bookings',

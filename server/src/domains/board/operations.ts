@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@lintel/core/contract/api';
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import { ApiError, hasErrorCode } from '@lintel/core/contract/errors';
-import type { FactsOf } from '@lintel/core/notifications/registry';
+import { getBookingFacts } from '@lintel/core/notifications/kinds/bookings';
 import { formatIsoRange, isSameRange } from '@lintel/core/rules/time-ranges';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction, Database, ServerContext } from '../../context';
@@ -20,10 +20,6 @@ async function getBooking(db: Database, bookingId: string): Promise<BookingRecor
   return booking;
 }
 
-function getNotificationFacts(booking: BookingRecord): FactsOf<'booking_created'> {
-  return { bookingId: booking.id, resourceName: booking.resource.name, ...formatIsoRange(booking) };
-}
-
 export async function createMemberBooking(
   context: ServerContext,
   manager: MembershipKey,
@@ -36,7 +32,7 @@ export async function createMemberBooking(
     booking: BookingRecord,
   ): Promise<void> {
     if (userId === actorId) return;
-    const facts = getNotificationFacts(booking);
+    const facts = getBookingFacts(booking);
     await sendNotification(transaction, {
       kind: 'booking_created',
       facts,
@@ -78,7 +74,7 @@ export async function moveMemberBooking(
 
   await sendNotification(transaction, {
     kind: 'booking_moved',
-    facts: { ...getNotificationFacts(booking), note: reason },
+    facts: { ...getBookingFacts(booking), note: reason },
     buildingId: manager.buildingId,
     actorId: manager.userId,
     to: [booking.userId],

@@ -1,5 +1,5 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
-import type { FactsOf } from '@lintel/core/notifications/registry';
+import { getBookingFacts } from '@lintel/core/notifications/kinds/bookings';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, desc, gt, inArray, lte } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
@@ -10,10 +10,6 @@ import { bookings, bookingSeries, isConfirmed, type WaitlistRow } from '../table
 
 type BookingNotificationKind =
   'space_granted' | 'series_ending' | 'booking_reminder' | 'resource_deactivated';
-
-function getBookingFacts(booking: BookingRecord): FactsOf<BookingNotificationKind> {
-  return { bookingId: booking.id, resourceName: booking.resource.name, ...formatIsoRange(booking) };
-}
 
 /** Sends one notification for each of `ownedBookings`, in one batch per building. */
 export async function notifyOwners(

@@ -1,3 +1,4 @@
+import { getBookingFacts } from '@lintel/core/notifications/kinds/bookings';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, gt, sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
@@ -31,12 +32,7 @@ async function notifyOfCancellations(
   const multipleItems: BatchItem<'bookings_cancelled'>[] = [];
   for (const [userId, ownBookings] of groupByOwner(cancelledBookings)) {
     const earliest = ownBookings.reduce((a, b) => (b.start < a.start ? b : a));
-    const facts = {
-      bookingId: earliest.id,
-      resourceName: earliest.resource.name,
-      ...formatIsoRange(earliest),
-      note: reason,
-    };
+    const facts = { ...getBookingFacts(earliest), note: reason };
     if (ownBookings.length === 1) singleItems.push({ userId, facts });
     else multipleItems.push({ userId, facts: { ...facts, bookingCount: ownBookings.length } });
   }
