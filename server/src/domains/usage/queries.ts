@@ -8,6 +8,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, between, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { selectUnixRange } from '../../db/columns';
+import { groupBy } from '../../group-by';
 import { getOverlapBounds, matchOverlappingBookings } from '../bookings/queries/overlap';
 import { bookings } from '../bookings/tables';
 import { getBuildingRules } from '../buildings/queries';
@@ -39,11 +40,7 @@ async function getHistoryByResourceId(
     .innerJoin(resources, eq(resources.id, resourceHistory.resourceId))
     .where(and(eq(resources.buildingId, buildingId), gt(resourceHistory.validUntil, since)))
     .orderBy(resourceHistory.validUntil);
-  const historyById = new Map<string, PastVersion<ResourceState>[]>();
-  for (const { resourceId, ...version } of rows) {
-    historyById.set(resourceId, [...(historyById.get(resourceId) ?? []), version]);
-  }
-  return historyById;
+  return groupBy(rows, ({ resourceId }) => resourceId);
 }
 
 /** Every resource, with its versions since `range` began and its confirmed bookings in it. */

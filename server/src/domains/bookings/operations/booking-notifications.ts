@@ -4,6 +4,7 @@ import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, desc, gt, inArray, lte } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
+import { groupBy } from '../../../group-by';
 import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
 import { listBookings, matchNonExtensions } from '../queries/bookings';
 import { bookings, bookingSeries, isConfirmed, type WaitlistRow } from '../tables';
@@ -17,10 +18,11 @@ export async function notifyOwners(
   kind: BookingNotificationKind,
   ownedBookings: BookingRecord[],
 ): Promise<void> {
-  for (const buildingId of new Set(ownedBookings.map((booking) => booking.buildingId))) {
-    const items = ownedBookings
-      .filter((booking) => booking.buildingId === buildingId)
-      .map((booking) => ({ userId: booking.userId, facts: getBookingFacts(booking) }));
+  for (const [buildingId, group] of groupBy(ownedBookings, (booking) => booking.buildingId)) {
+    const items = group.map((booking) => ({
+      userId: booking.userId,
+      facts: getBookingFacts(booking),
+    }));
     await sendNotificationBatch(transaction, { kind, buildingId, items });
   }
 }

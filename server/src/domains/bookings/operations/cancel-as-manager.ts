@@ -2,6 +2,7 @@ import { getBookingFacts } from '@lintel/core/notifications/kinds/bookings';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { and, gt, sql } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
+import { groupBy } from '../../../group-by';
 import { recordActivity } from '../../activity/operations';
 import type { MembershipKey } from '../../members/queries';
 import {
@@ -12,15 +13,6 @@ import type { UpdatedBooking } from '../queries/reservation';
 import { bookings } from '../tables';
 import { cancelMatchingBookings } from './cancel-booking';
 
-function groupByOwner(cancelledBookings: UpdatedBooking[]): Map<string, UpdatedBooking[]> {
-  const bookingsByUserId = new Map<string, UpdatedBooking[]>();
-  for (const booking of cancelledBookings) {
-    const { userId } = booking;
-    if (userId) bookingsByUserId.set(userId, [...(bookingsByUserId.get(userId) ?? []), booking]);
-  }
-  return bookingsByUserId;
-}
-
 /** Sends each owner one notification, however many of their bookings were cancelled. */
 async function notifyOfCancellations(
   transaction: BuildingTransaction,
@@ -30,7 +22,7 @@ async function notifyOfCancellations(
 ): Promise<void> {
   const singleItems: BatchItem<'booking_cancelled'>[] = [];
   const multipleItems: BatchItem<'bookings_cancelled'>[] = [];
-  for (const [userId, ownBookings] of groupByOwner(cancelledBookings)) {
+  for (const [userId, ownBookings] of groupBy(cancelledBookings, ({ userId }) => userId)) {
     const earliest = ownBookings.reduce((a, b) => (b.start < a.start ? b : a));
     const facts = { ...getBookingFacts(earliest), note: reason };
     if (ownBookings.length === 1) singleItems.push({ userId, facts });

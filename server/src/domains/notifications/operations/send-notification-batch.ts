@@ -5,6 +5,7 @@ import {
   type NotificationKindName,
 } from '@lintel/core/notifications/registry';
 import type { Transaction } from '../../../context';
+import { groupBy } from '../../../group-by';
 import { enqueueBulkJobs } from '../../../queue/job';
 import { insertNotifications } from '../queries/inbox';
 import { listRecipients, type RecipientFilter } from '../queries/recipients';
@@ -26,21 +27,16 @@ export async function sendNotificationBatch<Name extends NotificationKindName>(
   transaction: Transaction,
   { kind, items, ...filter }: NotificationBatch<Name>,
 ): Promise<void> {
-  const factsByUserId = new Map<string, FactsOf<Name>[]>();
-  for (const { userId, facts } of items) {
-    if (userId) factsByUserId.set(userId, [...(factsByUserId.get(userId) ?? []), facts]);
-  }
-  if (factsByUserId.size === 0) return;
+  const itemsByUserId = groupBy(items, ({ userId }) => userId);
+  const to = [...itemsByUserId.keys()].filter((userId) => userId !== null);
+  if (to.length === 0) return;
   const { db, clock } = transaction;
-  const recipients = await listRecipients(db, notificationKinds[kind].category, {
-    ...filter,
-    to: [...factsByUserId.keys()],
-  });
+  const recipients = await listRecipients(db, notificationKinds[kind].category, { ...filter, to });
 
   // The notifications at the same index of all lists share an id, and thereby one event.
   const ids: string[] = [];
   const entries = recipients.flatMap((recipient) =>
-    (factsByUserId.get(recipient.userId) ?? []).map((facts, index) => {
+    (itemsByUserId.get(recipient.userId) ?? []).map(({ facts }, index) => {
       ids[index] ??= randomUUID();
       return { ...recipient, id: ids[index], facts };
     }),
