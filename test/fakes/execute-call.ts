@@ -63,5 +63,5 @@ export async function executeCall(context: FakeContext, call: Call) {
 
   const caller = authorizeCall(context, call);
   const result = await handler(context, caller, parseInput(input, call.rawInput));
-  return output === fileResponseSchema ? result.body : JSON.parse(JSON.stringify(result));
+  return output === fileResponseSchema ? result.body : JSON.parse(JSON.stringify(result ?? {}));
 }

@@ -14,7 +14,11 @@ import { decodeCsvBody, registerCsvParser } from './csv-body';
 import { discardUnreadBody, readMultipartFields } from './multipart';
 import { moveRefreshTokenToCookie, readRefreshCookie, usesRefreshCookie } from './refresh-cookie';
 
-type UntypedHandler = (context: ServerContext, caller: unknown, input: unknown) => Promise<object>;
+type UntypedHandler = (
+  context: ServerContext,
+  caller: unknown,
+  input: unknown,
+) => Promise<object | undefined>;
 
 function readRawInput(endpoint: Endpoint, request: FastifyRequest): Record<string, unknown> {
   const hasFieldsInBody = hasRequestBody(endpoint) && endpoint.bodyType !== 'text/csv';
@@ -71,7 +75,7 @@ function createRoute(
         endpoint.input,
         uploadFields ? { ...uploadFields, ...rawInput } : rawInput,
       );
-      const output = await handler(context, caller, input);
+      const output = (await handler(context, caller, input)) ?? {};
 
       reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
       if (output instanceof SerializedOutput) {

@@ -17,7 +17,11 @@ import { consumeProcessRateLimit, type RateLimit } from '../rate-limit';
 import { getUserRoom } from './audience';
 import type { ClientSocket, SocketContext, SocketServer } from './types';
 
-type UntypedHandler = (context: SocketContext, caller: unknown, input: unknown) => Promise<object>;
+type UntypedHandler = (
+  context: SocketContext,
+  caller: unknown,
+  input: unknown,
+) => Promise<object | undefined>;
 
 const payloadSchema = z.looseObject({});
 
@@ -74,7 +78,7 @@ async function executeCommand(
   try {
     const rawInput = parseInput(payloadSchema, payload);
     const caller = await authorizeCall(context, command, context.socket.data.accessToken, rawInput);
-    return await handler(context, caller, parseInput(command.input, rawInput));
+    return (await handler(context, caller, parseInput(command.input, rawInput))) ?? {};
   } catch (error) {
     return createErrorBody(context, error);
   }

@@ -39,7 +39,6 @@ export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> =
   requestSignInCode: limitByIpAddress(async (context, { email }) => {
     await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
     await runTransaction(context, (transaction) => requestCode(transaction, email, 'sign_in'));
-    return {};
   }),
 
   requestPasswordReset: limitByIpAddress(async (context, { email }) => {
@@ -49,7 +48,6 @@ export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> =
         requestCode(transaction, email, 'reset_password'),
       );
     }
-    return {};
   }),
 
   requestEmailConfirmation: async (context, { userId }) => {
@@ -58,14 +56,12 @@ export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> =
     await runTransaction(context, (transaction) =>
       requestCode(transaction, email, 'confirm_email'),
     );
-    return {};
   },
 
   refreshSession: (context, _caller, { refreshToken }) => refreshSession(context, refreshToken),
 
   signOut: async (context, _caller, { refreshToken }) => {
     if (refreshToken) await endSessionByToken(context, refreshToken);
-    return {};
   },
 
   getProfile: async ({ db }, { userId }) => serializeUser(await getUser(db, userId)),
@@ -75,18 +71,11 @@ export const accountSecurityHandlers: Handlers<ServerContext, typeof accountSecu
   setPassword,
   listSessions,
 
-  describeDevice: async (context, { sessionId }, device) => {
-    await saveSessionDevice(context, sessionId, device);
-    return {};
-  },
+  describeDevice: (context, { sessionId }, device) => saveSessionDevice(context, sessionId, device),
 
-  endSession: async (context, { userId }, { sessionId }) => {
-    await runTransaction(context, (transaction) => endUserSession(transaction, userId, sessionId));
-    return {};
-  },
+  endSession: (context, { userId }, { sessionId }) =>
+    runTransaction(context, (transaction) => endUserSession(transaction, userId, sessionId)),
 
-  endOtherSessions: async (context, caller) => {
-    await runTransaction(context, (transaction) => endOtherSessions(transaction, caller));
-    return {};
-  },
+  endOtherSessions: (context, caller) =>
+    runTransaction(context, (transaction) => endOtherSessions(transaction, caller)),
 };

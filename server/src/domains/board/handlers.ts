@@ -22,8 +22,7 @@ export const boardHandlers: Handlers<ServerContext, typeof boardEndpoints> = {
     ),
 
   cancelMemberBooking: (context, caller, input) =>
-    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
-      await cancelMemberBooking(transaction, caller, input);
-      return {};
-    }),
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      cancelMemberBooking(transaction, caller, input),
+    ),
 };

@@ -79,15 +79,12 @@ export const parkingHandlers: Handlers<ServerContext, typeof parkingEndpoints> =
     })),
 
   leaveWaitlist: (context, caller, { entryId }) =>
-    runLockedTransaction(context, caller.buildingId, async (transaction) => {
-      await leaveWaitlist(transaction, caller, entryId);
-      return {};
-    }),
+    runLockedTransaction(context, caller.buildingId, (transaction) =>
+      leaveWaitlist(transaction, caller, entryId),
+    ),
 };
 
 export const availabilityCommandHandlers: Handlers<SocketContext, typeof availabilityCommands> = {
-  'availability:subscribe': async ({ socket }, { buildingId }, { types }) => {
-    await subscribeToAvailability(socket, buildingId, types);
-    return {};
-  },
+  'availability:subscribe': ({ socket }, { buildingId }, { types }) =>
+    subscribeToAvailability(socket, buildingId, types),
 };

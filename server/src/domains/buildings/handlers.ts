@@ -20,8 +20,5 @@ export const buildingHandlers: Handlers<ServerContext, typeof buildingEndpoints>
 };
 
 export const buildingCommandHandlers: Handlers<SocketContext, typeof buildingCommands> = {
-  'building:subscribe': async ({ socket }, { buildingId }) => {
-    await socket.join(getBuildingRoom(buildingId));
-    return {};
-  },
+  'building:subscribe': ({ socket }, { buildingId }) => socket.join(getBuildingRoom(buildingId)),
 };

@@ -16,10 +16,7 @@ export const calendarHandlers: Handlers<ServerContext, typeof calendarEndpoints>
   createCalendarFeed: (context, caller) =>
     runTransaction(context, (transaction) => createFeed(transaction, caller)),
 
-  deleteCalendarFeed: async ({ db }, caller) => {
-    await deleteMemberFeed(db, caller);
-    return {};
-  },
+  deleteCalendarFeed: ({ db }, caller) => deleteMemberFeed(db, caller),
 
   readCalendarFeed: (context, _caller, { token }) => readFeed(context, token),
 };

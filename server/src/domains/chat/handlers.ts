@@ -42,54 +42,38 @@ export const chatHandlers: Handlers<ServerContext, typeof chatEndpoints> = {
 
   openConversation,
 
-  markConversationRead: async (context, caller, input) => {
-    await markConversationRead(context, caller, input);
-    return {};
-  },
+  markConversationRead: (context, caller, input) => markConversationRead(context, caller, input),
 
-  setPeerBlocked: async (context, caller, input) => {
-    await setPeerBlocked(context, caller, input);
-    return {};
-  },
+  setPeerBlocked: (context, caller, input) => setPeerBlocked(context, caller, input),
 
   listMessages: async ({ db }, caller, input) => {
     await getConversationRow(db, caller, input.conversationId);
     return listMessages(db, input);
   },
 
-  deleteMessage: async (context, caller, input) => {
-    await runTransaction(context, (transaction) => deleteMessage(transaction, caller, input));
-    return {};
-  },
+  deleteMessage: (context, caller, input) =>
+    runTransaction(context, (transaction) => deleteMessage(transaction, caller, input)),
 };
 
 export const chatModerationHandlers: Handlers<ServerContext, typeof chatModerationEndpoints> = {
   reportMessage: async (context, caller, input) => {
     await consumeRateLimit(context, REPORTS_PER_USER, caller.userId);
     await runTransaction(context, (transaction) => reportMessage(transaction, caller, input));
-    return {};
   },
 
   listMessageReports: ({ db }, _caller, input) => listMessageReports(db, input),
 
-  dismissMessageReports: async (context, _caller, input) => {
-    await dismissMessageReports(context, input);
-    return {};
-  },
+  dismissMessageReports: (context, _caller, input) => dismissMessageReports(context, input),
 
   listMutedMembers: ({ db }, _caller, input) => listMutedMembers(db, input),
 
-  setMemberMuted: async (context, _caller, input) => {
-    await setMemberMuted(context, input);
-    return {};
-  },
+  setMemberMuted: (context, _caller, input) => setMemberMuted(context, input),
 };
 
 export const chatCommandHandlers: Handlers<SocketContext, typeof chatCommands> = {
   'conversation:join': async ({ db, socket }, caller, { conversationId }) => {
     await getConversationRow(db, caller, conversationId);
     await socket.join(getConversationRoom(conversationId));
-    return {};
   },
 
   'message:send': async (context, caller, input) => {

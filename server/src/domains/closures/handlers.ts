@@ -30,8 +30,7 @@ export const closureHandlers: Handlers<ServerContext, typeof closureEndpoints> =
     }),
 
   endClosure: (context, caller, { closureId }) =>
-    runBuildingTransaction(context, caller.buildingId, async (transaction) => {
-      await endClosure(transaction, caller, closureId);
-      return {};
-    }),
+    runBuildingTransaction(context, caller.buildingId, (transaction) =>
+      endClosure(transaction, caller, closureId),
+    ),
 };

@@ -55,7 +55,6 @@ export const deletionHandlers: Handlers<ServerContext, typeof deletionEndpoints>
     if (await findUserByEmail(context.db, email)) {
       await runTransaction(context, (transaction) => requestCode(transaction, email, 'sign_in'));
     }
-    return {};
   },
 
   signInWithDeletionCode: async (context, { ipAddress }, input) => {

@@ -16,8 +16,6 @@ export const documentHandlers: Handlers<ServerContext, typeof documentEndpoints>
   updateDocument: (context, { userId }, input) =>
     runTransaction(context, (transaction) => updateDocument(transaction, userId, input)),
 
-  deleteDocument: async (context, { userId }, input) => {
-    await runTransaction(context, (transaction) => deleteDocument(transaction, userId, input));
-    return {};
-  },
+  deleteDocument: (context, { userId }, input) =>
+    runTransaction(context, (transaction) => deleteDocument(transaction, userId, input)),
 };

@@ -16,20 +16,14 @@ export const floorPlanHandlers: Handlers<ServerContext, typeof floorPlanEndpoint
       saveFloorPlan(transaction, userId, input),
     ),
 
-  deleteFloorPlan: async (context, { buildingId, userId }, input) => {
-    await runLockedTransaction(context, buildingId, (transaction) =>
+  deleteFloorPlan: (context, { buildingId, userId }, input) =>
+    runLockedTransaction(context, buildingId, (transaction) =>
       deleteFloorPlan(transaction, userId, input),
-    );
-    return {};
-  },
+    ),
 
-  savePin: async (context, { buildingId }, input) => {
-    await runLockedTransaction(context, buildingId, (transaction) => savePin(transaction, input));
-    return {};
-  },
+  savePin: (context, { buildingId }, input) =>
+    runLockedTransaction(context, buildingId, (transaction) => savePin(transaction, input)),
 
-  deletePin: async (context, { buildingId }, input) => {
-    await runLockedTransaction(context, buildingId, (transaction) => deletePin(transaction, input));
-    return {};
-  },
+  deletePin: (context, { buildingId }, input) =>
+    runLockedTransaction(context, buildingId, (transaction) => deletePin(transaction, input)),
 };

@@ -16,8 +16,6 @@ export const newsHandlers: Handlers<ServerContext, typeof newsEndpoints> = {
   updateNewsPost: (context, caller, input) =>
     runTransaction(context, (transaction) => updateNewsPost(transaction, caller, input)),
 
-  deleteNewsPost: async (context, caller, input) => {
-    await runTransaction(context, (transaction) => deleteNewsPost(transaction, caller, input));
-    return {};
-  },
+  deleteNewsPost: (context, caller, input) =>
+    runTransaction(context, (transaction) => deleteNewsPost(transaction, caller, input)),
 };

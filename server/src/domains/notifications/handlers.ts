@@ -21,10 +21,8 @@ export const notificationHandlers: Handlers<ServerContext, typeof notificationEn
     return notification;
   },
 
-  markNotificationsRead: async (context, { userId }, { notificationId }) => {
-    await markNotificationsRead(context, userId, notificationId);
-    return {};
-  },
+  markNotificationsRead: (context, { userId }, { notificationId }) =>
+    markNotificationsRead(context, userId, notificationId),
 
   getNotificationSettings: ({ db }, { userId }) => getNotificationSettings(db, userId),
 
@@ -33,8 +31,6 @@ export const notificationHandlers: Handlers<ServerContext, typeof notificationEn
     return getNotificationSettings(db, userId);
   },
 
-  putDeviceToken: async (context, caller, input) => {
-    await runTransaction(context, (transaction) => putDeviceToken(transaction, caller, input));
-    return {};
-  },
+  putDeviceToken: (context, caller, input) =>
+    runTransaction(context, (transaction) => putDeviceToken(transaction, caller, input)),
 };
