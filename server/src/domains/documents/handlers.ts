@@ -16,6 +16,6 @@ export const documentHandlers: Handlers<ServerContext, typeof documentEndpoints>
   updateDocument: (context, { userId }, input) =>
     runTransaction(context, (transaction) => updateDocument(transaction, userId, input)),
 
-  deleteDocument: (context, { userId }, input) =>
-    runTransaction(context, (transaction) => deleteDocument(transaction, userId, input)),
+  deleteDocument: (context, _caller, input) =>
+    runTransaction(context, (transaction) => deleteDocument(transaction, input)),
 };

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../context';
 import { targetMembers } from '../../socket/audience';
-import { setAttachments } from '../media/operations/attach-media';
+import { deleteAttachments, setAttachments } from '../media/operations/attach-media';
 import { documentFileAttachment } from './attachments';
 import { getDocument } from './queries';
 import { documents } from './tables';
@@ -18,16 +18,17 @@ async function lockDocument(db: Database, key: DocumentKey): Promise<DocumentRec
   return getDocument(db, key);
 }
 
-async function setDocumentFiles(
+async function setDocumentFile(
   transaction: Transaction,
   userId: string,
   { buildingId, documentId: recordId }: DocumentKey,
-  urls: string[],
+  fileUrl: string,
 ): Promise<void> {
-  await setAttachments(transaction, documentFileAttachment, { recordId, buildingId, userId, urls });
+  const attachments = { recordId, buildingId, userId, urls: [fileUrl] };
+  await setAttachments(transaction, documentFileAttachment, attachments);
 }
 
-function publishChange({ publishEvent }: Transaction, { buildingId }: DocumentKey): void {
+function publishDocumentChange({ publishEvent }: Transaction, { buildingId }: DocumentKey): void {
   publishEvent(targetMembers(buildingId), 'documents:changed', { buildingId });
 }
 
@@ -50,8 +51,8 @@ export async function createDocument(
     })
     .onConflictDoNothing();
   if (rowCount === 1) {
-    await setDocumentFiles(transaction, userId, key, [fileUrl]);
-    publishChange(transaction, key);
+    await setDocumentFile(transaction, userId, key, fileUrl);
+    publishDocumentChange(transaction, key);
   }
   return getDocument(db, key);
 }
@@ -73,18 +74,14 @@ export async function updateDocument(
       ...(hasNewFile && { uploaderId: userId, uploadedAt: clock.now() }),
     })
     .where(eq(documents.id, current.id));
-  if (hasNewFile) await setDocumentFiles(transaction, userId, key, [fileUrl]);
-  publishChange(transaction, key);
+  if (hasNewFile) await setDocumentFile(transaction, userId, key, fileUrl);
+  publishDocumentChange(transaction, key);
   return getDocument(db, key);
 }
 
-export async function deleteDocument(
-  transaction: Transaction,
-  userId: string,
-  key: DocumentKey,
-): Promise<void> {
+export async function deleteDocument(transaction: Transaction, key: DocumentKey): Promise<void> {
   const { id } = await lockDocument(transaction.db, key);
-  await setDocumentFiles(transaction, userId, key, []);
+  await deleteAttachments(transaction, documentFileAttachment, id);
   await transaction.db.delete(documents).where(eq(documents.id, id));
-  publishChange(transaction, key);
+  publishDocumentChange(transaction, key);
 }

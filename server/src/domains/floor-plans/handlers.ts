@@ -16,10 +16,8 @@ export const floorPlanHandlers: Handlers<ServerContext, typeof floorPlanEndpoint
       saveFloorPlan(transaction, userId, input),
     ),
 
-  deleteFloorPlan: (context, { buildingId, userId }, input) =>
-    runLockedTransaction(context, buildingId, (transaction) =>
-      deleteFloorPlan(transaction, userId, input),
-    ),
+  deleteFloorPlan: (context, { buildingId }, input) =>
+    runLockedTransaction(context, buildingId, (transaction) => deleteFloorPlan(transaction, input)),
 
   savePin: (context, { buildingId }, input) =>
     runLockedTransaction(context, buildingId, (transaction) => savePin(transaction, input)),

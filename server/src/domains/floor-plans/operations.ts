@@ -11,7 +11,7 @@ import { and, eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../context';
 import { requireFirstRow } from '../../db/errors';
 import { targetMembers } from '../../socket/audience';
-import { setAttachments } from '../media/operations/attach-media';
+import { deleteAttachments, setAttachments } from '../media/operations/attach-media';
 import { floorPlanAttachment } from './attachments';
 import { listFloorPlans, matchFloor, requirePinScope } from './queries';
 import { floorPlanPins, floorPlans } from './tables';
@@ -53,7 +53,6 @@ export async function saveFloorPlan(
 
 export async function deleteFloorPlan(
   transaction: BuildingTransaction,
-  userId: string,
   { buildingId, planId }: PlanScope,
 ): Promise<void> {
   const { db, publishEvent } = transaction;
@@ -63,8 +62,7 @@ export async function deleteFloorPlan(
     .returning();
   if (!plan) throw new ApiError('not_found', `Building ${buildingId} has no plan ${planId}`);
 
-  const attachments = { recordId: planId, buildingId, userId, urls: [] };
-  await setAttachments(transaction, floorPlanAttachment, attachments);
+  await deleteAttachments(transaction, floorPlanAttachment, planId);
   publishEvent(targetMembers(buildingId), 'floor-plans:changed', { buildingId });
 }
 

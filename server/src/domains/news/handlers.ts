@@ -16,6 +16,6 @@ export const newsHandlers: Handlers<ServerContext, typeof newsEndpoints> = {
   updateNewsPost: (context, caller, input) =>
     runTransaction(context, (transaction) => updateNewsPost(transaction, caller, input)),
 
-  deleteNewsPost: (context, caller, input) =>
-    runTransaction(context, (transaction) => deleteNewsPost(transaction, caller, input)),
+  deleteNewsPost: (context, _caller, input) =>
+    runTransaction(context, (transaction) => deleteNewsPost(transaction, input)),
 };

@@ -6,7 +6,7 @@ import type { NewsPostRecord, PostScope } from '@lintel/core/contract/news';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../context';
 import { targetMembers } from '../../socket/audience';
-import { setAttachments } from '../media/operations/attach-media';
+import { deleteAttachments, setAttachments } from '../media/operations/attach-media';
 import { retractNotification } from '../notifications/operations/inbox';
 import { sendNotification } from '../notifications/operations/send-notification';
 import { updateNotificationFacts } from '../notifications/operations/update-facts';
@@ -88,15 +88,11 @@ export async function updateNewsPost(
   return getNewsPost(db, scope);
 }
 
-export async function deleteNewsPost(
-  transaction: Transaction,
-  caller: MemberCaller,
-  scope: PostScope,
-): Promise<void> {
+export async function deleteNewsPost(transaction: Transaction, scope: PostScope): Promise<void> {
   const rows = await transaction.db.delete(newsPosts).where(matchPost(scope)).returning();
   const { notificationId } = requirePost(rows, scope);
 
-  await setPostImage(transaction, caller, scope.postId, null);
+  await deleteAttachments(transaction, newsImageAttachment, scope.postId);
   await retractNotification(transaction, notificationId);
   publishNewsChange(transaction, { buildingId: scope.buildingId, deletedPostId: scope.postId });
 }

@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { targetManagers } from '../../../socket/audience';
-import { setAttachments } from '../../media/operations/attach-media';
+import { deleteAttachments } from '../../media/operations/attach-media';
 import { messagePhotoAttachment } from '../attachments';
 import { targetConversation } from '../audience';
 import { getConversationRow } from '../queries/conversations';
@@ -43,8 +43,7 @@ export async function deleteMessage(
     .update(messages)
     .set({ deleted: true, text: null, photoUrl: null })
     .where(eq(messages.id, messageId));
-  const attachments = { recordId: messageId, buildingId, userId: caller.userId, urls: [] };
-  await setAttachments(transaction, messagePhotoAttachment, attachments);
+  await deleteAttachments(transaction, messagePhotoAttachment, messageId);
 
   const conversation = requireFirstRow(
     await db.select().from(conversations).where(eq(conversations.id, conversationId)),

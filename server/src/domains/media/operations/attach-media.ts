@@ -1,6 +1,6 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { getMediaId, type MediaFile } from '@lintel/core/contract/media';
-import { and, eq, inArray, isNull, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
 import type { AttachmentType } from '../attachment-type';
 import { serializeMedia } from '../queries';
@@ -16,6 +16,10 @@ interface Attachments {
   urls: string[];
 }
 
+function matchAttachments(type: AttachmentType, recordId: string): SQL {
+  return sql`${eq(mediaFiles.recordId, recordId)} and ${eq(mediaFiles.attachmentType, type.name)}`;
+}
+
 /**
  * Makes `urls` the record's files, in that order, and deletes those that it no longer lists.
  * Call it in the transaction that writes the record. Throws `media_unavailable`.
@@ -26,10 +30,7 @@ export async function setAttachments(
   { recordId, buildingId, userId, urls }: Attachments,
 ): Promise<MediaFile[]> {
   const mediaIds = [...new Set(urls.map(getMediaId))];
-  const isAttached = and(
-    eq(mediaFiles.recordId, recordId),
-    eq(mediaFiles.attachmentType, type.name),
-  );
+  const isAttached = matchAttachments(type, recordId);
   const isUnusedUpload = and(
     isNull(mediaFiles.recordId),
     eq(mediaFiles.ownerId, userId),
@@ -60,4 +61,12 @@ export async function setAttachments(
   });
   await discardMedia(transaction, sql`${isAttached} and ${notInArray(mediaFiles.id, mediaIds)}`);
   return files;
+}
+
+export function deleteAttachments(
+  transaction: Transaction,
+  type: AttachmentType,
+  recordId: string,
+): Promise<void> {
+  return discardMedia(transaction, matchAttachments(type, recordId));
 }
