@@ -43,7 +43,7 @@ test("the id of another building's document is refused, and that document keeps 
 
   const creation = addDocument(await createBuilding(server), { id });
 
-  await expect(creation).rejects.toMatchObject({ code: 'not_found' });
+  await expect(creation).rejects.toMatchObject({ code: 'id_conflict' });
   expect((await downloadMedia(manager, fileUrl)).status).toBe(200);
 });
 

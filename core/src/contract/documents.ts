@@ -78,7 +78,7 @@ export const documentEndpoints = {
     access: 'manager',
     input: documentFieldsSchema.extend({ buildingId: idSchema, id: idSchema.optional() }),
     output: documentSchema,
-    errors: ['media_unavailable'],
+    errors: ['id_conflict', 'media_unavailable'],
   },
   updateDocument: {
     summary: 'Renames a document, moves it to another folder or replaces its file.',

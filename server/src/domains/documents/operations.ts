@@ -4,6 +4,7 @@ import type { DocumentRecord } from '@lintel/core/contract/documents';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../context';
+import { insertIdempotently } from '../../db/idempotent-insert';
 import { targetMembers } from '../../socket/audience';
 import { deleteAttachments, setAttachments } from '../media/operations/attach-media';
 import { documentFileAttachment } from './attachments';
@@ -40,17 +41,15 @@ export async function createDocument(
 ): Promise<DocumentRecord> {
   const { db, clock } = transaction;
   const key = { buildingId: fields.buildingId, documentId: id };
-  const { rowCount } = await db
-    .insert(documents)
-    .values({
-      ...fields,
-      id,
-      searchTitle: normalizeSearchText(fields.title),
-      uploaderId: userId,
-      uploadedAt: clock.now(),
-    })
-    .onConflictDoNothing();
-  if (rowCount === 1) {
+  const document = {
+    ...fields,
+    id,
+    searchTitle: normalizeSearchText(fields.title),
+    uploaderId: userId,
+    uploadedAt: clock.now(),
+  };
+  const { isRetry } = await insertIdempotently(db, documents, document, ['buildingId']);
+  if (!isRetry) {
     await setDocumentFile(transaction, userId, key, fileUrl);
     publishDocumentChange(transaction, key);
   }

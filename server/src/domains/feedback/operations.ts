@@ -3,8 +3,8 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { FeedbackRecord } from '@lintel/core/contract/feedback';
 import { getRemainingCooldownSeconds } from '@lintel/core/rules/ratings';
-import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../context';
+import { insertIdempotently } from '../../db/idempotent-insert';
 import { targetManagers } from '../../socket/audience';
 import { lockActiveUser } from '../accounts/queries';
 import { getZone } from '../zones/queries';
@@ -20,17 +20,14 @@ export async function createFeedback(
   // One user's calls run in turn, so that each sees the rating that the previous one stored.
   await lockActiveUser(db, userId);
 
-  const [storedRow] = await db.select().from(feedback).where(eq(feedback.id, id));
-  if (storedRow?.userId === userId && storedRow.buildingId === buildingId) {
-    return { ...storedRow, userId };
-  }
-  if (storedRow) throw new ApiError('id_conflict', `Other feedback has the id ${id}`);
-
-  const zone = await getZone(db, buildingId, zoneId);
-  if (!zone.active) throw new ApiError('zone_inactive', `Zone ${zoneId} is deactivated`);
-
   const now = clock.now();
+  const zone = await getZone(db, buildingId, zoneId);
   const lastRatedAt = await findLastRatingTime(db, userId, fields);
+  const values = { ...fields, id, userId, comment: comment || null, createdAt: now };
+  const { row, isRetry } = await insertIdempotently(db, feedback, values, ['buildingId', 'userId']);
+  if (isRetry) return { ...row, userId };
+
+  if (!zone.active) throw new ApiError('zone_inactive', `Zone ${zoneId} is deactivated`);
   const retryAfterSeconds = lastRatedAt ? getRemainingCooldownSeconds(lastRatedAt, now) : 0;
   if (retryAfterSeconds > 0) {
     throw new ApiError(
@@ -40,8 +37,6 @@ export async function createFeedback(
     );
   }
 
-  const record = { ...fields, id, userId, comment: comment || null, createdAt: now };
-  await db.insert(feedback).values(record);
   publishEvent(targetManagers(buildingId), 'feedback:changed', { buildingId });
-  return record;
+  return { ...row, userId };
 }

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInput, SocketEvents } from '@lintel/core/contract/api';
-import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { NewsPostRecord, PostScope } from '@lintel/core/contract/news';
-import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../context';
+import { insertIdempotently } from '../../db/idempotent-insert';
 import { targetMembers } from '../../socket/audience';
 import { deleteAttachments, setAttachments } from '../media/operations/attach-media';
 import { retractNotification } from '../notifications/operations/inbox';
@@ -39,18 +38,12 @@ export async function createNewsPost(
 ): Promise<NewsPostRecord> {
   const { db, clock } = transaction;
   const scope = { buildingId, postId: id };
-  const [row] = await db
-    .insert(newsPosts)
-    .values({ id, buildingId, authorId: caller.userId, title, body, publishedAt: clock.now() })
-    .onConflictDoNothing()
-    .returning();
-  if (!row) {
-    const isOwnPost = and(matchPost(scope), eq(newsPosts.authorId, caller.userId));
-    if ((await db.$count(newsPosts, isOwnPost)) === 0) {
-      throw new ApiError('id_conflict', `Another post has the id ${id}`);
-    }
-    return getNewsPost(db, scope);
-  }
+  const post = { id, buildingId, authorId: caller.userId, title, body, publishedAt: clock.now() };
+  const { row, isRetry } = await insertIdempotently(db, newsPosts, post, [
+    'buildingId',
+    'authorId',
+  ]);
+  if (isRetry) return getNewsPost(db, scope);
 
   if (imageUrl) await setPostImage(transaction, caller, id, imageUrl);
   publishNewsChange(transaction, { buildingId });

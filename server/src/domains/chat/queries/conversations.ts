@@ -1,5 +1,5 @@
 import { ApiError } from '@lintel/core/contract/errors';
-import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Bindable, type Placeholders } from '../../../db/prepared-query';
 import type { MembershipKey } from '../../members/queries';
@@ -16,7 +16,7 @@ export function matchVisibleConversations({
   return and(eq(conversations.buildingId, buildingId), matchParticipant(userId));
 }
 
-export function matchParticipant(userId: string | Placeholder): SQL | undefined {
+export function matchParticipant(userId: string | SQLWrapper): SQL | undefined {
   return or(
     isChannel,
     eq(conversations.firstUserId, userId),

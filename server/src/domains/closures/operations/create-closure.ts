@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { HandlerResult, ParsedInput } from '@lintel/core/contract/api';
-import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { BuildingTransaction } from '../../../context';
+import { insertIdempotently } from '../../../db/idempotent-insert';
 import { targetMembers } from '../../../socket/audience';
 import { listAffectedBookings } from '../queries/affected-bookings';
-import { findClosure } from '../queries/closures';
+import { getClosure } from '../queries/closures';
 import { closures } from '../tables';
 import { checkClosure } from './check-closure';
 import { notifyHeldForMember, recordClosureActivity } from './closure-events';
@@ -19,13 +19,11 @@ export async function createClosure(
 ): Promise<HandlerResult<'createClosure'>> {
   const { db, clock, publishEvent } = transaction;
   const { buildingId } = manager;
-  const row = { id, ...fields };
-  await checkClosure(transaction, row);
-  const { rowCount } = await db.insert(closures).values(row).onConflictDoNothing();
-  const closure = await findClosure(db, manager, id);
-  if (!closure) throw new ApiError('id_conflict', `id ${id} belongs to another building's closure`);
-
-  const isRetry = rowCount === 0;
+  await checkClosure(transaction, { id, ...fields });
+  const { row, isRetry } = await insertIdempotently(db, closures, { id, ...fields }, [
+    'buildingId',
+  ]);
+  const closure = await getClosure(db, manager, id);
   if (isRetry) {
     const keptBookings = await listAffectedBookings(db, row, clock.now());
     return { ...closure, cancelledCount: 0, keptCount: keptBookings.length };

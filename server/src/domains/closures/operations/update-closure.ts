@@ -9,7 +9,7 @@ import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetMembers } from '../../../socket/audience';
-import { findClosure, getClosureRow } from '../queries/closures';
+import { getClosure, getClosureRow } from '../queries/closures';
 import { closures, type ClosureRow } from '../tables';
 import { checkClosure } from './check-closure';
 import { notifyHeldForMember, recordClosureActivity } from './closure-events';
@@ -54,7 +54,5 @@ export async function updateClosure(
     publishEvent(targetMembers(buildingId), 'closures:changed', { buildingId });
   }
 
-  const closure = await findClosure(db, manager, closureId);
-  if (!closure) throw new Error(`Closure ${closureId} is missing after its update`);
-  return { ...closure, ...counts };
+  return { ...(await getClosure(db, manager, closureId)), ...counts };
 }

@@ -19,6 +19,7 @@ import {
 } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { selectUnixRange } from '../../../db/columns';
+import { requireFirstRow } from '../../../db/errors';
 import { selectJsonObject } from '../../../db/json-object';
 import {
   createPage,
@@ -152,13 +153,12 @@ export async function listClosures(
   return createPage(rows, limit, (row) => [row.start, row.id]);
 }
 
-export async function findClosure(
+export async function getClosure(
   db: Database,
   viewer: MemberCaller,
   closureId: string,
-): Promise<ClosureRecord | undefined> {
-  const [closure] = await selectClosures(db, viewer, eq(closures.id, closureId), 1);
-  return closure;
+): Promise<ClosureRecord> {
+  return requireFirstRow(await selectClosures(db, viewer, eq(closures.id, closureId), 1));
 }
 
 export async function getClosureRow(

@@ -9,6 +9,7 @@ import type {
 import type { serviceNotificationKinds } from '@lintel/core/notifications/kinds/services';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
+import { insertIdempotently } from '../../../db/idempotent-insert';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import { lockActiveUser } from '../../accounts/queries';
 import { retractNotification, retractNotifications } from '../../notifications/operations/inbox';
@@ -59,18 +60,12 @@ export async function createServiceRequest(
   const { userId } = caller;
   await lockActiveUser(db, userId);
   const service = await getService(db, buildingId, serviceId);
-  const [row] = await db
-    .insert(serviceRequests)
-    .values({ id, buildingId, serviceId, userId, text, createdAt: clock.now() })
-    .onConflictDoNothing()
-    .returning();
-  if (!row) {
-    const storedRequest = await getServiceRequest(db, id);
-    if (storedRequest.userId === userId && storedRequest.serviceId === serviceId) {
-      return storedRequest;
-    }
-    throw new ApiError('id_conflict', `Another service request has the id ${id}`);
-  }
+  const request = { id, buildingId, serviceId, userId, text, createdAt: clock.now() };
+  const { row, isRetry } = await insertIdempotently(db, serviceRequests, request, [
+    'serviceId',
+    'userId',
+  ]);
+  if (isRetry) return getServiceRequest(db, id);
   if (!service.active || !service.acceptsRequests) {
     throw new ApiError('requests_not_accepted', `Service ${serviceId} does not accept requests`);
   }

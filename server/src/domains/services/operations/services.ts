@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@lintel/core/contract/api';
-import { ApiError } from '@lintel/core/contract/errors';
 import type { Service } from '@lintel/core/contract/services';
 import type { ServerContext } from '../../../context';
+import { insertIdempotently } from '../../../db/idempotent-insert';
 import { targetMembers } from '../../../socket/audience';
 import { getService, matchService } from '../queries/services';
 import { services } from '../tables';
@@ -13,14 +13,11 @@ export async function createService(
   { id = randomUUID(), ...fields }: ParsedInput<'createService'>,
 ): Promise<Service> {
   const { buildingId } = fields;
-  await db
-    .insert(services)
-    .values({ id, ...fields })
-    .onConflictDoNothing();
-  const [service] = await db.select().from(services).where(matchService(buildingId, id));
-  if (!service) throw new ApiError('id_conflict', `Another service has the id ${id}`);
-  publishEvent(targetMembers(buildingId), 'services:changed', { buildingId });
-  return service;
+  const { row, isRetry } = await insertIdempotently(db, services, { id, ...fields }, [
+    'buildingId',
+  ]);
+  if (!isRetry) publishEvent(targetMembers(buildingId), 'services:changed', { buildingId });
+  return row;
 }
 
 export async function updateService(
