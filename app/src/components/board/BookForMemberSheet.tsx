@@ -11,6 +11,7 @@ import { formatResourceDetails } from '../../utils/resource-text';
 import { UserAvatar } from '../accounts/UserAvatar';
 import { TargetFields, type BookingTarget } from '../bookings/TargetFields';
 import { TitleField } from '../bookings/TitleField';
+import { MemberPicker, type PickedMember } from '../members/MemberPicker';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -18,7 +19,6 @@ import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
-import { MemberPicker, type PickedMember } from './MemberPicker';
 
 export interface MemberBookingDraft {
   target: BookingTarget;
@@ -66,7 +66,11 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
   if (!member) {
     return (
       <Sheet {...sheetProps} title={t('board.book.title')}>
-        <MemberPicker onPick={setMember} />
+        <MemberPicker
+          buildingId={resource.buildingId}
+          searchLabel={t('board.book.search')}
+          onPick={setMember}
+        />
       </Sheet>
     );
   }

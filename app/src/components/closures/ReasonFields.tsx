@@ -2,7 +2,8 @@ import { CLOSURE_REASONS } from '@lintel/core/rules/closures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClosureForm } from '../../hooks/useClosureForm';
-import { MemberPicker } from '../board/MemberPicker';
+import { useBuilding } from '../../stores/building';
+import { MemberPicker } from '../members/MemberPicker';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FormChoiceField } from '../ui/FormChoiceField';
 import { SheetField } from '../ui/SheetField';
@@ -16,6 +17,7 @@ interface ReasonFieldsProps {
 
 export function ReasonFields({ form, allowsMember }: ReasonFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { id: buildingId } = useBuilding();
   const { scope, reason } = form.values;
   const reasonOptions = CLOSURE_REASONS.filter(
     (value) => value !== 'member' || (allowsMember && scope === 'resource'),
@@ -44,6 +46,8 @@ export function ReasonFields({ form, allowsMember }: ReasonFieldsProps): ReactNo
               <SheetField label={label} valueLabel={value?.displayName}>
                 {(closeSheet) => (
                   <MemberPicker
+                    buildingId={buildingId}
+                    searchLabel={t('board.book.search')}
                     onPick={({ userId, displayName }) => {
                       onChange({ id: userId, displayName });
                       closeSheet();

@@ -1,24 +1,14 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { useTheme } from '../../theme/ThemeProvider';
+import type { ReactNode } from 'react';
 import { formatDate } from '../../utils/format-time';
-import { Button } from './Button';
 import type { DateFieldProps } from './date-field-props';
-import { FieldTile } from './FieldTile';
-import { Sheet } from './Sheet';
-import { Column } from './Stack';
+import { SystemPickerField } from './SystemPickerField';
 
 export function DateField({ label, value, minDate, onChange }: DateFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { scheme } = useTheme();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
   // The system picker works in the device's time zone, as do both conversions.
-  const pickerProps = {
+  const picker = {
     mode: 'date',
     value: parseISO(value),
     minimumDate: minDate ? parseISO(minDate) : undefined,
@@ -26,27 +16,11 @@ export function DateField({ label, value, minDate, onChange }: DateFieldProps): 
       onChange(formatISO(picked, { representation: 'date' })),
   } as const;
 
-  function openPicker(): void {
-    if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps);
-    else setIsSheetOpen(true);
-  }
-
   return (
-    <>
-      <FieldTile label={label} value={formatDate(value, 'dateWithYear')} onPress={openPicker} />
-      {isSheetOpen && (
-        <Sheet title={label} onClose={() => setIsSheetOpen(false)}>
-          <Column align="center">
-            <DateTimePicker
-              {...pickerProps}
-              display="inline"
-              accessibilityLabel={label}
-              themeVariant={scheme}
-            />
-          </Column>
-          <Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
-        </Sheet>
-      )}
-    </>
+    <SystemPickerField
+      label={label}
+      valueLabel={formatDate(value, 'dateWithYear')}
+      picker={picker}
+    />
   );
 }

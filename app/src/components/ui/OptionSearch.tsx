@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from './choice';
 import { NoSearchResults } from './EmptyState';
-import { Icon } from './Icon';
-import { GroupRow, RowGroup } from './RowGroup';
+import { OptionRows } from './OptionRows';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
 
@@ -53,17 +52,11 @@ export function OptionSearch({ label, options, value, onChange }: OptionSearchPr
       {matches.length === 0 ? (
         <NoSearchResults />
       ) : (
-        <RowGroup>
-          {matches.slice(0, MAX_SHOWN_OPTIONS).map((option) => (
-            <GroupRow
-              key={option.value}
-              title={option.label}
-              detail={option.detail}
-              trailing={option.value === value && <Icon name="checkmark" color="accent" />}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </RowGroup>
+        <OptionRows
+          options={matches.slice(0, MAX_SHOWN_OPTIONS)}
+          value={value}
+          onChange={onChange}
+        />
       )}
       {hiddenCount > 0 && (
         <Text variant="detail" isCentered>

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { SelectFieldProps } from './choice';
 import { FieldTile } from './FieldTile';
-import { Icon } from './Icon';
-import { GroupRow, RowGroup } from './RowGroup';
+import { OptionRows } from './OptionRows';
 import { Sheet } from './Sheet';
 
 export function SelectField<Value extends string | number>({
@@ -25,20 +24,14 @@ export function SelectField<Value extends string | number>({
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <RowGroup>
-            {options.map((option) => (
-              <GroupRow
-                key={option.value}
-                title={option.label}
-                detail={option.detail}
-                trailing={option === selectedOption && <Icon name="checkmark" color="accent" />}
-                onPress={() => {
-                  setIsOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </RowGroup>
+          <OptionRows
+            options={options}
+            value={value}
+            onChange={(nextValue) => {
+              setIsOpen(false);
+              onChange(nextValue);
+            }}
+          />
         </Sheet>
       )}
     </>

@@ -1,12 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 
 export interface TextInputProps extends NativeProps {
   ref?: Ref<NativeTextInput>;
 }
-
-const MAX_FONT_SCALE = 2;
 
 /**
  * The base of the text fields. It shows typed text until `value` changes, because in a `Portal` that

@@ -34,7 +34,6 @@ export const board = {
     member: 'For {{name}}',
     search: 'Who is it for?',
     changeMember: 'Someone else',
-    noMembers: 'Nobody matches that name.',
     done: '{{resource}} is booked for {{name}}',
   },
   started: "It has started, so it can't be moved or cancelled.",

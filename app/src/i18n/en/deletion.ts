@@ -42,7 +42,6 @@ export const deletion = {
     choose: 'Choose the new manager',
     reason: "You're the only manager of {{name}}.",
     search: 'Search members',
-    searchForMore: 'Search to find other members.',
   },
   download: {
     label: 'Download my data',

@@ -9,6 +9,10 @@ export const members = {
   select: 'Select {{name}}',
   selectAll: 'Select all',
   selectedCount: '{{count}} selected',
+  picker: {
+    noMatches: 'Nobody matches that name.',
+    searchForMore: 'Search to find other members.',
+  },
   roles: { employee: 'Employee', manager: 'Manager' },
   statuses: { active: 'Members', pending: 'Waiting' },
   columns: {

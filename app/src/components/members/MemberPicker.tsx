@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembers } from '../../services/members';
-import { useBuilding } from '../../stores/building';
 import { UserAvatar } from '../accounts/UserAvatar';
 import { QueryContent } from '../layout/QueryContent';
+import { Icon } from '../ui/Icon';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { SearchField } from '../ui/SearchField';
 import { Column } from '../ui/Stack';
@@ -18,21 +18,35 @@ export interface PickedMember {
   photoUrl: string | null;
 }
 
-export function MemberPicker({ onPick }: { onPick(member: PickedMember): void }): ReactNode {
+interface MemberPickerProps {
+  buildingId: string;
+  searchLabel: string;
+  selectedUserId?: string;
+  excludedUserId?: string;
+  onPick(member: PickedMember): void;
+}
+
+export function MemberPicker({
+  buildingId,
+  searchLabel,
+  selectedUserId,
+  excludedUserId,
+  onPick,
+}: MemberPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { id: buildingId } = useBuilding();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useMembers({ buildingId, status: 'active', search, limit: MAX_SUGGESTION_COUNT });
+  const members = query.data?.filter(({ userId }) => userId !== excludedUserId) ?? [];
 
   return (
     <Column gap="sm">
-      <SearchField label={t('board.book.search')} value={searchText} onChange={setSearchText} />
+      <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
       <QueryContent query={query}>
-        {(members) =>
+        {() =>
           members.length === 0 ? (
             <Text color="secondary" isCentered>
-              {t('board.book.noMembers')}
+              {t('members.picker.noMatches')}
             </Text>
           ) : (
             <RowGroup>
@@ -40,8 +54,13 @@ export function MemberPicker({ onPick }: { onPick(member: PickedMember): void })
                 <GroupRow
                   key={member.userId}
                   leading={<UserAvatar user={member} />}
-                  title={member.displayName}
+                  title={member.displayName || t('members.unnamed')}
                   detail={member.email}
+                  trailing={
+                    member.userId === selectedUserId ? (
+                      <Icon name="checkmark" color="accent" />
+                    ) : undefined
+                  }
                   onPress={() => onPick(member)}
                 />
               ))}
@@ -49,6 +68,11 @@ export function MemberPicker({ onPick }: { onPick(member: PickedMember): void })
           )
         }
       </QueryContent>
+      {query.hasNextPage && (
+        <Text variant="detail" isCentered>
+          {t('members.picker.searchForMore')}
+        </Text>
+      )}
     </Column>
   );
 }
