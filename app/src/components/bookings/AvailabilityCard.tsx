@@ -7,7 +7,6 @@ import {
 import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useBuilding } from '../../stores/building';
 import { describeUnavailability } from '../../utils/closure-text';
 import type { DayScale } from '../../utils/day-scale';
@@ -50,7 +49,7 @@ export function AvailabilityCard({
   const details = formatResourceDetails(resource);
 
   return (
-    <Card disabled={isTaken} isHighlighted={isOwn} style={styles.card}>
+    <Card disabled={isTaken} isHighlighted={isOwn} fills>
       <CardHeaderButton
         onPress={onPress}
         disabled={isTaken}
@@ -71,5 +70,3 @@ export function AvailabilityCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

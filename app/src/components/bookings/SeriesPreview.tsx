@@ -4,9 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSeriesPreview } from '../../services/booking-series';
 import type { Tone } from '../../theme/colors';
-import { describeError } from '../../utils/errors';
 import { formatDate } from '../../utils/format-time';
-import { Banner } from '../ui/Banner';
+import { InlineQueryStatus } from '../layout/InlineQueryStatus';
 import { Pill } from '../ui/Pill';
 import { SpokenDetail } from '../ui/SpokenDetail';
 import { Column, Row } from '../ui/Stack';
@@ -39,17 +38,20 @@ interface SeriesPreviewProps {
 
 export function SeriesPreview({ request, resourceName }: SeriesPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { data: occurrences, error, isPaused, refetch } = useSeriesPreview(request);
+  const query = useSeriesPreview(request);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (isPaused) return <Banner icon="cloud-offline-outline" text={t('series.offline')} />;
-  if (error) {
+  if (query.isPaused || !query.isSuccess) {
     return (
-      <Banner text={describeError(error)} action={{ label: t('common.retry'), onPress: refetch }} />
+      <InlineQueryStatus
+        query={query}
+        loadingText={t('series.checking')}
+        offlineText={t('series.offline')}
+      />
     );
   }
-  if (!occurrences) return <Text variant="detail">{t('series.checking')}</Text>;
 
+  const occurrences = query.data;
   const shownOccurrences = isExpanded ? occurrences : occurrences.slice(0, COLLAPSED_DATE_COUNT);
   const hiddenCount = occurrences.length - shownOccurrences.length;
   const firstScheduled = occurrences.find(({ status }) => status === 'scheduled');

@@ -6,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useBuilding } from '../../stores/building';
-import { describeError } from '../../utils/errors';
 import { formatDateAndTimeRange } from '../../utils/format-time';
 import { joinDetails } from '../../utils/text';
+import { InlineQueryStatus } from '../layout/InlineQueryStatus';
 import { Banner } from '../ui/Banner';
 import { Pill } from '../ui/Pill';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
@@ -23,17 +23,18 @@ export function AffectedBookings({ query }: { query: UseQueryResult<ClosureImpac
   const { timezone } = useBuilding();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data, error, isPaused, refetch } = query;
 
-  if (isPaused) return <Banner icon="cloud-offline-outline" text={t('closures.impact.offline')} />;
-  if (error) {
+  if (query.isPaused || !query.isSuccess) {
     return (
-      <Banner text={describeError(error)} action={{ label: t('common.retry'), onPress: refetch }} />
+      <InlineQueryStatus
+        query={query}
+        loadingText={t('closures.impact.checking')}
+        offlineText={t('closures.impact.offline')}
+      />
     );
   }
-  if (!data) return <Text variant="detail">{t('closures.impact.checking')}</Text>;
 
-  const { bookings, upcomingCount, startedCount } = data;
+  const { bookings, upcomingCount, startedCount } = query.data;
   const totalCount = upcomingCount + startedCount;
   if (totalCount === 0) {
     return (

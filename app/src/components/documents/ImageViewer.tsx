@@ -4,8 +4,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { MediaImage } from '../media/MediaImage';
 import { PhotoGallery } from '../media/PhotoGallery';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import type { ViewerProps } from './SystemViewerCard';
 import { ViewerFrame } from './ViewerFrame';
@@ -19,7 +17,7 @@ export function ImageViewer({ title, file }: ViewerProps): ReactNode {
 
   return (
     <>
-      <ViewerFrame aspectRatio={aspectRatio}>
+      <ViewerFrame aspectRatio={aspectRatio} onOpenFullScreen={() => setIsGalleryOpen(true)}>
         <Touchable
           aria-label={t('documents.viewer.zoom', { title })}
           onPress={() => setIsGalleryOpen(true)}
@@ -34,15 +32,6 @@ export function ImageViewer({ title, file }: ViewerProps): ReactNode {
           />
         </Touchable>
       </ViewerFrame>
-      <Row justify="center">
-        <Button
-          variant="outline"
-          isSmall
-          icon="expand-outline"
-          label={t('documents.viewer.fullScreen')}
-          onPress={() => setIsGalleryOpen(true)}
-        />
-      </Row>
       {isGalleryOpen && (
         <PhotoGallery sources={[file]} label={title} onClose={() => setIsGalleryOpen(false)} />
       )}

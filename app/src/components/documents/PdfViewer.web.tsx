@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { openInSystemViewer } from '../../services/documents/viewing';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Stack';
 import { SystemViewerCard, type ViewerProps } from './SystemViewerCard';
 import { ViewerFrame } from './ViewerFrame';
 
@@ -17,25 +15,9 @@ export function PdfViewer(props: ViewerProps): ReactNode {
   // Some mobile browsers cannot embed a PDF.
   if (!navigator.pdfViewerEnabled) return <SystemViewerCard {...props} />;
   return (
-    <>
-      <ViewerFrame>
-        {/* A changed `src` would add an entry to the browser's history; a new frame does not. */}
-        <iframe
-          key={uri}
-          title={title}
-          src={uri + OPEN_PARAMETERS}
-          style={{ flex: 1, border: 0 }}
-        />
-      </ViewerFrame>
-      <Row justify="center">
-        <Button
-          variant="outline"
-          isSmall
-          icon="expand-outline"
-          label={t('documents.viewer.fullScreen')}
-          onPress={openInNewTab.run}
-        />
-      </Row>
-    </>
+    <ViewerFrame onOpenFullScreen={openInNewTab.run}>
+      {/* A changed `src` would add an entry to the browser's history; a new frame does not. */}
+      <iframe key={uri} title={title} src={uri + OPEN_PARAMETERS} style={{ flex: 1, border: 0 }} />
+    </ViewerFrame>
   );
 }

@@ -8,6 +8,7 @@ import { useZones } from '../../services/zones';
 import { useBuilding } from '../../stores/building';
 import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { rankZones, type ZoneResult } from '../../utils/zone-results';
+import { combineQueries } from '../layout/combine-queries';
 import { ListScreen } from '../layout/ListScreen';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { Banner } from '../ui/Banner';
@@ -56,7 +57,8 @@ export function FeedbackResults({
   const columnCount = useCardColumnCount();
   const zonesQuery = useZones(building.id);
   const summaryQuery = useFeedbackSummary(building.id);
-  const results = rankZones(zonesQuery.data ?? [], summaryQuery.data ?? []);
+  const results =
+    zonesQuery.data && summaryQuery.data && rankZones(zonesQuery.data, summaryQuery.data);
 
   return (
     <ListScreen
@@ -65,11 +67,11 @@ export function FeedbackResults({
       controls={
         <>
           {controls}
-          {results[0] && <LowestAverageBanner {...results[0]} />}
+          {results?.[0] && <LowestAverageBanner {...results[0]} />}
         </>
       }
-      query={zonesQuery.data ? summaryQuery : zonesQuery}
-      items={summaryQuery.data && results}
+      query={combineQueries([zonesQuery, summaryQuery], results)}
+      items={results}
       getKey={({ zone }) => zone.id}
       cardColumnCount={columnCount}
       renderCard={(result) => <ZoneResultCard {...result} />}

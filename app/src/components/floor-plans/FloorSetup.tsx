@@ -1,18 +1,17 @@
 import type { FloorPlan } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { usePlanUpload } from '../../hooks/usePlanUpload';
 import { deleteFloorPlan } from '../../services/floor-plans';
 import { showToast } from '../../stores/toast';
 import { formatPlanFloor } from '../../utils/floor-plans';
 import { MAX_PLAN_MEGABYTES } from '../../utils/plan-text';
+import { ConfirmButton } from '../layout/ConfirmButton';
 import { UploadStatus } from '../outbox/UploadStatus';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Stack';
 import { subjectIcons } from '../ui/subject-icons';
@@ -33,31 +32,25 @@ function DeletePlanButton({
   floorLabel: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAction(async () => {
+
+  async function confirmDeletion(): Promise<void> {
     await deleteFloorPlan(plan);
     showToast(t('floorPlans.deletion.done'));
-  });
+  }
+
   return (
-    <>
-      <Button
-        isSmall
-        variant="dangerOutline"
-        icon="trash-outline"
-        label={t('floorPlans.deletion.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('floorPlans.deletion.title', { floor: floorLabel })}
-          message={t('floorPlans.deletion.message')}
-          confirmLabel={t('floorPlans.deletion.label')}
-          isBusy={deletion.isPending}
-          onConfirm={deletion.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      isSmall
+      variant="dangerOutline"
+      icon="trash-outline"
+      label={t('floorPlans.deletion.label')}
+      confirmation={{
+        title: t('floorPlans.deletion.title', { floor: floorLabel }),
+        message: t('floorPlans.deletion.message'),
+        confirmLabel: t('floorPlans.deletion.label'),
+      }}
+      onConfirm={confirmDeletion}
+    />
   );
 }
 

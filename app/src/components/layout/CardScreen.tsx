@@ -2,18 +2,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
-import { Banner } from '../ui/Banner';
 import { IconTile, type IconTileProps } from '../ui/IconTile';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Logo } from '../ui/Logo';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { OfflineBanner } from './OfflineBanner';
 
 interface CardScreenProps extends PropsWithChildren, Partial<Pick<IconTileProps, 'icon' | 'tone'>> {
   title: string;
@@ -36,7 +35,6 @@ export function CardScreen({
   const { isCompact } = useLayout();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   usePageTitle(pageTitle ?? title);
 
   return (
@@ -64,7 +62,7 @@ export function CardScreen({
               </Text>
             )}
           </Column>
-          {!isOnline && <Banner icon="cloud-offline-outline" text={t('common.offline')} />}
+          <OfflineBanner text={t('common.offline')} />
           {children}
         </Column>
       </KeyboardAwareScrollView>

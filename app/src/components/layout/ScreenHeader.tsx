@@ -2,17 +2,16 @@ import { useRoute } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { goBack, type StaticScreenName } from '../../services/navigation';
 import { sizes, spacing } from '../../theme/metrics';
 import { useFontScale } from '../../theme/useFontScale';
 import { useLayout } from '../../theme/useLayout';
-import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { MainActionButton, type HeaderAction } from './HeaderActions';
+import { OfflineBanner } from './OfflineBanner';
 
 /** At the default text size. Actions that would leave the title less move below it. */
 const MIN_TITLE_WIDTH = 100;
@@ -49,7 +48,6 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const isOnline = useIsOnline();
   const fontScale = useFontScale();
   const isInSidebar = use(SidebarScreensContext).includes(useRoute().name);
   const hasSmallTitle =
@@ -80,9 +78,7 @@ export function ScreenHeader({
           </Row>
         )}
       </Row>
-      {!isOnline && (
-        <Banner icon="cloud-offline-outline" text={offlineMessage ?? t('common.offlineBanner')} />
-      )}
+      <OfflineBanner text={offlineMessage ?? t('common.offlineBanner')} />
     </Column>
   );
 }

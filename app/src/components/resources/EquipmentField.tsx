@@ -6,6 +6,7 @@ import {
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleItem } from '../../utils/toggle-item';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';
@@ -51,13 +52,6 @@ export function EquipmentField({
     ...items,
   ]);
 
-  function toggleItem(item: string): void {
-    onChange({
-      draft,
-      items: items.includes(item) ? items.filter((other) => other !== item) : [...items, item],
-    });
-  }
-
   function addDraft(): void {
     onChange({ items: listEquipment(value), draft: '' });
   }
@@ -73,7 +67,7 @@ export function EquipmentField({
             key={item}
             label={item}
             isSelected={items.includes(item)}
-            onPress={() => toggleItem(item)}
+            onPress={() => onChange({ draft, items: toggleItem(items, item) })}
           />
         ))}
       </ChipRow>

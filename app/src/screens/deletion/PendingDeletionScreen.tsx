@@ -5,12 +5,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DeletionTimeline } from '../../components/deletion/DeletionTimeline';
 import { PendingDeletionActions } from '../../components/deletion/PendingDeletionActions';
+import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { StandaloneScreen } from '../../components/layout/StandaloneScreen';
-import { Banner } from '../../components/ui/Banner';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { useUser } from '../../stores/session';
@@ -27,7 +26,6 @@ function formatCountdown(remainingMs: number): string {
 export function PendingDeletionScreen(): ReactNode {
   const { deletionRequestedAt } = useUser();
   const now = useNow();
-  const isOnline = useIsOnline();
   usePageTitle(t('deletion.requested.title'));
   if (!deletionRequestedAt) return null;
 
@@ -47,7 +45,7 @@ export function PendingDeletionScreen(): ReactNode {
           </Text>
         </Column>
       </Column>
-      {!isOnline && <Banner icon="cloud-offline-outline" text={t('common.offline')} />}
+      <OfflineBanner text={t('common.offline')} />
       <DeletionTimeline requestedAt={requestedAt} eraseAt={eraseAt} isErasing={remainingMs <= 0} />
       <PendingDeletionActions />
     </StandaloneScreen>

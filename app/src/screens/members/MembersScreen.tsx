@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { radii } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
+import { toggleItem } from '../../utils/toggle-item';
 
 const STATUSES = ['active', 'pending'] as const;
 
@@ -67,11 +68,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
         hidesLabel
         label={t('members.select', { name: displayName })}
         isChecked={selectedIds.includes(userId)}
-        onChange={(isChecked) =>
-          review.setSelectedIds(
-            isChecked ? [...selectedIds, userId] : selectedIds.filter((id) => id !== userId),
-          )
-        }
+        onChange={() => review.setSelectedIds(toggleItem(selectedIds, userId))}
       />
     );
   }
