@@ -1,8 +1,9 @@
 import { boardDateSchema } from '@lintel/core/contract/board';
-import { resourceTypeSchema, type ResourceType } from '@lintel/core/contract/resources';
+import type { ResourceType } from '@lintel/core/contract/resources';
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { useBuilding } from '../stores/building';
+import { parseTypeParameter } from '../utils/resource-filters';
 import { useNow } from './useNow';
 
 export interface BoardParams {
@@ -39,6 +40,6 @@ export function useBoardView({ params, onChange, showsPastDays }: BoardViewOptio
   let date = boardDateSchema.safeParse(params?.date).data ?? today;
   if (firstDate && date < firstDate) date = firstDate;
   if (date > lastDate) date = lastDate;
-  const type = resourceTypeSchema.safeParse(params?.type).data ?? 'room';
+  const type = parseTypeParameter(params?.type);
   return { date, today, type, floor: params?.floor, firstDate, lastDate, update: onChange };
 }

@@ -3,7 +3,7 @@ import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { savePinChange } from '../services/floor-plans';
 import { showErrorToast } from '../stores/toast';
-import { applyPinChange, indexPins } from '../utils/floor-plans';
+import { applyPinChange, indexPins } from '../utils/plan-pins';
 
 interface PinEditing {
   /** Includes the changes that are still being saved. */

@@ -108,7 +108,7 @@ export function observeBuildingList(listener: (buildings: Building[]) => void): 
 }
 
 /** Applies approvals, role changes and removals whenever the server sends the building list. */
-export function watchBuildingList(): Unsubscribe {
+export function startBuildingListService(): Unsubscribe {
   return observeBuildingList((buildings) => {
     updateSelectedBuilding(buildings);
     removeInaccessibleData(buildings);

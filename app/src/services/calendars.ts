@@ -13,7 +13,7 @@ import { getBuildingKey } from './client/query-keys';
 import { exportFile } from './files';
 
 function getFeedKey(buildingId: string): QueryKey {
-  return getBuildingKey(buildingId, 'calendarFeed');
+  return getBuildingKey(buildingId, 'calendar-feed');
 }
 
 function exportBookingCalendar({ id, buildingId }: Booking): Promise<void> {

@@ -2,6 +2,7 @@ import type { FloorPlan, PinChange } from '@lintel/core/contract/floor-plans';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { showToast } from '../stores/toast';
+import { applyPinChange } from '../utils/plan-pins';
 import { describePlanError } from '../utils/plan-text';
 import { compareFloors } from '../utils/text';
 import { callApi } from './client/api';
@@ -9,7 +10,6 @@ import { loadWithUpdates, updateLiveQuery } from './client/live-query';
 import { invalidateQueries } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
 import type { EventHandlers } from './client/socket';
-import { applyPinChange } from '../utils/floor-plans';
 import { saveFileForUpload, type LocalFile } from './files';
 import { defineOutboxKind, useOutboxItems, type OutboxItem } from './outbox/queue';
 

@@ -6,7 +6,7 @@ import { activityEventHandlers } from './activity';
 import { availabilityEventHandlers } from './availability';
 import { boardEventHandlers, startBoardService } from './board';
 import { bookingEventHandlers } from './bookings';
-import { buildingEventHandlers, watchBuildingList } from './buildings';
+import { buildingEventHandlers, startBuildingListService } from './buildings';
 import { startChatDraftService } from './chat/drafts';
 import { chatEventHandlers } from './chat/messages';
 import { moderationEventHandlers } from './chat/moderation';
@@ -65,7 +65,7 @@ const EVENT_HANDLERS: EventHandlers[] = [
 
 /** Background work for an account that has no pending deletion. */
 const ACTIVE_ACCOUNT_SERVICES: (() => Unsubscribe)[] = [
-  watchBuildingList,
+  startBuildingListService,
   startPushService,
   startFileCleanupService,
   startDeviceDescriptionService,

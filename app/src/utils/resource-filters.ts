@@ -1,8 +1,12 @@
-import type { Resource } from '@lintel/core/contract/resources';
+import {
+  resourceTypeSchema,
+  type Resource,
+  type ResourceType,
+} from '@lintel/core/contract/resources';
 import { isSameFloor } from '@lintel/core/rules/floors';
 import { isAssignable, PARKING_FEATURES, type ParkingFeature } from '@lintel/core/rules/parking';
 import { normalizeSearchText } from '@lintel/core/rules/search-text';
-import { listFloors } from './floor-plans';
+import { listFloors } from './floors';
 import { compareNames } from './text';
 
 export interface ResourceFilters {
@@ -70,4 +74,9 @@ export function matchesFilters(resource: Resource, filters: ResourceFilters): bo
     (filters.floor === null || isSameFloor(resource.floor, filters.floor)) &&
     filters.equipment.every((item) => includesLabel(resource.equipment, item))
   );
+}
+
+/** A route parameter comes from the URL, so it can be any text. */
+export function parseTypeParameter(parameter: string | undefined): ResourceType {
+  return resourceTypeSchema.safeParse(parameter).data ?? 'room';
 }

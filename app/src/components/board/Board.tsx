@@ -10,7 +10,7 @@ import { navigateTo } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import type { BoardBlock, BoardRow, MemberBooking } from '../../utils/board-rows';
-import { listFloors } from '../../utils/floor-plans';
+import { listFloors } from '../../utils/floors';
 import { formatDate, pickDateFormat } from '../../utils/format-time';
 import { NoResources } from '../bookings/NoResources';
 import type { BookingTarget } from '../bookings/TargetFields';

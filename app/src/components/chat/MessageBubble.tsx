@@ -9,11 +9,11 @@ import { useLayout } from '../../theme/useLayout';
 import { describeContent } from '../../utils/chat-text';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
+import { getLinkActions, LinkedText } from '../ui/LinkedText';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MessagePhoto } from './MessagePhoto';
-import { getLinkActions, MessageText } from './MessageText';
 
 /** Enough of a message for a screen reader to tell its options button from the others. */
 const LABEL_EXCERPT_LENGTH = 60;
@@ -75,7 +75,7 @@ export function MessageBubble({
             onLongPress={Platform.OS === 'web' ? undefined : onOpenOptions}
             style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}
           >
-            <MessageText text={entry.text} color={isOwn ? 'onAccent' : undefined} />
+            <LinkedText text={entry.text} color={isOwn ? 'onAccent' : undefined} />
           </Pressable>
         )}
       </Column>

@@ -9,7 +9,7 @@ import { useSchedules } from '../../services/availability';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
 import { isHoldReason } from '../../utils/closure-text';
-import { listFloors } from '../../utils/floor-plans';
+import { listFloors } from '../../utils/floors';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 import { joinDetails } from '../../utils/text';
 import { QueryContent } from '../layout/QueryContent';

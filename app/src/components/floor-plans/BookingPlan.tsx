@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlanAvailability, type PinnedResource } from '../../hooks/usePlanAvailability';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
-import { formatPinLabel } from '../../utils/floor-plans';
+import { formatPinLabel } from '../../utils/plan-text';
 import { ScrollIntoView } from '../layout/ScrollIntoView';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';

@@ -2,7 +2,7 @@ import type { PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { movePoint, type Direction } from '../../utils/floor-plans';
+import { movePoint, type Direction } from '../../utils/plan-pins';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -3,7 +3,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePinEditing } from '../../hooks/usePinEditing';
-import { formatPinLabel, formatPlanFloor } from '../../utils/floor-plans';
+import { formatPinLabel, formatPlanFloor } from '../../utils/plan-text';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';

@@ -9,8 +9,8 @@ import {
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { movePoint, type Direction } from '../../utils/floor-plans';
 import type { Offset } from '../../utils/plan-geometry';
+import { movePoint, type Direction } from '../../utils/plan-pins';
 import { Touchable } from '../ui/Touchable';
 import { PinMarker, type PinMarkerProps } from './PinMarker';
 

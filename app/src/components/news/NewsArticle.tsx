@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImageSource } from '../../services/media';
 import { radii, spacing } from '../../theme/metrics';
-import { MessageText } from '../chat/MessageText';
 import { MediaImage } from '../media/MediaImage';
 import { PhotoGallery } from '../media/PhotoGallery';
 import { Card } from '../ui/Card';
+import { LinkedText } from '../ui/LinkedText';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -40,7 +40,7 @@ export function NewsArticle({ title, byline, body, image }: NewsArticleProps): R
           </Text>
           <Text variant="detail">{byline}</Text>
         </Column>
-        <MessageText text={body} />
+        <LinkedText text={body} />
       </Column>
       {isGalleryOpen && image !== null && (
         <PhotoGallery sources={[image]} onClose={() => setIsGalleryOpen(false)} />

@@ -1,16 +1,7 @@
-import {
-  RESOURCE_TYPES,
-  resourceTypeSchema,
-  type ResourceType,
-} from '@lintel/core/contract/resources';
+import { RESOURCE_TYPES, type ResourceType } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../ui/SegmentedControl';
-
-/** A route parameter comes from the URL, so it can be any text. */
-export function parseTypeParameter(parameter: string | undefined): ResourceType {
-  return resourceTypeSchema.safeParse(parameter).data ?? 'room';
-}
 
 export function ResourceTypeSwitch(props: {
   value: ResourceType;

@@ -2,7 +2,7 @@ import type { Service, ServiceKind } from '@lintel/core/contract/services';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageText } from '../chat/MessageText';
+import { LinkedText } from '../ui/LinkedText';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
@@ -33,7 +33,7 @@ export function ServiceInfo({ service, onShowAll }: ServiceInfoProps): ReactNode
     return (
       <InsetPanel title={title}>
         {lines.map((line, index) => (
-          <MessageText key={index} text={line} />
+          <LinkedText key={index} text={line} />
         ))}
       </InsetPanel>
     );

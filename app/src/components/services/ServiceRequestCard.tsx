@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTimestamp } from '../../hooks/useTimestamp';
 import { joinDetails } from '../../utils/text';
-import { MessageText } from '../chat/MessageText';
 import { Card } from '../ui/Card';
 import { ItemSummary, type ItemSummaryProps } from '../ui/ItemSummary';
+import { LinkedText } from '../ui/LinkedText';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 import { InsetPanel } from './InsetPanel';
@@ -43,10 +43,10 @@ export function ServiceRequestCard({
           <Pill tone={TONE_BY_STATUS[status]} label={t(`serviceRequests.statuses.${status}`)} />
         }
       />
-      <MessageText text={request.text} />
+      <LinkedText text={request.text} />
       {request.reply !== null && (
         <InsetPanel title={t('serviceRequests.reply')}>
-          <MessageText text={request.reply} />
+          <LinkedText text={request.reply} />
         </InsetPanel>
       )}
       {status === 'open' && (

@@ -1,8 +1,8 @@
 import type { Service } from '@lintel/core/contract/services';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageText } from '../chat/MessageText';
 import { Button } from '../ui/Button';
+import { LinkedText } from '../ui/LinkedText';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { InsetPanel } from './InsetPanel';
@@ -22,7 +22,7 @@ export function ServiceSheet({
   const [isRequesting, setIsRequesting] = useState(false);
   return (
     <Sheet leading={<ServiceIcon kind={service.kind} />} title={service.name} onClose={onClose}>
-      {service.description !== '' && <MessageText text={service.description} />}
+      {service.description !== '' && <LinkedText text={service.description} />}
       {service.hours !== '' && (
         <InsetPanel title={t('services.hours')}>
           <Text variant="prose">{service.hours}</Text>

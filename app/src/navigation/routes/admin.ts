@@ -1,4 +1,3 @@
-import type { BoardParams } from '../../hooks/useBoardView';
 import { usePendingMemberCount } from '../../services/members';
 import { deferScreen } from '../defer-screen';
 import type { RouteTable } from '../route';
@@ -6,7 +5,6 @@ import type { RouteTable } from '../route';
 declare global {
   interface ScreenParams {
     Admin: undefined;
-    ManagerBoard: BoardParams | undefined;
     Members: { status?: string; sheet?: string } | undefined;
     Resources: { type?: string } | undefined;
   }
@@ -22,17 +20,6 @@ export const adminRoutes = {
       labelKey: 'admin.overview',
       icon: 'speedometer-outline',
       activeIcon: 'speedometer',
-    },
-  },
-  ManagerBoard: {
-    path: 'admin/bookings',
-    component: deferScreen('ManagerBoardScreen'),
-    access: 'manager',
-    parent: 'Admin',
-    menuItem: {
-      labelKey: 'board.managerTitle',
-      icon: 'calendar-number-outline',
-      activeIcon: 'calendar-number',
     },
   },
   Members: {

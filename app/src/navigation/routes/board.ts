@@ -5,6 +5,7 @@ import type { RouteTable } from '../route';
 declare global {
   interface ScreenParams {
     DayBoard: BoardParams | undefined;
+    ManagerBoard: BoardParams | undefined;
     ParkingList: undefined;
   }
 }
@@ -16,6 +17,17 @@ export const boardRoutes = {
     access: 'member',
     parent: 'Book',
     paletteItem: { labelKey: 'board.title', icon: 'calendar-number-outline' },
+  },
+  ManagerBoard: {
+    path: 'admin/bookings',
+    component: deferScreen('ManagerBoardScreen'),
+    access: 'manager',
+    parent: 'Admin',
+    menuItem: {
+      labelKey: 'board.managerTitle',
+      icon: 'calendar-number-outline',
+      activeIcon: 'calendar-number',
+    },
   },
   ParkingList: {
     path: 'admin/parking',

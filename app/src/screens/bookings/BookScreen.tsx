@@ -13,7 +13,6 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { SpaceTile } from '../../components/parking/SpaceTile';
 import { LinkedResourceBanner } from '../../components/resources/LinkedResourceBanner';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
-import { parseTypeParameter } from '../../components/resources/ResourceTypeSwitch';
 import { Button } from '../../components/ui/Button';
 import { useOwnBookingIds } from '../../hooks/useOwnBookingIds';
 import { usePlacedResourceIds } from '../../hooks/usePlanAvailability';
@@ -23,7 +22,7 @@ import { useBuilding } from '../../stores/building';
 import { useLayout } from '../../theme/useLayout';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { createDayScale } from '../../utils/day-scale';
-import { matchesFilters } from '../../utils/resource-filters';
+import { matchesFilters, parseTypeParameter } from '../../utils/resource-filters';
 
 const MIN_CARD_WIDTH = 350;
 const MIN_TILE_WIDTH = { compact: 84, wide: 120 };

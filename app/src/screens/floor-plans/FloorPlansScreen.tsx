@@ -13,7 +13,8 @@ import { useFloorPlans } from '../../services/floor-plans';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
-import { formatPlanFloor, listFloors } from '../../utils/floor-plans';
+import { listFloors } from '../../utils/floors';
+import { formatPlanFloor } from '../../utils/plan-text';
 
 export function FloorPlansScreen({ route, navigation }: ScreenProps<'FloorPlans'>): ReactNode {
   const { t } = useTranslation();

@@ -11,10 +11,7 @@ import type { ListColumn } from '../../components/layout/ListScreen';
 import { NumberedRunSheet } from '../../components/resources/NumberedRunSheet';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { ResourceIcon } from '../../components/resources/ResourceIcon';
-import {
-  parseTypeParameter,
-  ResourceTypeSwitch,
-} from '../../components/resources/ResourceTypeSwitch';
+import { ResourceTypeSwitch } from '../../components/resources/ResourceTypeSwitch';
 import { NoSearchResults } from '../../components/ui/EmptyState';
 import { ItemSummary } from '../../components/ui/ItemSummary';
 import { SearchField } from '../../components/ui/SearchField';
@@ -23,6 +20,7 @@ import { Toolbar } from '../../components/ui/Toolbar';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useResources } from '../../services/resources';
 import { useBuilding } from '../../stores/building';
+import { parseTypeParameter } from '../../utils/resource-filters';
 import { formatFloor, formatResourceDetails } from '../../utils/resource-text';
 
 function matchesSearch(resource: Resource, search: string): boolean {

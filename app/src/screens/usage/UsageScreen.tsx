@@ -5,10 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NoResources } from '../../components/bookings/NoResources';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import {
-  parseTypeParameter,
-  ResourceTypeSwitch,
-} from '../../components/resources/ResourceTypeSwitch';
+import { ResourceTypeSwitch } from '../../components/resources/ResourceTypeSwitch';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Section } from '../../components/ui/Section';
 import { SplitColumns } from '../../components/ui/SplitColumns';
@@ -23,6 +20,7 @@ import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useUsage } from '../../services/usage';
 import { useBuilding } from '../../stores/building';
 import { formatDate, pickDateFormat } from '../../utils/format-time';
+import { parseTypeParameter } from '../../utils/resource-filters';
 
 const DAY_COUNTS = [7, 30, 90];
 const DEFAULT_DAY_COUNT = 30;

@@ -4,13 +4,13 @@ import { Platform, StyleSheet, type TextProps, type ViewProps } from 'react-nati
 import { showErrorToast } from '../../stores/toast';
 import type { ColorName } from '../../theme/colors';
 import { splitLinks } from '../../utils/links';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 function openLink(url: string): void {
   openURL(url).catch(showErrorToast);
 }
 
-/** For a control around a `MessageText`, whose links a phone's screen reader cannot reach. */
+/** For a control around a `LinkedText`, whose links a phone's screen reader cannot reach. */
 export function getLinkActions(
   text: string,
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -29,7 +29,7 @@ function getLinkProps(url: string): TextProps {
   return { ...anchorProps, onPress: (event) => event.stopPropagation() };
 }
 
-export function MessageText({ text, color }: { text: string; color?: ColorName }): ReactNode {
+export function LinkedText({ text, color }: { text: string; color?: ColorName }): ReactNode {
   return (
     <Text variant="prose" color={color}>
       {splitLinks(text).map((segment, index) =>

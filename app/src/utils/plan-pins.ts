@@ -1,10 +1,5 @@
 import type { FloorPlan, PinChange, PlanPoint } from '@lintel/core/contract/floor-plans';
-import type { Resource } from '@lintel/core/contract/resources';
-import { isSameFloor } from '@lintel/core/rules/floors';
-import { t } from 'i18next';
 import { clampPoint } from './plan-geometry';
-import { formatFloor } from './resource-text';
-import { compareFloors } from './text';
 
 /** A fraction of the plan's width or height. */
 const MOVE_STEP = 0.01;
@@ -35,22 +30,4 @@ export function applyPinChange(
 /** Maps each resource id to its point. */
 export function indexPins(plan: FloorPlan): Map<string, PlanPoint> {
   return new Map(plan.pins.map(({ resourceId, x, y }) => [resourceId, { x, y }]));
-}
-
-export function listFloors(items: { floor: string }[]): string[] {
-  const floorByKey = new Map(items.map(({ floor }) => [floor.toLowerCase(), floor]));
-  return [...floorByKey.values()].sort(compareFloors);
-}
-
-/** A floor is a "Level" if all of its `resources` are parking spaces. */
-export function formatPlanFloor(floor: string, resources: Resource[]): string {
-  if (floor === '') return t('floorPlans.noFloor');
-  const types = resources.filter((item) => isSameFloor(item.floor, floor)).map(({ type }) => type);
-  return formatFloor({ floor, type: types.find((type) => type !== 'parking') ?? types[0] });
-}
-
-/** "Desk 22" becomes "22". A room keeps its name. */
-export function formatPinLabel({ type, name }: Resource): string {
-  const lastWord = name.split(/\s+/).at(-1) ?? name;
-  return type !== 'room' && /\d/.test(lastWord) ? lastWord : name;
 }
