@@ -73,7 +73,10 @@ export function listBoardClosures(
           record,
         })),
       ]
-    : [...heldRanges.map((range) => ({ ...range, label: t('board.held') })), ...labelledRanges];
+    : [
+        ...heldRanges.map((range) => ({ ...range, label: t('closures.hold.status') })),
+        ...labelledRanges,
+      ];
   // A block's text is at its start, so a later block is drawn above an earlier one.
   return boardClosures
     .filter((closure) => hasOverlap(closure, scale))

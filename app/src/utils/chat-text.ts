@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@lintel/core/contract/chat';
+import { DELETED_USER_NAME } from '@lintel/core/contract/deletion';
 import { getLocalDate } from '@lintel/core/rules/building-time';
 import { t } from 'i18next';
 import { formatDate, formatRelativeDate, formatTime } from './format-time';
@@ -7,7 +8,7 @@ import { getSentDate } from './messages';
 import { getFirstName } from './text';
 
 export function getConversationTitle({ type, peer }: Conversation, buildingName: string): string {
-  return type === 'building' ? buildingName : (peer?.displayName ?? t('chat.deletedUser'));
+  return type === 'building' ? buildingName : (peer?.displayName ?? DELETED_USER_NAME);
 }
 
 export function getConversationSubtitle({ type, memberCount }: Conversation): string {
@@ -15,7 +16,7 @@ export function getConversationSubtitle({ type, memberCount }: Conversation): st
 }
 
 export function getSenderName({ senderId, senderName }: Message): string {
-  return senderId ? senderName : t('chat.deletedUser');
+  return senderId ? senderName : DELETED_USER_NAME;
 }
 
 /** A message's text, or what it holds instead. */
@@ -29,7 +30,7 @@ export function formatPreview({ type, lastMessage }: Conversation, userId: strin
   const content = describeContent(lastMessage).replace(/\s+/g, ' ');
   if (lastMessage.senderId === userId) return t('chat.ownPreview', { content });
   if (type === 'direct') return content;
-  const name = lastMessage.senderId ? getFirstName(lastMessage.senderName) : t('chat.deletedUser');
+  const name = lastMessage.senderId ? getFirstName(lastMessage.senderName) : DELETED_USER_NAME;
   return t('chat.preview', { name, content });
 }
 

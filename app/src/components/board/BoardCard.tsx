@@ -41,7 +41,11 @@ export function BoardCard({
         detail={formatRowDetails(row)}
         trailing={
           onBook && (
-            <IconButton icon="add" label={t('board.bookResource', { name })} onPress={onBook} />
+            <IconButton
+              icon="add"
+              label={t('bookings.book.namedAction', { name })}
+              onPress={onBook}
+            />
           )
         }
       />

@@ -24,7 +24,7 @@ export function BoardControls({ view, floors }: { view: BoardView; floors: strin
   );
   const floorChips = floors.length > 1 && (
     <ChipGroup
-      label={t('board.floor')}
+      label={t('resources.floor')}
       options={[
         { value: null, label: t('board.allFloors') },
         ...floors.map((floor) => ({ value: floor, label: formatFloor({ type, floor }) })),

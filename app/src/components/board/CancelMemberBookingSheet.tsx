@@ -26,7 +26,7 @@ export function CancelMemberBookingSheet({
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
       await cancelMemberBooking(buildingId, { bookingId: booking.id, reason });
-      showToast(t('board.cancel.done'));
+      showToast(t('bookings.cancel.single.done'));
       onClose();
     },
   });
@@ -36,7 +36,7 @@ export function CancelMemberBookingSheet({
       title={t('bookings.cancel.title')}
       subtitle={joinDetails(booking.resource.name, formatDateAndTimeRange(booking, timezone))}
       form={form}
-      submitLabel={t('board.cancel.label')}
+      submitLabel={t('bookings.cancel.single.confirm')}
       isDestructive
       secondaryButton={
         <Button variant="outline" label={t('bookings.cancel.keep')} onPress={onClose} />

@@ -19,7 +19,12 @@ function DaySheet({ view, onClose }: { view: BoardView; onClose(): void }): Reac
 
   return (
     <Sheet title={t('board.pickDay')} onClose={onClose}>
-      <DateField label={t('board.date')} value={date} minDate={view.firstDate} onChange={setDate} />
+      <DateField
+        label={t('bookings.book.date')}
+        value={date}
+        minDate={view.firstDate}
+        onChange={setDate}
+      />
       <Button label={t('board.showDay')} onPress={showDate} />
     </Sheet>
   );

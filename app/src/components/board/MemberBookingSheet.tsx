@@ -78,7 +78,7 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
           <Button label={t('board.move.label')} onPress={() => setAction('move')} />
           <Button
             variant="dangerOutline"
-            label={t('board.cancel.label')}
+            label={t('bookings.cancel.single.confirm')}
             onPress={() => setAction('cancel')}
           />
         </Column>

@@ -50,7 +50,7 @@ export function TimelineRow({
     <View style={[styles.row, isLast && styles.lastRow]}>
       {onBook ? (
         <Touchable
-          aria-label={t('board.bookResource', { name })}
+          aria-label={t('bookings.book.namedAction', { name })}
           onPress={onBook}
           style={styles.heading}
         >

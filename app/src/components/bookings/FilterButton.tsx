@@ -66,7 +66,7 @@ export function FilterButton({ search }: { search: ResourceSearch }): ReactNode 
             <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
             <Button
               variant="outline"
-              label={t('bookings.filters.clear')}
+              label={t('common.clearFilters')}
               onPress={() => setFilters({ floor: null, equipment: [] })}
             />
           </SheetActions>

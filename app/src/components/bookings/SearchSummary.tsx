@@ -37,7 +37,7 @@ export function SearchSummary({
   const { type, schedules, matches, freeCount } = search;
   if (schedules.length === 0) return null;
   const clearAction = {
-    label: t('bookings.filters.clear'),
+    label: t('common.clearFilters'),
     onPress: () => search.setFilters(NO_FILTERS),
   };
 

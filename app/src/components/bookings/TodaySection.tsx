@@ -45,7 +45,7 @@ export function TodaySection({ query }: { query: QueryState<Home> }): ReactNode 
                         name: nextEntry.booking.resource.name,
                         date: formatDate(nextEntry.date, 'shortDate'),
                       })
-                    : t('bookings.mine.upcoming.emptyMessage')
+                    : t('bookings.mine.upcoming.empty.message')
                 }
                 onPress={() => navigateTo(nextEntry ? 'MyBookings' : 'Book')}
               />

@@ -48,7 +48,7 @@ export function InviteLinkSheet({ onClose }: { onClose(): void }): ReactNode {
         <Button
           variant="outline"
           icon="link-outline"
-          label={t('buildings.invite.copyLink')}
+          label={t('common.copyLink')}
           onPress={() => void copyText(link)}
         />
       </Column>

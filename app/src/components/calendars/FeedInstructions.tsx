@@ -24,7 +24,7 @@ export function FeedInstructions({ url }: { url: string }): ReactNode {
         </Text>
         <Button
           icon="link-outline"
-          label={t('calendars.copyLink')}
+          label={t('common.copyLink')}
           onPress={() => void copyText(url)}
         />
       </Card>

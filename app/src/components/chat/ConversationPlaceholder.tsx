@@ -18,9 +18,9 @@ export function ConversationPlaceholder(): ReactNode {
         <EmptyState
           icon="chatbubbles-outline"
           tone="neutral"
-          title={t('chat.notFound.title')}
-          message={t('chat.notFound.message')}
-          action={{ label: t('chat.notFound.action'), onPress: () => replaceScreen('Chat') }}
+          title={t('chat.missing.title')}
+          message={t('chat.missing.message')}
+          action={{ label: t('chat.missing.action'), onPress: () => replaceScreen('Chat') }}
           isPlain
         />
       ) : (

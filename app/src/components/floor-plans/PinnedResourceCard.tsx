@@ -36,7 +36,7 @@ export function PinnedResourceCard({ pinnedResource, onBook }: PinnedResourceCar
       <Button
         isSmall
         label={t('bookings.book.action')}
-        accessibilityLabel={t('floorPlans.book.bookItem', { name: resource.name })}
+        accessibilityLabel={t('bookings.book.namedAction', { name: resource.name })}
         onPress={onBook}
       />
     );

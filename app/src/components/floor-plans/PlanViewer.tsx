@@ -149,14 +149,14 @@ export function PlanViewer({
         <IconButton
           isPlain
           icon="remove"
-          label={t('floorPlans.zoomOut')}
+          label={t('common.zoomOut')}
           disabled={!isZoomed}
           onPress={() => zoomOnSelection(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           isPlain
           icon="add"
-          label={t('floorPlans.zoomIn')}
+          label={t('common.zoomIn')}
           disabled={!canZoomIn}
           onPress={() => zoomOnSelection(BUTTON_ZOOM_FACTOR)}
         />

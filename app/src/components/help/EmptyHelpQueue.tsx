@@ -22,7 +22,7 @@ export function EmptyHelpQueue({ filter, onChange }: HelpQueueFilterProps): Reac
       title={t('common.noResults.title')}
       message={t('help.queue.noMatches')}
       action={{
-        label: t('help.queue.clearFilters'),
+        label: t('common.clearFilters'),
         onPress: () => onChange({ category: undefined, assignee: undefined }),
       }}
     />

@@ -101,13 +101,13 @@ export function PhotoGallery({
             <Row gap="sm" style={styles.toolbar}>
               <IconButton
                 icon="remove"
-                label={t('media.gallery.zoomOut')}
+                label={t('common.zoomOut')}
                 disabled={scale === 1}
                 onPress={() => setScale(scale / ZOOM_FACTOR)}
               />
               <IconButton
                 icon="add"
-                label={t('media.gallery.zoomIn')}
+                label={t('common.zoomIn')}
                 disabled={scale === MAX_SCALE}
                 onPress={() => setScale(scale * ZOOM_FACTOR)}
               />

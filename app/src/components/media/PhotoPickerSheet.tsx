@@ -77,7 +77,7 @@ export function PhotoPickerSheet({
           <Banner icon="lock-closed-outline" text={t(`media.picker.denied.${deniedSource}`)} />
           <Button
             icon="settings-outline"
-            label={t('media.picker.openSettings')}
+            label={t('common.openSettings')}
             onPress={() => void Linking.openSettings()}
           />
         </Column>

@@ -18,7 +18,7 @@ export function PushDeniedBanner(): ReactNode {
       icon="notifications-off-outline"
       text={t('notifications.denied.phone')}
       action={{
-        label: t('notifications.denied.openSettings'),
+        label: t('common.openSettings'),
         onPress: () => void Linking.openSettings(),
       }}
     />

@@ -27,7 +27,7 @@ function PlateSheet({ onClose }: { onClose(): void }): ReactNode {
       <FormTextField
         form={form}
         name="plate"
-        label={t('parking.plate.field')}
+        label={t('profile.plate')}
         hint={t('parking.plate.hint')}
         autoCapitalize="characters"
         autoCorrect={false}

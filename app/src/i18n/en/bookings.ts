@@ -20,6 +20,7 @@ export const bookings = {
       parking_other: '{{freeCount}} of {{count}} spaces free',
     },
     action: 'Book',
+    namedAction: 'Book {{name}}',
     noMatch: 'Nothing matches all your filters.',
     noneFree: 'Nothing that fits is free at that time.',
   },
@@ -27,7 +28,6 @@ export const bookings = {
     title: 'Filters',
     active: 'Filters, {{activeCount}} on',
     anyFloor: 'Any floor',
-    clear: 'Clear filters',
   },
   alternatives: {
     sameTime: 'Same time',
@@ -74,13 +74,17 @@ export const bookings = {
     period: 'Show',
     upcoming: {
       label: 'Upcoming',
-      emptyTitle: 'No upcoming bookings',
-      emptyMessage: 'Book a room, an office or a parking space.',
+      empty: {
+        title: 'No upcoming bookings',
+        message: 'Book a room, an office or a parking space.',
+      },
     },
     past: {
       label: 'Past',
-      emptyTitle: 'No past bookings',
-      emptyMessage: 'Bookings appear here once they have ended or been cancelled.',
+      empty: {
+        title: 'No past bookings',
+        message: 'Bookings appear here once they have ended or been cancelled.',
+      },
     },
     emptyAction: 'Book something',
     deactivated: {

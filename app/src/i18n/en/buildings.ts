@@ -55,7 +55,6 @@ export const buildings = {
     linkTitle: 'Invite people',
     linkSubtitle: 'They scan the code or open the link; you approve them.',
     qrCode: 'QR code of the invite link',
-    copyLink: 'Copy link',
     copyMessage: 'Copy invitation',
     share: 'Share invitation',
     message:

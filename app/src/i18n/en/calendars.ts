@@ -8,7 +8,6 @@ export const calendars = {
     'Subscribe with a private link, and your calendar follows the bookings you make, move and cancel in {{name}}.',
   delay: 'Calendars check for changes on their own schedule, which can take up to a day.',
   createLink: 'Create my link',
-  copyLink: 'Copy link',
   linkWarning: 'This link is shown only now. Anyone who has it can see your bookings.',
   activeSince: 'Your link has been on since {{date}}.',
   replace: {

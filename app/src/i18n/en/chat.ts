@@ -2,7 +2,6 @@ export const chat = {
   title: 'Chat',
   conversations: 'Conversations',
   messages: 'Messages',
-  deletedUser: 'Deleted user',
   direct: 'Direct conversation',
   directMessages: 'Direct messages',
   everyone_one: 'Everyone · {{count}} member',
@@ -24,7 +23,7 @@ export const chat = {
     title: 'Message a colleague',
     message: 'Find anyone in the building by name and write to them in private.',
   },
-  notFound: {
+  missing: {
     title: "This conversation isn't here",
     message: 'It may belong to another building or account.',
     action: 'Go to Chat',

@@ -15,8 +15,10 @@ export const documents = {
     title: 'No documents here yet',
     employee: 'What your managers upload will appear here.',
     manager: 'Upload a PDF or an image, and everyone in the building can read it.',
-    savedTitle: 'Nothing saved on this device',
-    saved: 'Download a document to read it without a connection.',
+    saved: {
+      title: 'Nothing saved on this device',
+      message: 'Download a document to read it without a connection.',
+    },
   },
   copy: {
     download: 'Download',
@@ -43,8 +45,7 @@ export const documents = {
     fullScreen: 'Full screen',
     zoom: 'Zoom in on {{title}}',
     showsOldVersion: 'This is the version you saved. A newer one exists; connect to read it.',
-    deletedTitle: 'This document is gone',
-    deletedMessage: 'A manager has deleted it.',
+    missing: { title: 'This document is gone', message: 'A manager has deleted it.' },
   },
   form: {
     upload: 'Upload',

@@ -2,8 +2,6 @@ export const floorPlans = {
   title: 'Floor plans',
   noFloor: 'No floor given',
   planOf: 'Plan of {{floor}}',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   book: {
     showPlan: 'Show on plan',
     showList: 'Show as list',
@@ -11,7 +9,6 @@ export const floorPlans = {
     hint: 'Choose a pin to see its details and book it.',
     notPlaced: 'Not on a plan',
     status: { free: 'Free', taken: 'Taken', own: 'Yours' },
-    bookItem: 'Book {{name}}',
     viewBooking: 'View',
   },
   noResources: {

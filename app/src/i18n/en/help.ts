@@ -80,7 +80,6 @@ export const help = {
     assignees: { all: 'All', me: 'Me', none: 'Unassigned' },
     requests: 'Requests',
     selectedRequest: 'Selected request',
-    clearFilters: 'Clear filters',
     noMatches: 'No request with this status matches your filters.',
     none: {
       open: {

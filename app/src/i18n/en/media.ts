@@ -17,7 +17,6 @@ export const media = {
       library:
         "Lintel isn't allowed to see your photos. Allow it in Settings, or go on without a photo.",
     },
-    openSettings: 'Open settings',
     failed: {
       camera: "Couldn't take a photo. Try again, or choose one from your library.",
       library: "That file isn't a photo that Lintel can read. Choose a JPEG, PNG or WebP image.",
@@ -29,8 +28,6 @@ export const media = {
     position: '{{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
   },
 };
 

@@ -8,17 +8,20 @@ export const notifications = {
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   markAllRead: 'Mark all as read',
-  emptyTitle: 'Nothing new',
-  emptyMessage: 'Changes to your bookings, answers to your requests and news will appear here.',
-  goneTitle: 'This notification is gone',
-  goneMessage:
-    'Someone may have dealt with it already. Otherwise it is too old, or meant for another account.',
+  empty: {
+    title: 'Nothing new',
+    message: 'Changes to your bookings, answers to your requests and news will appear here.',
+  },
+  missing: {
+    title: 'This notification is gone',
+    message:
+      'Someone may have dealt with it already. Otherwise it is too old, or meant for another account.',
+  },
   kinds: notificationTexts,
   unknownKind: { title: 'New in {{building}}', body: 'Update Lintel to read this.' },
   denied: {
     phone: 'Notifications are turned off for Lintel.',
     browser: "Notifications are turned off. Allow them in your browser's settings for this site.",
-    openSettings: 'Open settings',
   },
   settings: {
     title: 'Notification settings',

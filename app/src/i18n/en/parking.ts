@@ -24,7 +24,6 @@ export const parking = {
   plate: {
     label: 'Plate',
     title: 'Number plate',
-    field: 'Number plate (optional)',
     hint: 'Saved in your profile. Only managers see it, to tell whose car is in a space.',
   },
 };

@@ -8,7 +8,6 @@ export const profile = {
     add: 'Add a profile photo',
     change: 'Change profile photo',
     saved: 'Photo saved',
-    failed: "Your photo wasn't saved. {{reason}}",
     remove: 'Remove photo',
     removeTitle: 'Remove your photo?',
     removeMessage: 'It is deleted, and people see your initials instead.',

@@ -45,8 +45,10 @@ export const serviceRequests = {
     title: 'My requests',
     moreDetail: 'To the concierge and other services',
     emptyAction: 'See the services',
-    emptyTitle: 'No requests yet',
-    emptyMessage: 'Choose Request on a service, then follow it here.',
+    empty: {
+      title: 'No requests yet',
+      message: 'Choose Request on a service, then follow it here.',
+    },
   },
   cancel: {
     label: 'Cancel request',

@@ -77,7 +77,7 @@ export function ManagerBoardScreen({ route, navigation }: ScreenProps<'ManagerBo
       icon: 'download-outline',
       onPress: () => setOpenSheet('export'),
     },
-    { label: t('board.addClosure'), icon: 'ban-outline', onPress: () => setOpenSheet('closure') },
+    { label: t('closures.add'), icon: 'ban-outline', onPress: () => setOpenSheet('closure') },
   ];
 
   return (

@@ -97,8 +97,8 @@ export function MyBookingsScreen({ route, navigation }: ScreenProps<'MyBookings'
         emptyState={
           <EmptyState
             {...subjectIcons.bookings}
-            title={t(`bookings.mine.${period}.emptyTitle`)}
-            message={t(`bookings.mine.${period}.emptyMessage`)}
+            title={t(`bookings.mine.${period}.empty.title`)}
+            message={t(`bookings.mine.${period}.empty.message`)}
             action={{ label: t('bookings.mine.emptyAction'), onPress: () => navigateTo('Book') }}
           />
         }

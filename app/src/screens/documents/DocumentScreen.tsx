@@ -83,8 +83,8 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
         <EmptyState
           icon="trash-outline"
           tone="neutral"
-          title={t('documents.viewer.deletedTitle')}
-          message={t('documents.viewer.deletedMessage')}
+          title={t('documents.viewer.missing.title')}
+          message={t('documents.viewer.missing.message')}
           action={{ label: t('documents.all'), onPress: () => goBack('Documents') }}
         />
       ) : (

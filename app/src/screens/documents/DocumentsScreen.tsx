@@ -24,8 +24,8 @@ function NoDocuments({ view, onAdd }: { view?: DocumentView; onAdd(): void }): R
     return (
       <EmptyState
         {...VIEW_ICONS.saved}
-        title={t('documents.empty.savedTitle')}
-        message={t('documents.empty.saved')}
+        title={t('documents.empty.saved.title')}
+        message={t('documents.empty.saved.message')}
       />
     );
   }

@@ -27,8 +27,8 @@ export function NotificationLinkScreen({ route }: ScreenProps<'NotificationLink'
         <EmptyState
           icon="notifications-off-outline"
           tone="neutral"
-          title={t('notifications.goneTitle')}
-          message={t('notifications.goneMessage')}
+          title={t('notifications.missing.title')}
+          message={t('notifications.missing.message')}
           action={{ label: t('common.continue'), onPress: () => replaceScreen(parent) }}
         />
       ) : (

@@ -69,8 +69,8 @@ export function NotificationsScreen(): ReactNode {
       emptyState={
         <EmptyState
           icon="notifications-outline"
-          title={t('notifications.emptyTitle')}
-          message={t('notifications.emptyMessage')}
+          title={t('notifications.empty.title')}
+          message={t('notifications.empty.message')}
         />
       }
     />

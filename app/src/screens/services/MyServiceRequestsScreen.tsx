@@ -54,8 +54,8 @@ export function MyServiceRequestsScreen(): ReactNode {
         emptyState={
           <EmptyState
             {...subjectIcons.serviceRequests}
-            title={t('serviceRequests.mine.emptyTitle')}
-            message={t('serviceRequests.mine.emptyMessage')}
+            title={t('serviceRequests.mine.empty.title')}
+            message={t('serviceRequests.mine.empty.message')}
             action={{
               label: t('serviceRequests.mine.emptyAction'),
               onPress: () => navigateTo('Services'),
