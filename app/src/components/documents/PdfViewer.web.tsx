@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { openInSystemViewer } from '../../services/documents/viewing';
 import { SystemViewerCard, type ViewerProps } from './SystemViewerCard';
@@ -9,7 +8,6 @@ import { ViewerFrame } from './ViewerFrame';
 const OPEN_PARAMETERS = '#navpanes=0&view=FitH';
 
 export function PdfViewer(props: ViewerProps): ReactNode {
-  const { t } = useTranslation();
   const { title, file, uri } = props;
   const openInNewTab = useAction(() => openInSystemViewer(file));
   // Some mobile browsers cannot embed a PDF.

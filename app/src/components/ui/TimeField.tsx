@@ -1,7 +1,6 @@
 import { STEP_MINUTES } from '@lintel/core/rules/booking-rules';
 import { getMinuteOfDay } from '@lintel/core/rules/building-time';
 import { findNearestTime } from '@lintel/core/rules/slots';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import type { TimeFieldProps } from './choice';
