@@ -13,7 +13,7 @@ const DIALOG_SELECTOR = '[aria-modal="true"]';
 const CONTENT_SELECTOR = `main, ${DIALOG_SELECTOR}`;
 
 /** The last focus in each scope: a dialog, or a screen, which its title stands for. */
-const positionByScope = new WeakMap<HTMLElement, FocusPosition>();
+let positionByScope = new WeakMap<HTMLElement, FocusPosition>();
 
 function findTopDialog(): HTMLElement | undefined {
   return Array.from(document.querySelectorAll<HTMLElement>(DIALOG_SELECTOR)).at(-1);
@@ -24,6 +24,8 @@ function findCurrentScope(): HTMLElement | undefined {
 }
 
 function recordPosition(element: HTMLElement): void {
+  // A menu link opens its screen afresh, whereas Back returns to where the user was.
+  if (element.closest('nav')) positionByScope = new WeakMap();
   const root = element.closest(CONTENT_SELECTOR);
   const scope = root && findCurrentScope();
   if (scope) positionByScope.set(scope, getFocusPosition(element, root));
@@ -42,8 +44,7 @@ function restoreFocus(): void {
   const scope = findCurrentScope();
   if (!scope || (activeElement?.closest(CONTENT_SELECTOR) && isVisible(activeElement))) return;
 
-  // A menu link opens its screen afresh, whereas Back returns to where the user was.
-  const position = activeElement?.closest('nav') ? undefined : positionByScope.get(scope);
+  const position = positionByScope.get(scope);
   const target = position && findFocusTarget(position);
   if (target) target.focus({ preventScroll: true });
   else focusTitle(scope.querySelector('h2') ?? scope);
