@@ -11,6 +11,7 @@ import {
   listStoredFiles,
   uploadFile,
 } from '../support/media';
+import { getOutcome } from '../support/outcomes';
 import { setUpServer } from '../support/set-up-server';
 import { waitUntil } from '../support/wait';
 
@@ -122,6 +123,30 @@ describe('size limits', () => {
       code: 'too_large',
       message: expect.stringContaining('30000 x 30000'),
     });
+  });
+
+  test.each([
+    [10_000, 'srgb', 'success'],
+    [10_001, 'srgb', 'too_large'],
+    [5001, 'rgb16', 'too_large'],
+  ])('a PNG that is %i pixels wide in %s gives %s', async (width, colorSpace, expected) => {
+    const jpeg = await createJpeg({ width, height: 8 });
+    const png = await sharp(jpeg).toColorspace(colorSpace).png().toBuffer();
+
+    expect(await getOutcome(uploadFile(user, 'photo', png))).toBe(expected);
+  });
+
+  test('a progressive image has a lower pixel limit', async () => {
+    const jpeg = await sharp(await createJpeg())
+      .jpeg({ progressive: true })
+      .toBuffer();
+    expect(await getOutcome(uploadFile(user, 'photo', jpeg))).toBe('success');
+
+    const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+    jpeg.writeUInt16BE(4000, frameHeaderOffset + 5);
+    jpeg.writeUInt16BE(4000, frameHeaderOffset + 7);
+
+    expect(await getOutcome(uploadFile(user, 'photo', jpeg))).toBe('too_large');
   });
 });
 

@@ -57,7 +57,7 @@ export const documents = {
     limits: 'PDF, JPEG, PNG or WebP, up to 20 MB',
     fileRequired: 'Choose the file to upload.',
     unreadable: "This file is damaged, or isn't really a PDF or an image. Choose another.",
-    tooManyPixels: 'This image is too large. Save it with at most 50 megapixels, or as a PDF.',
+    tooManyPixels: 'This image is too large. Save it with fewer pixels, or as a PDF.',
     rejections: {
       unsupported_type: "{{name}} isn't a PDF or a JPEG, PNG or WebP image.",
       too_large: '{{name}} is larger than 20 MB.',

@@ -26,8 +26,7 @@ export const floorPlans = {
     errors: {
       unsupported_type:
         "That file isn't a picture that Lintel can read. Choose a PNG, JPEG or WebP image; save a PDF as one first.",
-      too_large:
-        'That picture is too large. Choose one of up to {{megabytes}} MB and 50 megapixels.',
+      too_large: 'That picture is too large. Save it with fewer pixels, at up to {{megabytes}} MB.',
     },
   },
   editor: {

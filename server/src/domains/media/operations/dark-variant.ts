@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { copyFile, rename, rm } from 'node:fs/promises';
-import pLimit from 'p-limit';
 import type { ServerConfig } from '../../../context';
 import { flushFile, getMediaPath } from '../storage';
-import { encodeInvertedImage, isLightImage } from './encode-image';
-
-/** Decoding one image at a time bounds memory. */
-const imageQueue = pLimit(1);
+import { encodeInvertedImage, imageQueues, isLightImage } from './encode-image';
 
 async function writeDarkVariant(config: ServerConfig, mediaId: string): Promise<void> {
   const fullPath = getMediaPath(config, mediaId, 'full');
@@ -31,7 +27,7 @@ async function writeDarkVariant(config: ServerConfig, mediaId: string): Promise<
 export async function ensureDarkVariant(config: ServerConfig, mediaId: string): Promise<void> {
   const darkPath = getMediaPath(config, mediaId, 'dark');
   if (existsSync(darkPath)) return;
-  await imageQueue(async () => {
+  await imageQueues.document(async () => {
     // An earlier request in the queue may have written it.
     if (!existsSync(darkPath)) await writeDarkVariant(config, mediaId);
   });

@@ -5,11 +5,16 @@ import {
   type MediaFile,
   type MediaPurpose,
 } from '@lintel/core/contract/media';
-import sharp, { type Matrix3x3, type Sharp } from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Matrix3x3, type Metadata, type Sharp } from 'sharp';
 import { OutageError } from '../../../outage';
 
 /** Admits the output of a 50-megapixel camera, 8192 × 6144. */
 const MAX_INPUT_PIXELS = 51_000_000;
+/** Decoding buffers hundreds of rows, so its memory grows with the width. */
+const MAX_INPUT_SIDE_PIXELS = 10_000;
+/** A progressive JPEG or an interlaced PNG is decoded whole. This admits a 13-megapixel photo. */
+const MAX_PROGRESSIVE_BYTES = 40_000_000;
 /** The `document` limit is the largest texture that older phones can draw. */
 const MAX_SIDE_PIXELS: Record<MediaPurpose, number> = {
   photo: MAX_PHOTO_SIDE_PIXELS,
@@ -34,8 +39,41 @@ const IO_ERROR_MESSAGE = /(unix|system) error|write error/;
 
 // The cache would keep decoded images in memory and deleted files open.
 sharp.cache(false);
+// Each further thread would need its own row buffers.
+sharp.concurrency(1);
+
+// Decoding one image at a time bounds memory. Photos have their own queue, so that a chat message
+// does not wait for large documents.
+export const imageQueues = { photo: pLimit(1), document: pLimit(1) };
 
 export type FileProperties = Omit<MediaFile, 'url'>;
+
+function getDecodedBytes({
+  width,
+  height,
+  channels,
+  format,
+  depth,
+  chromaSubsampling,
+}: Metadata): number {
+  // libjpeg holds 16-bit coefficients, and subsampling halves their number.
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? channels / 2 : channels;
+  return width * height * samplesPerPixel * bytesPerSample;
+}
+
+function checkDimensions(metadata: Metadata): void {
+  const { width, height, depth, isProgressive } = metadata;
+  const maxSide = depth === 'ushort' ? MAX_INPUT_SIDE_PIXELS / 2 : MAX_INPUT_SIDE_PIXELS;
+  const createError = (limit: string): ApiError =>
+    new ApiError('too_large', `file has ${width} x ${height} pixels; the limit is ${limit}`);
+
+  if (width * height > MAX_INPUT_PIXELS) throw createError(`${MAX_INPUT_PIXELS} in total`);
+  if (Math.max(width, height) > maxSide) throw createError(`${maxSide} on each side`);
+  if (isProgressive && getDecodedBytes(metadata) > MAX_PROGRESSIVE_BYTES) {
+    throw createError(`${MAX_PROGRESSIVE_BYTES} decoded bytes if progressive or interlaced`);
+  }
+}
 
 /** sharp writes no EXIF, XMP or IPTC metadata unless asked to. */
 function loadUprightImage(path: string, maxSide: number): Sharp {
@@ -69,20 +107,15 @@ export async function encodeImage(
   outputPath: string,
   purpose: MediaPurpose,
 ): Promise<FileProperties> {
-  const { width, height, format } = await sharp(inputPath, { limitInputPixels: false })
+  const metadata = await sharp(inputPath, { limitInputPixels: false })
     .metadata()
     .catch(rethrowImageError);
-  if (width * height > MAX_INPUT_PIXELS) {
-    throw new ApiError(
-      'too_large',
-      `file has ${width} x ${height} pixels; the limit is ${MAX_INPUT_PIXELS}`,
-    );
-  }
+  checkDimensions(metadata);
 
   const loadImage = (): Sharp => loadUprightImage(inputPath, MAX_SIDE_PIXELS[purpose]);
   const maxBytes = MAX_UPLOAD_BYTES[purpose];
   // JPEG would blur the lines and text of a drawing.
-  if (purpose === 'document' && format === 'png') {
+  if (purpose === 'document' && metadata.format === 'png') {
     const png = await writeImage(loadImage().png(), outputPath);
     if (png.sizeBytes <= maxBytes) return png;
   }

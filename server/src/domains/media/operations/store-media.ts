@@ -6,7 +6,6 @@ import { ApiError } from '@lintel/core/contract/errors';
 import { MAX_UPLOAD_BYTES, type MediaFile, type MediaPurpose } from '@lintel/core/contract/media';
 import { and, eq } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
-import pLimit from 'p-limit';
 import type { ServerConfig, ServerContext } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { runTransaction } from '../../../db/transaction';
@@ -14,7 +13,7 @@ import { lockActiveUser } from '../../accounts/queries';
 import { serializeMedia } from '../queries';
 import { createMediaDirectory, flushFile, getMediaPath, removeMediaDirectory } from '../storage';
 import { mediaFiles } from '../tables';
-import { encodeImage, encodeThumbnail, type FileProperties } from './encode-image';
+import { encodeImage, encodeThumbnail, imageQueues, type FileProperties } from './encode-image';
 
 type Upload = ParsedInput<'uploadMedia'>;
 
@@ -24,10 +23,6 @@ const ACCEPTED_TYPES: Record<MediaPurpose, string[]> = {
   photo: IMAGE_TYPES,
   document: [...IMAGE_TYPES, PDF_TYPE],
 };
-
-// Decoding one image at a time bounds memory. Photos have their own queue, so that a chat message
-// does not wait for large documents.
-const imageQueues = { photo: pLimit(1), document: pLimit(1) };
 
 /** Streams the upload to `path` and returns its size in bytes. */
 async function receiveUpload(path: string, { purpose, file }: Upload): Promise<number> {
