@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../../theme/define-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
@@ -26,8 +26,12 @@ export function BottomSheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -43,7 +47,10 @@ export function BottomSheetFrame({
         detached={Platform.OS === 'web'}
         // A detached sheet would leave a gap below it.
         enableOverDrag={Platform.OS !== 'web'}
-        topInset={insets.top + spacing.xxl}
+        topInset={insets.top}
+        // The gap also keeps the sheet's position above 0. The library ignores a move to 0 when
+        // the container shrinks, which would leave the sheet's buttons below the screen.
+        maxDynamicContentSize={containerHeight - insets.top - spacing.xxl}
         onClose={onClose}
         style={styles.sheet}
       >
