@@ -254,3 +254,14 @@ test("opens parking until the user's usual end on a new device", async () => {
 
   expect(await findButton(/^To, 15:00/)).toBeOnTheScreen();
 });
+
+test('no day is called full in a building without parking spaces', async () => {
+  const backend = createFakeBackend();
+  await renderAppAs(backend, (await createBuilding(backend)).manager);
+  await openTab('Book');
+
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Parking' }));
+
+  expect(await screen.findByText('No parking spaces set up yet')).toBeOnTheScreen();
+  expect(screen.queryAllByText('Full')).toEqual([]);
+});

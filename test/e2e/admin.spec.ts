@@ -33,7 +33,7 @@ test("removal closes the building at once and wipes it from the member's storage
   await expect.poll(() => dumpWebStorage(employeePage)).toContain('Birch');
   const managerPage = await openAppAs(manager, 'admin/members', DESKTOP);
 
-  await managerPage.getByRole('button', { name: 'Edit Mira Holt' }).click();
+  await managerPage.getByRole('main').getByText('Mira Holt').click();
   await managerPage.getByRole('button', { name: 'Remove from building' }).click();
   await expectNoAxeViolations(managerPage);
   await managerPage

@@ -1,0 +1,55 @@
+import type { Locator } from '@playwright/test';
+import { createBuilding } from '../support/factories';
+import { addService } from '../support/services';
+import { DESKTOP, expect, test } from './support/fixtures';
+
+function getTopEdge(locator: Locator) {
+  return locator.evaluate((element) => Math.round(element.getBoundingClientRect().top));
+}
+
+test("a manager's sidebar fits a laptop's browser window", async ({ server, openAppAs }) => {
+  const { manager } = await createBuilding(server);
+
+  const page = await openAppAs(manager, '', { viewport: { width: 1366, height: 650 } });
+
+  await expect(page.getByRole('navigation').getByRole('link').last()).toBeInViewport({ ratio: 1 });
+});
+
+test('a card returns to its own height when a grid becomes one column', async ({
+  server,
+  openAppAs,
+}) => {
+  const building = await createBuilding(server);
+  await addService(building, { name: 'Bakery', info: '' });
+  await addService(building, { name: 'Canteen', info: 'Soup\nRisotto\nTart' });
+  const page = await openAppAs(building.manager, 'services');
+  const phoneViewport = page.viewportSize()!;
+  const secondCard = page.getByRole('button', { name: /^Canteen/ });
+  const firstCard = page.getByRole('button', { name: /^Bakery/ });
+  const getCardOffset = async () => (await getTopEdge(secondCard)) - (await getTopEdge(firstCard));
+  const expectedOffset = await getCardOffset();
+
+  await page.setViewportSize(DESKTOP.viewport);
+  await expect.poll(getCardOffset).toBe(0);
+  await page.setViewportSize(phoneViewport);
+
+  await expect.poll(getCardOffset).toBe(expectedOffset);
+});
+
+test("a sheet's button stays reachable when the window gets shorter than the sheet", async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager } = await createBuilding(server);
+  const page = await openAppAs(manager, 'admin/zones');
+  const saveButton = page.getByRole('button', { name: 'Save' });
+  await page.getByRole('button', { name: 'Add a zone' }).click();
+  await expect(saveButton).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 300 });
+
+  await expect(page.getByRole('heading', { name: 'Add a zone' })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('heading', { name: 'Add a zone' }).hover();
+  await page.mouse.wheel(0, 500);
+  await expect(saveButton).toBeInViewport({ ratio: 1 });
+});
