@@ -26,8 +26,6 @@ export interface ListScreenProps<Item> extends ScreenHeaderProps {
   renderCard(item: Item, index: number): ReactNode;
   /** The number of cards side by side. */
   cardColumnCount?: number;
-  /** Names the kind of card, if `renderCard` changes together with `cardColumnCount`. */
-  cardType?: string;
   /** On wide screens, a table with these columns replaces the cards. */
   tableColumns?: ListColumn<Item>[];
   /** Makes the rows of the table pressable. */
@@ -44,7 +42,6 @@ export function ListScreen<Item>({
   getKey,
   renderCard,
   cardColumnCount = 1,
-  cardType,
   tableColumns,
   getRowAction,
   controls,
@@ -87,7 +84,7 @@ export function ListScreen<Item>({
     <View style={screenStyles.container}>
       <TransitionSafeList
         data={items}
-        itemType={cardType}
+
         keyExtractor={getKey}
         renderItem={renderItem}
         numColumns={columnCount}

@@ -147,7 +147,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={Math.max(1, Math.floor(contentWidth / minItemWidth))}
-        cardType={type === 'parking' ? 'tile' : 'card'}
+
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}
         emptyState={
           // `SearchSummary` covers a search that only its filters have emptied.
