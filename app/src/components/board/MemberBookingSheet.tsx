@@ -15,7 +15,7 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
+import { SheetActions } from '../ui/SheetActions';
 import { Text } from '../ui/Text';
 import { CancelMemberBookingSheet } from './CancelMemberBookingSheet';
 import { GiveSpaceButton } from './GiveSpaceButton';
@@ -74,14 +74,14 @@ export function MemberBookingSheet(props: { booking: MemberBooking; onClose(): v
           {t('board.started')}
         </Text>
       ) : (
-        <Column gap="sm">
+        <SheetActions>
           <Button label={t('board.move.label')} onPress={() => setAction('move')} />
           <Button
             variant="dangerOutline"
             label={t('bookings.cancel.single.confirm')}
             onPress={() => setAction('cancel')}
           />
-        </Column>
+        </SheetActions>
       )}
     </Sheet>
   );

@@ -30,6 +30,7 @@ export function ParkingLimitSection({ value, onChange }: ParkingLimitSectionProp
         ) : (
           <>
             <SelectField<number>
+              showsChevron
               label={t('buildingSettings.parking.label')}
               options={LIMITS.map((count) => ({
                 value: count,

@@ -9,6 +9,7 @@ import { useBuilding } from '../../stores/building';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { SheetActions } from '../ui/SheetActions';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -35,7 +36,7 @@ export function InviteLinkSheet({ onClose }: { onClose(): void }): ReactNode {
           {link}
         </Text>
       </Column>
-      <Column gap="sm">
+      <SheetActions>
         {Platform.OS === 'web' ? (
           <Button
             icon="copy-outline"
@@ -51,7 +52,7 @@ export function InviteLinkSheet({ onClose }: { onClose(): void }): ReactNode {
           label={t('common.copyLink')}
           onPress={() => void copyText(link)}
         />
-      </Column>
+      </SheetActions>
     </Sheet>
   );
 }

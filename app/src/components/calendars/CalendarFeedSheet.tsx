@@ -11,7 +11,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
+import { SheetActions } from '../ui/SheetActions';
 import { Text } from '../ui/Text';
 import { FeedInstructions } from './FeedInstructions';
 
@@ -44,33 +44,35 @@ export function CalendarFeedSheet({ onClose }: { onClose(): void }): ReactNode {
     }
     const date = formatDateInZone(new Date(createdAt), building.timezone, 'dateWithYear');
     return (
-      <Column gap="sm">
+      <>
         <Banner
           tone="success"
           icon="checkmark-circle-outline"
           text={t('calendars.activeSince', { date })}
         />
-        <ConfirmButton
-          variant="outline"
-          label={t('calendars.replace.label')}
-          confirmation={{
-            title: t('calendars.replace.title'),
-            message: t('calendars.replace.message'),
-            confirmLabel: t('calendars.replace.label'),
-          }}
-          onConfirm={createFeed}
-        />
-        <ConfirmButton
-          variant="dangerOutline"
-          label={t('calendars.turnOff.label')}
-          confirmation={{
-            title: t('calendars.turnOff.title'),
-            message: t('calendars.turnOff.message'),
-            confirmLabel: t('calendars.turnOff.label'),
-          }}
-          onConfirm={deleteFeed}
-        />
-      </Column>
+        <SheetActions>
+          <ConfirmButton
+            variant="outline"
+            label={t('calendars.replace.label')}
+            confirmation={{
+              title: t('calendars.replace.title'),
+              message: t('calendars.replace.message'),
+              confirmLabel: t('calendars.replace.label'),
+            }}
+            onConfirm={createFeed}
+          />
+          <ConfirmButton
+            variant="dangerOutline"
+            label={t('calendars.turnOff.label')}
+            confirmation={{
+              title: t('calendars.turnOff.title'),
+              message: t('calendars.turnOff.message'),
+              confirmLabel: t('calendars.turnOff.label'),
+            }}
+            onConfirm={deleteFeed}
+          />
+        </SheetActions>
+      </>
     );
   }
 

@@ -10,7 +10,7 @@ import { UserAvatar } from '../accounts/UserAvatar';
 import { ConfirmButton } from '../layout/ConfirmButton';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
+import { SheetActions } from '../ui/SheetActions';
 import { Text } from '../ui/Text';
 
 const CHANGES = {
@@ -56,7 +56,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
       onClose={onClose}
     >
       <Text color="secondary">{t('members.managerRights')}</Text>
-      <Column gap="sm">
+      <SheetActions>
         {member.role === 'manager' ? (
           renderConfirmButton('demote')
         ) : (
@@ -68,7 +68,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
           />
         )}
         {renderConfirmButton('remove')}
-      </Column>
+      </SheetActions>
     </Sheet>
   );
 }

@@ -127,7 +127,7 @@ const useStyles = defineStyles(({ colors, shadows }) => ({
     borderColor: colors.fieldBorder,
     borderRadius: radii.control,
     backgroundColor: colors.track,
-    boxShadow: shadows.floating,
+    boxShadow: shadows.card,
     pointerEvents: 'none',
   },
   lines: { flexShrink: 1 },
