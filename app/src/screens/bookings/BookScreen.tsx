@@ -19,6 +19,7 @@ import { usePlacedResourceIds } from '../../hooks/usePlanAvailability';
 import { useResourceSearch } from '../../hooks/useResourceSearch';
 import { navigateTo, type ScreenProps } from '../../services/navigation';
 import { useBuilding } from '../../stores/building';
+import { useCardColumnCount } from '../../theme/useCardColumnCount';
 import { useLayout } from '../../theme/useLayout';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { createDayScale } from '../../utils/day-scale';
@@ -33,7 +34,7 @@ type PartialDraft = Pick<BookingDraft, 'resource'> & Partial<BookingDraft>;
 export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
-  const { isCompact, contentWidth } = useLayout();
+  const { isCompact } = useLayout();
   const search = useResourceSearch(parseTypeParameter(route.params?.type), route.params);
   // A changed control paints at once, and the results follow in a later frame.
   const deferredSearch = useDeferredValue(search);
@@ -52,7 +53,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const listedMatches = showsPlan ? unplacedMatches : matches;
   const scale = createDayScale(slot, timezone);
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
-  const minItemWidth = type === 'parking' ? minTileWidth : MIN_CARD_WIDTH;
+  const columnCount = useCardColumnCount(type === 'parking' ? minTileWidth : MIN_CARD_WIDTH);
 
   function openResource(resource: Resource): void {
     const bookingId = ownBookingIds.get(resource.id);
@@ -146,7 +147,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         query={deferredSearch.query}
         items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
-        cardColumnCount={Math.max(1, Math.floor(contentWidth / minItemWidth))}
+        cardColumnCount={columnCount}
 
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}
         emptyState={
