@@ -14,20 +14,16 @@ import { checkTimeRules } from './reservation-rules';
 import { reserveResource } from './reserve-resource';
 
 /** A retry of a request that succeeded gets its booking, whichever rule it would violate now. */
-async function createIdempotently(
+async function getEarlierBookingOrThrow(
   db: Database,
   owner: MembershipKey,
   requestedId: string | undefined,
-  createWithId: (id: string) => Promise<BookingRecord>,
+  error: unknown,
 ): Promise<BookingRecord> {
-  try {
-    return await createWithId(requestedId ?? randomUUID());
-  } catch (error) {
-    const earlierBooking =
-      requestedId && error instanceof ApiError && (await findOwnBooking(db, owner, requestedId));
-    if (earlierBooking) return earlierBooking;
-    throw error;
-  }
+  const earlierBooking =
+    requestedId && error instanceof ApiError && (await findOwnBooking(db, owner, requestedId));
+  if (earlierBooking) return earlierBooking;
+  throw error;
 }
 
 /** `onReserved` runs in the booking's transaction, and not for a retry. */
@@ -37,45 +33,44 @@ export async function createBooking(
   input: ParsedInput<'createBooking'>,
   onReserved?: (transaction: BuildingTransaction, booking: BookingRecord) => Promise<void>,
 ): Promise<BookingRecord> {
-  const type =
-    owner.resourceType ?? (await getResource(context.db, owner.buildingId, input.resourceId)).type;
-  return createIdempotently(context.db, owner, input.id, (id) => {
-    const { buildingId, userId } = owner;
-    const { resourceId, start, end, title } = input;
-    const reservation = { id, buildingId, userId, resourceId, start, end, title: title || null };
-    const operation = async (transaction: BuildingTransaction): Promise<BookingRecord> => {
-      const booking = await reserveResource(transaction, reservation);
-      await onReserved?.(transaction, booking);
-      return booking;
-    };
-    return type === 'parking'
-      ? runReservationTransaction(context, owner, operation)
-      : runLockedTransaction(context, owner.buildingId, operation, 'shared');
-  });
+  const { buildingId, userId } = owner;
+  const { id = randomUUID(), resourceId, start, end, title } = input;
+  const reservation = { id, buildingId, userId, resourceId, start, end, title: title || null };
+  const type = owner.resourceType ?? (await getResource(context.db, buildingId, resourceId)).type;
+
+  async function saveBooking(transaction: BuildingTransaction): Promise<BookingRecord> {
+    const booking = await reserveResource(transaction, reservation);
+    await onReserved?.(transaction, booking);
+    return booking;
+  }
+
+  try {
+    if (type === 'parking') return await runReservationTransaction(context, owner, saveBooking);
+    return await runLockedTransaction(context, buildingId, saveBooking, 'shared');
+  } catch (error) {
+    return getEarlierBookingOrThrow(context.db, owner, input.id, error);
+  }
 }
 
-export function bookAnySpace(
+export async function bookAnySpace(
   context: ServerContext,
   owner: BookingOwner,
-  { id: requestedId, title, ...request }: ParsedInput<'bookAnySpace'>,
+  input: ParsedInput<'bookAnySpace'>,
 ): Promise<BookingRecord> {
   const { buildingId, userId, timezone } = owner;
-  return createIdempotently(context.db, owner, requestedId, (id) =>
-    runReservationTransaction(context, owner, async (transaction) => {
+  const { id = randomUUID(), title } = input;
+  const request = { ...input, id, userId, resourceId: null, title: title || null };
+  try {
+    return await runReservationTransaction(context, owner, async (transaction) => {
       // This also bounds the window of the snapshot.
       checkTimeRules(request, transaction.clock.now(), timezone);
       const snapshot = await loadScheduleSnapshot(transaction.db, buildingId, request);
       const plan = await createReservationPlan(transaction, snapshot, [userId]);
-      const booking = plan.addBooking({
-        ...request,
-        id,
-        buildingId,
-        userId,
-        resourceId: null,
-        title: title || null,
-      });
+      const booking = plan.addBooking(request);
       await plan.saveBookings(transaction);
       return booking;
-    }),
-  );
+    });
+  } catch (error) {
+    return getEarlierBookingOrThrow(context.db, owner, input.id, error);
+  }
 }

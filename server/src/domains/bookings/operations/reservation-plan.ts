@@ -9,6 +9,7 @@ import type { ScheduleSnapshot } from '../queries/schedule-snapshot';
 import { findMostFrequent, findRecentSpaceIds } from '../queries/usual-parking';
 import { publishBookingChange } from './booking-events';
 import {
+  buildBooking,
   checkOpeningHours,
   checkParkingLimits,
   checkRules,
@@ -16,7 +17,7 @@ import {
   createClosedError,
   createNotMemberError,
   createOverlapError,
-  type CheckedBooking,
+  type NewBooking,
   type Reservation,
 } from './reservation-rules';
 
@@ -44,7 +45,7 @@ export async function createReservationPlan(
   const { buildingId, window, rules, closures } = snapshot;
   const spaceIdsByMemberId = await findRecentSpaceIds(db, buildingId, userIds);
   const nearbyParking = await listNearbyParking(db, buildingId, userIds, window, rules.timezone);
-  const plannedBookings: CheckedBooking[] = [];
+  const plannedBookings: NewBooking[] = [];
 
   function chooseSpaceId(request: BookingRequest, recentSpaceIds: string[]): string {
     const schedules = snapshot.listSchedules(request.userId);
@@ -76,14 +77,11 @@ export async function createReservationPlan(
     if (!schedule) throw new Error(`The snapshot does not cover resourceId ${resourceId}`);
 
     const target = { resource: schedule.resource, rules, closures };
-    const { row, record } = checkRules(
-      { ...request, resourceId },
-      target,
-      nearbyParking,
-      clock.now(),
-    );
+    const reservation = { ...request, resourceId };
+    checkRules(reservation, target, nearbyParking, clock.now());
     if (!isFree(schedule, request)) throw createOverlapError();
 
+    const { row, record } = buildBooking(reservation, target, clock.now());
     plannedBookings.push({ row, record });
     schedule.busyRanges.push(record);
     if (row.parkingDate) {

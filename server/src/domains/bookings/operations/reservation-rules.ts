@@ -15,9 +15,9 @@ import { isWithinOpeningHours } from '@lintel/core/rules/opening-hours';
 import { exceedsWeeklyLimit, findParkingConflict } from '@lintel/core/rules/parking';
 import { hasOverlap, parseUnixRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import type { MembershipKey } from '../../members/queries';
-import { type ParkingBooking } from '../queries/parking-dates';
-import { type NewBookingRow } from '../queries/reservation';
-import { type ReservationTarget } from '../queries/reservation-target';
+import type { ParkingBooking } from '../queries/parking-dates';
+import type { NewBookingRow } from '../queries/reservation';
+import type { ReservationTarget } from '../queries/reservation-target';
 
 export interface Reservation extends MembershipKey, TimeRange {
   /** An existing booking with this id is the one being changed, and is no conflict. */
@@ -28,7 +28,7 @@ export interface Reservation extends MembershipKey, TimeRange {
 }
 
 /** A booking that is not stored yet. */
-export interface CheckedBooking {
+export interface NewBooking {
   row: NewBookingRow;
   record: BookingRecord;
 }
@@ -101,26 +101,32 @@ export function checkRules(
   { resource, rules, closures }: ReservationTarget,
   nearbyParking: ParkingBooking[],
   now: Date,
-): CheckedBooking {
-  const { id, buildingId, userId, resourceId, start, end, title, occurrence } = reservation;
-  const isParking = resource.type === 'parking';
+): void {
+  const { userId, resourceId } = reservation;
   if (!resource.active) {
     throw new ApiError('resource_inactive', `Resource ${resourceId} is deactivated`);
   }
   checkTimeRules(reservation, now, rules.timezone);
   checkOpeningHours(reservation, rules);
   // The limits come before a closure or an overlap, since another space would not help.
-  if (isParking) checkParkingLimits(reservation, nearbyParking, rules);
+  if (resource.type === 'parking') checkParkingLimits(reservation, nearbyParking, rules);
   const closure = listResourceClosures(closures, resource, userId).find(
     ({ range, isHeldForCaller }) =>
       !isHeldForCaller && hasOverlap(parseUnixRange(range), reservation),
   );
   if (closure) throw createClosedError(closure.reason);
+}
 
+export function buildBooking(
+  reservation: Reservation,
+  { resource, rules }: ReservationTarget,
+  now: Date,
+): NewBooking {
+  const { id, buildingId, userId, resourceId, start, end, title, occurrence } = reservation;
   const fields = { id, buildingId, userId, resourceId, start, end, title, createdAt: now };
   return {
     row: {
-      parkingDate: isParking ? getLocalDate(start, rules.timezone) : null,
+      parkingDate: resource.type === 'parking' ? getLocalDate(start, rules.timezone) : null,
       remindAt: resource.type === 'room' ? getReminderTime(reservation, now) : null,
       seriesId: occurrence?.series.id ?? null,
       occurrenceDate: occurrence?.date ?? null,

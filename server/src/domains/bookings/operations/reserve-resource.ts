@@ -11,17 +11,18 @@ import {
 import { findReservationTarget } from '../queries/reservation-target';
 import { publishBookingChange } from './booking-events';
 import {
+  buildBooking,
   checkRules,
   createNotMemberError,
   createOverlapError,
-  type CheckedBooking,
+  type NewBooking,
   type Reservation,
 } from './reservation-rules';
 
-async function loadAndCheckRules(
+async function prepareBooking(
   { db, clock }: BuildingTransaction,
   reservation: Reservation,
-): Promise<CheckedBooking> {
+): Promise<NewBooking> {
   const { buildingId, userId } = reservation;
   // Read under the lock: a removal, closure or new rule can have committed since authorization.
   const target = await findReservationTarget(db, reservation);
@@ -30,7 +31,9 @@ async function loadAndCheckRules(
     target.resource.type === 'parking'
       ? await listNearbyParking(db, buildingId, [userId], reservation, target.rules.timezone)
       : [];
-  return checkRules(reservation, target, nearbyParking, clock.now());
+  const now = clock.now();
+  checkRules(reservation, target, nearbyParking, now);
+  return buildBooking(reservation, target, now);
 }
 
 /** Checks every rule without writing. The result stays true only under the exclusive lock. */
@@ -38,7 +41,7 @@ export async function checkReservation(
   transaction: BuildingTransaction,
   reservation: Reservation,
 ): Promise<NewBookingRow> {
-  const { row } = await loadAndCheckRules(transaction, reservation);
+  const { row } = await prepareBooking(transaction, reservation);
   if (await hasOverlappingBooking(transaction.db, reservation)) throw createOverlapError();
   return row;
 }
@@ -49,7 +52,7 @@ export async function reserveResource(
   reservation: Reservation,
 ): Promise<BookingRecord> {
   const { db } = transaction;
-  const { row, record } = await loadAndCheckRules(transaction, reservation);
+  const { row, record } = await prepareBooking(transaction, reservation);
   // Under the shared lock only the constraint can decide a race, so the insert finds the overlap.
   if (!(await insertBooking(db, row))) {
     if (!(await isBookingIdUsed(db, row.id))) throw createOverlapError();
