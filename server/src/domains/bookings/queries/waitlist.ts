@@ -16,12 +16,10 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
-import { buildings } from '../../buildings/tables';
 import type { MembershipKey } from '../../members/queries';
 import { bookings, isConfirmed, waitlistEntries, type WaitlistRow } from '../tables';
 
 export interface QueuedEntry extends WaitlistRow {
-  timezone: string;
   /** The user's confirmed parking booking on the entry's date. */
   heldBookingId: string | null;
 }
@@ -40,13 +38,8 @@ const buildingWaitlistQuery = definePreparedQuery(
   'list_building_waitlist',
   (db, values: Placeholders<EntryFilter & { buildingId: string }>) =>
     db
-      .select({
-        ...getTableColumns(waitlistEntries),
-        timezone: buildings.timezone,
-        heldBookingId: bookings.id,
-      })
+      .select({ ...getTableColumns(waitlistEntries), heldBookingId: bookings.id })
       .from(waitlistEntries)
-      .innerJoin(buildings, eq(buildings.id, waitlistEntries.buildingId))
       .leftJoin(
         bookings,
         and(
