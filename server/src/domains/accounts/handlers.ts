@@ -1,9 +1,8 @@
 import type { accountSecurityEndpoints } from '@lintel/core/contract/account-security';
 import type { accountEndpoints } from '@lintel/core/contract/accounts';
-import type { Handlers, PublicCaller } from '@lintel/core/contract/handlers';
+import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
-import { consumeRateLimit } from '../../rate-limit';
 import { confirmEmail, resetPassword, signInWithCode } from '../../workflows/code-auth';
 import { updateProfile } from '../../workflows/update-profile';
 import {
@@ -15,18 +14,9 @@ import {
 import { signInWithPassword, signUp } from './operations/password-auth';
 import { endSessionByToken, refreshSession } from './operations/sessions';
 import { setPassword } from './operations/set-password';
-import { requestCode } from './operations/verification-codes';
-import { findUserByEmail, getUser, serializeUser } from './queries';
-import { AUTH_CALLS_PER_IP, CODE_REQUESTS_PER_EMAIL } from './rate-limits';
-
-function limitByIpAddress<Input, Output>(
-  operation: (context: ServerContext, input: Input) => Promise<Output>,
-): (context: ServerContext, caller: PublicCaller, input: Input) => Promise<Output> {
-  return async (context, { ipAddress }, input) => {
-    await consumeRateLimit(context, AUTH_CALLS_PER_IP, ipAddress);
-    return operation(context, input);
-  };
-}
+import { requestCode, requestCodeIfRegistered } from './operations/verification-codes';
+import { getUser, serializeUser } from './queries';
+import { limitByIpAddress } from './rate-limits';
 
 export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> = {
   signUp: limitByIpAddress(signUp),
@@ -36,26 +26,17 @@ export const accountHandlers: Handlers<ServerContext, typeof accountEndpoints> =
   confirmEmail,
   updateProfile,
 
-  requestSignInCode: limitByIpAddress(async (context, { email }) => {
-    await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
-    await runTransaction(context, (transaction) => requestCode(transaction, email, 'sign_in'));
-  }),
+  requestSignInCode: limitByIpAddress((context, { email }) =>
+    requestCode(context, email, 'sign_in'),
+  ),
 
-  requestPasswordReset: limitByIpAddress(async (context, { email }) => {
-    await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
-    if (await findUserByEmail(context.db, email)) {
-      await runTransaction(context, (transaction) =>
-        requestCode(transaction, email, 'reset_password'),
-      );
-    }
-  }),
+  requestPasswordReset: limitByIpAddress((context, { email }) =>
+    requestCodeIfRegistered(context, email, 'reset_password'),
+  ),
 
   requestEmailConfirmation: async (context, { userId }) => {
     const { email } = await getUser(context.db, userId);
-    await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
-    await runTransaction(context, (transaction) =>
-      requestCode(transaction, email, 'confirm_email'),
-    );
+    await requestCode(context, email, 'confirm_email');
   },
 
   refreshSession: (context, _caller, { refreshToken }) => refreshSession(context, refreshToken),

@@ -1,5 +1,7 @@
+import type { PublicCaller } from '@lintel/core/contract/handlers';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
-import type { RateLimit } from '../../rate-limit';
+import type { ServerContext } from '../../context';
+import { consumeRateLimit, type RateLimit } from '../../rate-limit';
 
 /** A whole office shares one IP address: this allows ten calls each for 1,000 people. */
 export const AUTH_CALLS_PER_IP: RateLimit = {
@@ -26,3 +28,13 @@ export const CODE_REQUESTS_PER_EMAIL: RateLimit = {
   maxAttempts: 6,
   windowSeconds: 15 * secondsInMinute,
 };
+
+/** Makes `operation` the handler of a public call that counts towards `AUTH_CALLS_PER_IP`. */
+export function limitByIpAddress<Input, Output>(
+  operation: (context: ServerContext, input: Input) => Promise<Output>,
+): (context: ServerContext, caller: PublicCaller, input: Input) => Promise<Output> {
+  return async (context, { ipAddress }, input) => {
+    await consumeRateLimit(context, AUTH_CALLS_PER_IP, ipAddress);
+    return operation(context, input);
+  };
+}

@@ -2,7 +2,6 @@ import type { deletionEndpoints } from '@lintel/core/contract/deletion';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import { secondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../db/transaction';
 import { streamExportArchive } from '../../personal-data/export-archive';
 import { consumeRateLimit, type RateLimit } from '../../rate-limit';
 import { signInToExistingAccount } from '../../workflows/code-auth';
@@ -10,9 +9,9 @@ import { cancelDeletionRequest } from '../../workflows/deletion/cancel-request';
 import { previewDeletion } from '../../workflows/deletion/preview-deletion';
 import { expediteErasure, requestDeletion } from '../../workflows/deletion/request-deletion';
 import { getDataSubject } from '../../workflows/deletion/subject-transaction';
-import { requestCode } from '../accounts/operations/verification-codes';
-import { findUserByEmail, getUser, serializeUser } from '../accounts/queries';
-import { AUTH_CALLS_PER_IP, CODE_REQUESTS_PER_EMAIL } from '../accounts/rate-limits';
+import { requestCodeIfRegistered } from '../accounts/operations/verification-codes';
+import { getUser, serializeUser } from '../accounts/queries';
+import { limitByIpAddress } from '../accounts/rate-limits';
 import { findDeletionRequest, serializeDeletionRequest } from './queries/requests';
 
 const EXPORTS_PER_USER: RateLimit = {
@@ -49,16 +48,9 @@ export const deletionHandlers: Handlers<ServerContext, typeof deletionEndpoints>
   expediteErasure: async (context, caller) =>
     serializeDeletionRequest(await expediteErasure(context, caller)),
 
-  requestDeletionCode: async (context, { ipAddress }, { email }) => {
-    await consumeRateLimit(context, AUTH_CALLS_PER_IP, ipAddress);
-    await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
-    if (await findUserByEmail(context.db, email)) {
-      await runTransaction(context, (transaction) => requestCode(transaction, email, 'sign_in'));
-    }
-  },
+  requestDeletionCode: limitByIpAddress((context, { email }) =>
+    requestCodeIfRegistered(context, email, 'sign_in'),
+  ),
 
-  signInWithDeletionCode: async (context, { ipAddress }, input) => {
-    await consumeRateLimit(context, AUTH_CALLS_PER_IP, ipAddress);
-    return signInToExistingAccount(context, input);
-  },
+  signInWithDeletionCode: limitByIpAddress(signInToExistingAccount),
 };

@@ -6,9 +6,10 @@ import { runTransaction } from '../../../db/transaction';
 import { consumeRateLimit, refundRateLimit } from '../../../rate-limit';
 import { findUserByEmail, insertUser, lockUser } from '../queries';
 import { WRONG_PASSWORDS_PER_EMAIL } from '../rate-limits';
+import type { UserRow } from '../tables';
 import { hashNewPassword, verifyPassword } from './passwords';
 import { startSession } from './sessions';
-import { requestCode } from './verification-codes';
+import { enqueueCode } from './verification-codes';
 
 export async function signUp(
   context: ServerContext,
@@ -23,23 +24,32 @@ export async function signUp(
       createdAt: transaction.clock.now(),
     });
     if (!user) throw new ApiError('email_taken', 'An account with this email already exists');
-    await requestCode(transaction, email, 'confirm_email');
+    await enqueueCode(transaction, email, 'confirm_email');
     return startSession(transaction, user);
   });
+}
+
+/** Returns the user whose password it is. A wrong one counts towards the address's limit. */
+export async function authenticatePassword(
+  context: ServerContext,
+  email: string,
+  password: string,
+): Promise<UserRow> {
+  await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
+  const user = await findUserByEmail(context.db, email);
+  const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
+  if (!user || !isPasswordCorrect) {
+    throw new ApiError('invalid_credentials', "email or the account's current password is wrong");
+  }
+  await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
+  return user;
 }
 
 export async function signInWithPassword(
   context: ServerContext,
   { email, password }: ParsedInput<'signInWithPassword'>,
 ): Promise<AuthResultRecord> {
-  await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
-  const user = await findUserByEmail(context.db, email);
-  const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
-  if (!user || !isPasswordCorrect) {
-    throw new ApiError('invalid_credentials', 'email or password is wrong');
-  }
-  await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
-
+  const user = await authenticatePassword(context, email, password);
   return runTransaction(context, async (transaction) => {
     // A reset that committed during verification must not be followed by a new session.
     const lockedUser = await lockUser(transaction.db, user.id);

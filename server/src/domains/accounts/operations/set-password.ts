@@ -5,24 +5,11 @@ import type { UserCaller } from '@lintel/core/contract/handlers';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
-import { consumeRateLimit, refundRateLimit } from '../../../rate-limit';
 import { getUser, lockUser, serializeUser, updateUser } from '../queries';
-import { WRONG_PASSWORDS_PER_EMAIL } from '../rate-limits';
-import { sessions, type UserRow } from '../tables';
+import { sessions } from '../tables';
 import { endOtherSessions } from './manage-sessions';
-import { hashNewPassword, verifyPassword } from './passwords';
-
-async function assertCurrentPassword(
-  context: ServerContext,
-  { email, passwordHash }: UserRow,
-  currentPassword: string,
-): Promise<void> {
-  await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
-  if (!(await verifyPassword(passwordHash, currentPassword))) {
-    throw new ApiError('invalid_credentials', 'currentPassword is missing or wrong');
-  }
-  await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
-}
+import { authenticatePassword } from './password-auth';
+import { hashNewPassword } from './passwords';
 
 export async function setPassword(
   context: ServerContext,
@@ -30,7 +17,7 @@ export async function setPassword(
   { currentPassword = '', password }: ParsedInput<'setPassword'>,
 ): Promise<UserRecord> {
   const user = await getUser(context.db, caller.userId);
-  if (user.passwordHash) await assertCurrentPassword(context, user, currentPassword);
+  if (user.passwordHash) await authenticatePassword(context, user.email, currentPassword);
   const passwordHash = await hashNewPassword(password);
 
   return runTransaction(context, async (transaction) => {

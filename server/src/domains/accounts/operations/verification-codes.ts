@@ -15,7 +15,10 @@ import { computeKeyedHash } from '../../../crypto';
 import { runTransaction } from '../../../db/transaction';
 import { renderMail } from '../../../mail/render-mail';
 import { enqueueJob } from '../../../queue/job';
+import { consumeRateLimit } from '../../../rate-limit';
 import { composeCodeMail } from '../mail';
+import { findUserByEmail } from '../queries';
+import { CODE_REQUESTS_PER_EMAIL } from '../rate-limits';
 import { verificationCodes, verificationFailures, type CodePurpose } from '../tables';
 import { hashEmail, lockCodeAttempts } from './code-attempts';
 
@@ -42,7 +45,7 @@ export function hashCode(
 }
 
 /** Replaces any earlier code for the same address and purpose, and enqueues the mail. */
-export async function requestCode(
+export async function enqueueCode(
   transaction: Transaction,
   email: string,
   purpose: CodePurpose,
@@ -61,6 +64,25 @@ export async function requestCode(
       set: values,
     });
   await enqueueJob(transaction, sendCodeJob, { codeId: values.id });
+}
+
+export async function requestCode(
+  context: ServerContext,
+  email: string,
+  purpose: CodePurpose,
+): Promise<void> {
+  await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
+  await runTransaction(context, (transaction) => enqueueCode(transaction, email, purpose));
+}
+
+/** The attempt counts without an account too, so that the limit does not reveal accounts. */
+export async function requestCodeIfRegistered(
+  context: ServerContext,
+  email: string,
+  purpose: CodePurpose,
+): Promise<void> {
+  if (await findUserByEmail(context.db, email)) await requestCode(context, email, purpose);
+  else await consumeRateLimit(context, CODE_REQUESTS_PER_EMAIL, email);
 }
 
 /** The code is generated here, in the job, so that it is never stored in the queue. */
