@@ -1,7 +1,7 @@
 import type { Role } from '@lintel/core/contract/members';
 import type { Database } from '../context';
-import { findManagerIds, findSessionRoles } from '../domains/members/queries';
 import type { Audience } from './audience';
+import { findManagerIds, findSessionRoles } from './recipient-queries';
 import type { ClientSocket, SocketServer } from './types';
 
 function listLocalSockets(io: SocketServer, audiences: Audience[]): ClientSocket[] {

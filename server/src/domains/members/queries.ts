@@ -23,8 +23,8 @@ import {
 import type { Database } from '../../context';
 import { requireFirstRow } from '../../db/errors';
 import { createPage, getPageValues, matchNextRows, textCursorSchema } from '../../db/pagination';
-import { definePreparedQuery, matchAnyId, type Placeholders } from '../../db/prepared-query';
-import { sessions, users } from '../accounts/tables';
+import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
+import { users } from '../accounts/tables';
 import { buildings } from '../buildings/tables';
 import { memberships } from './tables';
 
@@ -49,6 +49,16 @@ export async function findMembership(
 ): Promise<MembershipRecord | undefined> {
   const [row] = await db.select().from(memberships).where(matchMembership(key));
   return row;
+}
+
+/** False from the user's deletion request on. */
+export async function isActiveMember(db: Database, key: MembershipKey): Promise<boolean> {
+  const [row] = await db
+    .select({ status: memberships.status })
+    .from(memberships)
+    .innerJoin(users, visibleUserJoin)
+    .where(matchMembership(key));
+  return row?.status === 'active';
 }
 
 /** The user's active and pending memberships. */
@@ -170,60 +180,4 @@ export async function listMembers(
     .orderBy(...sortColumns)
     .limit(page.rowLimit);
   return createPage(rows, limit, (row) => [normalizeSearchText(row.displayName), row.userId]);
-}
-
-const managersQuery = definePreparedQuery(
-  'list_manager_ids',
-  (db, { buildingIds }: Placeholders<{ buildingIds: string[] }>) =>
-    db
-      .select({ userId: memberships.userId })
-      .from(memberships)
-      .where(
-        and(
-          matchAnyId(memberships.buildingId, buildingIds),
-          eq(memberships.status, 'active').inlineParams(),
-          eq(memberships.role, 'manager').inlineParams(),
-        ),
-      ),
-);
-
-/** The ids of the users who manage any of `buildingIds`. */
-export async function findManagerIds(db: Database, buildingIds: string[]): Promise<Set<string>> {
-  const rows = await managersQuery(db, { buildingIds });
-  return new Set(rows.map(({ userId }) => userId));
-}
-
-const sessionRolesQuery = definePreparedQuery(
-  'find_session_roles',
-  (db, values: Placeholders<{ sessionIds: string[]; buildingIds: string[] }>) =>
-    db
-      .select({
-        sessionId: sessions.id,
-        buildingId: memberships.buildingId,
-        role: memberships.role,
-      })
-      .from(sessions)
-      .leftJoin(
-        memberships,
-        and(
-          sql`${memberships.buildingId} = any(${values.buildingIds})`,
-          eq(memberships.userId, sessions.userId),
-          eq(memberships.status, 'active'),
-        ),
-      )
-      .where(sql`${sessions.id} = any(${values.sessionIds})`),
-);
-
-/** Maps each session that still exists to its user's active roles, by id, in `buildingIds`. */
-export async function findSessionRoles(
-  db: Database,
-  sessionIds: string[],
-  buildingIds: string[],
-): Promise<Map<string, Map<string, Role>>> {
-  const rows = await sessionRolesQuery(db, { sessionIds, buildingIds });
-  const rolesBySessionId = new Map(rows.map((row) => [row.sessionId, new Map<string, Role>()]));
-  for (const { sessionId, buildingId, role } of rows) {
-    if (buildingId && role) rolesBySessionId.get(sessionId)?.set(buildingId, role);
-  }
-  return rolesBySessionId;
 }

@@ -12,10 +12,9 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import { getBuildingRules } from '../../buildings/queries';
-import type { MembershipKey } from '../../members/queries';
+import { isActiveMember, type MembershipKey } from '../../members/queries';
 import { recordUnmetParkingRequests } from '../../usage/operations';
 import { listNearbyParking } from '../queries/parking-dates';
-import { isActiveMember } from '../queries/reservation';
 import { loadScheduleSnapshot } from '../queries/schedule-snapshot';
 import {
   listBuildingWaitlist,

@@ -2,24 +2,9 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
-import { users } from '../../accounts/tables';
-import { visibleUserJoin, type MembershipKey } from '../../members/queries';
-import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, type BookingRow } from '../tables';
 import { getOverlapBounds, matchOverlappingBookings, type OverlapBounds } from './overlap';
-
-export async function isActiveMember(
-  db: Database,
-  { buildingId, userId }: MembershipKey,
-): Promise<boolean> {
-  const [row] = await db
-    .select({ status: memberships.status })
-    .from(memberships)
-    .innerJoin(users, visibleUserJoin)
-    .where(and(eq(memberships.buildingId, buildingId), eq(memberships.userId, userId)));
-  return row?.status === 'active';
-}
 
 export type NewBookingRow = Pick<
   BookingRow,

@@ -3,11 +3,10 @@ import type { ConversationRecord } from '@lintel/core/contract/chat';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { lt } from 'drizzle-orm';
-import type { Database, ServerContext } from '../../../context';
+import type { ServerContext } from '../../../context';
 import { requireFirstRow } from '../../../db/errors';
 import { targetUsers } from '../../../socket/audience';
-import { getUser } from '../../accounts/queries';
-import { findMembership, type MembershipKey } from '../../members/queries';
+import { isActiveMember } from '../../members/queries';
 import { markNotificationsRead } from '../../notifications/operations/inbox';
 import { getConversation } from '../queries/conversation-list';
 import { getConversationRow, hasChannel, listParticipantIds } from '../queries/conversations';
@@ -27,13 +26,6 @@ export async function ensureChannel(
     .onConflictDoNothing();
 }
 
-async function assertInDirectory(db: Database, key: MembershipKey): Promise<void> {
-  const membership = await findMembership(db, key);
-  if (membership?.status !== 'active' || (await getUser(db, key.userId)).deletionRequestedAt) {
-    throw new ApiError('not_found', `User ${key.userId} is not an active member of the building`);
-  }
-}
-
 export async function openConversation(
   { db, clock }: ServerContext,
   caller: MemberCaller,
@@ -44,7 +36,9 @@ export async function openConversation(
       fields: { userId: 'invalid' },
     });
   }
-  await assertInDirectory(db, { buildingId, userId: peerId });
+  if (!(await isActiveMember(db, { buildingId, userId: peerId }))) {
+    throw new ApiError('not_found', `User ${peerId} is not an active member of the building`);
+  }
 
   const [firstUserId, secondUserId] = [caller.userId, peerId].sort();
   const { id } = requireFirstRow(

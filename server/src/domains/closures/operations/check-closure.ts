@@ -4,7 +4,7 @@ import { isOnGrid, STEP_MINUTES } from '@lintel/core/rules/booking-rules';
 import { coversResource } from '@lintel/core/rules/closures';
 import { containsRange } from '@lintel/core/rules/time-ranges';
 import type { BuildingTransaction } from '../../../context';
-import { isActiveMember } from '../../bookings/queries/reservation';
+import { isActiveMember } from '../../members/queries';
 import { getResource } from '../../resources/queries';
 import { listOverlappingClosures } from '../queries/closures';
 import type { ClosureRow } from '../tables';
