@@ -1,31 +1,18 @@
 import type { HandlerResult } from '@lintel/core/contract/api';
 import { MAX_PREVIEWED_BOOKINGS, type AffectedBooking } from '@lintel/core/contract/closures';
-import { ApiError } from '@lintel/core/contract/errors';
 import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { CLOSURE_REASON_TEXTS } from '@lintel/core/rules/closures';
-import { formatIsoRange } from '@lintel/core/rules/time-ranges';
-import type { BuildingTransaction, Database, ServerContext } from '../../../context';
+import { formatIsoRange, hasOverlap, type TimeRange } from '@lintel/core/rules/time-ranges';
+import type { BuildingTransaction, ServerContext } from '../../../context';
 import { cancelBookingsAsManager } from '../../bookings/operations/cancel-as-manager';
 import type { MembershipKey } from '../../members/queries';
 import {
   sendNotificationBatch,
   type BatchItem,
 } from '../../notifications/operations/send-notification-batch';
-import {
-  listAffectedBookings,
-  listCoveredResourceIds,
-  type ClosureTarget,
-} from '../queries/affected-bookings';
+import { listAffectedBookings, type ClosureTarget } from '../queries/affected-bookings';
 import type { ClosureRow } from '../tables';
-
-/** A whole building can be closed before it has any resource. */
-export async function checkScopeExists(db: Database, target: ClosureTarget): Promise<void> {
-  const { buildingId, resourceId, floor } = target;
-  if (resourceId === null && floor === null) return;
-  if ((await listCoveredResourceIds(db, target)).length > 0) return;
-  const scope = resourceId ? `resource ${resourceId}` : `floor ${JSON.stringify(floor)}`;
-  throw new ApiError('not_found', `Building ${buildingId} has no ${scope}`);
-}
+import { checkHoldIsUsable, checkScopeExists } from './check-closure';
 
 export async function previewClosure(
   { db, clock }: ServerContext,
@@ -58,7 +45,7 @@ export async function cancelAffectedBookings(
 }
 
 /** Notifies each owner once, about the earliest of their `keptBookings`. */
-export async function notifyOfKeptBookings(
+async function notifyOfKeptBookings(
   transaction: BuildingTransaction,
   { buildingId, userId: actorId }: MembershipKey,
   closure: ClosureRow,
@@ -77,4 +64,29 @@ export async function notifyOfKeptBookings(
     buildingId,
     actorId,
   });
+}
+
+interface ResolveOptions {
+  cancelBookings: boolean;
+  /** The closure's period before an edit. The owners of bookings in it were already notified. */
+  previousRange?: TimeRange;
+}
+
+/** Cancels or keeps the bookings that a new or edited closure affects, and notifies their owners. */
+export async function resolveAffectedBookings(
+  transaction: BuildingTransaction,
+  manager: MembershipKey,
+  closure: ClosureRow,
+  { cancelBookings, previousRange }: ResolveOptions,
+): Promise<{ cancelledCount: number; keptCount: number }> {
+  const cancelledCount = cancelBookings
+    ? await cancelAffectedBookings(transaction, manager, closure)
+    : 0;
+  const keptBookings = await listAffectedBookings(transaction.db, closure, transaction.clock.now());
+  await checkHoldIsUsable(transaction, closure, keptBookings);
+  const newlyAffectedBookings = keptBookings.filter(
+    (booking) => !previousRange || !hasOverlap(booking, previousRange),
+  );
+  await notifyOfKeptBookings(transaction, manager, closure, newlyAffectedBookings);
+  return { cancelledCount, keptCount: keptBookings.length };
 }

@@ -3,12 +3,21 @@ import { ApiError } from '@lintel/core/contract/errors';
 import { isOnGrid, STEP_MINUTES } from '@lintel/core/rules/booking-rules';
 import { coversResource } from '@lintel/core/rules/closures';
 import { containsRange } from '@lintel/core/rules/time-ranges';
-import type { BuildingTransaction } from '../../../context';
+import type { BuildingTransaction, Database } from '../../../context';
 import { isActiveMember } from '../../members/queries';
 import { getResource } from '../../resources/queries';
+import { listCoveredResourceIds, type ClosureTarget } from '../queries/affected-bookings';
 import { listOverlappingClosures } from '../queries/closures';
 import type { ClosureRow } from '../tables';
-import { checkScopeExists } from './affected-bookings';
+
+/** A whole building can be closed before it has any resource. */
+export async function checkScopeExists(db: Database, target: ClosureTarget): Promise<void> {
+  const { buildingId, resourceId, floor } = target;
+  if (resourceId === null && floor === null) return;
+  if ((await listCoveredResourceIds(db, target)).length > 0) return;
+  const scope = resourceId ? `resource ${resourceId}` : `floor ${JSON.stringify(floor)}`;
+  throw new ApiError('not_found', `Building ${buildingId} has no ${scope}`);
+}
 
 export async function checkClosure(
   { db, clock }: BuildingTransaction,

@@ -7,9 +7,9 @@ import { targetMembers } from '../../../socket/audience';
 import { listAffectedBookings } from '../queries/affected-bookings';
 import { getClosure } from '../queries/closures';
 import { closures } from '../tables';
+import { resolveAffectedBookings } from './affected-bookings';
 import { checkClosure } from './check-closure';
 import { notifyHeldForMember, recordClosureActivity } from './closure-events';
-import { resolveAffectedBookings } from './resolve-bookings';
 
 /** Needs the exclusive lock, so that a concurrent booking is either affected or rejected. */
 export async function createClosure(

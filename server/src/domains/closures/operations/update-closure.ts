@@ -11,9 +11,9 @@ import type { BuildingTransaction } from '../../../context';
 import { targetMembers } from '../../../socket/audience';
 import { getClosure, getClosureRow } from '../queries/closures';
 import { closures, type ClosureRow } from '../tables';
+import { resolveAffectedBookings } from './affected-bookings';
 import { checkClosure } from './check-closure';
 import { notifyHeldForMember, recordClosureActivity } from './closure-events';
-import { resolveAffectedBookings } from './resolve-bookings';
 
 /** Elapsed time that a later start cuts off stays as an ended closure, which usage subtracts. */
 async function keepElapsedPeriod(
