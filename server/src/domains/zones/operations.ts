@@ -2,38 +2,35 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Zone } from '@lintel/core/contract/zones';
-import type { Transaction } from '../../context';
-import { acquireLock } from '../../db/advisory-lock';
+import type { ServerContext } from '../../context';
 import { isConstraintViolation } from '../../db/errors';
 import { targetMembers } from '../../socket/audience';
-import { getZone } from './queries';
+import { getZone, matchZone } from './queries';
 import { ZONE_NAME_CONSTRAINT, zones } from './tables';
 
-/** Inserts `zone`, or replaces the row that has its id. */
-async function saveZone({ db, publishEvent }: Transaction, zone: Zone): Promise<Zone> {
-  try {
-    await db.insert(zones).values(zone).onConflictDoUpdate({ target: zones.id, set: zone });
-  } catch (error) {
-    if (!isConstraintViolation(error, ZONE_NAME_CONSTRAINT)) throw error;
-    throw new ApiError('duplicate_zone', 'Another zone has the same floor and name');
-  }
-  const { buildingId } = zone;
+function rethrowWriteError(error: unknown): never {
+  if (!isConstraintViolation(error, ZONE_NAME_CONSTRAINT)) throw error;
+  throw new ApiError('duplicate_zone', 'Another zone has the same floor and name');
+}
+
+export async function createZone(
+  { db, publishEvent }: ServerContext,
+  fields: ParsedInput<'createZone'>,
+): Promise<Zone> {
+  const { buildingId } = fields;
+  const zone = { id: randomUUID(), ...fields, active: true };
+  await db.insert(zones).values(zone).catch(rethrowWriteError);
   publishEvent(targetMembers(buildingId), 'zones:changed', { buildingId });
   return zone;
 }
 
-export function createZone(
-  transaction: Transaction,
-  fields: ParsedInput<'createZone'>,
-): Promise<Zone> {
-  return saveZone(transaction, { id: randomUUID(), ...fields, active: true });
-}
-
 export async function updateZone(
-  transaction: Transaction,
-  { buildingId, zoneId, ...changes }: ParsedInput<'updateZone'>,
+  { db, publishEvent }: ServerContext,
+  { zoneId, ...fields }: ParsedInput<'updateZone'>,
 ): Promise<Zone> {
-  await acquireLock(transaction, `zone:${zoneId}`);
-  const zone = await getZone(transaction.db, buildingId, zoneId);
-  return saveZone(transaction, { ...zone, ...changes });
+  const { buildingId } = fields;
+  await db.update(zones).set(fields).where(matchZone(buildingId, zoneId)).catch(rethrowWriteError);
+  const zone = await getZone(db, buildingId, zoneId);
+  publishEvent(targetMembers(buildingId), 'zones:changed', { buildingId });
+  return zone;
 }
