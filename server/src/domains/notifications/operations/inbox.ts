@@ -1,7 +1,12 @@
 import { notificationCategories } from '@lintel/core/notifications/categories';
-import { KIND_NAMES, notificationKinds } from '@lintel/core/notifications/registry';
+import {
+  KIND_NAMES,
+  notificationKinds,
+  type FactsOf,
+  type NotificationKindName,
+} from '@lintel/core/notifications/registry';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, ne, type SQL } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { targetUsers } from '../../../socket/audience';
 import type { MembershipKey } from '../../members/queries';
@@ -40,6 +45,23 @@ export async function markNotificationsRead(
     )
     .returning({ userId: notifications.userId });
   publishInboxChange(context, rows);
+}
+
+/** Corrects the notification `id` in every inbox, without alerting anyone or marking it unread. */
+export async function updateNotificationFacts<Name extends NotificationKindName>(
+  transaction: Transaction,
+  id: string,
+  kind: Name,
+  facts: FactsOf<Name>,
+): Promise<void> {
+  const rows = await transaction.db
+    .update(notifications)
+    .set({ facts })
+    .where(
+      and(eq(notifications.id, id), eq(notifications.kind, kind), ne(notifications.facts, facts)),
+    )
+    .returning({ userId: notifications.userId });
+  publishInboxChange(transaction, rows);
 }
 
 async function deleteNotifications(transaction: Transaction, conditions: SQL[]): Promise<void> {
