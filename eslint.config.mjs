@@ -95,6 +95,22 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
   },
   {
+    files: ['core/**', 'server/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^date-fns/((add|sub|differenceIn)(Days|Weeks|Months|Years)|(start|end)Of)',
+              message: "It uses the host's time zone; use addElapsedDays or rules/building-time.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**'],
     ignores: ['app/src/components/ui/VirtualList*'],
     rules: {

@@ -1,21 +1,18 @@
-import { addHours } from 'date-fns/addHours';
 import {
   DATA_CATEGORIES,
   ERASURE_DELAY_DAYS,
   type DataCategory,
   type DataCounts,
 } from '../contract/deletion';
-
-const HOURS_IN_DAY = 24;
+import { addElapsedDays } from './time-ranges';
 
 export interface CategoryCount {
   category: DataCategory;
   count: number;
 }
 
-/** Elapsed time, so that the result depends on no time zone. */
 export function getErasureTime(requestedAt: Date): Date {
-  return addHours(requestedAt, ERASURE_DELAY_DAYS * HOURS_IN_DAY);
+  return addElapsedDays(requestedAt, ERASURE_DELAY_DAYS);
 }
 
 /** Groups the non-zero counts by what deletion does to them. */

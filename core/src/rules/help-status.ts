@@ -1,11 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { addElapsedDays } from './time-ranges';
 
 /** In the order in which a request passes through them. */
 export const HELP_STATUSES = ['open', 'in_progress', 'resolved', 'closed'] as const;
 export type HelpStatus = (typeof HELP_STATUSES)[number];
 
 export const REOPEN_WINDOW_DAYS = 7;
-export const REOPEN_WINDOW_MS = REOPEN_WINDOW_DAYS * millisecondsInDay;
 
 interface RequestState {
   userId: string | null;
@@ -18,7 +17,7 @@ function getNextStatus(status: HelpStatus): HelpStatus | undefined {
 }
 
 export function getReopenDeadline(resolvedAt: Date | string): Date {
-  return new Date(new Date(resolvedAt).getTime() + REOPEN_WINDOW_MS);
+  return addElapsedDays(new Date(resolvedAt), REOPEN_WINDOW_DAYS);
 }
 
 /** Managers move a request one status forward. Only its requester reopens it. */

@@ -1,4 +1,5 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
+import { addElapsedDays } from './time-ranges';
 
 export const MAX_RATING = 5;
 export const MIN_RATING_COUNT = 3;
@@ -14,7 +15,7 @@ export function computeAverageRating(total: number, count: number): number | nul
 
 /** The summary covers the feedback after this instant. */
 export function getSummaryStart(now: Date): Date {
-  return new Date(now.getTime() - SUMMARY_WINDOW_DAYS * millisecondsInDay);
+  return addElapsedDays(now, -SUMMARY_WINDOW_DAYS);
 }
 
 /** The seconds until a user may rate a zone and topic again; 0 if they may now. */

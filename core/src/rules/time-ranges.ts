@@ -1,4 +1,4 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
@@ -30,6 +30,11 @@ export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
 
 export function getDurationMinutes({ start, end }: TimeRange): number {
   return (end.getTime() - start.getTime()) / millisecondsInMinute;
+}
+
+/** Days of 24 hours. date-fns's `addDays` follows the clock changes of the host's time zone. */
+export function addElapsedDays(instant: Date, dayCount: number): Date {
+  return new Date(instant.getTime() + dayCount * millisecondsInDay);
 }
 
 export function parseIsoRange({ start, end }: { start: string; end: string }): TimeRange {

@@ -4,7 +4,8 @@ import { splitInput } from '@lintel/core/contract/endpoint';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { FileResponse } from '@lintel/core/contract/schemas';
-import { millisecondsInDay, secondsInHour } from 'date-fns/constants';
+import { addElapsedDays } from '@lintel/core/rules/time-ranges';
+import { secondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../context';
 import { generateToken, hashToken } from '../../crypto';
@@ -60,7 +61,7 @@ export async function readFeed(
   if (!feed) throw new ApiError('not_found', 'The feed token is unknown or revoked');
   consumeProcessRateLimit(clock, READS_PER_FEED, feed.tokenHash);
 
-  const earliestStart = new Date(clock.now().getTime() - FEED_HISTORY_DAYS * millisecondsInDay);
+  const earliestStart = addElapsedDays(clock.now(), -FEED_HISTORY_DAYS);
   const entries = await listOwnEntries(db, feed, earliestStart);
   return renderCalendar(entries, config.appUrl, `${feed.buildingName} bookings`);
 }

@@ -12,7 +12,8 @@ import {
   getSummaryStart,
   TREND_WEEK_COUNT,
 } from '@lintel/core/rules/ratings';
-import { millisecondsInWeek } from 'date-fns/constants';
+import { addElapsedDays } from '@lintel/core/rules/time-ranges';
+import { daysInWeek } from 'date-fns/constants';
 import { and, count, desc, eq, gt, gte, isNotNull, max, sql, sum, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../context';
@@ -84,10 +85,9 @@ export async function getFeedbackTrend(
   now: Date,
   filter: ZoneFilter,
 ): Promise<HandlerResult<'getFeedbackTrend'>> {
-  const trendStart = new Date(now.getTime() - TREND_WEEK_COUNT * millisecondsInWeek);
-  const weekStarts = Array.from(
-    { length: TREND_WEEK_COUNT },
-    (_, index) => new Date(trendStart.getTime() + index * millisecondsInWeek),
+  const trendStart = addElapsedDays(now, -TREND_WEEK_COUNT * daysInWeek);
+  const weekStarts = Array.from({ length: TREND_WEEK_COUNT }, (_, index) =>
+    addElapsedDays(trendStart, index * daysInWeek),
   );
   const weekIndex =
     sql<number>`width_bucket(${feedback.createdAt}, ${sql.param(weekStarts)}::timestamptz[]) - 1`.as(

@@ -1,10 +1,9 @@
 import type { Usage, UsagePeriod } from '@lintel/core/contract/usage';
 import type { BuildingHours } from '@lintel/core/rules/opening-hours';
-import type { TimeRange, UnixRange } from '@lintel/core/rules/time-ranges';
+import { addElapsedDays, type TimeRange, type UnixRange } from '@lintel/core/rules/time-ranges';
 import type { BookedResource, ResourceState, UsageRecords } from '@lintel/core/rules/usage';
 import { createUsageTimeline } from '@lintel/core/rules/usage-timeline';
 import type { PastVersion } from '@lintel/core/rules/versions';
-import { subDays } from 'date-fns/subDays';
 import { and, between, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../context';
 import { selectUnixRange } from '../../db/columns';
@@ -80,7 +79,11 @@ export async function getUsageRecords(
 ): Promise<UsageRecords> {
   const rules = await getBuildingRules(db, buildingId);
   // In no time zone does a date start a whole day before it does in UTC.
-  const history = await listBuildingHistory(db, buildingId, subDays(new Date(period.from), 1));
+  const history = await listBuildingHistory(
+    db,
+    buildingId,
+    addElapsedDays(new Date(period.from), -1),
+  );
   const timeline = createUsageTimeline(period, { ...rules, history });
   return {
     timeline,

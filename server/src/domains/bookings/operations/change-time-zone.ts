@@ -1,6 +1,6 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
-import { subDays } from 'date-fns/subDays';
+import { addElapsedDays } from '@lintel/core/rules/time-ranges';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
 import { targetMembers } from '../../../socket/audience';
@@ -39,7 +39,7 @@ async function recomputeParkingDates(
   timezone: string,
 ): Promise<void> {
   const now = clock.now();
-  const latestFirst = await listParkingSince(db, buildingId, subDays(now, LOADED_DAYS));
+  const latestFirst = await listParkingSince(db, buildingId, addElapsedDays(now, -LOADED_DAYS));
   const upcomingBookings = latestFirst.filter(({ end }) => end > now);
   checkOneBookingPerDay(upcomingBookings, timezone);
 

@@ -5,8 +5,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { addLocalDays, getLocalDate, getMinuteOfDay } from '@lintel/core/rules/building-time';
 import { getMaxLastDate, getOccurrenceRange } from '@lintel/core/rules/recurrence';
-import { getDurationMinutes } from '@lintel/core/rules/time-ranges';
-import { subDays } from 'date-fns/subDays';
+import { addElapsedDays, getDurationMinutes } from '@lintel/core/rules/time-ranges';
 import type { ServerContext } from '../../../context';
 import { getResource } from '../../resources/queries';
 import type { BookingOwner } from '../queries/bookings';
@@ -100,7 +99,7 @@ export function createSeries(
     }
     if (isParking) {
       const { start } = getOccurrenceRange(series, lastOccurrence.date, timezone);
-      await scheduleRenewalOffer(db, series, subDays(start, RENEWAL_OFFER_LEAD_DAYS));
+      await scheduleRenewalOffer(db, series, addElapsedDays(start, -RENEWAL_OFFER_LEAD_DAYS));
     }
     return result;
   });

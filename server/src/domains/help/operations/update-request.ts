@@ -4,9 +4,10 @@ import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { HelpRequestRecord } from '@lintel/core/contract/help';
 import {
   listAllowedStatuses,
-  REOPEN_WINDOW_MS,
+  REOPEN_WINDOW_DAYS,
   type HelpStatus,
 } from '@lintel/core/rules/help-status';
+import { addElapsedDays } from '@lintel/core/rules/time-ranges';
 import { and, eq, lte } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
@@ -104,7 +105,7 @@ export async function updateHelpRequest(
 
 /** Closes the resolved requests that can no longer be reopened. */
 export async function closeExpiredRequests(context: ServerContext): Promise<void> {
-  const cutoff = new Date(context.clock.now().getTime() - REOPEN_WINDOW_MS);
+  const cutoff = addElapsedDays(context.clock.now(), -REOPEN_WINDOW_DAYS);
   const isExpired = and(eq(helpRequests.status, 'resolved'), lte(helpRequests.resolvedAt, cutoff));
   const expiredRows = await context.db
     .select({ id: helpRequests.id })

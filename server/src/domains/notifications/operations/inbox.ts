@@ -5,7 +5,7 @@ import {
   type FactsOf,
   type NotificationKindName,
 } from '@lintel/core/notifications/registry';
-import { millisecondsInDay } from 'date-fns/constants';
+import { addElapsedDays } from '@lintel/core/rules/time-ranges';
 import { and, eq, inArray, isNull, lt, ne, type SQL } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { targetUsers } from '../../../socket/audience';
@@ -103,6 +103,6 @@ export function deleteManagerNotifications(
 }
 
 export async function deleteExpiredNotifications({ db, clock }: ServerContext): Promise<void> {
-  const cutoff = new Date(clock.now().getTime() - RETENTION_DAYS * millisecondsInDay);
+  const cutoff = addElapsedDays(clock.now(), -RETENTION_DAYS);
   await db.delete(notifications).where(lt(notifications.createdAt, cutoff));
 }
