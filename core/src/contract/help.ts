@@ -138,7 +138,7 @@ export const helpEndpoints = {
       })
       .refine(({ status, note }) => status !== undefined || !note, {
         path: ['note'],
-        message: 'Expected a status together with the note',
+        error: 'Expected a status together with the note',
       }),
     output: helpRequestSchema,
     errors: ['not_found', 'manager_only', 'invalid_transition', 'invalid_assignee'],

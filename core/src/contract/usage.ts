@@ -73,7 +73,7 @@ export const usageEndpoints = {
     access: 'manager',
     input: buildingScopeSchema.extend({ from: dateSchema, to: dateSchema }).refine(hasValidLength, {
       path: ['to'],
-      message: `Expected from and to to span 1 to ${MAX_USAGE_DAYS} days`,
+      error: `Expected from and to to span 1 to ${MAX_USAGE_DAYS} days`,
     }),
     output: usageSchema,
   },
