@@ -1,5 +1,5 @@
-import { boardDateSchema } from '@lintel/core/contract/board';
 import type { ResourceType } from '@lintel/core/contract/resources';
+import { localDateSchema } from '@lintel/core/contract/schemas';
 import { getLastStartDate } from '@lintel/core/rules/booking-rules';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
 import { useBuilding } from '../stores/building';
@@ -37,7 +37,7 @@ export function useBoardView({ params, onChange, showsPastDays }: BoardViewOptio
   const firstDate = showsPastDays ? undefined : today;
   const lastDate = getLastStartDate(now, timezone);
 
-  let date = boardDateSchema.safeParse(params?.date).data ?? today;
+  let date = localDateSchema.safeParse(params?.date).data ?? today;
   if (firstDate && date < firstDate) date = firstDate;
   if (date > lastDate) date = lastDate;
   const type = parseTypeParameter(params?.type);

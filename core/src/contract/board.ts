@@ -11,10 +11,9 @@ import {
   fullPageFields,
   idSchema,
   instantSchema,
+  localDateSchema,
   unixRangeSchema,
 } from './schemas';
-
-export const boardDateSchema = z.iso.date().regex(/^2/, 'Expected a year from 2000 to 2999');
 
 const boardBookingSchema = z.object({
   id: idSchema,
@@ -55,7 +54,7 @@ export const boardEndpoints = {
     path: '/buildings/:buildingId/board',
     access: 'manager',
     input: buildingScopeSchema.extend({
-      date: boardDateSchema,
+      date: localDateSchema,
       type: resourceTypeSchema,
       ...fullPageFields,
     }),
@@ -66,7 +65,7 @@ export const boardEndpoints = {
     method: 'GET',
     path: '/buildings/:buildingId/board/summary',
     access: 'manager',
-    input: buildingScopeSchema.extend({ date: boardDateSchema }),
+    input: buildingScopeSchema.extend({ date: localDateSchema }),
     output: daySummarySchema,
   },
   createMemberBooking: {

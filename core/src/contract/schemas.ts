@@ -24,6 +24,8 @@ export const instantSchema = z.codec(
 /** `[start, end]` in Unix seconds. */
 export const unixRangeSchema = z.tuple([z.int(), z.int()]);
 
+export const localDateSchema = z.iso.date().regex(/^2/, 'Expected a year from 2000 to 2999');
+
 export const emptySchema = z.object({});
 
 export const buildingScopeSchema = z.object({ buildingId: idSchema });

@@ -2,11 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { resourceSchema, resourceTypeSchema } from './resources';
-import { buildingScopeSchema } from './schemas';
+import { buildingScopeSchema, localDateSchema } from './schemas';
 
 const MAX_USAGE_DAYS = 92;
-
-const dateSchema = z.iso.date().regex(/^2/, 'Expected a year from 2000 to 2999');
 
 /** Local dates, both inclusive. */
 export interface UsagePeriod {
@@ -71,10 +69,12 @@ export const usageEndpoints = {
     method: 'GET',
     path: '/buildings/:buildingId/usage',
     access: 'manager',
-    input: buildingScopeSchema.extend({ from: dateSchema, to: dateSchema }).refine(hasValidLength, {
-      path: ['to'],
-      error: `Expected from and to to span 1 to ${MAX_USAGE_DAYS} days`,
-    }),
+    input: buildingScopeSchema
+      .extend({ from: localDateSchema, to: localDateSchema })
+      .refine(hasValidLength, {
+        path: ['to'],
+        error: `Expected from and to to span 1 to ${MAX_USAGE_DAYS} days`,
+      }),
     output: usageSchema,
   },
 } as const satisfies EndpointTable;
