@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { getResourceCreationTimes } from '../fakes/domains/resources';
+import { createResponseDelay } from '../fakes/network';
 import { createBuilding } from '../support/factories';
 import { getParisRange } from '../support/time';
 import { openTab, pressButton, pressControl, setOnline } from './support/actions';
@@ -63,6 +64,25 @@ test('a move that cannot be saved is reverted', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Birch, 20%/ })).toBeOnTheScreen();
+});
+
+test('a move that was still waiting at a restart does not block the next one', async () => {
+  const { backend, buildingId, manager, addPin } = await setUpPlan();
+  await addPin();
+  const device = await renderAppAs(backend, manager);
+  await openAdminScreen(/Floor plans/);
+  await pressButton(/^Birch, 20%/);
+  device.network.interceptCalls('savePin', createResponseDelay().delayResponse);
+  await pressButton('Move right');
+  await pressButton('Move right');
+  await restartApp(device);
+  await openAdminScreen(/Floor plans/);
+  await pressButton(/^Birch, 21%/);
+
+  await pressButton('Take off the plan');
+
+  const { items } = await manager.call('listFloorPlans', { buildingId });
+  expect(items).toMatchObject([{ pins: [] }]);
 });
 
 test('a picture that was picked offline is saved after a restart', async () => {

@@ -35,6 +35,8 @@ export const queryClient = new QueryClient({
     },
     // By default, TanStack Query holds a write while offline and sends it later.
     mutations: { networkMode: 'always', gcTime: 0 },
+    // A stored mutation is restored without its function, and would block all others of its scope.
+    dehydrate: { shouldDehydrateMutation: () => false },
   },
 });
 
