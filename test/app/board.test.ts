@@ -70,19 +70,31 @@ test('cancelling needs a reason', async () => {
   expect((await mira.call('listMyBookings', { buildingId })).items).toHaveLength(1);
 });
 
-test('the parking limit names the member who has reached it', async () => {
+async function bookSecondSpaceForRavi() {
   await openAdminTile('Bookings');
   await pressControl('radio', 'Parking');
   await pressButton('Book for someone');
   await fillField('Who is it for?', 'rav');
   await advanceTime(SETTLE_TIME_MS);
   await pressButton('Ravi Menon');
-
   await pressButton('Confirm');
+}
+
+test('the parking limit names the member who has reached it', async () => {
+  await bookSecondSpaceForRavi();
 
   expect(
     await screen.findByText('Ravi Menon already has a parking space that day'),
   ).toBeOnTheScreen();
+});
+
+test('picking another day clears the error of a rejected booking', async () => {
+  await bookSecondSpaceForRavi();
+  await screen.findByText(/already has a parking space/);
+
+  await pressControl('radio', /^Wednesday,? 9 June/);
+
+  expect(screen.queryByText(/already has a parking space/)).toBeNull();
 });
 
 test('the parking list finds a plate in any spacing and case', async () => {

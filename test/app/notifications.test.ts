@@ -52,6 +52,18 @@ test('offers the system settings on Home when the permission is denied', async (
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('names the year in the heading of a day of the previous year', async () => {
+  const { device, promoteEmployee } = await renderWithGateway('granted');
+  await promoteEmployee();
+  await pressButton(/^Notifications/);
+  await setOnline(device, false);
+
+  jest.setSystemTime(new Date('2028-01-04T08:00Z'));
+  await advanceTime(60_000);
+
+  expect(screen.getByText('8 Jun 2027')).toBeOnTheScreen();
+});
+
 test('opens the subject of a local notification that is pressed', async () => {
   const { promoteEmployee, pressLastNotification } = await renderWithGateway('granted');
   await promoteEmployee();
