@@ -10,7 +10,7 @@ import { joinDetails } from '../utils/text';
 import { callApi } from './client/api';
 import { queryClient } from './client/query-client';
 import { getBuildingKey } from './client/query-keys';
-import { exportFile } from './files';
+import { exportFile } from './downloads';
 
 function getFeedKey(buildingId: string): QueryKey {
   return getBuildingKey(buildingId, 'calendar-feed');

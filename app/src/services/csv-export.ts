@@ -1,5 +1,5 @@
 import type { RequestInput } from '@lintel/core/contract/api';
-import { exportFile } from './files';
+import { exportFile } from './downloads';
 
 const mimeType = 'text/csv';
 

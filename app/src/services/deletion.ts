@@ -9,7 +9,7 @@ import { callApi } from './client/api';
 import { sendRequest } from './client/http';
 import { MEMORY_ONLY } from './client/query-client';
 import { clearSession, saveSession, saveUser } from './client/session';
-import { exportFile } from './files';
+import { exportFile } from './downloads';
 import { navigateTo } from './navigation';
 
 type SendCall = (accessToken: string) => Promise<DeletionRequest>;

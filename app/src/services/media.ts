@@ -11,13 +11,8 @@ import { getPorts } from '../ports';
 import { getActiveBuildingId, useBuildingStore } from '../stores/building';
 import { callApi } from './client/api';
 import { MEMORY_ONLY, queryClient } from './client/query-client';
-import {
-  defineLocalFile,
-  deleteCachedFiles,
-  deleteLocalFile,
-  downloadFile,
-  requireFileUri,
-} from './files';
+import { downloadFile } from './downloads';
+import { defineLocalFile, deleteCachedFiles, deleteLocalFile, requireFileUri } from './files';
 
 /** A media URL, or a file that has not been uploaded. */
 export type ImageSource = string | LocalFile;

@@ -4,7 +4,10 @@ import { persistStore, type ItemStorage } from './persistence';
 
 const storeByKey = new Map<string, StoreApi<object>>();
 
-/** A store whose JSON state survives restarts, belongs to one user and is wiped at sign-out. */
+/**
+ * A store whose JSON state survives restarts, belongs to one user and is wiped at sign-out. Call it
+ * in a module that is loaded when the app starts: a store that is created later is not attached.
+ */
 export function createUserStore<State extends object>(
   key: string,
   initialState: State,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteLocalFile } from '../../services/files';
 import type { ImageSource } from '../../services/media';
-import type { LocalPhoto } from '../../services/photo-picker';
+import type { LocalPhoto } from '../../services/photo-resizing';
 import { useBuilding } from '../../stores/building';
 import { defineStyles } from '../../theme/define-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';

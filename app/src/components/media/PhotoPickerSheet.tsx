@@ -9,9 +9,9 @@ import {
   requestPhotoAccess,
   storePhotos,
   takeInterruptedPick,
-  type LocalPhoto,
   type PhotoSource,
 } from '../../services/photo-picker';
+import type { LocalPhoto } from '../../services/photo-resizing';
 import { reportUnexpectedError } from '../../utils/errors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

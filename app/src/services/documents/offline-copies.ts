@@ -9,7 +9,8 @@ import { reportUnexpectedError } from '../../utils/errors';
 import { watchActiveBuildingIds } from '../buildings';
 import { callApi } from '../client/api';
 import type { EventHandlers } from '../client/socket';
-import { defineLocalFile, deleteLocalFile, downloadFile, type LocalFile } from '../files';
+import { downloadFile } from '../downloads';
+import { defineLocalFile, deleteLocalFile, type LocalFile } from '../files';
 
 export interface OfflineCopy {
   /** As the server last described it. */

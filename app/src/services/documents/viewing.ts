@@ -5,7 +5,8 @@ import type { TransferOptions } from '../../file-store';
 import { getPorts } from '../../ports';
 import { invalidateQueries, MEMORY_ONLY } from '../client/query-client';
 import { getBuildingKey } from '../client/query-keys';
-import { downloadFile, requireFileUri, type LocalFile } from '../files';
+import { downloadFile } from '../downloads';
+import { requireFileUri, type LocalFile } from '../files';
 import { defineDocumentFile, findOfflineCopy } from './offline-copies';
 
 export interface ViewableFile {
