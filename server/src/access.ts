@@ -5,7 +5,6 @@ import type { MembershipStatus, Role } from '@lintel/core/contract/members';
 import type { ResourceType } from '@lintel/core/contract/resources';
 import { idSchema } from '@lintel/core/contract/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { consumeCallLimits, PUBLIC_CALLS_PER_IP } from './call-limits';
 import type { Database, ServerContext } from './context';
 import { hashToken } from './crypto';
 import { selectJsonObject } from './db/json-object';
@@ -17,7 +16,8 @@ import { conversations } from './domains/chat/tables';
 import { findRetryCaller } from './domains/deletion/queries/requests';
 import { memberships } from './domains/members/tables';
 import { resources } from './domains/resources/tables';
-import { consumeProcessRateLimit } from './rate-limit';
+import { consumeCallLimits, PUBLIC_CALLS_PER_IP } from './rate-limits/call-limits';
+import { consumeProcessRateLimit } from './rate-limits/counters';
 
 // Authorization for HTTP and sockets. Nothing is cached, so a revocation applies to the next call.
 

@@ -5,7 +5,7 @@ import { helpJobs } from './domains/help/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { definePeriodicJob, type JobHandler } from './queue/job';
-import { deleteExpiredRateLimits } from './rate-limit';
+import { deleteExpiredRateLimits } from './rate-limits/counters';
 
 export const jobHandlers: JobHandler[] = [
   definePeriodicJob('delete_expired_rate_limits', 30, deleteExpiredRateLimits),

@@ -1,12 +1,12 @@
+import { hashToken } from '@lintel/server/crypto';
+import { REFRESHES_PER_SESSION } from '@lintel/server/domains/accounts/rate-limits';
+import { READS_PER_FEED } from '@lintel/server/domains/calendars/operations';
 import {
   CALLS_PER_USER,
   CREATIONS_PER_USER,
   PUBLIC_CALLS_PER_IP,
-} from '@lintel/server/call-limits';
-import { hashToken } from '@lintel/server/crypto';
-import { REFRESHES_PER_SESSION } from '@lintel/server/domains/accounts/rate-limits';
-import { READS_PER_FEED } from '@lintel/server/domains/calendars/operations';
-import { consumeProcessRateLimit, type RateLimit } from '@lintel/server/rate-limit';
+} from '@lintel/server/rate-limits/call-limits';
+import { consumeProcessRateLimit, type RateLimit } from '@lintel/server/rate-limits/counters';
 import { expect, test } from 'vitest';
 import { bookResource } from '../support/booking-scenario';
 import { insertTestBuilding } from '../support/deletion';

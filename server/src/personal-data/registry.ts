@@ -1,4 +1,3 @@
-import { rateLimitPersonalData } from '../db/personal-data';
 import { accountPersonalData } from '../domains/accounts/personal-data';
 import { activityPersonalData } from '../domains/activity/personal-data';
 import { bookingPersonalData } from '../domains/bookings/personal-data';
@@ -20,6 +19,7 @@ import { servicePersonalData } from '../domains/services/personal-data';
 import { usagePersonalData } from '../domains/usage/personal-data';
 import { zonePersonalData } from '../domains/zones/personal-data';
 import { queuePersonalData } from '../queue/personal-data';
+import { rateLimitPersonalData } from '../rate-limits/personal-data';
 import type { PersonalData } from './declaration';
 
 /** Drives the preview, the export, the request, erasure and the receipt. */

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { authenticateToken, authorizeCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
 import { createServerError } from '../outage';
-import { consumeProcessRateLimit, type RateLimit } from '../rate-limit';
+import { consumeProcessRateLimit, type RateLimit } from '../rate-limits/counters';
 import { getUserRoom } from './audience';
 import type { ClientSocket, SocketContext, SocketServer } from './types';
 

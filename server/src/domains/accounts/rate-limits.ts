@@ -1,7 +1,7 @@
 import type { PublicCaller } from '@lintel/core/contract/handlers';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 
 /** A whole office shares one IP address: this allows ten calls each for 1,000 people. */
 export const AUTH_CALLS_PER_IP: RateLimit = {

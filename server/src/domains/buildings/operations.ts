@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { requireFirstRow } from '../../db/errors';
 import { runTransaction } from '../../db/transaction';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limits/counters';
 import { targetManagers } from '../../socket/audience';
 import { lockActiveUser } from '../accounts/queries';
 import { runLockedTransaction } from '../bookings/operations/building-transaction';

@@ -9,7 +9,7 @@ import { secondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../context';
 import { generateToken, hashToken } from '../../crypto';
-import { consumeProcessRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeProcessRateLimit, type RateLimit } from '../../rate-limits/counters';
 import { sessions } from '../accounts/tables';
 import { findOwnEntry, listOwnEntries } from './queries/entries';
 import { findFeedByTokenHash, upsertFeed } from './queries/feeds';

@@ -4,7 +4,7 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 import type { SocketContext } from '../../socket/types';
 import { getConversationRoom } from './audience';
 import {

@@ -3,7 +3,7 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import { secondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
 import { streamExportArchive } from '../../personal-data/export-archive';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 import { signInToExistingAccount } from '../../workflows/code-auth';
 import { cancelDeletionRequest } from '../../workflows/deletion/cancel-request';
 import { previewDeletion } from '../../workflows/deletion/preview-deletion';

@@ -3,7 +3,7 @@ import type { helpEndpoints } from '@lintel/core/contract/help';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
 import { secondsInHour } from 'date-fns/constants';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 import { createHelpRequest } from './operations/create-request';
 import { updateHelpRequest } from './operations/update-request';
 import { listAssignees } from './queries/assignees';

@@ -2,7 +2,7 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import type { mediaEndpoints, MediaPurpose } from '@lintel/core/contract/media';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 import { serveMedia } from './operations/serve-media';
 import { storeMedia } from './operations/store-media';
 

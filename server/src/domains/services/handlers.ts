@@ -4,7 +4,7 @@ import type { serviceEndpoints } from '@lintel/core/contract/services';
 import { secondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/transaction';
-import { consumeRateLimit, type RateLimit } from '../../rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/counters';
 import {
   cancelServiceRequest,
   closeServiceRequest,

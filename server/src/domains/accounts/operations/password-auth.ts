@@ -3,7 +3,7 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { ServerContext } from '../../../context';
 import { runTransaction } from '../../../db/transaction';
-import { consumeRateLimit, refundRateLimit } from '../../../rate-limit';
+import { consumeRateLimit, refundRateLimit } from '../../../rate-limits/counters';
 import { findUserByEmail, insertUser, lockUser } from '../queries';
 import { WRONG_PASSWORDS_PER_EMAIL } from '../rate-limits';
 import type { UserRow } from '../tables';

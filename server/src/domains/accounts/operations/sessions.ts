@@ -8,7 +8,7 @@ import type { ServerContext, Transaction } from '../../../context';
 import { computeKeyedHash, generateToken, hashToken } from '../../../crypto';
 import { requireFirstRow } from '../../../db/errors';
 import { runTransaction } from '../../../db/transaction';
-import { consumeProcessRateLimit } from '../../../rate-limit';
+import { consumeProcessRateLimit } from '../../../rate-limits/counters';
 import { targetUsers } from '../../../socket/audience';
 import { getUser, serializeUser } from '../queries';
 import { REFRESHES_PER_SESSION } from '../rate-limits';

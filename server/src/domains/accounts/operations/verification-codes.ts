@@ -15,7 +15,7 @@ import { computeKeyedHash } from '../../../crypto';
 import { runTransaction } from '../../../db/transaction';
 import { renderMail } from '../../../mail/render-mail';
 import { enqueueJob } from '../../../queue/job';
-import { consumeRateLimit } from '../../../rate-limit';
+import { consumeRateLimit } from '../../../rate-limits/counters';
 import { composeCodeMail } from '../mail';
 import { findUserByEmail } from '../queries';
 import { CODE_REQUESTS_PER_EMAIL } from '../rate-limits';

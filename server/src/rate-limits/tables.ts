@@ -3,7 +3,7 @@ import { bigint, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
 export const rateLimits = pgTable('rate_limits', {
   key: varchar({ length: 255 }).primaryKey(),
   /** The attempts in the current window. */
-  points: integer().notNull().default(0),
+  attemptCount: integer('points').notNull().default(0),
   /** The end of that window, in Unix milliseconds. */
-  expire: bigint({ mode: 'number' }),
+  expiresAtMs: bigint('expire', { mode: 'number' }),
 });

@@ -1,7 +1,7 @@
 import type { Endpoint, Procedure } from '@lintel/core/contract/endpoint';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
-import type { Clock } from './context';
-import { consumeProcessRateLimit, type RateLimit } from './rate-limit';
+import type { Clock } from '../context';
+import { consumeProcessRateLimit, type RateLimit } from './counters';
 
 // Ceilings on all calls. Each process counts for itself, so they cost no query.
 

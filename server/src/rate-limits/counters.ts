@@ -1,11 +1,11 @@
 import { ApiError } from '@lintel/core/contract/errors';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
-import type { Clock, ServerContext, Transaction } from './context';
-import { computeKeyedHash } from './crypto';
-import { requireFirstRow } from './db/errors';
-import { definePreparedQuery, type Placeholders } from './db/prepared-query';
-import { rateLimits } from './db/tables';
+import type { Clock, ServerContext, Transaction } from '../context';
+import { computeKeyedHash } from '../crypto';
+import { requireFirstRow } from '../db/errors';
+import { definePreparedQuery, type Placeholders } from '../db/prepared-query';
+import { rateLimits } from './tables';
 
 /** A fixed window, which starts with its first attempt. */
 export interface RateLimit {
@@ -44,19 +44,19 @@ function getCounterKey(context: ServerContext, limit: RateLimit, subject: string
 const countAttemptQuery = definePreparedQuery(
   'count_rate_limit_attempt',
   (db, values: Placeholders<{ key: string; nowMs: number; expiresAtMs: number }>) => {
-    const { key, points, expire } = rateLimits;
-    const isWindowOpen = gt(expire, values.nowMs);
+    const { key, attemptCount, expiresAtMs } = rateLimits;
+    const isWindowOpen = gt(expiresAtMs, values.nowMs);
     return db
       .insert(rateLimits)
-      .values({ key: values.key, points: 1, expire: values.expiresAtMs })
+      .values({ key: values.key, attemptCount: 1, expiresAtMs: values.expiresAtMs })
       .onConflictDoUpdate({
         target: key,
         set: {
-          points: sql`case when ${isWindowOpen} then ${points} + 1 else 1 end`,
-          expire: sql`case when ${isWindowOpen} then ${expire} else excluded.expire end`,
+          attemptCount: sql`case when ${isWindowOpen} then ${attemptCount} + 1 else 1 end`,
+          expiresAtMs: sql`case when ${isWindowOpen} then ${expiresAtMs} else excluded.expire end`,
         },
       })
-      .returning({ attemptCount: points, expiresAtMs: sql`${expire}`.mapWith(Number) });
+      .returning({ attemptCount, expiresAtMs: sql`${expiresAtMs}`.mapWith(Number) });
   },
 );
 
@@ -107,11 +107,11 @@ export async function refundRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const { key, points } = rateLimits;
+  const { key, attemptCount } = rateLimits;
   await context.db
     .update(rateLimits)
-    .set({ points: sql`${points} - 1` })
-    .where(and(eq(key, getCounterKey(context, limit, subject)), gt(points, 0)));
+    .set({ attemptCount: sql`${attemptCount} - 1` })
+    .where(and(eq(key, getCounterKey(context, limit, subject)), gt(attemptCount, 0)));
 }
 
 /** Deletes the counters of `subjects` under every limit. A key is `<limit name>:<hash>`. */
@@ -126,5 +126,5 @@ export async function deleteRateLimits(
 }
 
 export async function deleteExpiredRateLimits({ db, clock }: ServerContext): Promise<void> {
-  await db.delete(rateLimits).where(lte(rateLimits.expire, clock.now().getTime()));
+  await db.delete(rateLimits).where(lte(rateLimits.expiresAtMs, clock.now().getTime()));
 }
