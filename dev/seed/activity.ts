@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { getSeedRange } from './booking-situations';
-import { callHandler, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
 
 /** After the other seeded meetings have ended, so that none of them is in the way. */
 const EVENING: [number, number] = [19, 20];
@@ -21,8 +21,8 @@ export async function seedActivity(seed: SeedContext): Promise<void> {
   async function bookForColleague(index: number, minutesAgo: number): Promise<string> {
     clock.set(subMinutes(now, minutesAgo));
     const booking = await callHandler(server, manager, 'createMemberBooking', {
-      userId: pickCyclic(seed.colleagues, index).userId,
-      resourceId: pickCyclic(freeRooms, index).id,
+      userId: getCyclicItem(seed.colleagues, index).userId,
+      resourceId: getCyclicItem(freeRooms, index).id,
       ...range,
     });
     return booking.id;
@@ -35,7 +35,7 @@ export async function seedActivity(seed: SeedContext): Promise<void> {
   clock.set(subMinutes(now, 75));
   await callHandler(server, manager, 'moveMemberBooking', {
     bookingId: movedBookingId,
-    resourceId: pickCyclic(freeRooms, 3).id,
+    resourceId: getCyclicItem(freeRooms, 3).id,
     ...range,
     reason: 'This room has the screen you asked for.',
   });

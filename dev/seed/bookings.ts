@@ -4,7 +4,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import { getWallClock } from '@lintel/core/rules/building-time';
 import { subMinutes } from 'date-fns/subMinutes';
 import { addFullParkingDay, addWeeklySeries, getSeedRange } from './booking-situations';
-import { callHandler, getSeedInstant, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getSeedInstant, getCyclicItem, type SeedContext } from './seed-context';
 
 const FIRST_DAY_OFFSET = -14;
 const LAST_DAY_OFFSET = 10;
@@ -79,9 +79,14 @@ function planColleagueBookings(
     const variation = resourceIndex * 37 + dayIndex * 53;
     if (variation % 100 >= occupancyPercent) return [];
     const ranges =
-      type === 'room' ? pickCyclic(ROOM_DAYS, variation) : [pickCyclic(WORKING_DAYS, variation)];
+      type === 'room'
+        ? getCyclicItem(ROOM_DAYS, variation)
+        : [getCyclicItem(WORKING_DAYS, variation)];
     return ranges.map((hours, rangeIndex) => ({
-      owner: pickCyclic(seed.colleagues, type === 'room' ? variation + rangeIndex : resourceIndex),
+      owner: getCyclicItem(
+        seed.colleagues,
+        type === 'room' ? variation + rangeIndex : resourceIndex,
+      ),
       resourceName: name,
       dayOffset,
       hours,

@@ -7,7 +7,7 @@ import { storeMedia } from '@lintel/server/domains/media/operations/store-media'
 import { minutesInDay } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 import sharp from 'sharp';
-import { callHandler, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
 
 const UMBRELLA_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
   <rect width="1200" height="900" fill="#dfe6ee"/>
@@ -45,19 +45,19 @@ async function postDirectMessages(
   [member, peer]: [MemberCaller, MemberCaller],
   seedMessages: SeedMessage[],
 ): Promise<MessageRecord> {
-  seed.clock.set(subMinutes(seed.now, pickCyclic(seedMessages, 0)[0]));
+  seed.clock.set(subMinutes(seed.now, getCyclicItem(seedMessages, 0)[0]));
   const { id } = await callHandler(seed.server, member, 'openConversation', peer);
   const messages: MessageRecord[] = [];
   for (const seedMessage of seedMessages) messages.push(await postMessage(seed, id, seedMessage));
-  return pickCyclic(messages, -1);
+  return getCyclicItem(messages, -1);
 }
 
 export async function seedChat(seed: SeedContext): Promise<void> {
   const { server, buildingId, colleagues } = seed;
   const { tomas, mira, ines, ravi } = seed.logins;
-  const hana = pickCyclic(colleagues, 0);
-  const jonas = pickCyclic(colleagues, 1);
-  const leo = pickCyclic(colleagues, 2);
+  const hana = getCyclicItem(colleagues, 0);
+  const jonas = getCyclicItem(colleagues, 1);
+  const leo = getCyclicItem(colleagues, 2);
 
   seed.clock.set(subMinutes(seed.now, 3 * minutesInDay));
   const { items } = await callHandler(server, tomas, 'listConversations', { buildingId });
@@ -81,7 +81,8 @@ export async function seedChat(seed: SeedContext): Promise<void> {
     [34, mira, "That's mine, thank you!"],
     [12, ines, "It's at the front desk now."],
   ];
-  for (const message of channelMessages) await postMessage(seed, pickCyclic(items, 0).id, message);
+  for (const message of channelMessages)
+    await postMessage(seed, getCyclicItem(items, 0).id, message);
 
   await postDirectMessages(
     seed,

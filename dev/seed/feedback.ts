@@ -1,7 +1,7 @@
 import type { FeedbackTopic } from '@lintel/core/contract/feedback';
 import { MAX_RATING, TREND_WEEK_COUNT } from '@lintel/core/rules/ratings';
 import { daysInWeek } from 'date-fns/constants';
-import { callHandler, getSeedInstant, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getSeedInstant, getCyclicItem, type SeedContext } from './seed-context';
 
 interface RatingSeries {
   topic: FeedbackTopic;
@@ -96,10 +96,10 @@ async function addRatingSeries(
     const typicalRating = newest + (oldest - newest) * relativeAge;
     const rating = Math.min(
       MAX_RATING,
-      Math.round(typicalRating + pickCyclic(RATING_OFFSETS, index)),
+      Math.round(typicalRating + getCyclicItem(RATING_OFFSETS, index)),
     );
     clock.set(getSeedInstant(seed, -ageDays, 11));
-    await callHandler(server, pickCyclic(colleagues, index), 'createFeedback', {
+    await callHandler(server, getCyclicItem(colleagues, index), 'createFeedback', {
       buildingId,
       zoneId,
       topic,

@@ -5,7 +5,7 @@ import type { HelpStatus } from '@lintel/core/rules/help-status';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import sharp from 'sharp';
-import { callHandler, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
 
 interface SeedRequest extends HelpRequestFields {
   /** Defaults to a colleague. */
@@ -100,7 +100,7 @@ export async function seedHelpRequests(seed: SeedContext): Promise<void> {
   const { server, clock, now, buildingId, logins, colleagues } = seed;
   for (const [index, request] of REQUESTS.entries()) {
     const { login, ageHours, photoSvg, changes = [], ...fields } = request;
-    const requester = login ? logins[login] : pickCyclic(colleagues, index);
+    const requester = login ? logins[login] : getCyclicItem(colleagues, index);
     clock.set(subHours(now, ageHours));
     const photoUrls = photoSvg ? [await uploadDrawing(seed, requester, photoSvg)] : [];
     const { id } = await callHandler(server, requester, 'createHelpRequest', {

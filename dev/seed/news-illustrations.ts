@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { pickCyclic } from './seed-context';
+import { getCyclicItem } from './seed-context';
 
 // Each scene is SVG markup on a 320 × 180 canvas.
 
@@ -30,7 +30,7 @@ function drawPlant(x: number, y: number): string {
   const leaves = repeatShape(
     5,
     (index) =>
-      `<path d="M0 0C-10-14-6-32 0-42C6-32 10-14 0 0" fill="${pickCyclic(['#059669', '#34d399'], index)}" transform="translate(0 -16) rotate(${index * 22 - 44})"/>`,
+      `<path d="M0 0C-10-14-6-32 0-42C6-32 10-14 0 0" fill="${getCyclicItem(['#059669', '#34d399'], index)}" transform="translate(0 -16) rotate(${index * 22 - 44})"/>`,
   );
   return `<g transform="translate(${x} ${y})">${leaves}<path d="M-12-20H12L9 0H-9Z" fill="#ea8a5b"/></g>`;
 }
@@ -73,7 +73,7 @@ function drawLunch(): string[] {
     repeatShape(
       22,
       (index) =>
-        `<ellipse cx="${radius * Math.sqrt((index + 1) / 22)}" rx="4.6" ry="2.8" fill="${pickCyclic(colors, index)}" transform="translate(${x} ${y}) rotate(${index * 137.5})"/>`,
+        `<ellipse cx="${radius * Math.sqrt((index + 1) / 22)}" rx="4.6" ry="2.8" fill="${getCyclicItem(colors, index)}" transform="translate(${x} ${y}) rotate(${index * 137.5})"/>`,
     );
   const drawDish = (x: number, y: number, radius: number, fill: string): string =>
     drawCircle(x + 3, y + 4, radius, '#f3b98a') +
@@ -130,7 +130,7 @@ function drawTerrace(): string[] {
     drawRect(0, 0, 320, 180, 'url(#sky)'),
     drawCircle(208, 96, 22, '#fef3c7'),
     repeatShape(13, (index) =>
-      drawRect(index * 25, pickCyclic([96, 78, 108, 88, 114], index + 1), 23, 80, '#8a72c9', 1),
+      drawRect(index * 25, getCyclicItem([96, 78, 108, 88, 114], index + 1), 23, 80, '#8a72c9', 1),
     ),
     drawRect(0, 146, 320, 34, '#312e81'),
     drawLine(`M0 120H320${repeatShape(17, (index) => `M${index * 20} 120v26`)}`, '#312e81', 1.6),
@@ -153,8 +153,8 @@ function drawTerrace(): string[] {
 function drawLibrary(): string[] {
   const drawShelf = (row: number): string =>
     repeatShape(11, (index) => {
-      const height = pickCyclic([26, 21, 28, 23], index + row);
-      const color = pickCyclic(
+      const height = getCyclicItem([26, 21, 28, 23], index + row);
+      const color = getCyclicItem(
         ['#4f46e5', '#fb923c', '#0d9488', '#f9a8d4', '#1e293b', '#93c5fd', '#fbbf24'],
         index + row * 3,
       );

@@ -1,6 +1,6 @@
 import type { ResourceFields } from '@lintel/core/contract/resources';
 import { subDays } from 'date-fns/subDays';
-import { callHandler, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
 
 type SeedResource = Omit<ResourceFields, 'active'>;
 
@@ -42,7 +42,7 @@ const RESOURCES: SeedResource[] = [
     name: `Desk ${deskNumber}`,
     floor: String(deskNumber).charAt(0),
     capacity: 1,
-    equipment: pickCyclic(DESK_EQUIPMENT, deskNumber),
+    equipment: getCyclicItem(DESK_EQUIPMENT, deskNumber),
   })),
   ...listNumbers(1, 24).map((spaceNumber): SeedResource => ({
     type: 'parking',

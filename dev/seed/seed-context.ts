@@ -60,8 +60,8 @@ export function getSeedInstant(
 }
 
 /** Returns `items[index]`, wrapping around at the end. */
-export function pickCyclic<Item>(items: readonly Item[], index: number): Item {
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   const item = items.at(index % items.length);
-  if (item === undefined) throw new Error('pickCyclic was called with no items');
+  if (item === undefined) throw new Error('getCyclicItem was called with no items');
   return item;
 }

@@ -3,7 +3,7 @@ import { getLocalDate } from '@lintel/core/rules/building-time';
 import { getIsoWeekday } from '@lintel/core/rules/recurrence';
 import { bookings } from '@lintel/server/domains/bookings/tables';
 import { unmetParkingDemand } from '@lintel/server/domains/usage/tables';
-import { callHandler, getSeedInstant, pickCyclic, type SeedContext } from './seed-context';
+import { callHandler, getSeedInstant, getCyclicItem, type SeedContext } from './seed-context';
 
 const FIRST_DAY_OFFSET = -89;
 /** The day before the first of `seedBookings`. */
@@ -31,21 +31,22 @@ export async function seedUsage(seed: SeedContext): Promise<void> {
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset++) {
     const dayIndex = dayOffset - FIRST_DAY_OFFSET;
     const date = getLocalDate(getSeedInstant(seed, dayOffset, 12), timezone);
-    const demandPercent = pickCyclic(DEMAND_PERCENTS, getIsoWeekday(date) - 1);
+    const demandPercent = getCyclicItem(DEMAND_PERCENTS, getIsoWeekday(date) - 1);
     const isParkingFull = demandPercent === 100;
 
     const rows = resources.flatMap(({ id: resourceId, type }, resourceIndex) => {
       const popularity =
-        type === 'parking' && isParkingFull ? 1 : pickCyclic(POPULARITY_FACTORS, resourceIndex);
+        type === 'parking' && isParkingFull ? 1 : getCyclicItem(POPULARITY_FACTORS, resourceIndex);
       const variation = resourceIndex * 37 + dayIndex * 53;
-      const ranges = type === 'room' ? [...MEETING_HOURS] : [pickCyclic(WORKING_HOURS, variation)];
+      const ranges =
+        type === 'room' ? [...MEETING_HOURS] : [getCyclicItem(WORKING_HOURS, variation)];
       return ranges
         .filter((_, rangeIndex) => (variation + rangeIndex * 29) % 100 < demandPercent * popularity)
         .map(([startHour, endHour]) => ({
           id: randomUUID(),
           buildingId,
           resourceId,
-          userId: pickCyclic(seed.colleagues, resourceIndex + dayIndex).userId,
+          userId: getCyclicItem(seed.colleagues, resourceIndex + dayIndex).userId,
           start: getSeedInstant(seed, dayOffset, startHour),
           end: getSeedInstant(seed, dayOffset, endHour),
           parkingDate: type === 'parking' ? date : null,

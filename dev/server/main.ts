@@ -4,7 +4,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { startApi } from './api';
 import { startBundler, waitForWebBundle } from './bundler';
 import { createDatabaseIfMissing, getDevDatabaseUrl, migrateDevDatabase } from './database';
-import { assertPortsFree, getDevPorts, LOOPBACK, type DevPorts } from './ports';
+import { checkPortsFree, getDevPorts, LOOPBACK, type DevPorts } from './ports';
 import { SetupError } from './setup-error';
 
 function printInstructions(ports: DevPorts): void {
@@ -28,7 +28,7 @@ async function startDevelopment(): Promise<void> {
   const databaseUrl = getDevDatabaseUrl();
   const ports = getDevPorts();
   await createDatabaseIfMissing(databaseUrl);
-  await assertPortsFree(ports);
+  await checkPortsFree(ports);
   await migrateDevDatabase(databaseUrl);
 
   console.log('Starting Lintel. The first start takes a minute or two.');

@@ -27,7 +27,7 @@ async function canListen(port: number, host?: string): Promise<boolean> {
   return true;
 }
 
-export async function assertPortsFree(ports: DevPorts): Promise<void> {
+export async function checkPortsFree(ports: DevPorts): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
     // On macOS, a listener on all addresses does not conflict with one on the loopback address.
     if ((await canListen(port)) && (await canListen(port, LOOPBACK))) continue;

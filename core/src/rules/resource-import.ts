@@ -126,7 +126,7 @@ function describeProblem(problem: ImportProblem): string {
 }
 
 /** Throws `invalid_input` with the rows that have problems, if there are any. */
-export function assertValidRows(rows: ImportRow[]): void {
+export function checkImportRows(rows: ImportRow[]): void {
   const invalidRows = rows.filter(({ action }) => action === 'invalid');
   if (invalidRows.length === 0) return;
   const descriptions = invalidRows

@@ -23,7 +23,7 @@ function getExpiryMs({ windowSeconds }: RateLimit, nowMs: number): number {
   return nowMs + windowSeconds * millisecondsInSecond;
 }
 
-function assertWithinLimit(limit: RateLimit, counter: Counter, nowMs: number): void {
+function checkAttemptCount(limit: RateLimit, counter: Counter, nowMs: number): void {
   if (counter.attemptCount <= limit.maxAttempts) return;
   throw new ApiError(
     'try_later',
@@ -72,7 +72,7 @@ export async function consumeRateLimit(
     nowMs,
     expiresAtMs: getExpiryMs(limit, nowMs),
   });
-  assertWithinLimit(limit, requireFirstRow(rows), nowMs);
+  checkAttemptCount(limit, requireFirstRow(rows), nowMs);
 }
 
 /** Each map holds its counters by subject, in the order in which they expire. */
@@ -98,7 +98,7 @@ export function consumeProcessRateLimit(clock: Clock, limit: RateLimit, subject:
     counter = startProcessCounter(limit, subject, nowMs);
   }
   counter.attemptCount += 1;
-  assertWithinLimit(limit, counter, nowMs);
+  checkAttemptCount(limit, counter, nowMs);
 }
 
 /** Takes back one attempt, for limits that count only failures. */

@@ -11,7 +11,7 @@ interface GapDetector {
   /** Call once per heartbeat interval. */
   checkHeartbeats(): void;
   /** For a caller that already knows of a gap. */
-  forgetPeers(): void;
+  clearPeers(): void;
 }
 
 export const MAX_MISSED_HEARTBEATS = 10;
@@ -33,7 +33,7 @@ export function createGapDetector(onGap: () => void): GapDetector {
       }
     },
 
-    forgetPeers: () => peerById.clear(),
+    clearPeers: () => peerById.clear(),
 
     checkHeartbeats: () => {
       for (const peer of peerById.values()) {

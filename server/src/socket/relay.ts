@@ -59,7 +59,7 @@ export async function startRelay(
 
   async function startListening(): Promise<void> {
     const client = await pool.connect();
-    gapDetector.forgetPeers();
+    gapDetector.clearPeers();
     await listenToChannel(client, CHANNEL, receiveMessage).catch((error: unknown) => {
       client.release(true);
       throw error;

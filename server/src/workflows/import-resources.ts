@@ -3,7 +3,7 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import type { ImportResult } from '@lintel/core/contract/resource-import';
 import { readResourceCsv } from '@lintel/core/csv/resource-csv';
 import {
-  assertValidRows,
+  checkImportRows,
   planImport,
   type ResourceChange,
 } from '@lintel/core/rules/resource-import';
@@ -49,7 +49,7 @@ export async function importResources(
   return runBuildingTransaction(context, buildingId, async (transaction) => {
     const resources = await listAllResources(transaction.db, buildingId);
     const { rows, changes } = planImport(records, resources);
-    assertValidRows(rows);
+    checkImportRows(rows);
     await applyChanges(transaction, manager, changes);
     return { rows, ignoredColumns };
   });

@@ -26,8 +26,8 @@ export const getBuildingHistory = defineState(
 );
 
 function generateInviteCode() {
-  const pickSymbol = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
-  return Array.from({ length: INVITE_CODE_LENGTH }, pickSymbol).join('');
+  const generateSymbol = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
+  return Array.from({ length: INVITE_CODE_LENGTH }, generateSymbol).join('');
 }
 
 function serializeBuilding(context: FakeContext, membership: MembershipRecord): Building {

@@ -5,7 +5,7 @@ import {
   createTemplateFile,
   readResourceCsv,
 } from '@lintel/core/csv/resource-csv';
-import { assertValidRows, planImport } from '@lintel/core/rules/resource-import';
+import { checkImportRows, planImport } from '@lintel/core/rules/resource-import';
 import type { FakeHandlers } from '../context';
 import { listResources, saveResource } from './resources';
 
@@ -14,7 +14,7 @@ export const fakeResourceImportHandlers: FakeHandlers<typeof resourceImportEndpo
     const { records, ignoredColumns } = readResourceCsv(csv);
     const { rows, changes } = planImport(records, listResources(context, buildingId));
     if (!preview) {
-      assertValidRows(rows);
+      checkImportRows(rows);
       for (const { current, fields } of changes) {
         saveResource(context, { ...fields, buildingId, id: current?.id ?? randomUUID() });
       }

@@ -27,7 +27,7 @@ export async function createMemberBooking(
 ): Promise<BookingRecord> {
   const { buildingId, userId: actorId } = manager;
 
-  async function announceBooking(
+  async function propagateBooking(
     transaction: BuildingTransaction,
     booking: BookingRecord,
   ): Promise<void> {
@@ -51,7 +51,7 @@ export async function createMemberBooking(
   }
 
   try {
-    return await createBooking(context, { buildingId, userId }, input, announceBooking);
+    return await createBooking(context, { buildingId, userId }, input, propagateBooking);
   } catch (error) {
     // `not_member` would tell the client that the manager's own membership has ended.
     if (hasErrorCode(error, 'not_member')) {

@@ -14,17 +14,17 @@ const BATCH_HOURS = 24;
  */
 export async function* streamBookingCsv(
   db: Database,
-  timeZone: string,
+  timezone: string,
   { firstDate, lastDate, ...filter }: ParsedInput<'exportBookings'>,
 ): AsyncGenerator<string> {
-  const { start } = getDayRange(firstDate, timeZone);
-  const { end } = getDayRange(lastDate, timeZone);
+  const { start } = getDayRange(firstDate, timezone);
+  const { end } = getDayRange(lastDate, timezone);
   let nextStart = await findFirstStart(db, filter, { start, end });
 
   yield BOOKING_CSV_HEADER;
   while (nextStart) {
     const batch = { start: nextStart, end: min([addHours(nextStart, BATCH_HOURS), end]) };
-    yield formatBookingRows(await listExportedBookings(db, filter, batch), timeZone);
+    yield formatBookingRows(await listExportedBookings(db, filter, batch), timezone);
     nextStart = await findFirstStart(db, filter, { start: batch.end, end });
   }
 }

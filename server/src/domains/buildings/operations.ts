@@ -32,9 +32,9 @@ const WRONG_INVITE_CODES_PER_USER: RateLimit = {
 };
 
 function generateInviteCode(): string {
-  const pickSymbol = (): string =>
+  const generateSymbol = (): string =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
-  return Array.from({ length: INVITE_CODE_LENGTH }, pickSymbol).join('');
+  return Array.from({ length: INVITE_CODE_LENGTH }, generateSymbol).join('');
 }
 
 export async function createBuilding(

@@ -13,7 +13,7 @@ import { documents } from './tables';
 
 const sortColumns = [documents.searchTitle, documents.id];
 
-async function selectDocuments(
+async function loadDocuments(
   db: Database,
   buildingId: string,
   condition: SQL | undefined,
@@ -48,7 +48,7 @@ export async function getDocument(
   db: Database,
   { buildingId, documentId }: ParsedInput<'getDocument'>,
 ): Promise<DocumentRecord> {
-  const [document] = await selectDocuments(db, buildingId, eq(documents.id, documentId), 1);
+  const [document] = await loadDocuments(db, buildingId, eq(documents.id, documentId), 1);
   if (!document) {
     throw new ApiError('not_found', `Building ${buildingId} has no document ${documentId}`);
   }
@@ -60,7 +60,7 @@ export async function findDocuments(
   { buildingId, documentIds }: ParsedInput<'findDocuments'>,
 ): Promise<Page<DocumentRecord>> {
   const condition = inArray(documents.id, documentIds);
-  const items = await selectDocuments(db, buildingId, condition, documentIds.length);
+  const items = await loadDocuments(db, buildingId, condition, documentIds.length);
   return { items, nextCursor: null };
 }
 
@@ -74,6 +74,6 @@ export async function listDocuments(
     ...splitSearchWords(search).map((word) => sql`strpos(${documents.searchTitle}, ${word}) > 0`),
     matchNextRows(sortColumns, 'ascending', page),
   );
-  const rows = await selectDocuments(db, buildingId, condition, page.rowLimit);
+  const rows = await loadDocuments(db, buildingId, condition, page.rowLimit);
   return createPage(rows, limit, ({ title, id }) => [normalizeSearchText(title), id]);
 }

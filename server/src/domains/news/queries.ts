@@ -57,14 +57,14 @@ const postsQuery = definePreparedQuery('list_news_posts', (db, filter: Placehold
     .limit(filter.rowLimit),
 );
 
-async function selectPosts(db: Database, filter: PostFilter): Promise<NewsPostRecord[]> {
+async function loadPosts(db: Database, filter: PostFilter): Promise<NewsPostRecord[]> {
   const rows = await postsQuery(db, filter);
   return rows.map(({ imageUrls, ...post }) => ({ ...post, imageUrl: imageUrls[0] ?? null }));
 }
 
 export async function getNewsPost(db: Database, scope: PostScope): Promise<NewsPostRecord> {
   const { buildingId, postId } = scope;
-  return requirePost(await selectPosts(db, { buildingId, postId, rowLimit: 1 }), scope);
+  return requirePost(await loadPosts(db, { buildingId, postId, rowLimit: 1 }), scope);
 }
 
 export async function listNewsPosts(
@@ -72,6 +72,6 @@ export async function listNewsPosts(
   { buildingId, cursor, limit }: PageInput & { buildingId: string },
 ): Promise<Page<NewsPostRecord>> {
   const page = getPageValues({ cursor, limit }, instantCursorSchema);
-  const posts = await selectPosts(db, { buildingId, ...page });
+  const posts = await loadPosts(db, { buildingId, ...page });
   return createPage(posts, limit, (post) => [post.publishedAt, post.id]);
 }

@@ -111,10 +111,7 @@ export async function sendCode(
   await mailer.send(renderMail(row.email, composeCodeMail(row.purpose, code)));
 }
 
-async function assertBelowFailureLimit(
-  { db, clock }: Transaction,
-  emailHash: string,
-): Promise<void> {
+async function checkFailureLimit({ db, clock }: Transaction, emailHash: string): Promise<void> {
   const windowStart = subHours(clock.now(), FAILURE_WINDOW_HOURS);
   const failures = await db
     .select()
@@ -146,7 +143,7 @@ async function consumeCode(transaction: Transaction, attempt: CodeAttempt): Prom
   const emailHash = hashEmail(config, attempt.email);
   // Serializes attempts per address, so that parallel guesses cannot exceed the limits.
   await lockCodeAttempts(transaction, attempt.email);
-  await assertBelowFailureLimit(transaction, emailHash);
+  await checkFailureLimit(transaction, emailHash);
 
   const [row] = await db
     .select()

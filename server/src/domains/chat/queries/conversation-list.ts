@@ -116,7 +116,7 @@ const memberViewsQuery = definePreparedQuery(
   },
 );
 
-function selectMemberView(
+function loadMemberView(
   db: Database,
   { buildingId, userId }: MembershipKey,
   conversationId: string,
@@ -168,7 +168,7 @@ export async function getConversation(
   member: MembershipKey,
   conversationId: string,
 ): Promise<ConversationRecord> {
-  const views = await selectMemberView(db, member, conversationId);
+  const views = await loadMemberView(db, member, conversationId);
   return requireConversation(await serializeViews(db, member, views), conversationId);
 }
 
@@ -177,6 +177,6 @@ export async function findSendRestriction(
   member: MembershipKey,
   conversationId: string,
 ): Promise<SendRestriction | null> {
-  const views = await selectMemberView(db, member, conversationId);
+  const views = await loadMemberView(db, member, conversationId);
   return getSendRestriction(requireConversation(views, conversationId));
 }

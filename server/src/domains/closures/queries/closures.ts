@@ -91,7 +91,7 @@ function serializeClosure(
   return { ...closure, heldFor: id && canSeeMember ? { id, displayName } : null };
 }
 
-async function selectClosures(
+async function loadClosures(
   db: Database,
   viewer: MemberCaller,
   condition: SQL | undefined,
@@ -149,7 +149,7 @@ export async function listClosures(
     end && lt(closures.start, end),
     matchNextRows(sortColumns, 'ascending', page),
   );
-  const rows = await selectClosures(db, viewer, condition, page.rowLimit);
+  const rows = await loadClosures(db, viewer, condition, page.rowLimit);
   return createPage(rows, limit, (row) => [row.start, row.id]);
 }
 
@@ -158,7 +158,7 @@ export async function getClosure(
   viewer: MemberCaller,
   closureId: string,
 ): Promise<ClosureRecord> {
-  return requireFirstRow(await selectClosures(db, viewer, eq(closures.id, closureId), 1));
+  return requireFirstRow(await loadClosures(db, viewer, eq(closures.id, closureId), 1));
 }
 
 export async function getClosureRow(

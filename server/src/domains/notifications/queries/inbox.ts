@@ -113,7 +113,7 @@ const notificationsQuery = definePreparedQuery(
       .limit(filter.rowLimit),
 );
 
-async function selectNotifications(
+async function loadNotifications(
   db: Database,
   filter: NotificationFilter,
 ): Promise<NotificationRecord[]> {
@@ -130,7 +130,7 @@ export async function listNotifications(
   { cursor, limit }: PageInput,
 ): Promise<Page<NotificationRecord>> {
   const page = getPageValues({ cursor, limit }, instantCursorSchema);
-  const rows = await selectNotifications(db, { userId, ...page });
+  const rows = await loadNotifications(db, { userId, ...page });
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
@@ -138,7 +138,7 @@ export async function findNotification(
   db: Database,
   { userId, notificationId }: NotificationKey,
 ): Promise<NotificationRecord | undefined> {
-  const [row] = await selectNotifications(db, { userId, notificationId, rowLimit: 1 });
+  const [row] = await loadNotifications(db, { userId, notificationId, rowLimit: 1 });
   return row;
 }
 

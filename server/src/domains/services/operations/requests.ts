@@ -30,7 +30,7 @@ function publishRequestChange(
 }
 
 /** Publishes the change, notifies the other side, and returns the request as it now is. */
-async function announceChange(
+async function propagateRequestChange(
   transaction: Transaction,
   caller: MemberCaller,
   row: ServiceRequestRow,
@@ -69,7 +69,7 @@ export async function createServiceRequest(
   if (!service.active || !service.acceptsRequests) {
     throw new ApiError('requests_not_accepted', `Service ${serviceId} does not accept requests`);
   }
-  return announceChange(transaction, caller, row, 'service_requested');
+  return propagateRequestChange(transaction, caller, row, 'service_requested');
 }
 
 /** A repeat with the same outcome changes nothing. */
@@ -98,7 +98,7 @@ async function recordOutcome(
   }
   await db.update(serviceRequests).set(outcome).where(condition);
   await retractNotification(transaction, row.notificationId);
-  return announceChange(transaction, caller, row, kind);
+  return propagateRequestChange(transaction, caller, row, kind);
 }
 
 export function cancelServiceRequest(

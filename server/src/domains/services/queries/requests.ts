@@ -17,7 +17,7 @@ import { serviceRequests, services } from '../tables';
 
 export const isOpenRequest = sql`${serviceRequests.status} = 'open'`;
 
-async function selectRequestPage(
+async function loadRequestPage(
   db: Database,
   condition: SQL | undefined,
   { cursor, limit, isOldestFirst }: PageInput & { isOldestFirst?: boolean },
@@ -53,7 +53,7 @@ async function selectRequestPage(
 
 /** The caller has already checked that the request exists and may be seen. */
 export async function getServiceRequest(db: Database, id: string): Promise<ServiceRequestRecord> {
-  const { items } = await selectRequestPage(db, eq(serviceRequests.id, id), { limit: 1 });
+  const { items } = await loadRequestPage(db, eq(serviceRequests.id, id), { limit: 1 });
   return requireFirstRow(items);
 }
 
@@ -66,7 +66,7 @@ export function listOwnServiceRequests(
     eq(serviceRequests.userId, userId),
     eq(serviceRequests.buildingId, buildingId),
   );
-  return selectRequestPage(db, condition, page);
+  return loadRequestPage(db, condition, page);
 }
 
 export function listServiceRequests(
@@ -77,7 +77,7 @@ export function listServiceRequests(
     eq(serviceRequests.buildingId, buildingId),
     eq(serviceRequests.status, status),
   );
-  return selectRequestPage(db, condition, { ...page, isOldestFirst: status === 'open' });
+  return loadRequestPage(db, condition, { ...page, isOldestFirst: status === 'open' });
 }
 
 export function countOpenServiceRequests(db: Database, buildingId: string): Promise<number> {
