@@ -1,6 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { getSeedRange } from './booking-situations';
-import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
+import { callHandler, getCyclicItem, getSeedRange, type SeedContext } from './seed-context';
 
 /** After the other seeded meetings have ended, so that none of them is in the way. */
 const EVENING: [number, number] = [19, 20];

@@ -2,20 +2,9 @@ import { hasErrorCode } from '@lintel/core/contract/errors';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { addLocalDays, getLocalDate } from '@lintel/core/rules/building-time';
 import { getIsoWeekday } from '@lintel/core/rules/recurrence';
-import { callHandler, getSeedInstant, type SeedContext } from './seed-context';
+import { callHandler, getSeedRange, type SeedContext } from './seed-context';
 
 const FULL_PARKING_DAY_OFFSET = 4;
-
-export function getSeedRange(
-  seed: SeedContext,
-  dayOffset: number,
-  [startHour, endHour]: [number, number],
-): { start: string; end: string } {
-  return {
-    start: getSeedInstant(seed, dayOffset, startHour).toISOString(),
-    end: getSeedInstant(seed, dayOffset, endHour).toISOString(),
-  };
-}
 
 /** A weekly meeting of which one occurrence is cancelled, and another was taken beforehand. */
 export async function addWeeklySeries(seed: SeedContext, resourceId: string): Promise<void> {

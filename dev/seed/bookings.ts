@@ -3,8 +3,16 @@ import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { Resource } from '@lintel/core/contract/resources';
 import { getWallClock } from '@lintel/core/rules/building-time';
 import { subMinutes } from 'date-fns/subMinutes';
-import { addFullParkingDay, addWeeklySeries, getSeedRange } from './booking-situations';
-import { callHandler, getSeedInstant, getCyclicItem, type SeedContext } from './seed-context';
+import { addFullParkingDay, addWeeklySeries } from './booking-situations';
+import {
+  callHandler,
+  getCyclicItem,
+  getResourceId,
+  getSeedInstant,
+  getSeedRange,
+  listSeedResources,
+  type SeedContext,
+} from './seed-context';
 
 const FIRST_DAY_OFFSET = -14;
 const LAST_DAY_OFFSET = 10;
@@ -97,12 +105,8 @@ function planColleagueBookings(
 
 export async function seedBookings(seed: SeedContext): Promise<void> {
   const { server, buildingId, clock } = seed;
-  const { items: resources } = await callHandler(server, seed.logins.tomas, 'listResources', {
-    buildingId,
-  });
-  const getResourceId = (resourceName: string): string =>
-    resources.find(({ name }) => name === resourceName)?.id ?? '';
-  await addWeeklySeries(seed, getResourceId('Linden'));
+  const resources = await listSeedResources(seed);
+  await addWeeklySeries(seed, getResourceId(resources, 'Linden'));
 
   const plannedBookings = planLoginBookings(seed);
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset++) {
@@ -113,7 +117,7 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
     clock.set(getSeedInstant(seed, Math.min(dayOffset, 0) - 1, 12));
     try {
       await callHandler(server, owner, 'createBooking', {
-        resourceId: getResourceId(resourceName),
+        resourceId: getResourceId(resources, resourceName),
         ...getSeedRange(seed, dayOffset, hours),
         title,
       });
@@ -127,7 +131,7 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
   await addFullParkingDay(seed);
   await callHandler(server, seed.logins.tomas, 'updateResource', {
     buildingId,
-    resourceId: getResourceId(DEACTIVATED_DESK),
+    resourceId: getResourceId(resources, DEACTIVATED_DESK),
     active: false,
   });
 }

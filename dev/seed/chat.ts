@@ -3,11 +3,15 @@ import type { MessageRecord } from '@lintel/core/contract/chat';
 import type { MemberCaller } from '@lintel/core/contract/handlers';
 import { runTransaction } from '@lintel/server/db/transaction';
 import { sendMessage } from '@lintel/server/domains/chat/operations/send-message';
-import { storeMedia } from '@lintel/server/domains/media/operations/store-media';
 import { minutesInDay } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
-import sharp from 'sharp';
-import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
+import {
+  callHandler,
+  getCyclicItem,
+  renderSvg,
+  uploadFile,
+  type SeedContext,
+} from './seed-context';
 
 const UMBRELLA_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
   <rect width="1200" height="900" fill="#dfe6ee"/>
@@ -29,9 +33,9 @@ async function postMessage(
   [minutesAgo, sender, text, photoSvg]: SeedMessage,
 ): Promise<MessageRecord> {
   clock.set(subMinutes(now, minutesAgo));
-  const file = photoSvg ? sharp(Buffer.from(photoSvg)).jpeg() : undefined;
-  const photo = file && (await storeMedia(server, sender.userId, { purpose: 'photo', file }));
-  const input = { id: randomUUID(), conversationId, text, photoUrl: photo?.url };
+  const photoUrl =
+    photoSvg && (await uploadFile(server, sender, 'photo', await renderSvg(photoSvg)));
+  const input = { id: randomUUID(), conversationId, text, photoUrl };
   const message = await runTransaction(server, (transaction) =>
     sendMessage(transaction, sender, input),
   );

@@ -1,7 +1,12 @@
 import type { RequestInput } from '@lintel/core/contract/api';
 import { isAssignable } from '@lintel/core/rules/parking';
-import { getSeedRange } from './booking-situations';
-import { callHandler, type SeedContext } from './seed-context';
+import {
+  callHandler,
+  getResourceId,
+  getSeedRange,
+  listSeedResources,
+  type SeedContext,
+} from './seed-context';
 
 /** One closure of each scope, and a hold. The building's optional rules stay off. */
 export async function seedClosures(seed: SeedContext): Promise<void> {
@@ -13,11 +18,8 @@ export async function seedClosures(seed: SeedContext): Promise<void> {
     await callHandler(server, logins.tomas, 'createClosure', { buildingId, ...fields });
   }
 
-  const rooms = await callHandler(server, logins.tomas, 'listResources', { buildingId });
-  const skylight = rooms.items.find(({ name }) => name === 'Skylight');
-  if (!skylight) throw new Error('seedClosures needs the room "Skylight" from seedResources');
   await addClosure({
-    resourceId: skylight.id,
+    resourceId: getResourceId(await listSeedResources(seed), 'Skylight'),
     ...getSeedRange(seed, 0, [0, 3 * 24]),
     reason: 'repairs',
     note: 'The roof window is being replaced',

@@ -1,10 +1,9 @@
-import { Readable } from 'node:stream';
 import type { DocumentFolder } from '@lintel/core/contract/documents';
 import { FLOOR_PLANS } from './document-files/floor-plans';
 import { GUIDES } from './document-files/guides';
 import { renderFloorPlan } from './document-files/render-floor-plan';
 import { renderGuide } from './document-files/render-guide';
-import { callHandler, getSeedInstant, type SeedContext } from './seed-context';
+import { callHandler, getSeedInstant, uploadFile, type SeedContext } from './seed-context';
 
 interface SeedDocument {
   folder: DocumentFolder;
@@ -24,11 +23,7 @@ export async function seedDocuments(seed: SeedContext): Promise<void> {
   ];
   for (const [index, { folder, title, content }] of documents.entries()) {
     clock.set(getSeedInstant(seed, -3 - 11 * index, 10));
-    const file = Readable.from([await content]);
-    const { url: fileUrl } = await callHandler(server, logins.tomas, 'uploadMedia', {
-      purpose: 'document',
-      file,
-    });
+    const fileUrl = await uploadFile(server, logins.tomas, 'document', await content);
     await callHandler(server, logins.tomas, 'createDocument', {
       buildingId,
       folder,

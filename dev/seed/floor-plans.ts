@@ -1,31 +1,33 @@
-import { Readable } from 'node:stream';
-import sharp from 'sharp';
 import { FLOOR_LAYOUTS } from './plan-layouts';
 import { drawPlan, PLAN_HEIGHT, PLAN_WIDTH } from './plan-shapes';
-import { callHandler, type SeedContext } from './seed-context';
+import {
+  callHandler,
+  getResourceId,
+  listSeedResources,
+  renderSvg,
+  uploadFile,
+  type SeedContext,
+} from './seed-context';
 
-export async function seedFloorPlans({ server, logins, buildingId }: SeedContext): Promise<void> {
+export async function seedFloorPlans(seed: SeedContext): Promise<void> {
+  const { server, logins, buildingId } = seed;
   const manager = logins.tomas;
-  const { items } = await callHandler(server, manager, 'listResources', { buildingId });
+  const allResources = await listSeedResources(seed);
 
   for (const { floor, shapes, resources } of FLOOR_LAYOUTS) {
     const svg = drawPlan([...shapes, ...resources.map(({ shape }) => shape)]);
-    const file = Readable.from([await sharp(Buffer.from(svg)).png().toBuffer()]);
-    const { url } = await callHandler(server, manager, 'uploadMedia', {
-      purpose: 'document',
-      file,
-    });
+    const imageUrl = await uploadFile(server, manager, 'document', await renderSvg(svg));
     const plan = await callHandler(server, manager, 'saveFloorPlan', {
       buildingId,
       floor,
-      imageUrl: url,
+      imageUrl,
     });
 
     for (const { name, x, y } of resources) {
       await callHandler(server, manager, 'savePin', {
         buildingId,
         planId: plan.id,
-        resourceId: items.find((resource) => resource.name === name)?.id ?? '',
+        resourceId: getResourceId(allResources, name),
         x: x / PLAN_WIDTH,
         y: y / PLAN_HEIGHT,
       });

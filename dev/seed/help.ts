@@ -1,11 +1,14 @@
-import { Readable } from 'node:stream';
-import type { MemberCaller } from '@lintel/core/contract/handlers';
 import type { HelpRequestFields } from '@lintel/core/contract/help';
 import type { HelpStatus } from '@lintel/core/rules/help-status';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
-import sharp from 'sharp';
-import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
+import {
+  callHandler,
+  getCyclicItem,
+  renderSvg,
+  uploadFile,
+  type SeedContext,
+} from './seed-context';
 
 interface SeedRequest extends HelpRequestFields {
   /** Defaults to a colleague. */
@@ -86,23 +89,15 @@ const REQUESTS: SeedRequest[] = [
   },
 ];
 
-async function uploadDrawing(
-  { server }: SeedContext,
-  owner: MemberCaller,
-  svg: string,
-): Promise<string> {
-  const file = Readable.from([await sharp(Buffer.from(svg)).png().toBuffer()]);
-  const { url } = await callHandler(server, owner, 'uploadMedia', { purpose: 'photo', file });
-  return url;
-}
-
 export async function seedHelpRequests(seed: SeedContext): Promise<void> {
   const { server, clock, now, buildingId, logins, colleagues } = seed;
   for (const [index, request] of REQUESTS.entries()) {
     const { login, ageHours, photoSvg, changes = [], ...fields } = request;
     const requester = login ? logins[login] : getCyclicItem(colleagues, index);
     clock.set(subHours(now, ageHours));
-    const photoUrls = photoSvg ? [await uploadDrawing(seed, requester, photoSvg)] : [];
+    const photoUrls = photoSvg
+      ? [await uploadFile(server, requester, 'photo', await renderSvg(photoSvg))]
+      : [];
     const { id } = await callHandler(server, requester, 'createHelpRequest', {
       ...fields,
       buildingId,

@@ -1,7 +1,6 @@
-import { Readable } from 'node:stream';
 import { subHours } from 'date-fns/subHours';
 import { renderIllustration, type IllustrationName } from './news-illustrations';
-import { callHandler, getSeedInstant, type SeedContext } from './seed-context';
+import { callHandler, getSeedInstant, uploadFile, type SeedContext } from './seed-context';
 
 interface SeedPost {
   ageDays: number;
@@ -67,14 +66,6 @@ const POSTS: SeedPost[] = [
   },
 ];
 
-async function uploadIllustration(
-  { server, logins }: SeedContext,
-  name: IllustrationName,
-): Promise<string> {
-  const file = Readable.from([await renderIllustration(name)]);
-  return (await callHandler(server, logins.tomas, 'uploadMedia', { purpose: 'photo', file })).url;
-}
-
 export async function seedNews(seed: SeedContext): Promise<void> {
   const { server, clock, now, buildingId, logins } = seed;
   for (const [index, { ageDays, title, paragraphs, illustration }] of POSTS.entries()) {
@@ -84,7 +75,9 @@ export async function seedNews(seed: SeedContext): Promise<void> {
       buildingId,
       title,
       body: paragraphs.join('\n\n'),
-      imageUrl: illustration && (await uploadIllustration(seed, illustration)),
+      imageUrl:
+        illustration &&
+        (await uploadFile(server, logins.tomas, 'photo', await renderIllustration(illustration))),
       notify: isLatest,
     });
   }

@@ -1,6 +1,10 @@
-import { Readable } from 'node:stream';
-import sharp from 'sharp';
-import { callHandler, getCyclicItem, type SeedContext } from './seed-context';
+import {
+  callHandler,
+  getCyclicItem,
+  renderSvg,
+  uploadFile,
+  type SeedContext,
+} from './seed-context';
 
 const BACKGROUNDS = ['#c7d2fe', '#bbf7d0', '#fde68a', '#fbcfe8', '#bae6fd'];
 const SKIN_TONES = ['#8d5a3b', '#f1c7a5', '#c68b62', '#e8b48c'];
@@ -21,7 +25,7 @@ function drawPortrait(index: number): Promise<Buffer> {
     <ellipse cx="50" cy="45" rx="18" ry="21" fill="${skin}"/>
     <path d="M31 42C30 16 70 16 69 42C64 38 60 33 58 30C52 36 40 36 31 42Z" fill="${hair}"/>
   </svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
+  return renderSvg(svg);
 }
 
 /** The remaining colleagues keep their initials. */
@@ -32,8 +36,7 @@ export async function seedProfilePhotos({
 }: SeedContext): Promise<void> {
   const members = [logins.tomas, logins.mira, ...colleagues.slice(0, COLLEAGUE_PHOTO_COUNT)];
   for (const [index, member] of members.entries()) {
-    const file = Readable.from([await drawPortrait(index)]);
-    const { url } = await callHandler(server, member, 'uploadMedia', { purpose: 'photo', file });
-    await callHandler(server, member, 'updateProfile', { photoUrl: url });
+    const photoUrl = await uploadFile(server, member, 'photo', await drawPortrait(index));
+    await callHandler(server, member, 'updateProfile', { photoUrl });
   }
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   endpoints,
   type EndpointName,
@@ -10,9 +11,12 @@ import {
   type MemberCaller,
   type UserCaller,
 } from '@lintel/core/contract/handlers';
+import type { MediaPurpose } from '@lintel/core/contract/media';
+import type { Resource } from '@lintel/core/contract/resources';
 import { addLocalDays, getLocalDate, resolveWallClock } from '@lintel/core/rules/building-time';
 import type { ServerContext } from '@lintel/server/context';
 import { endpointHandlers } from '@lintel/server/handlers';
+import sharp from 'sharp';
 import type { AdjustableClock } from '../server/adjustable-clock';
 import type { TEST_LOGINS } from './logins';
 
@@ -57,6 +61,47 @@ export function getSeedInstant(
     hour * 60,
     timezone,
   );
+}
+
+export function getSeedRange(
+  seed: SeedContext,
+  dayOffset: number,
+  [startHour, endHour]: [number, number],
+): { start: string; end: string } {
+  return {
+    start: getSeedInstant(seed, dayOffset, startHour).toISOString(),
+    end: getSeedInstant(seed, dayOffset, endHour).toISOString(),
+  };
+}
+
+/** Returns the file's URL. */
+export async function uploadFile(
+  server: ServerContext,
+  owner: UserCaller,
+  purpose: MediaPurpose,
+  content: Buffer,
+): Promise<string> {
+  const file = Readable.from([content]);
+  const { url } = await callHandler(server, owner, 'uploadMedia', { purpose, file });
+  return url;
+}
+
+export function renderSvg(svg: string): Promise<Buffer> {
+  return sharp(Buffer.from(svg)).png({ compressionLevel: 1 }).toBuffer();
+}
+
+export async function listSeedResources({
+  server,
+  logins,
+  buildingId,
+}: SeedContext): Promise<Resource[]> {
+  return (await callHandler(server, logins.tomas, 'listResources', { buildingId })).items;
+}
+
+export function getResourceId(resources: Resource[], name: string): string {
+  const resource = resources.find((candidate) => candidate.name === name);
+  if (!resource) throw new Error(`The seed has no resource with the name "${name}"`);
+  return resource.id;
 }
 
 /** Returns `items[index]`, wrapping around at the end. */

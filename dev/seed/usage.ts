@@ -3,7 +3,7 @@ import { getLocalDate } from '@lintel/core/rules/building-time';
 import { getIsoWeekday } from '@lintel/core/rules/recurrence';
 import { bookings } from '@lintel/server/domains/bookings/tables';
 import { unmetParkingDemand } from '@lintel/server/domains/usage/tables';
-import { callHandler, getSeedInstant, getCyclicItem, type SeedContext } from './seed-context';
+import { getCyclicItem, getSeedInstant, listSeedResources, type SeedContext } from './seed-context';
 
 const FIRST_DAY_OFFSET = -89;
 /** The day before the first of `seedBookings`. */
@@ -19,10 +19,8 @@ const WORKING_HOURS = [[8, 17], [9, 18], [8.5, 16]] as const;
 
 /** Older history for the charts. It is inserted directly, because handlers would be too slow. */
 export async function seedUsage(seed: SeedContext): Promise<void> {
-  const { server, buildingId, timezone, logins } = seed;
-  const { items: resources } = await callHandler(server, logins.tomas, 'listResources', {
-    buildingId,
-  });
+  const { server, buildingId, timezone } = seed;
+  const resources = await listSeedResources(seed);
   await server.pool.query('UPDATE resources SET created_at = $1 WHERE building_id = $2', [
     getSeedInstant(seed, FIRST_DAY_OFFSET, 0),
     buildingId,

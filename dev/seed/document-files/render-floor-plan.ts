@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { renderSvg } from '../seed-context';
 
 const STYLE_BY_KIND = {
   meeting: { label: 'Meeting rooms', fill: '#eef0ff', stroke: '#a5b4fc' },
@@ -108,5 +108,5 @@ export function renderFloorPlan({ title, northRooms, southRooms }: FloorPlan): P
     ${exitSigns.join('')}
     ${drawLegend()}
   </svg>`;
-  return sharp(Buffer.from(svg)).png({ compressionLevel: 1 }).toBuffer();
+  return renderSvg(svg);
 }
