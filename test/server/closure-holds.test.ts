@@ -40,6 +40,15 @@ test('the member is told of a hold, and of its early end in the same inbox entry
   expect(await listNotifications(mira)).toMatchObject([{ kind: 'hold_ended' }]);
 });
 
+test('a hold with the id of another notification does not replace that entry', async () => {
+  const { mira, holdForMira } = scenario;
+  const [approval] = (await mira.call('listNotifications', {})).items;
+
+  await holdForMira({ id: approval.id });
+
+  expect(await mira.call('getNotification', { notificationId: approval.id })).toEqual(approval);
+});
+
 test('a booking that has not started can be moved to the held space', async () => {
   const { mira, otherSpace, heldSpace, holdForMira } = scenario;
   const { id: bookingId } = await bookResource(mira, otherSpace, DAY);

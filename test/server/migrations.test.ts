@@ -25,7 +25,7 @@ async function applyMigrationsBefore(databaseUrl: string, name: string) {
   await rm(directory, { recursive: true });
 }
 
-describe('usage_history', () => {
+describe('an upgrade from the first release', () => {
   const databaseName = `${process.env.TEST_TEMPLATE_DATABASE}_${randomBytes(4).toString('hex')}`;
   const databaseUrl = getSiblingDatabaseUrl(databaseName);
   const client = new Client({ connectionString: databaseUrl });
@@ -35,7 +35,8 @@ describe('usage_history', () => {
   async function readRows() {
     const [birch, linden] = (await client.query('SELECT * FROM resources ORDER BY name')).rows;
     const [building] = (await client.query('SELECT * FROM buildings')).rows;
-    return { birch, linden, building };
+    const [closure] = (await client.query('SELECT * FROM closures')).rows;
+    return { birch, linden, building, closure };
   }
 
   beforeAll(async () => {
@@ -51,6 +52,9 @@ describe('usage_history', () => {
       VALUES
         ('${birchId}', '${buildingId}', 'room', 'Birch', '2', 6, '["Screen"]', true, '2027-06-01T08:00Z'),
         ('${lindenId}', '${buildingId}', 'office', 'Linden', '3', 1, '[]', false, NULL);
+
+      INSERT INTO closures (id, building_id, resource_id, starts_at, ends_at, reason, note)
+      VALUES ('${randomUUID()}', '${buildingId}', '${birchId}', '2027-06-08T08:00Z', '2027-06-08T10:00Z', 'visitor', 'Audit');
 
       INSERT INTO activity_entries (building_id, subject, action, resource_id, created_at)
       VALUES
@@ -76,6 +80,12 @@ describe('usage_history', () => {
     const { linden } = await readRows();
 
     expect(linden).toMatchObject({ ...rowsBefore.linden, created_at: new Date(0) });
+  });
+
+  test('keeps a closure, and its id as that of its notification', async () => {
+    const { closure } = await readRows();
+
+    expect(closure).toEqual({ ...rowsBefore.closure, notification_id: rowsBefore.closure.id });
   });
 
   test('derives earlier deactivations from the activity log', async () => {

@@ -9,7 +9,7 @@ export const closurePersonalData: PersonalData = {
       owner: closures.heldForUserId,
       exported: ['id', 'buildingId', 'resourceId', 'start', 'end', 'reason', 'note'],
       exportedLabels: { resourceName: selectName(resources, closures.resourceId) },
-      internal: ['floor', 'heldForUserId'],
+      internal: ['floor', 'heldForUserId', 'notificationId'],
     }),
   ],
 };

@@ -21,6 +21,8 @@ export const closures = pgTable(
     reason: text().$type<ClosureReason>().notNull(),
     note: text().notNull(),
     heldForUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** Not `id`, which a client chooses and could set to that of another notification. */
+    notificationId: uuid().notNull().defaultRandom(),
   },
   (table) => [
     check('closures_period_check', sql`${table.start} < ${table.end}`),

@@ -21,7 +21,7 @@ export async function checkScopeExists(db: Database, target: ClosureTarget): Pro
 
 export async function checkClosure(
   { db, clock }: BuildingTransaction,
-  closure: ClosureRow,
+  closure: ClosureTarget,
 ): Promise<void> {
   const { buildingId, start, end, heldForUserId } = closure;
   if (!isOnGrid(start) || !isOnGrid(end)) {

@@ -11,14 +11,14 @@ import type { ClosureRow } from '../tables';
 export async function notifyHeldForMember(
   transaction: BuildingTransaction,
   kind: 'resource_held' | 'hold_changed' | 'hold_ended',
-  { id, buildingId, resourceId, heldForUserId, start }: ClosureRow,
+  { notificationId, buildingId, resourceId, heldForUserId, start }: ClosureRow,
   actorId: string,
 ): Promise<void> {
   if (!heldForUserId || !resourceId) return;
   const { name } = await getResource(transaction.db, buildingId, resourceId);
   const facts = { resourceName: name, start: start.toISOString() };
   await sendNotification(transaction, {
-    id,
+    id: notificationId,
     kind,
     facts,
     buildingId,

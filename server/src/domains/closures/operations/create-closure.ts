@@ -19,7 +19,7 @@ export async function createClosure(
 ): Promise<HandlerResult<'createClosure'>> {
   const { db, clock, publishEvent } = transaction;
   const { buildingId } = manager;
-  await checkClosure(transaction, { id, ...fields });
+  await checkClosure(transaction, fields);
   const { row, isRetry } = await insertIdempotently(db, closures, { id, ...fields }, [
     'buildingId',
   ]);

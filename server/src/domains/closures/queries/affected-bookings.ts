@@ -10,7 +10,7 @@ import { bookings } from '../../bookings/tables';
 import { resources } from '../../resources/tables';
 import type { ClosureRow } from '../tables';
 
-export type ClosureTarget = Omit<ClosureRow, 'id' | 'reason' | 'note'>;
+export type ClosureTarget = Omit<ClosureRow, 'id' | 'reason' | 'note' | 'notificationId'>;
 
 /** Includes deactivated resources, whose bookings stay. */
 export async function listCoveredResourceIds(

@@ -83,12 +83,12 @@ export function selectClosureRules(
   return sql`coalesce(${rules}, '[]')`;
 }
 
-function serializeClosure(
-  { heldForUserId: id, heldForName: displayName, ...closure }: JoinedClosureRow,
-  viewer: MemberCaller,
-): ClosureRecord {
-  const canSeeMember = viewer.role === 'manager' || viewer.userId === id;
-  return { ...closure, heldFor: id && canSeeMember ? { id, displayName } : null };
+function serializeClosure(row: JoinedClosureRow, viewer: MemberCaller): ClosureRecord {
+  const { id, buildingId, resourceId, floor, start, end, reason, note, resource } = row;
+  const { heldForUserId, heldForName: displayName } = row;
+  const canSeeMember = viewer.role === 'manager' || viewer.userId === heldForUserId;
+  const heldFor = heldForUserId && canSeeMember ? { id: heldForUserId, displayName } : null;
+  return { id, buildingId, resourceId, floor, start, end, reason, note, resource, heldFor };
 }
 
 async function loadClosures(
