@@ -85,8 +85,8 @@ export async function seedChat(seed: SeedContext): Promise<void> {
     [34, mira, "That's mine, thank you!"],
     [12, ines, "It's at the front desk now."],
   ];
-  for (const message of channelMessages)
-    await postMessage(seed, getCyclicItem(items, 0).id, message);
+  const channelId = getCyclicItem(items, 0).id;
+  for (const message of channelMessages) await postMessage(seed, channelId, message);
 
   await postDirectMessages(
     seed,
