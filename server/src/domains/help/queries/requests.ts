@@ -8,7 +8,7 @@ import {
 } from '@lintel/core/contract/help';
 import { MAX_PAGE_SIZE, type Page } from '@lintel/core/contract/schemas';
 import type { HelpStatus } from '@lintel/core/rules/help-status';
-import { and, count, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
   createPage,
@@ -33,6 +33,8 @@ import { assigneeJoin, assignees } from './assignees';
 
 type StatusChanges = HelpRequestRecord['statusChanges'];
 
+const SORT_COLUMNS = [helpRequests.createdAt, helpRequests.id];
+
 interface RequestFilter {
   buildingId: string;
   requestId?: string;
@@ -51,7 +53,7 @@ function matchRequests(filter: Bindable<RequestFilter>): SQL | undefined {
     requestId ? eq(helpRequests.id, requestId) : undefined,
     requesterId ? eq(helpRequests.userId, requesterId) : undefined,
     assigneeId ? eq(helpRequests.assigneeId, assigneeId) : undefined,
-    filter.isUnassigned && isNull(assignees.userId),
+    filter.isUnassigned && sql`not exists (select from ${assignees} where ${assigneeJoin})`,
     category && eq(helpRequests.category, category),
     status && eq(helpRequests.status, status),
     filter.isUnresolved && sql`${helpRequests.status} in ('open', 'in_progress')`,
@@ -97,7 +99,6 @@ async function findStatusChanges(
   requestIds: string[],
 ): Promise<Map<string, StatusChanges>> {
   const changesByRequestId = new Map<string, StatusChanges>(requestIds.map((id) => [id, []]));
-  if (requestIds.length === 0) return changesByRequestId;
   const rows = await statusChangesQuery(db, { requestIds });
   for (const { requestId, status, actorName, note, createdAt } of rows) {
     changesByRequestId.get(requestId)?.push({ status, actorName, note, createdAt });
@@ -105,9 +106,21 @@ async function findStatusChanges(
   return changesByRequestId;
 }
 
+// PostgreSQL plans this at every call once the table is large, so it leaves out the joins.
+const requestIdsQuery = definePreparedQuery(
+  'list_help_request_ids',
+  (db, filter: Placeholders<RequestFilter & PageValues>) =>
+    db
+      .select({ id: helpRequests.id })
+      .from(helpRequests)
+      .where(and(matchRequests(filter), matchNextRows(SORT_COLUMNS, 'descending', filter)))
+      .orderBy(...SORT_COLUMNS.map(desc))
+      .limit(filter.rowLimit),
+);
+
 const requestsQuery = definePreparedQuery(
   'list_help_requests',
-  (db, filter: Placeholders<RequestFilter & PageValues>) =>
+  (db, { requestIds }: Placeholders<{ requestIds: string[] }>) =>
     db
       .select({
         ...getTableColumns(helpRequests),
@@ -121,14 +134,8 @@ const requestsQuery = definePreparedQuery(
       .from(helpRequests)
       .leftJoin(users, eq(users.id, helpRequests.userId))
       .leftJoin(assignees, assigneeJoin)
-      .where(
-        and(
-          matchRequests(filter),
-          matchNextRows([helpRequests.createdAt, helpRequests.id], 'descending', filter),
-        ),
-      )
-      .orderBy(desc(helpRequests.createdAt), desc(helpRequests.id))
-      .limit(filter.rowLimit),
+      .where(matchAnyId(helpRequests.id, requestIds))
+      .orderBy(...SORT_COLUMNS.map(desc)),
 );
 
 /** Newest first. */
@@ -136,8 +143,9 @@ async function selectRequests(
   db: Database,
   filter: RequestFilter & PageValues,
 ): Promise<HelpRequestRecord[]> {
-  const rows = await requestsQuery(db, filter);
-  const requestIds = rows.map((row) => row.id);
+  const requestIds = (await requestIdsQuery(db, filter)).map(({ id }) => id);
+  if (requestIds.length === 0) return [];
+  const rows = await requestsQuery(db, { requestIds });
   const changesByRequestId = await findStatusChanges(db, requestIds);
   return rows.map((row) => ({ statusChanges: changesByRequestId.get(row.id) ?? [], ...row }));
 }
@@ -185,14 +193,12 @@ const requestCountsQuery = definePreparedQuery(
     const closedRequests = db
       .select({ status: helpRequests.status })
       .from(helpRequests)
-      .leftJoin(assignees, assigneeJoin)
       .where(and(matchRequests(filter), sql`${helpRequests.status} = 'closed'`))
       .limit(MAX_CLOSED_COUNT)
       .as('closed_requests');
     return db
       .select({ status: helpRequests.status, requestCount: count() })
       .from(helpRequests)
-      .leftJoin(assignees, assigneeJoin)
       .where(
         and(
           matchRequests(filter),
