@@ -16,6 +16,7 @@ import {
 import {
   definePreparedQuery,
   hideFromPlanner,
+  type Bindable,
   type Placeholders,
 } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
@@ -59,7 +60,7 @@ const resourceJoin = eq(resources.id, bookings.resourceId);
 const seriesJoin = eq(bookingSeries.id, bookings.seriesId);
 const sortColumns = [bookings.start, bookings.id];
 
-export function matchOwner({ buildingId, userId }: MembershipKey): SQL | undefined {
+export function matchOwner({ buildingId, userId }: Bindable<MembershipKey>): SQL | undefined {
   return and(eq(bookings.userId, userId), eq(bookings.buildingId, buildingId));
 }
 
@@ -100,27 +101,48 @@ export function matchNonExtensions(db: Database): SQL {
 }
 
 /** The bookings that match `condition`, latest first. */
-export function listBookings(
-  db: Database,
-  condition: SQL | undefined,
-  rowLimit?: number,
-): Promise<BookingRecord[]> {
-  const query = db
+export function listBookings(db: Database, condition: SQL | undefined): Promise<BookingRecord[]> {
+  return db
     .select(bookingRecordColumns)
     .from(bookings)
     .innerJoin(resources, resourceJoin)
     .leftJoin(bookingSeries, seriesJoin)
     .where(condition)
     .orderBy(...sortColumns.map((column) => desc(column)));
-  return rowLimit === undefined ? query : query.limit(rowLimit);
 }
+
+interface OwnBookingFilter extends MembershipKey, PageValues {
+  bookingId?: string;
+  /** Selects the bookings that are cancelled, or have ended at this time. */
+  pastAt?: Date;
+}
+
+const ownBookingsQuery = definePreparedQuery(
+  'list_own_bookings',
+  (db, filter: Placeholders<OwnBookingFilter>) =>
+    db
+      .select(bookingRecordColumns)
+      .from(bookings)
+      .innerJoin(resources, resourceJoin)
+      .leftJoin(bookingSeries, seriesJoin)
+      .where(
+        and(
+          matchOwner(filter),
+          filter.bookingId && eq(bookings.id, filter.bookingId),
+          filter.pastAt && or(lte(bookings.end, filter.pastAt), not(isConfirmed)),
+          matchNextRows(sortColumns, 'descending', filter),
+        ),
+      )
+      .orderBy(...sortColumns.map(desc))
+      .limit(filter.rowLimit),
+);
 
 export async function findOwnBooking(
   db: Database,
-  owner: MembershipKey,
+  { buildingId, userId }: MembershipKey,
   bookingId: string,
 ): Promise<BookingRecord | undefined> {
-  const [booking] = await listBookings(db, and(eq(bookings.id, bookingId), matchOwner(owner)));
+  const [booking] = await ownBookingsQuery(db, { buildingId, userId, bookingId, rowLimit: 1 });
   return booking;
 }
 
@@ -168,8 +190,7 @@ const upcomingBookingsQuery = definePreparedQuery(
       .leftJoin(bookingSeries, seriesJoin)
       .where(
         and(
-          eq(bookings.userId, values.userId),
-          eq(bookings.buildingId, values.buildingId),
+          matchOwner(values),
           isConfirmed,
           gt(bookings.end, values.now),
           matchNextRows(sortColumns, 'ascending', {
@@ -203,17 +224,12 @@ export async function listUpcomingBookings(
 
 export async function listPastBookings(
   db: Database,
-  owner: MembershipKey,
+  { buildingId, userId }: MembershipKey,
   now: Date,
   { cursor, limit }: PageInput,
 ): Promise<Page<BookingRecord>> {
   const page = getPageValues({ cursor, limit }, instantCursorSchema);
-  const condition = and(
-    matchOwner(owner),
-    or(lte(bookings.end, now), not(isConfirmed)),
-    matchNextRows(sortColumns, 'descending', page),
-  );
-  const rows = await listBookings(db, condition, page.rowLimit);
+  const rows = await ownBookingsQuery(db, { buildingId, userId, pastAt: now, ...page });
   return createPage(rows, limit, ({ start, id }) => [start, id]);
 }
 

@@ -1,10 +1,12 @@
+import type { Role } from '@lintel/core/contract/members';
 import {
   notificationCategories,
   type Delivery,
   type NotificationCategory,
 } from '@lintel/core/notifications/categories';
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
+import { definePreparedQuery, matchAnyId, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
 import { visibleUserJoin } from '../../members/queries';
 import { memberships } from '../../members/tables';
@@ -22,11 +24,44 @@ export interface Recipient extends Delivery {
   userId: string;
 }
 
-function matchAddressees(to: RecipientFilter['to']): SQL | undefined {
-  if (to === 'members') return undefined;
-  if (to === 'managers') return eq(memberships.role, 'manager');
-  return sql`${memberships.userId} = any(${sql.param(to)})`;
+interface RecipientValues {
+  buildingId: string;
+  category: NotificationCategory;
+  defaultAlert: boolean;
+  defaultEmail: boolean;
+  isOptIn?: true;
+  userIds?: string[];
+  role?: Role;
+  actorId?: string;
 }
+
+const recipientsQuery = definePreparedQuery(
+  'list_recipients',
+  (db, values: Placeholders<RecipientValues>) => {
+    const { buildingId, category, defaultAlert, defaultEmail, userIds, role, actorId } = values;
+    const alert = sql<boolean>`coalesce(${notificationSettings.alert}, ${defaultAlert})`;
+    const email = sql<boolean>`(${users.emailConfirmed} and coalesce(${notificationSettings.email}, ${defaultEmail}))`;
+    return db
+      .select({ userId: memberships.userId, alert, email })
+      .from(memberships)
+      .innerJoin(users, visibleUserJoin)
+      .leftJoin(
+        notificationSettings,
+        and(eq(notificationSettings.userId, users.id), eq(notificationSettings.category, category)),
+      )
+      .where(
+        and(
+          eq(memberships.buildingId, buildingId),
+          eq(memberships.status, 'active').inlineParams(),
+          userIds && matchAnyId(memberships.userId, userIds),
+          role && eq(memberships.role, role),
+          actorId && ne(memberships.userId, actorId),
+          values.isOptIn && or(notificationSettings.alert, notificationSettings.email),
+        ),
+      )
+      .orderBy(memberships.userId);
+  },
+);
 
 /** Lists active members with no pending deletion, in id order, each with their settings applied. */
 export function listRecipients(
@@ -35,24 +70,14 @@ export function listRecipients(
   { buildingId, to, actorId }: RecipientFilter,
 ): Promise<Recipient[]> {
   const { defaults, isOptIn } = notificationCategories[category];
-  const alert = sql<boolean>`coalesce(${notificationSettings.alert}, ${defaults.alert})`;
-  const email = sql<boolean>`(${users.emailConfirmed} and coalesce(${notificationSettings.email}, ${defaults.email}))`;
-  return db
-    .select({ userId: memberships.userId, alert, email })
-    .from(memberships)
-    .innerJoin(users, visibleUserJoin)
-    .leftJoin(
-      notificationSettings,
-      and(eq(notificationSettings.userId, users.id), eq(notificationSettings.category, category)),
-    )
-    .where(
-      and(
-        eq(memberships.buildingId, buildingId),
-        eq(memberships.status, 'active'),
-        matchAddressees(to),
-        actorId ? ne(memberships.userId, actorId) : undefined,
-        isOptIn ? or(notificationSettings.alert, notificationSettings.email) : undefined,
-      ),
-    )
-    .orderBy(memberships.userId);
+  return recipientsQuery(db, {
+    buildingId,
+    category,
+    defaultAlert: defaults.alert,
+    defaultEmail: defaults.email,
+    isOptIn: isOptIn || undefined,
+    userIds: Array.isArray(to) ? to : undefined,
+    role: to === 'managers' ? 'manager' : undefined,
+    actorId,
+  });
 }
