@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
 import Constants from 'expo-constants';
@@ -15,6 +15,8 @@ import { queryClient } from './query-client';
 
 const USER_KEY_PREFIX = 'lintel:user:';
 const MAX_STORED_AGE_MS = 30 * millisecondsInDay;
+/** Saving the cache blocks the thread, so it waits until the new data has been painted. */
+const SAVE_DELAY_MS = 1000;
 
 /** Also true after a failed refetch, which leaves the earlier data in place. */
 function shouldStoreQuery({ state, meta }: Query): boolean {
@@ -22,20 +24,31 @@ function shouldStoreQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && ageMs < (meta?.maxStoredAgeMs ?? MAX_STORED_AGE_MS);
 }
 
+function changesQueryData(event: QueryCacheNotifyEvent): boolean {
+  if (event.type !== 'updated') return event.type === 'removed';
+  return event.action.type === 'success' || event.action.type === 'setState';
+}
+
 async function attachQueryCache(storage: ItemStorage): Promise<Unsubscribe> {
   const options = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 0 }),
     buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   };
   await persistQueryClientRestore({ ...options, maxAge: MAX_STORED_AGE_MS }).catch(
     getPorts().reportError,
   );
   // No socket was open while the data was stored.
   await queryClient.invalidateQueries();
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (!changesQueryData(event)) return;
+    saveTimer ??= setTimeout(() => {
+      saveTimer = undefined;
+      void persistQueryClientSave(options);
+    }, SAVE_DELAY_MS);
   });
 }
 
@@ -47,7 +60,7 @@ export async function attachUserData(userId: string): Promise<Unsubscribe> {
   const userStorage: ItemStorage = {
     getItem: (key) => storage.getItem(prefix + key),
     removeItem: (key) => storage.removeItem(prefix + key),
-    // A throttled write can fall due after sign-out has wiped the storage.
+    // A delayed write can fall due after sign-out has wiped the storage.
     setItem: async (key, value) => {
       if (isAttached) await storage.setItem(prefix + key, value);
     },
