@@ -111,6 +111,11 @@ export default defineConfig(
     },
   },
   {
+    // The React Compiler skips a function with syntax that it lacks, and the build stays silent.
+    files: ['app/src/**'],
+    rules: { 'react-hooks/todo': 'error', 'react-hooks/invariant': 'error' },
+  },
+  {
     files: ['app/src/**'],
     ignores: ['app/src/components/ui/VirtualList*'],
     rules: {
@@ -124,7 +129,7 @@ export default defineConfig(
         {
           name: '@shopify/flash-list',
           importNames: ['FlashList'],
-          message: 'Use VirtualList, which handles hidden screens and DOM order in a browser.',
+          message: 'Use VirtualList, which keeps the DOM order in a browser.',
         },
         { name: 'date-fns', message: 'Import by subpath, to keep the bundle small.' },
       ],

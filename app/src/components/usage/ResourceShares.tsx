@@ -49,12 +49,16 @@ function ShareBar({ resource }: { resource: ResourceUsage }): ReactNode {
   );
 }
 
+function compareShares(a: ResourceUsage, b: ResourceUsage): number {
+  return (a.share ?? 0) - (b.share ?? 0);
+}
+
 /** One bar per resource, the most booked first. */
 export function ResourceShares({ resources }: { resources: ResourceUsage[] }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const sortedResources = [...resources].sort(
-    (a, b) => (b.share ?? 0) - (a.share ?? 0) || compareNames(a.name, b.name),
+    (a, b) => compareShares(b, a) || compareNames(a.name, b.name),
   );
   const shownResources = isExpanded
     ? sortedResources
@@ -87,7 +91,7 @@ export function LeastUsedResources({ resources }: { resources: ResourceUsage[] }
     ({ status, share }) => status === 'active' && share !== null,
   );
   const leastUsedResources = openResources
-    .sort((a, b) => (a.share ?? 0) - (b.share ?? 0) || compareNames(a.name, b.name))
+    .sort((a, b) => compareShares(a, b) || compareNames(a.name, b.name))
     .slice(0, Math.min(LEAST_USED_COUNT, Math.floor(openResources.length / 2)));
   if (leastUsedResources.length === 0) return null;
 
