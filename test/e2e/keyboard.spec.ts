@@ -23,6 +23,16 @@ test('the focus follows navigation, and Back restores it', async ({ server, open
   await expect(newsRow).toBeFocused();
 });
 
+test('a preloaded tab is out of the tab order', async ({ server, openAppAs }) => {
+  const { addEmployee } = await createBuilding(server);
+  const page = await openAppAs(await addEmployee());
+  await expect(page.getByText('Sign out', { exact: true })).toBeAttached();
+
+  await page.getByRole('link', { name: 'Home' }).press('Shift+Tab');
+
+  await expect(page.getByRole('main').getByRole('button').last()).toBeFocused();
+});
+
 test('a radio group has one tab stop and follows the arrow keys', async ({ server, openAppAs }) => {
   const { addEmployee } = await createBuilding(server);
   const page = await openAppAs(await addEmployee(), 'help/new', DESKTOP);

@@ -1,10 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { navigationRef, TAB_NAMES } from '../services/navigation';
 import { useLocationStore } from '../stores/location';
 import { useTheme } from '../theme/ThemeProvider';
@@ -18,29 +15,14 @@ import {
 } from './linking';
 import type { RouteAccess } from './route';
 import { routeNames, routes } from './route-table';
+import { ScreenFrame, STACK_PRESENTATION } from './ScreenFrame';
 import { Shell } from './shell/Shell';
+import { TabNavigator } from './TabNavigator';
 import { useRouteAccess } from './useRouteAccess';
 
-// Off by default in a browser, where inactive tabs would then stay in the focus order.
-if (Platform.OS === 'web') enableScreens();
-
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false };
-
-/** `Shell` draws the tab bar, so that it stays in place on the screens above the tabs. */
-function TabNavigator(): ReactNode {
-  return (
-    <Tabs.Navigator tabBar={() => null} screenOptions={SCREEN_OPTIONS} backBehavior="history">
-      {routeNames
-        .filter((name) => TAB_NAMES.includes(name))
-        .map((name) => (
-          <Tabs.Screen key={name} name={name} component={routes[name].component} />
-        ))}
-    </Tabs.Navigator>
-  );
-}
+const SCREEN_OPTIONS = { headerShown: false, presentation: STACK_PRESENTATION } as const;
 
 function renderStackScreens(level: RouteAccess): ReactNode[] {
   return routeNames
@@ -80,6 +62,7 @@ export function AppNavigation(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
       >
         <Stack.Group navigationKey={resetKey}>

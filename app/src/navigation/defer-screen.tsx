@@ -28,6 +28,10 @@ export async function loadDeferredScreens(): Promise<void> {
   }
 }
 
+export function useAreDeferredScreensLoaded(): boolean {
+  return useDeferredScreenStore((state) => state.screens !== undefined);
+}
+
 function LoadingScreen(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -1,15 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  Activity,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+/** FlashList's default on phones. In a browser it would be twice as much. */
+const DRAW_DISTANCE = 250;
 
 interface CellProps extends ViewProps {
   index: number;
@@ -56,32 +50,8 @@ function OrderedCell({ index, ref, ...viewProps }: CellProps): ReactNode {
   return <View ref={cellRef} {...viewProps} {...webProps} />;
 }
 
-/** Reports whether the effects of the enclosing `Activity` are mounted. */
-function ActivityObserver({ onChange }: { onChange(isActive: boolean): void }): ReactNode {
-  useLayoutEffect(() => {
-    onChange(true);
-    return () => onChange(false);
-  }, [onChange]);
-  return null;
-}
-
-/**
- * An unfocused screen has `display: none`, where each row measures 0 px and FlashList would mount
- * all of them. A hidden `Activity` keeps the list's state and stops the effects that measure.
- */
 export function VirtualList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
-  const isFocused = useIsFocused();
-  const [isActive, setIsActive] = useState(isFocused);
-  // Without its effects, FlashList keeps its row indexes and would read past the end of shorter data.
-  const [activeProps, setActiveProps] = useState(props);
-  if (isFocused && isActive && activeProps !== props) setActiveProps(props);
-
-  return (
-    <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <FlashList {...activeProps} CellRendererComponent={OrderedCell} />
-      <ActivityObserver onChange={setIsActive} />
-    </Activity>
-  );
+  return <FlashList drawDistance={DRAW_DISTANCE} {...props} CellRendererComponent={OrderedCell} />;
 }

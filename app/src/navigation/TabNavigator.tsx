@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { Platform } from 'react-native';
+import { TAB_NAMES } from '../services/navigation';
+import { useAreDeferredScreensLoaded } from './defer-screen';
+import { routeNames, routes } from './route-table';
+import { ScreenFrame } from './ScreenFrame';
+
+const Tabs = createBottomTabNavigator();
+
+// A browser compiles a screen's code on its first render, which would delay the first switch.
+const SCREEN_OPTIONS = { headerShown: false, lazy: Platform.OS !== 'web' };
+
+const PRELOAD_INTERVAL_MS = 300;
+
+/** Mounts the tab on focus or after `delayMs`, in a render that input can interrupt. */
+function PreloadedTab({ delayMs, children }: PropsWithChildren<{ delayMs: number }>): ReactNode {
+  const isFocused = useIsFocused();
+  const areScreensLoaded = useAreDeferredScreensLoaded();
+  const [isMounted, setIsMounted] = useState(isFocused);
+  if (isFocused && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (isMounted || !areScreensLoaded) return undefined;
+    const timer = setTimeout(() => startTransition(() => setIsMounted(true)), delayMs);
+    return () => clearTimeout(timer);
+  }, [isMounted, areScreensLoaded, delayMs]);
+
+  return isMounted && children;
+}
+
+/** `Shell` draws the tab bar, so that it stays in place on the screens above the tabs. */
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={() => null}
+      backBehavior="history"
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ route, children }) => (
+        <ScreenFrame>
+          <PreloadedTab delayMs={TAB_NAMES.indexOf(route.name) * PRELOAD_INTERVAL_MS}>
+            {children}
+          </PreloadedTab>
+        </ScreenFrame>
+      )}
+    >
+      {routeNames
+        .filter((name) => TAB_NAMES.includes(name))
+        .map((name) => (
+          <Tabs.Screen key={name} name={name} component={routes[name].component} />
+        ))}
+    </Tabs.Navigator>
+  );
+}
