@@ -41,12 +41,13 @@ test('the member is told of a hold, and of its early end in the same inbox entry
 });
 
 test('a hold with the id of another notification does not replace that entry', async () => {
-  const { mira, holdForMira } = scenario;
-  const [approval] = (await mira.call('listNotifications', {})).items;
+  const { mira, manager, buildingId, holdForMira } = scenario;
+  await manager.call('createNewsPost', { buildingId, title: 'Drill', body: 'At 11', notify: true });
+  const [entry] = (await mira.call('listNotifications', {})).items;
 
-  await holdForMira({ id: approval.id });
+  await holdForMira({ id: entry.id });
 
-  expect(await mira.call('getNotification', { notificationId: approval.id })).toEqual(approval);
+  expect(await mira.call('getNotification', { notificationId: entry.id })).toEqual(entry);
 });
 
 test('a booking that has not started can be moved to the held space', async () => {
