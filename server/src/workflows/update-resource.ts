@@ -6,7 +6,7 @@ import type { Resource } from '@lintel/core/contract/resources';
 import type { BuildingTransaction } from '../context';
 import { recordActivity } from '../domains/activity/operations';
 import { notifyOfDeactivation } from '../domains/bookings/operations/booking-notifications';
-import { hasConfirmedBookings } from '../domains/bookings/queries/bookings';
+import { hasConfirmedBookings } from '../domains/bookings/queries/reservation';
 import type { MembershipKey } from '../domains/members/queries';
 import { saveResource } from '../domains/resources/operations';
 import { getResource } from '../domains/resources/queries';

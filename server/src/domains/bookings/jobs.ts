@@ -1,7 +1,7 @@
 import { definePeriodicJob, type JobHandler } from '../../queue/job';
-import { sendDueReminders, sendDueRenewalOffers } from './operations/booking-notifications';
 import { serveDueWaitlists } from './operations/building-transaction';
 import { extendDueSeries } from './operations/extend-series';
+import { sendDueReminders, sendDueRenewalOffers } from './operations/reminders';
 
 export const bookingJobs: JobHandler[] = [
   definePeriodicJob('serve_waitlists', 1, serveDueWaitlists),

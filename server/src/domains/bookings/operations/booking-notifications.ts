@@ -1,13 +1,12 @@
 import type { BookingRecord } from '@lintel/core/contract/bookings';
 import { getBookingFacts } from '@lintel/core/notifications/kinds/bookings';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
-import { and, desc, gt, inArray, lte } from 'drizzle-orm';
-import type { ServerContext, Transaction } from '../../../context';
-import { runTransaction } from '../../../db/transaction';
+import { and, gt, inArray } from 'drizzle-orm';
+import type { Transaction } from '../../../context';
 import { groupBy } from '../../../group-by';
 import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
-import { listBookings, matchNonExtensions } from '../queries/bookings';
-import { bookings, bookingSeries, isConfirmed, type WaitlistRow } from '../tables';
+import { listBookings } from '../queries/bookings';
+import { bookings, isConfirmed, type WaitlistRow } from '../tables';
 
 type BookingNotificationKind =
   'space_granted' | 'series_ending' | 'booking_reminder' | 'resource_deactivated';
@@ -51,53 +50,4 @@ export async function notifyOfDeactivation(
     latestFirst.map((booking) => [`${booking.userId}:${booking.resourceId}`, booking]),
   );
   await notifyOwners(transaction, 'resource_deactivated', [...nextBookingByKey.values()]);
-}
-
-export function sendDueReminders(context: ServerContext): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    const now = clock.now();
-    // This holds no building lock, so waiting for a row could deadlock. The next run gets that row.
-    const dueIds = db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(lte(bookings.remindAt, now))
-      .for('update', { skipLocked: true });
-    const claimedRows = await db
-      .update(bookings)
-      .set({ remindAt: null })
-      .where(inArray(bookings.id, dueIds))
-      .returning({ id: bookings.id });
-    const claimedIds = claimedRows.map(({ id }) => id);
-    const upcomingBookings = await listBookings(
-      db,
-      and(inArray(bookings.id, claimedIds), gt(bookings.start, now), matchNonExtensions(db)),
-    );
-    await notifyOwners(transaction, 'booking_reminder', upcomingBookings);
-  });
-}
-
-/** The notification opens the last booking of the series, from which the owner can renew it. */
-export function sendDueRenewalOffers(context: ServerContext): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    const dueIds = db
-      .select({ id: bookingSeries.id })
-      .from(bookingSeries)
-      .where(lte(bookingSeries.offerRenewalAt, clock.now()))
-      .for('update', { skipLocked: true });
-    const claimedRows = await db
-      .update(bookingSeries)
-      .set({ offerRenewalAt: null })
-      .where(inArray(bookingSeries.id, dueIds))
-      .returning({ id: bookingSeries.id });
-    const seriesIds = claimedRows.map(({ id }) => id);
-    const lastBookingIds = db
-      .selectDistinctOn([bookings.seriesId], { id: bookings.id })
-      .from(bookings)
-      .where(and(inArray(bookings.seriesId, seriesIds), isConfirmed))
-      .orderBy(bookings.seriesId, desc(bookings.start));
-    const lastBookings = await listBookings(db, inArray(bookings.id, lastBookingIds));
-    await notifyOwners(transaction, 'series_ending', lastBookings);
-  });
 }

@@ -3,8 +3,7 @@ import { ApiError } from '@lintel/core/contract/errors';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
 import { MAX_BOOKING_MINUTES } from '@lintel/core/rules/booking-rules';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt, gte, lte, not, notExists, or, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, desc, eq, gt, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import {
   createPage,
@@ -76,28 +75,6 @@ export function selectParkingPlate(): SQL<string | null> {
   );
   const plate = sql`(select ${users.plate} from ${memberships} where ${isOwnerMembership})`;
   return sql`case when ${resources.type} = 'parking' then ${plate} end`;
-}
-
-/** Excludes a booking that starts when its owner's previous one on that resource ends. */
-export function matchNonExtensions(db: Database): SQL {
-  const previous = alias(bookings, 'previous');
-  return notExists(
-    db
-      .select({ id: previous.id })
-      .from(previous)
-      .where(
-        and(
-          eq(previous.resourceId, bookings.resourceId),
-          eq(previous.status, 'confirmed'),
-          gte(
-            previous.start,
-            sql`${bookings.start} - make_interval(mins => ${MAX_BOOKING_MINUTES})`,
-          ),
-          eq(previous.end, bookings.start),
-          eq(previous.userId, bookings.userId),
-        ),
-      ),
-  );
 }
 
 /** The bookings that match `condition`, latest first. */
@@ -231,25 +208,4 @@ export async function listPastBookings(
   const page = getPageValues({ cursor, limit }, instantCursorSchema);
   const rows = await ownBookingsQuery(db, { buildingId, userId, pastAt: now, ...page });
   return createPage(rows, limit, ({ start, id }) => [start, id]);
-}
-
-/** A series with unprocessed dates counts too, since it will book the resource. */
-export async function hasConfirmedBookings(db: Database, resourceId: string): Promise<boolean> {
-  const rows = await db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(eq(bookings.resourceId, resourceId), isConfirmed))
-    .unionAll(
-      db
-        .select({ id: bookingSeries.id })
-        .from(bookingSeries)
-        .where(
-          and(
-            eq(bookingSeries.resourceId, resourceId),
-            gt(bookingSeries.lastDate, bookingSeries.processedThrough),
-          ),
-        ),
-    )
-    .limit(1);
-  return rows.length > 0;
 }

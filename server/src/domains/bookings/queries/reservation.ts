@@ -1,9 +1,9 @@
 import type { Resource } from '@lintel/core/contract/resources';
-import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, type Placeholders } from '../../../db/prepared-query';
 import { resourceColumns, resources } from '../../resources/tables';
-import { bookings, type BookingRow } from '../tables';
+import { bookings, bookingSeries, isConfirmed, type BookingRow } from '../tables';
 import { getOverlapBounds, matchOverlappingBookings, type OverlapBounds } from './overlap';
 
 export type NewBookingRow = Pick<
@@ -112,4 +112,25 @@ export function updateBookings(
     .from(resources)
     .where(and(eq(resources.id, bookings.resourceId), condition))
     .returning({ id, userId, start, end, resource: resourceColumns });
+}
+
+/** A series with unprocessed dates counts too, since it will book the resource. */
+export async function hasConfirmedBookings(db: Database, resourceId: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.resourceId, resourceId), isConfirmed))
+    .unionAll(
+      db
+        .select({ id: bookingSeries.id })
+        .from(bookingSeries)
+        .where(
+          and(
+            eq(bookingSeries.resourceId, resourceId),
+            gt(bookingSeries.lastDate, bookingSeries.processedThrough),
+          ),
+        ),
+    )
+    .limit(1);
+  return rows.length > 0;
 }
