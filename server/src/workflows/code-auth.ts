@@ -3,9 +3,9 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { UserCaller } from '@lintel/core/contract/handlers';
 import type { Database, ServerContext, Transaction } from '../context';
+import { redeemCode } from '../domains/accounts/operations/code-attempts';
 import { hashNewPassword } from '../domains/accounts/operations/passwords';
 import { startSession } from '../domains/accounts/operations/sessions';
-import { redeemCode } from '../domains/accounts/operations/verification-codes';
 import {
   findUserByEmail,
   getUser,

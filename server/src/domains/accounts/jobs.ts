@@ -1,6 +1,7 @@
 import { defineJobHandler, definePeriodicJob, type JobHandler } from '../../queue/job';
+import { deleteExpiredCodes } from './operations/code-attempts';
 import { deleteExpiredSessions } from './operations/sessions';
-import { deleteExpiredCodes, sendCode, sendCodeJob } from './operations/verification-codes';
+import { sendCode, sendCodeJob } from './operations/verification-codes';
 
 export const accountJobs: JobHandler[] = [
   defineJobHandler(sendCodeJob, sendCode),
