@@ -9,7 +9,7 @@ import { buildings } from '../buildings/tables';
 import { messageReports } from '../chat/tables';
 import { documents } from '../documents/tables';
 import { helpRequests } from '../help/tables';
-import { visibleUserJoin, type MembershipKey } from '../members/queries';
+import { shownUserJoin, type MembershipKey } from '../members/queries';
 import { memberships } from '../members/tables';
 import { resources } from '../resources/tables';
 import { isOpenRequest } from '../services/queries/requests';
@@ -31,7 +31,7 @@ function selectHasRow(table: BuildingTable, condition?: SQL): SQL<boolean> {
   return sql`exists (${selectBuildingRows(table, condition)})`;
 }
 
-const isJoinRequest = sql`${memberships.status} = 'pending' and exists (select from ${users} where ${visibleUserJoin})`;
+const isJoinRequest = sql`${memberships.status} = 'pending' and exists (select from ${users} where ${shownUserJoin})`;
 const isOtherMember = sql`${memberships.status} <> 'removed' and ${ne(memberships.userId, sql.placeholder('userId'))}`;
 
 const managerTasksQuery = definePreparedQuery(

@@ -34,7 +34,7 @@ export interface MembershipKey {
 }
 
 /** Joins `users` to `memberships`, leaving out users who have asked for deletion. */
-export const visibleUserJoin = and(
+export const shownUserJoin = and(
   eq(users.id, memberships.userId),
   isNull(users.deletionRequestedAt),
 );
@@ -56,7 +56,7 @@ export async function isActiveMember(db: Database, key: MembershipKey): Promise<
   const [row] = await db
     .select({ status: memberships.status })
     .from(memberships)
-    .innerJoin(users, visibleUserJoin)
+    .innerJoin(users, shownUserJoin)
     .where(matchMembership(key));
   return row?.status === 'active';
 }
@@ -98,7 +98,7 @@ export async function countActiveManagers(
   const rows = await db
     .select({ managerCount: count() })
     .from(memberships)
-    .innerJoin(users, visibleUserJoin)
+    .innerJoin(users, shownUserJoin)
     .where(
       and(
         eq(memberships.buildingId, buildingId),
@@ -167,7 +167,7 @@ export async function listMembers(
       ...(isManager ? { email: users.email, emailConfirmed: users.emailConfirmed } : {}),
     })
     .from(memberships)
-    .innerJoin(users, visibleUserJoin)
+    .innerJoin(users, shownUserJoin)
     .where(
       and(
         eq(memberships.buildingId, buildingId),

@@ -20,7 +20,7 @@ import {
 } from '../../../db/prepared-query';
 import { selectShownName } from '../../accounts/shown-user';
 import { users } from '../../accounts/tables';
-import { visibleUserJoin, type MembershipKey } from '../../members/queries';
+import { shownUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, bookingSeries, isConfirmed } from '../tables';
@@ -70,7 +70,7 @@ export function matchOwner({ buildingId, userId }: Bindable<MembershipKey>): SQL
 export function selectParkingPlate(): SQL<string | null> {
   const isOwnerMembership = and(
     eq(memberships.buildingId, resources.buildingId),
-    visibleUserJoin,
+    shownUserJoin,
     eq(memberships.status, 'active').inlineParams(),
   );
   const plate = sql`(select ${users.plate} from ${memberships} where ${isOwnerMembership})`;

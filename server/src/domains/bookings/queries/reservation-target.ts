@@ -11,7 +11,7 @@ import { buildingRuleColumns } from '../../buildings/queries';
 import { buildings } from '../../buildings/tables';
 import { selectClosureRules, type ClosureWindow } from '../../closures/queries/closures';
 import { closures } from '../../closures/tables';
-import { visibleUserJoin, type MembershipKey } from '../../members/queries';
+import { shownUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 
@@ -42,7 +42,7 @@ const reservationTargetQuery = definePreparedQuery(
       .from(resources)
       .innerJoin(buildings, eq(buildings.id, resources.buildingId))
       .innerJoin(memberships, eq(memberships.buildingId, resources.buildingId))
-      .innerJoin(users, visibleUserJoin)
+      .innerJoin(users, shownUserJoin)
       .where(
         and(
           eq(resources.id, values.resourceId),

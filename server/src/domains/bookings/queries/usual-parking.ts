@@ -5,7 +5,7 @@ import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzl
 import type { Database } from '../../../context';
 import { definePreparedQuery, matchAnyId, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
-import { visibleUserJoin, type MembershipKey } from '../../members/queries';
+import { shownUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { resourceColumns, resources } from '../../resources/tables';
 import { bookings, isConfirmed } from '../tables';
@@ -46,7 +46,7 @@ const recentSpacesQuery = definePreparedQuery(
     return db
       .select({ userId: memberships.userId, spaceIds: sql<string[]>`array${spaceIds}` })
       .from(memberships)
-      .innerJoin(users, visibleUserJoin)
+      .innerJoin(users, shownUserJoin)
       .where(
         and(
           eq(memberships.buildingId, buildingId),

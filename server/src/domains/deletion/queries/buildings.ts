@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import { users } from '../../accounts/tables';
 import { buildings } from '../../buildings/tables';
-import { visibleUserJoin, type MembershipKey } from '../../members/queries';
+import { shownUserJoin, type MembershipKey } from '../../members/queries';
 import { memberships } from '../../members/tables';
 
 const ownMembership = alias(memberships, 'own_membership');
@@ -29,7 +29,7 @@ export function listBuildingsWithoutOtherManager(
   const otherManagers = db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .innerJoin(users, visibleUserJoin)
+    .innerJoin(users, shownUserJoin)
     .where(and(isOtherActiveMember, eq(memberships.role, 'manager')));
   return db
     .select({ buildingId: buildings.id, buildingName: buildings.name })
@@ -77,7 +77,7 @@ export async function findSuccessor(
   const [row] = await db
     .select({ userId: users.id, displayName: users.displayName, photoUrl: users.photoUrl })
     .from(memberships)
-    .innerJoin(users, visibleUserJoin)
+    .innerJoin(users, shownUserJoin)
     .where(
       and(
         eq(memberships.buildingId, buildingId),

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../context';
 import { users } from '../../accounts/tables';
-import { visibleUserJoin } from '../../members/queries';
+import { shownUserJoin } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { helpRequests } from '../tables';
 
@@ -15,7 +15,7 @@ export const assignees = new QueryBuilder({ casing: 'snake_case' })
     displayName: users.displayName,
   })
   .from(memberships)
-  .innerJoin(users, visibleUserJoin)
+  .innerJoin(users, shownUserJoin)
   .where(and(eq(memberships.status, 'active'), eq(memberships.role, 'manager')))
   .as('assignees');
 

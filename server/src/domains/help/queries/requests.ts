@@ -139,7 +139,7 @@ const requestsQuery = definePreparedQuery(
 );
 
 /** Newest first. */
-async function selectRequests(
+async function loadRequests(
   db: Database,
   filter: RequestFilter & PageValues,
 ): Promise<HelpRequestRecord[]> {
@@ -155,7 +155,7 @@ export async function getHelpRequest(
   caller: MemberCaller,
   requestId: string,
 ): Promise<HelpRequestRecord> {
-  const [request] = await selectRequests(db, {
+  const [request] = await loadRequests(db, {
     ...getVisibilityFilter(caller),
     requestId,
     rowLimit: 1,
@@ -169,7 +169,7 @@ export async function listHelpRequests(
   caller: MemberCaller,
   input: ParsedInput<'listHelpRequests'>,
 ): Promise<Page<HelpRequestRecord>> {
-  const requests = await selectRequests(db, {
+  const requests = await loadRequests(db, {
     ...getQueueFilter(caller, input),
     ...(input.requester && { requesterId: caller.userId }),
     ...getPageValues(input, instantCursorSchema),
@@ -184,7 +184,7 @@ export function listUnresolvedHelpRequests(
   { buildingId, userId }: MembershipKey,
   rowLimit = MAX_PAGE_SIZE,
 ): Promise<HelpRequestRecord[]> {
-  return selectRequests(db, { buildingId, requesterId: userId, isUnresolved: true, rowLimit });
+  return loadRequests(db, { buildingId, requesterId: userId, isUnresolved: true, rowLimit });
 }
 
 const requestCountsQuery = definePreparedQuery(

@@ -8,7 +8,7 @@ import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../context';
 import { definePreparedQuery, matchAnyId, type Placeholders } from '../../../db/prepared-query';
 import { users } from '../../accounts/tables';
-import { visibleUserJoin } from '../../members/queries';
+import { shownUserJoin } from '../../members/queries';
 import { memberships } from '../../members/tables';
 import { notificationSettings } from '../tables';
 
@@ -44,7 +44,7 @@ const recipientsQuery = definePreparedQuery(
     return db
       .select({ userId: memberships.userId, alert, email })
       .from(memberships)
-      .innerJoin(users, visibleUserJoin)
+      .innerJoin(users, shownUserJoin)
       .leftJoin(
         notificationSettings,
         and(eq(notificationSettings.userId, users.id), eq(notificationSettings.category, category)),
