@@ -52,6 +52,7 @@ export function HelpQueueSplitView({
   const screenStyles = useScreenStyles();
   const refreshControl = useRefreshControl();
   const firstId = query.data?.[0]?.id;
+  const isEmpty = query.data?.length === 0 && selectedId === undefined;
 
   // The selection is stored, so that a new request does not replace the one being read.
   useEffect(() => {
@@ -66,7 +67,7 @@ export function HelpQueueSplitView({
           <Column
             role="region"
             aria-label={t('help.queue.requests')}
-            style={selectedId === undefined ? styles.fullList : styles.list}
+            style={isEmpty ? styles.fullList : styles.list}
           >
             <HelpQueueFilters {...filterProps} />
             <QueryContent query={query}>
