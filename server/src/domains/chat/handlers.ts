@@ -41,10 +41,8 @@ export const chatHandlers: Handlers<ServerContext, typeof chatEndpoints> = {
   },
 
   openConversation,
-
-  markConversationRead: (context, caller, input) => markConversationRead(context, caller, input),
-
-  setPeerBlocked: (context, caller, input) => setPeerBlocked(context, caller, input),
+  markConversationRead,
+  setPeerBlocked,
 
   listMessages: async ({ db }, caller, input) => {
     await getConversationRow(db, caller, input.conversationId);
