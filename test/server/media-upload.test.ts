@@ -136,6 +136,13 @@ describe('size limits', () => {
     expect(await getOutcome(uploadFile(user, 'photo', png))).toBe(expected);
   });
 
+  test('a WebP image has a lower pixel limit', async () => {
+    const create = { width: 4000, height: 2501, channels: 3, background: 'white' } as const;
+    const webp = await sharp({ create }).webp({ lossless: true, effort: 0 }).toBuffer();
+
+    expect(await getOutcome(uploadFile(user, 'photo', webp))).toBe('too_large');
+  });
+
   test('a progressive image has a lower pixel limit', async () => {
     const jpeg = await sharp(await createJpeg())
       .jpeg({ progressive: true })

@@ -13,8 +13,8 @@ import { OutageError } from '../../../outage';
 const MAX_INPUT_PIXELS = 51_000_000;
 /** Decoding buffers hundreds of rows, so its memory grows with the width. */
 const MAX_INPUT_SIDE_PIXELS = 10_000;
-/** A progressive JPEG or an interlaced PNG is decoded whole. This admits a 13-megapixel photo. */
-const MAX_PROGRESSIVE_BYTES = 40_000_000;
+/** For an image that cannot be decoded row by row. It admits a progressive 13-megapixel photo. */
+const MAX_DECODED_BYTES = 40_000_000;
 /** The `document` limit is the largest texture that older phones can draw. */
 const MAX_SIDE_PIXELS: Record<MediaPurpose, number> = {
   photo: MAX_PHOTO_SIDE_PIXELS,
@@ -28,6 +28,7 @@ const JPEG_QUALITIES = [85, 70, 50, 30, 10];
 const DARK_BACKGROUND_RGB = [21, 23, 31];
 const DARK_FOREGROUND_LEVEL = 235;
 const MAX_LEVEL = 255;
+const RGBA_CHANNEL_COUNT = 4;
 /** Rotates hues by 180 degrees at constant luminance, which undoes the hue shift of an inversion. */
 const HUE_ROTATION: Matrix3x3 = [
   [-0.574, 1.43, 0.144],
@@ -56,6 +57,7 @@ function getDecodedBytes({
   depth,
   chromaSubsampling,
 }: Metadata): number {
+  if (format === 'webp') return width * height * RGBA_CHANNEL_COUNT;
   // libjpeg holds 16-bit coefficients, and subsampling halves their number.
   const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
   const samplesPerPixel = chromaSubsampling === '4:2:0' ? channels / 2 : channels;
@@ -63,15 +65,16 @@ function getDecodedBytes({
 }
 
 function checkDimensions(metadata: Metadata): void {
-  const { width, height, depth, isProgressive } = metadata;
+  const { width, height, format, depth, isProgressive } = metadata;
   const maxSide = depth === 'ushort' ? MAX_INPUT_SIDE_PIXELS / 2 : MAX_INPUT_SIDE_PIXELS;
   const createError = (limit: string): ApiError =>
     new ApiError('too_large', `file has ${width} x ${height} pixels; the limit is ${limit}`);
 
   if (width * height > MAX_INPUT_PIXELS) throw createError(`${MAX_INPUT_PIXELS} in total`);
   if (Math.max(width, height) > maxSide) throw createError(`${maxSide} on each side`);
-  if (isProgressive && getDecodedBytes(metadata) > MAX_PROGRESSIVE_BYTES) {
-    throw createError(`${MAX_PROGRESSIVE_BYTES} decoded bytes if progressive or interlaced`);
+  const isDecodedWhole = isProgressive || format === 'webp';
+  if (isDecodedWhole && getDecodedBytes(metadata) > MAX_DECODED_BYTES) {
+    throw createError(`${MAX_DECODED_BYTES} decoded bytes if progressive, interlaced or WebP`);
   }
 }
 
