@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { breakpoints, sizes, spacing } from './metrics';
 
 type NavigationKind = 'tabBar' | 'rail' | 'sidebar';
@@ -26,7 +28,10 @@ function getNavigationKind(windowWidth: number): NavigationKind {
   return windowWidth < breakpoints.sidebar ? 'rail' : 'sidebar';
 }
 
-export function useLayout(): Layout {
+/** One equal item per mounted `useLayoutLock`. */
+const useLockStore = create<{ layouts: Layout[] }>(() => ({ layouts: [] }));
+
+function useWindowLayout(): Layout {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const navigation = getNavigationKind(width);
@@ -40,4 +45,22 @@ export function useLayout(): Layout {
     contentWidth: Math.min(screenWidth - 2 * gutter, sizes.content),
     cardGap: isCompact ? spacing.sm : spacing.md,
   };
+}
+
+export function useLayout(): Layout {
+  const layout = useWindowLayout();
+  // Selects nothing until the window changes, so that taking a lock renders no screen again.
+  const lockedLayout = useLockStore(({ layouts }) =>
+    layouts.find(({ screenWidth }) => screenWidth !== layout.screenWidth),
+  );
+  return lockedLayout ?? layout;
+}
+
+/** Keeps the result of every `useLayout` unchanged while the caller is mounted. */
+export function useLayoutLock(): void {
+  const [layout] = useState(useLayout());
+  useEffect(() => {
+    useLockStore.setState(({ layouts }) => ({ layouts: [...layouts, layout] }));
+    return () => useLockStore.setState(({ layouts }) => ({ layouts: layouts.slice(1) }));
+  }, [layout]);
 }

@@ -3,6 +3,7 @@ import { use, useEffect, useEffectEvent, type PropsWithChildren, type ReactNode 
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getPorts } from '../../../ports';
+import { useLayoutLock } from '../../../theme/useLayout';
 import { ToastRegion } from '../ToastHost';
 import { PortalModal } from './PortalModal';
 import { useIsCovered } from './useIsCovered';
@@ -21,6 +22,8 @@ export function ModalWindow({ label, onShow, onClose, children }: ModalWindowPro
   const isCovered = useIsCovered();
   const requestClose = useEffectEvent(onClose);
 
+  // Another layout can unmount the component that opened this window, with all that was typed.
+  useLayoutLock();
   // A screen stays mounted behind the next one, which its modal would cover.
   useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
   useEffect(() => getPorts().interceptBack?.(() => requestClose()), []);

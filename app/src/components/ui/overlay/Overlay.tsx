@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/metrics';
@@ -31,8 +31,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { t } = useTranslation();
-  // Fixed while open: another frame would remount the content, which loses its state and focus.
-  const [isBottomSheet] = useState(useLayout().isCompact);
+  const { isCompact } = useLayout();
   usePhoneAnnouncement(title);
 
   const content = (
@@ -59,7 +58,7 @@ export function Overlay({
 
   return (
     <ModalLayer label={title} onClose={onClose}>
-      {isBottomSheet ? (
+      {isCompact ? (
         <BottomSheetFrame canSwipeToClose={canSwipeToClose} onClose={onClose}>
           {content}
         </BottomSheetFrame>
