@@ -1,5 +1,5 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { VirtualList } from './VirtualList';
 
 /**
@@ -10,9 +10,13 @@ import { VirtualList } from './VirtualList';
 export function TransitionSafeList<Item>(props: FlashListProps<Item>): ReactNode {
   const { data, renderItem, numColumns } = props;
   const [applied, setApplied] = useState({ data, renderItem, numColumns });
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const topItemRef = useRef<Item>(undefined);
   const hasNewColumnCount = numColumns !== applied.numColumns;
 
   useLayoutEffect(() => {
+    const list = listRef.current;
+    if (hasNewColumnCount) topItemRef.current = list?.props.data?.[list.getFirstVisibleIndex()];
     // FlashList applies `numColumns` only after a render, in which it would mount as many new
     // items as it had old ones. It also keeps the heights of the old rows. That render
     // therefore gets no items.
@@ -21,5 +25,13 @@ export function TransitionSafeList<Item>(props: FlashListProps<Item>): ReactNode
     setApplied({ data: nextData, renderItem, numColumns });
   }, [hasNewColumnCount, data, renderItem, numColumns]);
 
-  return <VirtualList {...props} {...applied} />;
+  // The render without items has reset the scroll position.
+  useEffect(() => {
+    if (!topItemRef.current || !applied.data?.length) return;
+    const index = applied.data.indexOf(topItemRef.current);
+    topItemRef.current = undefined;
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+  }, [applied.data]);
+
+  return <VirtualList {...props} {...applied} ref={listRef} />;
 }
