@@ -36,6 +36,41 @@ test('a card returns to its own height when a grid becomes one column', async ({
   await expect.poll(getCardOffset).toBe(expectedOffset);
 });
 
+test('a list stays at its item when the number of columns changes', async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager, addRoom } = await createBuilding(server);
+  for (let index = 1; index <= 30; index++) await addRoom(`Room ${index}`);
+  const page = await openAppAs(manager, 'book');
+  const card = page.getByRole('button', { name: /^Room 15,/ });
+  await page.getByRole('button', { name: /^Room 1,/ }).hover();
+  await page.mouse.wheel(0, 1800);
+  await expect(card).toBeInViewport();
+
+  await page.setViewportSize({ width: 900, height: 600 });
+
+  await expect.poll(async () => (await card.boundingBox())!.x).toBeGreaterThan(50);
+  await expect(card).toBeInViewport();
+});
+
+test('a sheet keeps its text when the window crosses a breakpoint', async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager, addRoom } = await createBuilding(server);
+  await addRoom('Birch');
+  const page = await openAppAs(manager, '');
+  await page.getByRole('button', { name: 'Room now' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Retrospective');
+
+  await page.setViewportSize(DESKTOP.viewport);
+  await page.getByRole('button', { name: 'Confirm' }).click();
+
+  await expect(page.getByRole('button', { name: /Retrospective/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Overview' })).toBeVisible();
+});
+
 test("a sheet's button stays reachable when the window gets shorter than the sheet", async ({
   server,
   openAppAs,
