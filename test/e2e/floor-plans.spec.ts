@@ -103,12 +103,16 @@ test('a wrong picture is refused with the reason, and a replacement keeps the pi
   await addPinnedRoom(building);
   const page = await openAppAs(building.manager, 'admin/floor-plans');
 
+  const tooSmallMessage = page.getByRole('main').getByText('That picture is too small');
+
+  await chooseFile(page, 'Replace picture', await createJpeg({ width: 64, height: 48 }));
+  await expect(tooSmallMessage).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeHidden();
   await chooseFile(page, 'Replace picture', createPdf(), 'application/pdf');
   await expect(page.getByText("That file isn't a picture")).toBeVisible();
+  await expect(tooSmallMessage).toBeHidden();
   await chooseFile(page, 'Replace picture', Buffer.alloc(20 * 1024 * 1024 + 1));
   await expect(page.getByText('That picture is too large')).toBeVisible();
-  await chooseFile(page, 'Replace picture', await createJpeg({ width: 64, height: 48 }));
-  await expect(page.getByText('That picture is too small').first()).toBeVisible();
   await chooseFile(page, 'Replace picture', await createJpeg({ width: 600, height: 900 }));
 
   await expect(page.getByText('The picture was saved')).toBeVisible();

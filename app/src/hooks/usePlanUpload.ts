@@ -28,6 +28,8 @@ export function usePlanUpload(floor: string): PlanUpload {
       const result = await pickFile(buildingId, PLAN_MIME_TYPES);
       if (!result) return;
       if ('rejection' in result) {
+        // Its refusal would show beside this file's.
+        if (queuedItem?.refusal) removeOutboxItem(queuedItem.id);
         const code = result.rejection === 'too_large' ? 'too_large' : 'unsupported_type';
         throw new ApiError(code, `pickFile rejected the file as ${result.rejection}`);
       }

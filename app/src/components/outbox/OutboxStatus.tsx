@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@lintel/core/contract/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,9 @@ import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { DiscardItemButton } from './DiscardItemButton';
+
+/** Faults of a file itself, which a retry would send unchanged. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['unsupported_type', 'too_large', 'image_too_small'];
 
 interface OutboxStatusProps {
   item: OutboxItem;
@@ -34,12 +38,14 @@ export function OutboxStatus({ item, align = 'flex-start' }: OutboxStatusProps):
       </Text>
       <Row gap="sm">
         <DiscardItemButton itemId={item.id} />
-        <Button
-          isSmall
-          variant="soft"
-          label={t('common.retry')}
-          onPress={() => retryOutboxItem(item.id)}
-        />
+        {!PERMANENT_ERROR_CODES.includes(item.refusal.code) && (
+          <Button
+            isSmall
+            variant="soft"
+            label={t('common.retry')}
+            onPress={() => retryOutboxItem(item.id)}
+          />
+        )}
       </Row>
     </Column>
   );
