@@ -12,6 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// Hermes lacks it on iOS, and the app has no polyfill for it.
+delete Intl.NumberFormat.prototype.formatToParts;
+
 // Loading the phone's adapters installs the polyfills.
 const { createDateFormat } = createPhonePorts('https://lintel.example.test');
 
