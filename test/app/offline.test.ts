@@ -1,4 +1,5 @@
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
+import { sendIdempotently } from '@lintel/app/src/services/client/idempotency';
 import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { dropResponse } from '../fakes/network';
@@ -48,6 +49,30 @@ test('retrying Confirm after a lost response gives one booking', async () => {
   expect(await screen.findByText(/^Birch is yours/)).toBeOnTheScreen();
   expect(network.listCalls('createBooking')).toHaveLength(2);
   expect(await listBookings()).toHaveLength(1);
+});
+
+describe('a create whose response was lost', () => {
+  async function sendAndLoseResponse(input: object) {
+    const send = jest.fn(() => Promise.reject(new Error('The response was lost')));
+    await expect(sendIdempotently(input, send)).rejects.toThrow();
+    return send.mock.lastCall[0].id;
+  }
+
+  test('keeps its id after another create', async () => {
+    const id = await sendAndLoseResponse({ text: 'A parcel' });
+
+    await sendIdempotently({ text: 'A badge' }, async () => {});
+
+    expect(await sendAndLoseResponse({ text: 'A parcel' })).toBe(id);
+  });
+
+  test('gets a new id on the next day', async () => {
+    const id = await sendAndLoseResponse({ text: 'A taxi' });
+
+    jest.setSystemTime(new Date(getParisInstant('07:00', '2027-06-09')));
+
+    expect(await sendAndLoseResponse({ text: 'A taxi' })).not.toBe(id);
+  });
 });
 
 test('bookings are readable after an offline restart, days later', async () => {
