@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Platform } from 'react-native';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { TAB_NAMES } from '../services/navigation';
 import { useAreDeferredScreensLoaded } from './defer-screen';
 import { routeNames, routes } from './route-table';
@@ -33,7 +34,8 @@ function PreloadedTab({ delayMs, children }: PropsWithChildren<{ delayMs: number
     return () => clearTimeout(timer);
   }, [isMounted, areScreensLoaded, delayMs]);
 
-  return isMounted && children;
+  // An error in a hidden tab must not replace the screen that shows.
+  return isMounted && <ErrorBoundary isInsideMain>{children}</ErrorBoundary>;
 }
 
 /** `Shell` draws the tab bar, so that it stays in place on the screens above the tabs. */

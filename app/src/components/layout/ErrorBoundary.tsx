@@ -5,11 +5,16 @@ import { getPorts } from '../../ports';
 import { sizes, spacing } from '../../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Whether an ancestor already has the role `main`. */
+  isInsideMain?: boolean;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -23,7 +28,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <View role="main" style={styles.container}>
+      <View role={this.props.isInsideMain ? undefined : 'main'} style={styles.container}>
         <EmptyState
           icon="construct-outline"
           tone="danger"
