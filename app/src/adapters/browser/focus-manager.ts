@@ -86,5 +86,6 @@ export function createFocusManager(): FocusManager {
   });
   enableRadioGroupKeys();
 
-  return { focusScreen: () => requestAnimationFrame(restoreFocus), focusDialog };
+  // Moving the focus forces a layout and a render, so it waits until the screen has been painted.
+  return { focusScreen: () => requestAnimationFrame(() => setTimeout(restoreFocus)), focusDialog };
 }
