@@ -11,6 +11,7 @@ import { useNow } from './useNow';
 import { useUsualHours } from './useUsualHours';
 
 export interface BookingSlot {
+  type: ResourceType;
   date: LocalDate;
   slot: TimeRange;
   /** The slot that choosing `date` would select. */
@@ -72,6 +73,7 @@ export function useBookingSlot(
 
   const date = chosenDate && chosenDate >= today ? chosenDate : getDefaultOpenDate(building, now);
   return {
+    type,
     date,
     slot: getSlotOn(date),
     getSlotOn,

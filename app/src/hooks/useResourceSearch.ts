@@ -1,7 +1,7 @@
-import type { ResourceType } from '@lintel/core/contract/resources';
 import { isFree, isHeld, type ResourceSchedule } from '@lintel/core/rules/schedules';
+import type { TimeRange } from '@lintel/core/rules/time-ranges';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSchedules } from '../services/availability';
 import { saveBookingPreferences, useBookingPreferences } from '../stores/booking-preferences';
 import { useBuilding } from '../stores/building';
@@ -12,10 +12,9 @@ import {
   type FilterOptions,
   type ResourceFilters,
 } from '../utils/resource-filters';
-import { useBookingSlot, type BookingSlot, type LinkedSlot } from './useBookingSlot';
+import type { BookingSlot } from './useBookingSlot';
 
 export interface ResourceSearch extends BookingSlot {
-  type: ResourceType;
   query: UseQueryResult<ResourceSchedule[]>;
   /** Every active resource of the type. */
   schedules: ResourceSchedule[];
@@ -29,31 +28,41 @@ export interface ResourceSearch extends BookingSlot {
 
 const NO_SCHEDULES: ResourceSchedule[] = [];
 
-/** The state of the Book screen. */
-export function useResourceSearch(type: ResourceType, linkedSlot?: LinkedSlot): ResourceSearch {
-  const bookingSlot = useBookingSlot(type, linkedSlot);
-  const preferences = useBookingPreferences(type);
-  const query = useSchedules(useBuilding(), type, bookingSlot.date);
+function findMatches(
+  schedules: ResourceSchedule[],
+  filters: ResourceFilters,
+  slot: TimeRange,
+): Pick<ResourceSearch, 'matches' | 'freeCount'> {
+  const matches = schedules.filter(
+    (schedule) => matchesFilters(schedule.resource, filters) || isHeld(schedule, slot),
+  );
+  const freeMatches = matches.filter((schedule) => isFree(schedule, slot));
+  const takenMatches = matches.filter((schedule) => !isFree(schedule, slot));
+  return { matches: [...freeMatches, ...takenMatches], freeCount: freeMatches.length };
+}
+
+/** The Book screen's filters and results for `bookingSlot`. */
+export function useResourceSearch(bookingSlot: BookingSlot): ResourceSearch {
+  const { type, date, slot } = bookingSlot;
+  const storedFilters = useBookingPreferences(type).filters;
+  const deferredFilters = useDeferredValue(storedFilters);
+  const query = useSchedules(useBuilding(), type, date);
   const schedules = query.data ?? NO_SCHEDULES;
   const filterOptions = useMemo(
     () => listFilterOptions(schedules.map(({ resource }) => resource)),
     [schedules],
   );
-  const filters = restrictFilters(preferences.filters, filterOptions);
-  const matches = schedules.filter(
-    (schedule) => matchesFilters(schedule.resource, filters) || isHeld(schedule, bookingSlot.slot),
+  const filters = restrictFilters(storedFilters, filterOptions);
+  const results = useMemo(
+    () => findMatches(schedules, restrictFilters(deferredFilters, filterOptions), slot),
+    [schedules, deferredFilters, filterOptions, slot],
   );
-  const freeMatches = matches.filter((schedule) => isFree(schedule, bookingSlot.slot));
-  const takenMatches = matches.filter((schedule) => !isFree(schedule, bookingSlot.slot));
-  const orderedMatches = [...freeMatches, ...takenMatches];
 
   return {
     ...bookingSlot,
-    type,
+    ...results,
     query,
     schedules,
-    matches: orderedMatches,
-    freeCount: freeMatches.length,
     filters,
     filterOptions,
     setFilters: (changes) => saveBookingPreferences(type, { filters: { ...filters, ...changes } }),

@@ -1,5 +1,6 @@
 import type { ResourceType } from '@lintel/core/contract/resources';
 import type { ReactNode } from 'react';
+import type { BookingSlot } from '../../hooks/useBookingSlot';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
 import { useLayout } from '../../theme/useLayout';
 import { TimeZoneNote } from '../buildings/TimeZoneNote';
@@ -14,23 +15,22 @@ import { SearchDateStrip } from './SearchDateStrip';
 import { SlotFields } from './SlotFields';
 
 interface SearchControlsProps {
+  bookingSlot: BookingSlot;
+  /** Can still be that of the previous `bookingSlot`. */
   search: ResourceSearch;
-  /** The search whose results are on screen. */
-  deferredSearch: ResourceSearch;
   onChangeType(type: ResourceType): void;
 }
 
 export function SearchControls({
+  bookingSlot,
   search,
-  deferredSearch,
   onChangeType,
 }: SearchControlsProps): ReactNode {
   const { isCompact } = useLayout();
-  const { type, slot, filters, setFilters } = search;
-  const isParking = type === 'parking';
-  const dateStrip = (
-    <SearchDateStrip value={search.date} onChange={search.setDate} search={deferredSearch} />
-  );
+  const { type, date, slot, setDate, setSlot } = bookingSlot;
+  const { filters, setFilters } = search;
+  const isParking = search.type === 'parking';
+  const dateStrip = <SearchDateStrip value={date} onChange={setDate} search={search} />;
 
   return (
     <>
@@ -38,7 +38,7 @@ export function SearchControls({
         <ResourceTypeSwitch value={type} onChange={onChangeType} />
         {isCompact && dateStrip}
         <FieldRow>
-          <SlotFields slot={slot} onChange={search.setSlot} keepsEnd={type !== 'room'} />
+          <SlotFields slot={slot} onChange={setSlot} keepsEnd={type !== 'room'} />
           {isParking ? (
             <PlateField />
           ) : (

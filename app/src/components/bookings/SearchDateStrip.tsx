@@ -17,6 +17,7 @@ interface SearchDateStripProps {
 /** For parking, each date shows the user's own space, or how many are free at the chosen hours. */
 export function SearchDateStrip({ value, onChange, search }: SearchDateStripProps): ReactNode {
   const { t } = useTranslation();
+  const { type, schedules, matches, getSlotOn } = search;
   const { bookingByDate, waitlistEntryByDate } = useOwnParking();
   const isOverWeeklyLimit = useWeeklyParkingLimit();
 
@@ -24,18 +25,18 @@ export function SearchDateStrip({ value, onChange, search }: SearchDateStripProp
     const booking = bookingByDate.get(date);
     if (booking) return { text: booking.resource.name, tone: 'accent' };
     if (waitlistEntryByDate.has(date)) return { text: t('parking.day.waiting'), tone: 'warning' };
-    const slot = search.getSlotOn(date);
-    if (findSharedClosedRange(search.matches, slot)) {
+    const slot = getSlotOn(date);
+    if (findSharedClosedRange(matches, slot)) {
       return { text: t('closures.closed'), tone: 'neutral' };
     }
     if (isOverWeeklyLimit(date)) return { text: t('parking.day.overLimit'), tone: 'neutral' };
-    const freeCount = listFreeResources(search.matches, slot).length;
+    const freeCount = listFreeResources(matches, slot).length;
     return freeCount === 0
       ? { text: t('parking.day.full'), tone: 'warning' }
       : { text: t('parking.day.free', { freeCount }), tone: 'success' };
   }
 
-  const hasSpaces = search.type === 'parking' && search.schedules.length > 0;
+  const hasSpaces = type === 'parking' && schedules.length > 0;
   const getCaption = hasSpaces ? getParkingCaption : undefined;
   return <DateStrip value={value} onChange={onChange} getCaption={getCaption} />;
 }

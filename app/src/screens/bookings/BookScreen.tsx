@@ -14,6 +14,7 @@ import { SpaceTile } from '../../components/parking/SpaceTile';
 import { LinkedResourceBanner } from '../../components/resources/LinkedResourceBanner';
 import { ResourceFormSheet } from '../../components/resources/ResourceFormSheet';
 import { Button } from '../../components/ui/Button';
+import { useBookingSlot } from '../../hooks/useBookingSlot';
 import { useOwnBookingIds } from '../../hooks/useOwnBookingIds';
 import { usePlacedResourceIds } from '../../hooks/usePlanAvailability';
 import { useResourceSearch } from '../../hooks/useResourceSearch';
@@ -35,10 +36,10 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const { isCompact } = useLayout();
-  const search = useResourceSearch(parseTypeParameter(route.params?.type), route.params);
+  const bookingSlot = useBookingSlot(parseTypeParameter(route.params?.type), route.params);
   // A changed control paints at once, and the results follow in a later frame.
-  const deferredSearch = useDeferredValue(search);
-  const { type, slot, setSlot, schedules, matches, filters, filterOptions } = deferredSearch;
+  const search = useResourceSearch(useDeferredValue(bookingSlot));
+  const { type, slot, setSlot, schedules, matches, filters, filterOptions } = search;
   const ownBookingIds = useOwnBookingIds(slot);
   const placedIds = usePlacedResourceIds();
   const [draft, setDraft] = useState<PartialDraft>();
@@ -51,6 +52,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   const unplacedMatches = matches.filter(({ resource }) => !placedIds.has(resource.id));
   const showsPlan = hasPlan && route.params?.view === 'plan';
   const listedMatches = showsPlan ? unplacedMatches : matches;
+  // The controls' hours apply only to results of their own type.
+  const latestSlot = bookingSlot.type === type ? bookingSlot.slot : slot;
   const scale = createDayScale(slot, timezone);
   const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
   const columnCount = useCardColumnCount(type === 'parking' ? minTileWidth : MIN_CARD_WIDTH);
@@ -94,7 +97,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   function renderPlan(): ReactNode {
     return (
       <BookingPlan
-        search={deferredSearch}
+        search={search}
         hasUnplacedMatches={unplacedMatches.length > 0}
         onBook={(resource) => setDraft({ resource })}
         onShowList={() => navigation.setParams({ view: undefined })}
@@ -109,7 +112,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         offlineMessage={t('bookings.book.offline')}
         actions={
           <>
-            <BoardButton type={search.type} date={search.date} />
+            <BoardButton type={bookingSlot.type} date={bookingSlot.date} />
             <Button
               variant="outline"
               isSmall
@@ -122,8 +125,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         controls={
           <>
             <SearchControls
+              bookingSlot={bookingSlot}
               search={search}
-              deferredSearch={deferredSearch}
               onChangeType={(nextType) =>
                 navigation.setParams({ type: nextType, resourceId: undefined })
               }
@@ -135,7 +138,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
               />
             ) : (
               <SearchSummary
-                search={deferredSearch}
+                search={search}
                 onPick={setDraft}
                 onPickAnySpace={() => setDraft({ resource: null })}
                 plan={showsPlan && renderPlan()}
@@ -144,7 +147,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
             )}
           </>
         }
-        query={deferredSearch.query}
+        query={search.query}
         items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={columnCount}
@@ -161,7 +164,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
       />
       {draft && (
         <ConfirmBookingSheet
-          initialDraft={{ slot: search.slot, feature: search.filters.feature, ...draft }}
+          initialDraft={{ slot: latestSlot, feature: filters.feature, ...draft }}
           onClose={() => setDraft(undefined)}
         />
       )}
