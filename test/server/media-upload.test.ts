@@ -137,7 +137,7 @@ describe('size limits', () => {
   });
 
   test('a WebP image has a lower pixel limit', async () => {
-    const create = { width: 4000, height: 2501, channels: 3, background: 'white' } as const;
+    const create = { width: 4000, height: 2001, channels: 3, background: 'white' } as const;
     const webp = await sharp({ create }).webp({ lossless: true, effort: 0 }).toBuffer();
 
     expect(await getOutcome(uploadFile(user, 'photo', webp))).toBe('too_large');

@@ -15,6 +15,8 @@ const MAX_INPUT_PIXELS = 51_000_000;
 const MAX_INPUT_SIDE_PIXELS = 10_000;
 /** For an image that cannot be decoded row by row. It admits a progressive 13-megapixel photo. */
 const MAX_DECODED_BYTES = 40_000_000;
+/** libwebp holds the file and an RGBA frame. */
+const WEBP_BYTES_PER_PIXEL = 5;
 /** The `document` limit is the largest texture that older phones can draw. */
 const MAX_SIDE_PIXELS: Record<MediaPurpose, number> = {
   photo: MAX_PHOTO_SIDE_PIXELS,
@@ -28,7 +30,6 @@ const JPEG_QUALITIES = [85, 70, 50, 30, 10];
 const DARK_BACKGROUND_RGB = [21, 23, 31];
 const DARK_FOREGROUND_LEVEL = 235;
 const MAX_LEVEL = 255;
-const RGBA_CHANNEL_COUNT = 4;
 /** Rotates hues by 180 degrees at constant luminance, which undoes the hue shift of an inversion. */
 const HUE_ROTATION: Matrix3x3 = [
   [-0.574, 1.43, 0.144],
@@ -57,7 +58,7 @@ function getDecodedBytes({
   depth,
   chromaSubsampling,
 }: Metadata): number {
-  if (format === 'webp') return width * height * RGBA_CHANNEL_COUNT;
+  if (format === 'webp') return width * height * WEBP_BYTES_PER_PIXEL;
   // libjpeg holds 16-bit coefficients, and subsampling halves their number.
   const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
   const samplesPerPixel = chromaSubsampling === '4:2:0' ? channels / 2 : channels;
