@@ -11,8 +11,6 @@ export function registerCsvParser(scope: FastifyInstance): void {
     { parseAs: 'buffer', bodyLimit: MAX_CSV_BYTES },
     (_request, body, done) => done(null, body),
   );
-  // Fastify closes the connection on an oversized body; a client still sending would miss the 413.
-  scope.addHook('onError', async (_request, reply) => void reply.removeHeader('connection'));
 }
 
 export function decodeCsvBody(body: unknown): string {

@@ -22,6 +22,8 @@ export function sendErrorResponse(
   if (apiError.details.retryAfterSeconds) {
     reply.header('retry-after', apiError.details.retryAfterSeconds);
   }
+  // Fastify closes the connection on an oversized body; a client still sending would miss the 413.
+  if (apiError.code === 'too_large') reply.removeHeader('connection');
   return reply.status(apiError.status).type('application/json').send(apiError.toJSON());
 }
 

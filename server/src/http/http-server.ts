@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { registerAppLinks, type PhoneApps } from './app-links';
 import { registerErrorHandler, rejectUnparsedRequest, sendErrorResponse } from './error-handler';
 import { registerGracefulClose } from './graceful-close';
+import { MAX_BODY_BYTES, registerJsonParser } from './json-body';
 import type { ProxyTrust } from './proxy-trust';
 import { registerHttpsCheck, registerSecurityHeaders } from './security';
 import { registerWebApp } from './web-app';
@@ -55,6 +56,7 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const http: FastifyInstance = fastify({
     https: tls ?? null,
+    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy,
     clientErrorHandler: rejectUnparsedRequest,
@@ -71,6 +73,7 @@ export async function createHttpServer(
     });
   }
   acceptEmptyBody(http);
+  registerJsonParser(http);
   registerErrorHandler(http, logger);
   registerRequestLog(http, logger);
   registerGracefulClose(http);

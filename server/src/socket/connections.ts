@@ -8,13 +8,14 @@ import type { Procedure } from '@lintel/core/contract/endpoint';
 import { ApiError, parseInput, type ErrorBody } from '@lintel/core/contract/errors';
 import type { Handlers } from '@lintel/core/contract/handlers';
 import { secondsInMinute } from 'date-fns/constants';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { authenticateToken, authorizeCall, parseBearerToken } from '../access';
 import type { ServerContext } from '../context';
+import { estimateMemoryBytes } from '../memory-estimate';
 import { createServerError } from '../outage';
 import { consumeProcessRateLimit, type RateLimit } from '../rate-limits/counters';
 import { getUserRoom } from './audience';
+import { createCommandQueue } from './command-queue';
 import type { ClientSocket, SocketContext, SocketServer } from './types';
 
 type UntypedHandler = (
@@ -25,18 +26,12 @@ type UntypedHandler = (
 
 const payloadSchema = z.looseObject({});
 
-const MAX_PENDING_COMMANDS = 1000;
 const MAX_SOCKETS_PER_USER = 100;
 
 const PACKETS_PER_CONNECTION: RateLimit = {
   name: 'socket_packets',
   maxAttempts: 6000,
   windowSeconds: secondsInMinute,
-};
-
-const QUEUE_FULL_ERROR: ErrorBody = {
-  code: 'try_later',
-  message: `The socket has ${MAX_PENDING_COMMANDS} unacknowledged commands`,
 };
 
 function createErrorBody({ logger }: ServerContext, error: unknown): ErrorBody {
@@ -112,24 +107,16 @@ export function acceptConnections(
     const expiryTimer = setTimeout(() => socket.disconnect(true), remainingMs);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
-    // One command at a time, so that a client's messages are stored in the order it sent them.
-    const enqueueCommand = pLimit(1);
+    const enqueueCommand = createCommandQueue(socket.data.userId);
     for (const [name, command] of Object.entries<Procedure>(socketCommands)) {
       const handler = handlers[name as SocketCommandName] as UntypedHandler;
       socket.on(name, async (...eventArguments: unknown[]) => {
         // The callback comes last, however many payloads the client sent.
         const [payload] = eventArguments;
         const acknowledge = eventArguments.at(-1);
-        const result =
-          enqueueCommand.pendingCount < MAX_PENDING_COMMANDS
-            ? await enqueueCommand(
-                executeCommand,
-                { ...context, socket },
-                command,
-                handler,
-                payload,
-              )
-            : QUEUE_FULL_ERROR;
+        const result = await enqueueCommand(estimateMemoryBytes(eventArguments), () =>
+          executeCommand({ ...context, socket }, command, handler, payload),
+        );
         if (typeof acknowledge === 'function') acknowledge(result);
       });
     }

@@ -1,5 +1,6 @@
 import { endpoints, socketCommands, type EndpointName } from '@lintel/core/contract/api';
 import { hasRequestBody, type Endpoint } from '@lintel/core/contract/endpoint';
+import { MAX_PAGE_SIZE } from '@lintel/core/contract/schemas';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
@@ -42,8 +43,8 @@ test.each([
   ['an array', 400, () => '[]'],
   ['a number', 400, () => '1'],
   ['a __proto__ key', 400, () => '{"__proto__":{"role":"manager"}}'],
-  ['deeply nested fields', 400, (name: string) => createNestedJson(name, 20_000)],
-  ['a body over 1 MiB', 413, () => `{"name":"${'x'.repeat(2 ** 20)}"}`],
+  ['deeply nested fields', 400, (name: string) => createNestedJson(name, 6000)],
+  ['a body over 128 KiB', 413, () => `{"name":"${'x'.repeat(2 ** 17)}"}`],
 ])('every JSON endpoint answers %s with %i', async (_description, expectedStatus, createBody) => {
   for (const name of jsonEndpointNames) {
     const { statusCode } = await server.http.inject({
@@ -80,16 +81,49 @@ test.each(Object.keys(socketCommands))('%s rejects deeply nested fields', async 
   expect(await reply).toContain('invalid_input');
 });
 
+test.each([
+  ['application/json', 'createResource'],
+  ['text/csv', 'importResources'],
+] as const)('an oversized %s body leaves the connection open', async (contentType, name) => {
+  const { statusCode, headers } = await server.http.inject({
+    method: 'POST',
+    url: endpoints[name].path.replace(':buildingId', building.buildingId),
+    headers: { 'content-type': contentType },
+    payload: 'x'.repeat(3_000_000),
+  });
+
+  expect(statusCode).toBe(413);
+  expect(headers.connection).not.toBe('close');
+});
+
 test('a URL over 16 KiB is answered with too_large', async () => {
   const call = building.manager.call('listBuildings', { cursor: 'x'.repeat(2 ** 14) });
 
   expect(await getOutcome(call)).toBe('too_large');
 });
 
-test('a list with 400,000 wrong items is answered with invalid_input', async () => {
-  const call = building.manager.call('requestDeletion', { successors: Array(400_000).fill(0) });
+test('a list with 8,000 wrong items is answered with invalid_input', async () => {
+  const call = building.manager.call('requestDeletion', { successors: Array(8000).fill(0) });
 
   expect(await getOutcome(call)).toBe('invalid_input');
+});
+
+test('a body that parses into 30,000 objects is rejected, although its fields are valid', async () => {
+  const input = { displayName: 'Ada', unknownField: Array(30_000).fill({}) };
+
+  expect(await getOutcome(building.manager.call('updateProfile', input))).toBe('invalid_input');
+});
+
+test('the largest valid body passes the parser and reaches authentication', async () => {
+  const successor = { buildingId: building.buildingId, userId: building.manager.id };
+
+  const { statusCode } = await server.http.inject({
+    method: 'POST',
+    url: endpoints.requestDeletion.path,
+    payload: { successors: Array(MAX_PAGE_SIZE).fill(successor) },
+  });
+
+  expect(statusCode).toBe(401);
 });
 
 test('a socket message over 64 kB closes the connection', async () => {
