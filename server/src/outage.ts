@@ -7,6 +7,9 @@ import { DatabaseError } from 'pg';
  */
 const OUTAGE_SQL_STATE = /^(08|53|57|58|25006|25P03)/;
 
+/** A running server refuses a connection: the login, a missing or closed database, a privilege. */
+const REFUSAL_SQL_STATE = /^(28|3D000|55000|42501)/;
+
 /** pg's own connection errors have no code. */
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
@@ -16,7 +19,10 @@ export class OutageError extends Error {}
 
 /** Whether the database or the file system failed, so that the same call can succeed later. */
 export function isOutageError(error: unknown): boolean {
-  if (error instanceof DatabaseError) return OUTAGE_SQL_STATE.test(error.code ?? '');
+  if (error instanceof DatabaseError) {
+    const { code = '' } = error;
+    return OUTAGE_SQL_STATE.test(code) || REFUSAL_SQL_STATE.test(code);
+  }
   if (error instanceof AggregateError) return error.errors.some(isOutageError);
   if (!(error instanceof Error)) return false;
   return (
