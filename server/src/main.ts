@@ -14,9 +14,10 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 // Buffered, because a system call for each request's line is costly. pino flushes at exit.
+// Without `maxLength`, the buffer would fill the heap while nothing reads the output.
 const logger = createLogger(
   'info',
-  destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
+  destination({ sync: false, minLength: 8192, maxLength: 16_000_000, periodicFlush: 100 }),
 );
 
 /** The listeners stay, because Ctrl+C arrives twice: from the terminal and from npm. */
