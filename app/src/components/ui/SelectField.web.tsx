@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, type CSSProperties, type ReactNode } from 'react';
+import { useState, type CSSProperties, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/typography';
@@ -29,9 +28,6 @@ export function SelectField<Value extends string | number>({
 }: SelectFieldProps<Value>): ReactNode {
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // Book's 152 options would be most of the elements that a switch to its tab has to style.
-  const rendersAllOptions = useDeferredValue(useIsFocused());
-  const renderedOptions = options.filter((option) => rendersAllOptions || option.value === value);
   const selectedOption = options.find((option) => option.value === value);
   return (
     <View style={styles.container}>
@@ -60,7 +56,7 @@ export function SelectField<Value extends string | number>({
           </option>
         )}
         {/* Keyed by index, because another date changes the value of every time. */}
-        {renderedOptions.map((option, index) => (
+        {options.map((option, index) => (
           <option key={index} value={option.value}>
             {joinDetails(option.label, option.detail)}
           </option>
