@@ -66,17 +66,19 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
   }) => {
     const { manager, addEmployee, addRoom } = await createBuilding(server);
     await addRoom('Birch');
+    await addRoom('Linden');
     const managerPage = await openAppAs(manager, 'admin/floor-plans', device);
     await chooseFile(
       managerPage,
       'Upload a picture',
       await createJpeg({ width: 800, height: 600 }),
     );
-    const point = await getPagePoint(managerPage, 0.3, 0.6);
-    await (device.hasTouch
-      ? managerPage.touchscreen.tap(...point)
-      : managerPage.mouse.click(...point));
+    const pressPoint = (point: [number, number]) =>
+      device.hasTouch ? managerPage.touchscreen.tap(...point) : managerPage.mouse.click(...point);
+    await pressPoint(await getPagePoint(managerPage, 0.3, 0.6));
     await expect(getPin(managerPage, 'Birch, 30% from the left, 60% from the top')).toBeVisible();
+    await pressPoint(await getPagePoint(managerPage, 0.7, 0.2));
+    await expect(getPin(managerPage, 'Linden, 70% from the left, 20% from the top')).toBeVisible();
     await expectNoAxeViolations(managerPage);
 
     const page = await openAppAs(await addEmployee(), 'book', device);

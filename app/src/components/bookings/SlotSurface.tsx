@@ -1,11 +1,12 @@
 import { isSameRange, type TimeRange } from '@lintel/core/rules/time-ranges';
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/metrics';
 import { getTimeAtFraction } from '../../utils/day-scale';
+import { suppressClick } from '../../utils/suppress-click';
 
 /** A touch that first moves this far vertically scrolls the list instead. */
 const DRAG_THRESHOLD: [number, number] = [-spacing.sm, spacing.sm];
@@ -18,11 +19,6 @@ interface SlotSurfaceProps extends Pick<ViewProps, 'style' | 'testID'> {
   getDraggedSlot(anchor: Date, pointer: Date): TimeRange | null;
   onPick(slot: TimeRange): void;
   children(draggedSlot: TimeRange | null): ReactNode;
-}
-
-/** A browser follows a tap with a click, which could press Confirm in the sheet that the tap opens. */
-function suppressClick(event: GestureResponderEvent): void {
-  if (event.cancelable) event.preventDefault();
 }
 
 /** Turns taps and horizontal drags on a time axis into slots. */

@@ -18,6 +18,7 @@ import {
   getPointOffset,
   type Offset,
 } from '../../utils/plan-geometry';
+import { suppressClick } from '../../utils/suppress-click';
 import { MediaImage } from '../media/MediaImage';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -128,7 +129,11 @@ export function PlanViewer({
             style={[styles.viewport, layout.viewport]}
           >
             <GestureDetector gesture={tap} touchAction="pan-y">
-              <View collapsable={false} style={StyleSheet.absoluteFill} />
+              <View
+                collapsable={false}
+                style={StyleSheet.absoluteFill}
+                onTouchEnd={suppressClick}
+              />
             </GestureDetector>
             <Animated.View pointerEvents="box-none" style={[layout.canvas, canvasStyle]}>
               <View pointerEvents="none" style={StyleSheet.absoluteFill}>
