@@ -149,6 +149,18 @@ test('offers the nearest free time when a search finds nothing free', async () =
   ]);
 });
 
+test('offers no other time to someone who has just booked the last free room', async () => {
+  const { bookBirch } = await setUpRooms();
+  await bookBirch();
+  await openTab('Book');
+
+  await pressButton(/^Linden, Free/);
+  await pressButton('Confirm');
+
+  expect(await findButton(/^Linden, Yours/)).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing that fits is free at that time.')).not.toBeOnTheScreen();
+});
+
 test('names the cause when the room is deactivated while Confirm is open', async () => {
   const { buildingId, manager, birch } = await setUpRooms();
   await openTab('Book');

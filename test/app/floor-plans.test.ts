@@ -39,6 +39,34 @@ test('a room is booked from its pin', async () => {
   expect(await screen.findByRole('button', { name: 'Birch, Yours' })).toBeOnTheScreen();
 });
 
+async function selectPinAndChangeDate() {
+  const { backend, manager, addPin } = await setUpPlan();
+  await addPin();
+  const { network } = await renderAppAs(backend, manager);
+  await openTab('Book');
+  await pressControl('button', 'Show on plan');
+  await pressButton('Birch, Free');
+  const { delayResponse, releaseResponse } = createResponseDelay();
+  network.interceptCalls('getAvailability', delayResponse);
+  await pressControl('radio', 'Thursday 10 June');
+  return { releaseResponse };
+}
+
+test('a pin shows no availability while another date loads', async () => {
+  await selectPinAndChangeDate();
+
+  expect(await screen.findByRole('button', { name: 'Birch, Loading' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Book Birch' })).not.toBeOnTheScreen();
+});
+
+test('a pin stays selected on another date', async () => {
+  const { releaseResponse } = await selectPinAndChangeDate();
+
+  releaseResponse();
+
+  expect(await screen.findByRole('button', { name: 'Book Birch' })).toBeOnTheScreen();
+});
+
 test('a pin is placed and moved without a gesture', async () => {
   const { backend, buildingId, manager, resourceId } = await setUpPlan();
   await renderAppAs(backend, manager);

@@ -1,6 +1,7 @@
 import type { FloorPlan, PlanPoint } from '@lintel/core/contract/floor-plans';
 import type { Resource } from '@lintel/core/contract/resources';
 import type { ResourceSchedule } from '@lintel/core/rules/schedules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFloorPlans } from '../services/floor-plans';
 import { useBuilding } from '../stores/building';
@@ -12,7 +13,7 @@ import { useOwnBookingIds } from './useOwnBookingIds';
 import type { ResourceSearch } from './useResourceSearch';
 
 interface SlotStatus {
-  status: 'free' | 'taken' | 'own';
+  status: 'free' | 'taken' | 'own' | 'loading';
   statusText: string;
   ownBookingId?: string;
 }
@@ -34,8 +35,12 @@ export function usePlacedResourceIds(): Set<string> {
   return new Set(plans?.flatMap(({ pins }) => pins.map(({ resourceId }) => resourceId)));
 }
 
-/** The floor plans that show at least one match of the search. */
+/**
+ * The floor plans that show at least one match of the search. While it loads, they are those of
+ * the previous search, without availability.
+ */
 export function usePlanAvailability({
+  query: { isPending },
   schedules,
   filters,
   slot,
@@ -44,10 +49,15 @@ export function usePlanAvailability({
   const { id: buildingId, timezone } = useBuilding();
   const { data: plans = [] } = useFloorPlans(buildingId);
   const ownBookingIds = useOwnBookingIds(slot);
+  const [loadedSchedules, setLoadedSchedules] = useState(schedules);
+  if (!isPending && schedules !== loadedSchedules) setLoadedSchedules(schedules);
   // Unlike `matches`, this order is independent of availability, so the tab order is stable.
-  const orderedMatches = schedules.filter(({ resource }) => matchesFilters(resource, filters));
+  const orderedMatches = loadedSchedules.filter(({ resource }) =>
+    matchesFilters(resource, filters),
+  );
 
   function getSlotStatus(schedule: ResourceSchedule): SlotStatus {
+    if (isPending) return { status: 'loading', statusText: t('common.loading') };
     const statusText = describeUnavailability(schedule, slot, timezone);
     if (!statusText) return { status: 'free', statusText: t('floorPlans.book.status.free') };
     const ownBookingId = ownBookingIds.get(schedule.resource.id);

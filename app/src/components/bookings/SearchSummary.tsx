@@ -1,8 +1,10 @@
 import { getDayRange } from '@lintel/core/rules/building-time';
+import { containsRange, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { useMyBookings } from '../../services/bookings';
 import { useBuilding } from '../../stores/building';
 import type { BookingDraft } from '../../utils/booking-draft';
 import { NO_FILTERS } from '../../utils/resource-filters';
@@ -18,10 +20,18 @@ interface SearchSummaryProps {
   search: ResourceSearch;
   onPick(draft: BookingDraft): void;
   onPickAnySpace(): void;
-  /** Replaces the list's heading. */
-  plan?: ReactNode;
+  /** The plan has a heading of its own. */
+  showsPlan: boolean;
   /** Omit it if no floor plan shows a match. */
   onShowPlan?(): void;
+}
+
+/** Whether the user has booked one of the matches for the whole slot. */
+function useHasBookedMatch({ matches, slot }: ResourceSearch): boolean {
+  const { data: bookings = [] } = useMyBookings(useBuilding().id);
+  return bookings
+    .filter((booking) => containsRange(parseIsoRange(booking), slot))
+    .some(({ resourceId }) => matches.some(({ resource }) => resource.id === resourceId));
 }
 
 /** Between the controls and the results: the quickest way to a booking, and the free count. */
@@ -29,12 +39,13 @@ export function SearchSummary({
   search,
   onPick,
   onPickAnySpace,
-  plan,
+  showsPlan,
   onShowPlan,
 }: SearchSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useBuilding();
   const { type, schedules, matches, freeCount } = search;
+  const hasBookedMatch = useHasBookedMatch(search);
   if (schedules.length === 0) return null;
   const clearAction = {
     label: t('common.clearFilters'),
@@ -56,19 +67,22 @@ export function SearchSummary({
             schedules={matches}
             slot={search.slot}
             fallback={
-              <Banner
-                tone="info"
-                icon="search-outline"
-                text={t(matches.length === 0 ? 'bookings.book.noMatch' : 'bookings.book.noneFree')}
-                action={matches.length < schedules.length ? clearAction : undefined}
-              />
+              !hasBookedMatch && (
+                <Banner
+                  tone="info"
+                  icon="search-outline"
+                  text={t(
+                    matches.length === 0 ? 'bookings.book.noMatch' : 'bookings.book.noneFree',
+                  )}
+                  action={matches.length < schedules.length ? clearAction : undefined}
+                />
+              )
             }
           />
-          <SearchAlternatives search={search} onPick={onPick} />
+          {!hasBookedMatch && <SearchAlternatives search={search} onPick={onPick} />}
         </>
       )}
-      {plan}
-      {!plan && matches.length > 0 && (
+      {!showsPlan && matches.length > 0 && (
         <View aria-live="polite">
           <SectionHeader
             action={onShowPlan && { label: t('floorPlans.book.showPlan'), onPress: onShowPlan }}

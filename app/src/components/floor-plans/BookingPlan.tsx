@@ -57,6 +57,8 @@ export function BookingPlan({
   const { plan, label, pinnedResources } = floor;
   const selection = pinnedResources.find(({ resource }) => resource.id === selectedId);
   const freeCount = pinnedResources.filter(({ status }) => status === 'free').length;
+  const total = pinnedResources.length;
+  const summary = t('floorPlans.book.freeCount', { floor: label, freeCount, total });
 
   function describePin({ resource, point, status, statusText }: PinnedResource): PinDescription {
     const isSelected = resource.id === selectedId;
@@ -76,11 +78,7 @@ export function BookingPlan({
   return (
     <Column gap="sm">
       <SectionHeader
-        title={t('floorPlans.book.freeCount', {
-          floor: label,
-          freeCount,
-          total: pinnedResources.length,
-        })}
+        title={search.query.isPending ? label : summary}
         action={{ label: t('floorPlans.book.showList'), onPress: onShowList }}
       />
       {floors.length > 1 && (

@@ -5,7 +5,7 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { Text } from '../ui/Text';
 
 /** `placed` is the editor's, which shows no availability. */
-export type PinVariant = 'free' | 'taken' | 'own' | 'placed';
+export type PinVariant = 'free' | 'taken' | 'own' | 'loading' | 'placed';
 
 export interface PinMarkerProps {
   /** Without it, the marker is a small legend swatch. */
@@ -24,7 +24,8 @@ export function PinMarker({ label, variant, isSelected }: PinMarkerProps): React
         variant="captionStrong"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={variant === 'taken' ? styles.takenLabel : styles.label}
+        color={variant === 'taken' || variant === 'loading' ? 'neutral' : 'onAccent'}
+        style={variant === 'taken' && styles.takenLabel}
       >
         {label}
       </Text>
@@ -53,8 +54,8 @@ const useStyles = defineStyles(({ colors }) => ({
     boxShadow: 'none',
   },
   own: { backgroundColor: colors.accent, borderRadius: spacing.xs },
+  loading: { backgroundColor: colors.neutralWash, boxShadow: 'none' },
   placed: { backgroundColor: colors.accent },
   selected: { boxShadow: `0 0 0 3px ${colors.accent}, 0 0 0 7px ${colors.accent}33` },
-  label: { color: colors.onAccent },
-  takenLabel: { color: colors.neutral, textDecorationLine: 'line-through' },
+  takenLabel: { textDecorationLine: 'line-through' },
 }));

@@ -31,7 +31,7 @@ export function PinnedResourceCard({ pinnedResource, onBook }: PinnedResourceCar
         />
       );
     }
-    if (status === 'taken') return null;
+    if (status !== 'free') return null;
     return (
       <Button
         isSmall

@@ -50,7 +50,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
     ({ resource }) => placedIds.has(resource.id) && matchesFilters(resource, filters),
   );
   const unplacedMatches = matches.filter(({ resource }) => !placedIds.has(resource.id));
-  const showsPlan = hasPlan && route.params?.view === 'plan';
+  // The plan stays mounted while another date loads, which keeps its floor, zoom and selection.
+  const showsPlan = route.params?.view === 'plan' && (hasPlan || search.query.isLoading);
   const listedMatches = showsPlan ? unplacedMatches : matches;
   // The controls' hours apply only to results of their own type.
   const latestSlot = bookingSlot.type === type ? bookingSlot.slot : slot;
@@ -141,10 +142,11 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
                 search={search}
                 onPick={setDraft}
                 onPickAnySpace={() => setDraft({ resource: null })}
-                plan={showsPlan && renderPlan()}
+                showsPlan={showsPlan}
                 onShowPlan={hasPlan ? () => navigation.setParams({ view: 'plan' }) : undefined}
               />
             )}
+            {showsPlan && !linkedSchedule && renderPlan()}
           </>
         }
         query={search.query}
