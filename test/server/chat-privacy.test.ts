@@ -79,6 +79,28 @@ describe('a report', () => {
     expect(items).toMatchObject([{ kind: 'message_reported' }]);
   });
 
+  test.each(['dismissMessageReports', 'deleteMessage'] as const)(
+    "has its notification retracted by a manager's %s",
+    async (endpointName) => {
+      const { manager, messageKey } = await createReportedMessage();
+
+      await manager.call(endpointName, messageKey);
+
+      expect((await manager.call('listNotifications', {})).items).toEqual([]);
+    },
+  );
+
+  test("keeps its notification when another message's report is dismissed", async () => {
+    const { manager, mira, ines, direct } = await createReportedMessage();
+    const otherKey = { ...direct, messageId: (await sendMessage(server, mira, direct)).id };
+    await ines.call('reportMessage', { ...otherKey, reason: 'spam' });
+
+    await manager.call('dismissMessageReports', otherKey);
+
+    const { items } = await manager.call('listNotifications', {});
+    expect(items).toMatchObject([{ kind: 'message_reported' }]);
+  });
+
   test("serves the message's photo to managers until it is dismissed", async () => {
     const { manager, photoUrl, messageKey } = await createReportedMessage();
     expect((await downloadMedia(manager, photoUrl)).status).toBe(200);

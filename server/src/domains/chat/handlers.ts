@@ -61,7 +61,8 @@ export const chatModerationHandlers: Handlers<ServerContext, typeof chatModerati
 
   listMessageReports: ({ db }, _caller, input) => listMessageReports(db, input),
 
-  dismissMessageReports: (context, _caller, input) => dismissMessageReports(context, input),
+  dismissMessageReports: (context, _caller, input) =>
+    runTransaction(context, (transaction) => dismissMessageReports(transaction, input)),
 
   listMutedMembers: ({ db }, _caller, input) => listMutedMembers(db, input),
 

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type { ServerContext, Transaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import { findMembership } from '../../members/queries';
+import { retractNotifications } from '../../notifications/operations/inbox';
 import { sendNotification } from '../../notifications/operations/send-notification';
 import { getConversationRow } from '../queries/conversations';
 import { findMessages, getMessage } from '../queries/messages';
@@ -21,14 +22,16 @@ export async function reportMessage(
   const message = await getMessage(db, conversationId, messageId);
   if (message.deleted) throw new ApiError('not_found', `Message ${messageId} has been deleted`);
 
-  const { rowCount } = await db
+  const [report] = await db
     .insert(messageReports)
     .values({ buildingId, messageId, reporterId: caller.userId, reason, createdAt: clock.now() })
-    .onConflictDoNothing();
-  if (rowCount === 0) return;
+    .onConflictDoNothing()
+    .returning({ id: messageReports.id });
+  if (!report) return;
 
   transaction.publishEvent(targetManagers(buildingId), 'moderation:changed', { buildingId });
   await sendNotification(transaction, {
+    id: report.id,
     kind: 'message_reported',
     facts: {},
     buildingId,
@@ -37,15 +40,22 @@ export async function reportMessage(
   });
 }
 
+/** Deletes the message's reports, and their notifications from every manager's inbox. */
 export async function dismissMessageReports(
-  { db, publishEvent }: ServerContext | Transaction,
+  transaction: Transaction,
   { buildingId, messageId }: ParsedInput<'dismissMessageReports'>,
 ): Promise<void> {
+  const { db, publishEvent } = transaction;
   const message = (await findMessages(db, [messageId])).get(messageId);
   if (message?.buildingId !== buildingId) {
     throw new ApiError('not_found', `Building ${buildingId} has no message ${messageId}`);
   }
-  await db.delete(messageReports).where(eq(messageReports.messageId, messageId));
+  const reports = await db
+    .delete(messageReports)
+    .where(eq(messageReports.messageId, messageId))
+    .returning({ id: messageReports.id });
+  const reportIds = reports.map((report) => report.id);
+  await retractNotifications(transaction, reportIds);
   publishEvent(targetManagers(buildingId), 'moderation:changed', { buildingId });
 }
 
