@@ -15,6 +15,22 @@ test("a manager's sidebar fits a laptop's browser window", async ({ server, open
   await expect(page.getByRole('navigation').getByRole('link').last()).toBeInViewport({ ratio: 1 });
 });
 
+test("an applicant's address is copied without its line break opportunity", async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager, addApplicant } = await createBuilding(server);
+  const { email } = await addApplicant();
+  const page = await openAppAs(manager, 'admin/members?status=pending');
+  const searchField = page.getByRole('textbox', { name: 'Search by name or e-mail' });
+
+  await page.getByText(email).selectText();
+  await page.keyboard.press('ControlOrMeta+C');
+  await searchField.press('ControlOrMeta+V');
+
+  await expect(searchField).toHaveValue(email);
+});
+
 test('a card returns to its own height when a grid becomes one column', async ({
   server,
   openAppAs,

@@ -2,6 +2,7 @@ import type { Member } from '@lintel/core/contract/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../accounts/UserAvatar';
+import { EmailAddress } from '../ui/EmailAddress';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
@@ -14,12 +15,13 @@ export function MemberSummary({
   trailing?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const isPending = member.status === 'pending';
   return (
     <ItemSummary
       leading={<UserAvatar user={member} />}
       title={member.displayName || t('members.unnamed')}
-      detail={member.email}
-      showsFullDetail={member.status === 'pending'}
+      detail={isPending ? undefined : member.email}
+      fullDetail={isPending && member.email && <EmailAddress email={member.email} />}
       trailing={trailing}
     />
   );

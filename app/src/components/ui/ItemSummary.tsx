@@ -12,8 +12,8 @@ const MAX_LINE_COUNT = 2;
 export interface ItemSummaryProps {
   title: string;
   detail?: string;
-  /** For a detail on which a decision depends, which is never truncated. */
-  showsFullDetail?: boolean;
+  /** A detail on which a decision depends. Unlike `detail`, it is never truncated. */
+  fullDetail?: ReactNode;
   titleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,7 +23,7 @@ export interface ItemSummaryProps {
 export function ItemSummary({
   title,
   detail,
-  showsFullDetail,
+  fullDetail,
   titleColor,
   leading,
   trailing,
@@ -40,10 +40,11 @@ export function ItemSummary({
             {title}
           </Text>
           {Boolean(detail) && (
-            <Text variant="detail" numberOfLines={showsFullDetail ? undefined : detailLineCount}>
+            <Text variant="detail" numberOfLines={detailLineCount}>
               {detail}
             </Text>
           )}
+          {Boolean(fullDetail) && <Text variant="detail">{fullDetail}</Text>}
         </View>
         {trailing && (
           <Row gap="sm" style={styles.trailing}>
