@@ -87,6 +87,22 @@ test('a sheet keeps its text when the window crosses a breakpoint', async ({
   await expect(page.getByRole('link', { name: 'Overview' })).toBeVisible();
 });
 
+test('a form behind a dialog keeps a readable width when the window narrows', async ({
+  server,
+  openAppAs,
+}) => {
+  const { manager } = await createBuilding(server);
+  const page = await openAppAs(manager, 'help/new', DESKTOP);
+  await page.getByRole('button', { name: 'Search' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.setViewportSize({ width: 768, height: 1024 });
+
+  await expect
+    .poll(() => page.locator('h1:visible').evaluate((title) => title.clientWidth))
+    .toBeGreaterThan(320);
+});
+
 test("a sheet's button stays reachable when the window gets shorter than the sheet", async ({
   server,
   openAppAs,

@@ -31,7 +31,8 @@ function getNavigationKind(windowWidth: number): NavigationKind {
 /** One equal item per mounted `useLayoutLock`. */
 const useLockStore = create<{ layouts: Layout[] }>(() => ({ layouts: [] }));
 
-function useWindowLayout(): Layout {
+/** Ignores `useLayoutLock`, so use it for spacing only, never to choose a component. */
+export function useWindowLayout(): Layout {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const navigation = getNavigationKind(width);

@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/metrics';
-import { useLayout } from '../../theme/useLayout';
+import { useWindowLayout } from '../../theme/useLayout';
 
 interface ScreenStyles {
   container: ViewStyle;
@@ -11,7 +11,7 @@ interface ScreenStyles {
 
 export function useScreenStyles(isNarrow = false): ScreenStyles {
   const insets = useSafeAreaInsets();
-  const { isCompact, screenWidth, contentWidth } = useLayout();
+  const { isCompact, screenWidth, contentWidth } = useWindowLayout();
   const gutter = (screenWidth - contentWidth) / 2;
   // A narrow screen keeps the left edge of the others, so that the title does not move.
   const unusedWidth = isNarrow ? Math.max(0, contentWidth - sizes.narrowContent) : 0;
