@@ -15,6 +15,8 @@ import { OfflineBanner } from './OfflineBanner';
 
 /** At the default text size. Actions that would leave the title less move below it. */
 const MIN_TITLE_WIDTH = 100;
+/** At the default text size. */
+const MAX_SUBTITLE_LINE_COUNT = 2;
 /** On a phone, a longer title is set smaller so that it stays on one line. */
 const MAX_LARGE_TITLE_LENGTH = 18;
 
@@ -66,7 +68,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="detail" numberOfLines={Math.ceil(fontScale)}>
+            <Text variant="detail" numberOfLines={Math.round(MAX_SUBTITLE_LINE_COUNT * fontScale)}>
               {subtitle}
             </Text>
           )}

@@ -29,7 +29,7 @@ export const feedback = {
   },
   results: {
     title: 'Feedback results',
-    subtitle: 'Averages of the last {{count}} days',
+    subtitle: '{{count}}-day averages',
     lowest: 'Lowest: {{topic}} in {{zone}}',
     notEnoughData: 'Not enough data',
     outOf: '{{rating}} out of {{maxRating}}',
