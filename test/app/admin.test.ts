@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import { createFakeBackend } from '../fakes/backend';
 import { dropResponse } from '../fakes/network';
 import { createBuilding } from '../support/factories';
-import { fillField, openTab, pressButton, pressControl } from './support/actions';
+import { advanceTime, fillField, openTab, pressButton, pressControl } from './support/actions';
 import { renderAppAs } from './support/render-app';
 
 async function openAdmin() {
@@ -24,6 +24,22 @@ test('"Select all" covers more join requests than the default page size', async 
   await pressButton('Approve 60 selected');
 
   expect(await manager.call('countMembers', { buildingId })).toEqual({ active: 61, pending: 0 });
+});
+
+test("opening a sheet does not restart a toast's timeout", async () => {
+  const backend = createFakeBackend();
+  const { manager, addApplicant } = await createBuilding(backend);
+  await addApplicant();
+  await renderAppAs(backend, manager);
+  await pressButton(/Waiting for approval/);
+  await pressButton('Approve Mira Holt');
+  await advanceTime(3000);
+
+  await pressButton('Invite');
+  expect(screen.getByText('Mira Holt was approved')).toBeOnTheScreen();
+  await advanceTime(2000);
+
+  expect(screen.queryByText('Mira Holt was approved')).not.toBeOnTheScreen();
 });
 
 test("the invite step on Home shares the building's link", async () => {

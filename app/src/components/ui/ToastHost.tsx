@@ -68,7 +68,7 @@ function VisibleToast({
     Toast.show({
       type: 'message',
       props: toast,
-      visibilityTime: VISIBLE_DURATION_MS,
+      autoHide: false,
       onHide: dismissToast,
     });
   }, [toast]);
@@ -110,6 +110,14 @@ export function ToastRegion({
 
 /** The root's toast region, below all overlays. It leaves the screen's header uncovered. */
 export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  // The library's timeout would restart whenever an overlay moves the toast to another region.
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(dismissToast, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
   return <ToastRegion isCovered={useIsCovered()} position="bottom" />;
 }
 
