@@ -6,7 +6,7 @@ import { getPorts } from '../../../ports';
 import { useLayoutLock } from '../../../theme/useLayout';
 import { ToastRegion } from '../ToastHost';
 import { PortalModal } from './PortalModal';
-import { useIsCovered } from './useIsCovered';
+import { IsCoveredContext, useIsCovered } from './useIsCovered';
 
 export interface ModalWindowProps extends PropsWithChildren {
   label: string;
@@ -30,7 +30,7 @@ export function ModalWindow({ label, onShow, onClose, children }: ModalWindowPro
 
   const content = (
     <GestureHandlerRootView>
-      {children}
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
       <ToastRegion position="top" isCovered={isCovered} />
     </GestureHandlerRootView>
   );

@@ -1,8 +1,11 @@
-import { useEffect, useId } from 'react';
+import { createContext, useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 /** The root and the open overlays, from the lowest to the topmost. */
 const useLayerStore = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Whether another overlay has opened above the enclosing one. */
+export const IsCoveredContext = createContext(false);
 
 export function hasOpenOverlay(): boolean {
   return useLayerStore.getState().ids.length > 1;
