@@ -30,10 +30,10 @@ export const documents = {
     downloading: 'Downloading {{title}}',
     savedStatus: 'Saved on this device',
     outdatedStatus: 'Newer version available',
-    savedToast: '{{title}} is saved for offline use',
+    savedToast: '“{{title}}” is saved for offline use',
     remove: {
       title: 'Remove from this device?',
-      message: "You'll need a connection to open {{title}}. It stays available to everyone.",
+      message: "You'll need a connection to open “{{title}}”. It stays available to everyone.",
       confirm: 'Remove download',
     },
   },
@@ -63,15 +63,15 @@ export const documents = {
       too_large: '{{name}} is larger than 20 MB.',
       empty: '{{name}} is empty.',
     },
-    uploaded: '{{title}} is published',
-    saved: '{{title}} is updated',
+    uploaded: '“{{title}}” was published',
+    saved: '“{{title}}” was updated',
   },
   delete: {
     action: 'Delete document',
     title: 'Delete this document?',
     message:
-      '{{title}} will be deleted for everyone, along with the copies saved on their devices.',
+      '“{{title}}” will be deleted for everyone, along with the copies saved on their devices.',
     confirm: 'Delete',
-    done: '{{title}} is deleted',
+    done: '“{{title}}” was deleted',
   },
 };
