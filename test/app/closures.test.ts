@@ -163,6 +163,17 @@ test('Home tells a driver whose booking has started to just use the held space',
   expect(screen.queryByRole('button', { name: 'Move here' })).toBeNull();
 });
 
+test('Home does not tell a driver to use a held space that is closed', async () => {
+  const range = getParisRange('07:00', '17:00');
+  const building = await setUpBlockedDriver(range);
+
+  await act(() => addClosure(building, range));
+  await advanceTime();
+
+  expect(await screen.findByText('P02 is held for you')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Use it instead/)).toBeNull();
+});
+
 test('a time after closing, picked on the system picker, becomes the closing time', async () => {
   const building = await setUpBuilding();
   await updateSettings(building, { openingHours: OFFICE_HOURS });

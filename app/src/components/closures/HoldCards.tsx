@@ -67,7 +67,7 @@ function HoldCard({ hold, resource, closures, bookings }: HoldCardProps): ReactN
         detail={joinDetails(formatClosurePeriod(hold, now, timezone), formatFloor(resource))}
       />
       {hold.note !== '' && <Text>{hold.note}</Text>}
-      <Text variant="detail">{describeUse()}</Text>
+      {(canMove || !blockingClosure) && <Text variant="detail">{describeUse()}</Text>}
       {blockingClosure && (
         <Banner
           text={joinDetails(
