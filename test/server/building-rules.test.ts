@@ -217,6 +217,26 @@ describe('changing the time zone to Tokyo', () => {
     expect(await getOutcome(moveToTokyo())).toBe('success');
   });
 
+  test('a waitlist with more values than one statement can bind stays whole', async () => {
+    const { mira, buildingId } = scenario;
+    const { pool } = server.context;
+    const entryCount = 7300;
+    await pool.query(
+      `INSERT INTO waitlist_entries (building_id, user_id, feature, date, starts_at, ends_at, expires_at)
+       SELECT $1, $2, 'motorbike', start, start, start + interval '1 hour', start
+       FROM generate_series(1, $4) AS index,
+         LATERAL (SELECT $3::timestamptz + index * interval '24 hours' AS start) AS starts`,
+      [buildingId, mira.id, getParisInstant('12:00'), entryCount],
+    );
+
+    await moveToTokyo();
+
+    const { rowCount } = await pool.query('SELECT FROM waitlist_entries WHERE building_id = $1', [
+      buildingId,
+    ]);
+    expect(rowCount).toBe(entryCount);
+  });
+
   test('of two waitlist entries that now share a date, the first stays', async () => {
     const { mira, buildingId, listWaitlistEntries, listNotifications } = scenario;
     for (const range of [getEvening(TUESDAY), getMorning(WEDNESDAY)]) {

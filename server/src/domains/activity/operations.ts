@@ -1,11 +1,9 @@
 import { SUBJECT_BY_ACTION } from '@lintel/core/contract/activity';
 import type { Transaction } from '../../context';
+import { insertInBatches } from '../../db/batch-insert';
 import { targetManagers } from '../../socket/audience';
 import type { MembershipKey } from '../members/queries';
 import { activityEntries } from './tables';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 2000;
 
 type Activity = Pick<
   typeof activityEntries.$inferInsert,
@@ -27,8 +25,6 @@ export async function recordActivity(
     actorId,
     createdAt,
   }));
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await db.insert(activityEntries).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
+  await insertInBatches(db, activityEntries, rows);
   publishEvent(targetManagers(buildingId), 'activity:changed', { buildingId });
 }

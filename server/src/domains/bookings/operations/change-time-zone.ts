@@ -3,6 +3,7 @@ import { addLocalDays, getLocalDate, type LocalDate } from '@lintel/core/rules/b
 import { addElapsedDays } from '@lintel/core/rules/time-ranges';
 import { eq } from 'drizzle-orm';
 import type { BuildingTransaction } from '../../../context';
+import { insertInBatches } from '../../../db/batch-insert';
 import { targetMembers } from '../../../socket/audience';
 import { listParkingSince, setParkingDates, type DatedParking } from '../queries/parking-dates';
 import { waitlistEntries, type WaitlistRow } from '../tables';
@@ -83,7 +84,7 @@ async function recomputeWaitlistDates(
     else entryByDay.set(key, { ...entry, date });
   }
   await notifyOfExpiredEntries(transaction, buildingId, droppedEntries);
-  if (entryByDay.size > 0) await db.insert(waitlistEntries).values([...entryByDay.values()]);
+  await insertInBatches(db, waitlistEntries, [...entryByDay.values()]);
 }
 
 /** Bookings and waitlist entries keep their instants, so the local dates stored with them move. */
