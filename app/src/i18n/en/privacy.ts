@@ -42,11 +42,11 @@ export const privacy = {
     },
     erasure: {
       title: 'After {{dayCount}} days',
-      text: 'Your profile, memberships, photos, notifications, requests, booking titles and feedback comments are erased, and we e-mail you a receipt. Until then you can keep your account or download your data.',
+      text: 'Your profile, memberships, photos, notifications, service requests, booking titles, feedback comments and the text of your help requests are erased, and we e-mail you a receipt. Until then you can keep your account or download your data.',
     },
     kept: {
       title: 'What stays, without your name',
-      text: 'Ratings, the times of past bookings, and news and documents that you published for a building. Your messages stay too, unless you choose to erase their text.',
+      text: 'Ratings, the times of past bookings, the category and status of help requests, and what you published or changed as a manager. Your messages stay too, unless you choose to erase their text.',
     },
   },
 };
