@@ -21,9 +21,8 @@ test("unsaved text in a sheet survives a resize and the browser's Back", async (
   await nameField.fill('Birch');
 
   await page.setViewportSize({ width: 320, height: 640 });
-  await expect(page.getByRole('link', { name: 'Resources' })).toBeHidden();
-  await expect(nameField).toBeFocused();
   await expect(nameField).toBeInViewport({ ratio: 1 });
+  await expect(nameField).toBeFocused();
 
   await page.evaluate(() => history.back());
   await page.getByRole('button', { name: 'Keep editing' }).click();
@@ -33,6 +32,7 @@ test("unsaved text in a sheet survives a resize and the browser's Back", async (
   await page.evaluate(() => history.back());
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveTitle('Home · Lintel');
+  await expect(page.getByRole('link', { name: 'Resources' })).toBeHidden();
 });
 
 test("the browser's Back closes a sheet first, and then its screen", async ({
