@@ -26,10 +26,12 @@ async function getPagePoint(page: Page, x: number, y: number): Promise<[number, 
   return [box.x + box.width * x, box.y + box.height * y];
 }
 
+/** Ends with one long move, as a quick hand does. */
 async function dragMouse(page: Page, from: [number, number], to: [number, number]) {
   await page.mouse.move(...from);
   await page.mouse.down();
-  await page.mouse.move(...to, { steps: 20 });
+  await page.mouse.move((from[0] + to[0]) / 2, (from[1] + to[1]) / 2, { steps: 10 });
+  await page.mouse.move(...to);
   await page.mouse.up();
 }
 

@@ -1,13 +1,8 @@
 import type { PlanPoint } from '@lintel/core/contract/floor-plans';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  PointerType,
-  type PanGestureHandlerEventPayload,
-} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Offset } from '../../utils/plan-geometry';
 import { movePoint, type Direction } from '../../utils/plan-pins';
@@ -28,6 +23,11 @@ export interface PinDescription extends Required<PinMarkerProps> {
   point: PlanPoint;
   accessibilityLabel: string;
   onPress(): void;
+}
+
+interface PointerPosition {
+  absoluteX: number;
+  absoluteY: number;
 }
 
 interface PlanPinProps {
@@ -89,10 +89,13 @@ export function MovablePlanPin({
 }: MovablePlanPinProps): ReactNode {
   const [previewPoint, setPreviewPoint] = useState<PlanPoint | null>(null);
   // A pan's own translation omits the distance that it took to activate.
-  const [dragOrigin, setDragOrigin] = useState({ x: 0, y: 0 });
+  const dragOrigin = useSharedValue({ x: 0, y: 0 });
+  // In a browser, a pan misses the moves that cross the pin's edge, and so can end short.
+  const releasePosition = useSharedValue<PointerPosition | undefined>(undefined);
 
-  function getDraggedPoint({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): PlanPoint {
-    return translatePoint(pin.point, { x: absoluteX - dragOrigin.x, y: absoluteY - dragOrigin.y });
+  function getDraggedPoint({ absoluteX, absoluteY }: PointerPosition): PlanPoint {
+    const { x, y } = dragOrigin.get();
+    return translatePoint(pin.point, { x: absoluteX - x, y: absoluteY - y });
   }
 
   function previewKeyMove(event: KeyboardEvent): void {
@@ -118,10 +121,14 @@ export function MovablePlanPin({
     })
     // Below the thresholds of the plan's pan and the screen's scroll, so the drag wins.
     .minDistance(spacing.xs)
-    .onBegin(({ absoluteX, absoluteY }) => setDragOrigin({ x: absoluteX, y: absoluteY }))
+    .onBegin(({ absoluteX, absoluteY }) => {
+      dragOrigin.set({ x: absoluteX, y: absoluteY });
+      releasePosition.set(undefined);
+    })
     .onUpdate((event) => setPreviewPoint(getDraggedPoint(event)))
+    .onTouchesUp(({ changedTouches }) => releasePosition.set(changedTouches[0]))
     .onEnd((event, isCompleted) => {
-      if (isCompleted) onMove(getDraggedPoint(event));
+      if (isCompleted) onMove(getDraggedPoint(releasePosition.get() ?? event));
     })
     .onFinalize(() => setPreviewPoint(null));
   const keyHandlers = { onKeyDown: previewKeyMove, onKeyUp: commitKeyMove };
