@@ -7,21 +7,23 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Platform } from 'react-native';
 import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { TAB_NAMES } from '../services/navigation';
 import { useAreDeferredScreensLoaded } from './defer-screen';
 import { routeNames, routes } from './route-table';
 import { ScreenFrame } from './ScreenFrame';
+import { TabLayout } from './TabLayout';
 
 const Tabs = createBottomTabNavigator();
 
-// A browser compiles a screen's code on its first render, which would delay the first switch.
-const SCREEN_OPTIONS = { headerShown: false, lazy: Platform.OS !== 'web' };
+const SCREEN_OPTIONS = { headerShown: false };
 
 const PRELOAD_INTERVAL_MS = 300;
 
-/** Mounts the tab on focus or after `delayMs`, in a render that input can interrupt. */
+/**
+ * Mounts the tab on focus or after `delayMs`, in a render that input can interrupt. A browser
+ * compiles a screen's code on its first render, which would delay the first switch.
+ */
 function PreloadedTab({ delayMs, children }: PropsWithChildren<{ delayMs: number }>): ReactNode {
   const isFocused = useIsFocused();
   const areScreensLoaded = useAreDeferredScreensLoaded();
@@ -45,6 +47,7 @@ export function TabNavigator(): ReactNode {
       tabBar={() => null}
       backBehavior="history"
       screenOptions={SCREEN_OPTIONS}
+      layout={(props) => <TabLayout {...props} />}
       screenLayout={({ route, children }) => (
         <ScreenFrame>
           <PreloadedTab delayMs={TAB_NAMES.indexOf(route.name) * PRELOAD_INTERVAL_MS}>
