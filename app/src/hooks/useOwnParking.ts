@@ -1,6 +1,7 @@
 import type { Booking } from '@lintel/core/contract/bookings';
 import type { WaitlistEntry } from '@lintel/core/contract/parking';
 import { getLocalDate, type LocalDate } from '@lintel/core/rules/building-time';
+import { useMemo } from 'react';
 import { useMyBookings } from '../services/bookings';
 import { useMyWaitlistEntries } from '../services/parking';
 import { useBuilding } from '../stores/building';
@@ -13,19 +14,25 @@ interface OwnParking {
 
 /** The parking bookings among `bookings` and the unexpired `entries`, in order of date. */
 export function useParkingByDate(
-  bookings: Booking[] = [],
-  entries: WaitlistEntry[] = [],
+  bookings: Booking[] | undefined,
+  entries: WaitlistEntry[] | undefined,
 ): OwnParking {
   const { timezone } = useBuilding();
   const now = useNow();
-  const parkingBookings = bookings.filter(({ resource }) => resource.type === 'parking');
-  const activeEntries = entries.filter(({ expiresAt }) => new Date(expiresAt) > now);
-  return {
-    bookingByDate: new Map(
-      parkingBookings.map((booking) => [getLocalDate(new Date(booking.start), timezone), booking]),
-    ),
-    waitlistEntryByDate: new Map(activeEntries.map((entry) => [entry.date, entry])),
-  };
+  // The React Compiler does not memoize these maps, and new ones recount every date's free spaces.
+  return useMemo(() => {
+    const parkingBookings = bookings?.filter(({ resource }) => resource.type === 'parking') ?? [];
+    const activeEntries = entries?.filter(({ expiresAt }) => new Date(expiresAt) > now) ?? [];
+    return {
+      bookingByDate: new Map(
+        parkingBookings.map((booking) => [
+          getLocalDate(new Date(booking.start), timezone),
+          booking,
+        ]),
+      ),
+      waitlistEntryByDate: new Map(activeEntries.map((entry) => [entry.date, entry])),
+    };
+  }, [bookings, entries, now, timezone]);
 }
 
 export function useOwnParking(): OwnParking {

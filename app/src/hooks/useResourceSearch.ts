@@ -14,8 +14,11 @@ import {
 } from '../utils/resource-filters';
 import type { BookingSlot } from './useBookingSlot';
 
+type QueryField =
+  'data' | 'error' | 'isFetching' | 'isLoading' | 'isPaused' | 'isPending' | 'refetch';
+
 export interface ResourceSearch extends BookingSlot {
-  query: UseQueryResult<ResourceSchedule[]>;
+  query: Pick<UseQueryResult<ResourceSchedule[]>, QueryField>;
   /** Every active resource of the type. */
   schedules: ResourceSchedule[];
   /** Those that pass the filters or are held for the user, the free ones first. */
@@ -46,8 +49,14 @@ export function useResourceSearch(bookingSlot: BookingSlot): ResourceSearch {
   const { type, date, slot } = bookingSlot;
   const storedFilters = useBookingPreferences(type).filters;
   const deferredFilters = useDeferredValue(storedFilters);
-  const query = useSchedules(useBuilding(), type, date);
-  const schedules = query.data ?? NO_SCHEDULES;
+  const building = useBuilding();
+  // The query's result is a new object in every render, and would render the results with it.
+  const { data, error, isFetching, isLoading, isPaused, isPending, refetch } = useSchedules(
+    building,
+    type,
+    date,
+  );
+  const schedules = data ?? NO_SCHEDULES;
   const filterOptions = useMemo(
     () => listFilterOptions(schedules.map(({ resource }) => resource)),
     [schedules],
@@ -61,7 +70,7 @@ export function useResourceSearch(bookingSlot: BookingSlot): ResourceSearch {
   return {
     ...bookingSlot,
     ...results,
-    query,
+    query: { data, error, isFetching, isLoading, isPaused, isPending, refetch },
     schedules,
     filters,
     filterOptions,

@@ -6,7 +6,7 @@ import { useBuilding } from '../stores/building';
 /** Returns a function that tells whether parking on a date would exceed the user's weekly limit. */
 export function useWeeklyParkingLimit(): (date: LocalDate) => boolean {
   const building = useBuilding();
-  const { data: parkingDays = [] } = useMyParkingDays(building);
+  const { data: parkingDays } = useMyParkingDays(building);
   return (parkingDate) =>
-    exceedsWeeklyLimit(parkingDays, { parkingDate }, building.maxParkingDaysPerWeek);
+    exceedsWeeklyLimit(parkingDays ?? [], { parkingDate }, building.maxParkingDaysPerWeek);
 }

@@ -75,11 +75,12 @@ export function findSharedClosedRange(
   schedules: ResourceSchedule[],
   range: TimeRange,
 ): ClosedRange | undefined {
-  const [firstRanges, ...otherRanges] = schedules.map(({ closedRanges }) =>
-    closedRanges.filter((closedRange) => hasOverlap(closedRange, range)),
-  );
-  return firstRanges?.find(({ reason }) =>
-    otherRanges.every((ranges) => ranges.some((other) => other.reason === reason)),
+  const isShared = ({ reason }: ClosedRange): boolean =>
+    schedules.every(({ closedRanges }) =>
+      closedRanges.some((other) => other.reason === reason && hasOverlap(other, range)),
+    );
+  return schedules[0]?.closedRanges.find(
+    (closedRange) => hasOverlap(closedRange, range) && isShared(closedRange),
   );
 }
 
