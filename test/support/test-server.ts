@@ -8,8 +8,8 @@ import { buildServer, type ServerOptions } from '@lintel/server/build-server';
 import { jobHandlers } from '@lintel/server/jobs';
 import { createLogger } from '@lintel/server/logging';
 import { createTestDatabase } from './database';
-import { findFreePort } from './free-port';
 import { startMailbox } from './mailbox';
+import { reservePort } from './reserve-port';
 import { DEFAULT_NOW } from './time';
 import { waitUntil } from './wait';
 
@@ -26,7 +26,7 @@ export async function startTestServer(
     startMailbox(),
     mkdtemp(join(tmpdir(), 'lintel-test-')),
   ]);
-  const port = await findFreePort();
+  const port = await reservePort();
   const url = `${options.tls ? 'https' : 'http'}://127.0.0.1:${port}`;
   const clock = createAdjustableClock();
   clock.set(DEFAULT_NOW);
