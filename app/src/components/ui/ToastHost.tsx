@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 import { dismissToast, useToastStore, type ToastMessage } from '../../stores/toast';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
 import { usePhoneAnnouncement } from './usePhoneAnnouncement';
 
 const VISIBLE_DURATION_MS = 4500;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const ICON_BY_TONE: Record<ToastMessage['tone'], IconName> = {
   success: 'checkmark-circle',
@@ -64,6 +66,7 @@ function VisibleToast({
   position: ToastPosition;
 }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
     Toast.show({
       type: 'message',
@@ -77,6 +80,7 @@ function VisibleToast({
     <Toast
       config={TOAST_CONFIG}
       type="none"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       position={position}
       topOffset={insets.top + spacing.md}
       bottomOffset={insets.bottom + sizes.bottomBar + spacing.md}
