@@ -66,7 +66,8 @@ test('a list stays at its item when the number of columns changes', async ({
 
   await page.setViewportSize({ width: 900, height: 600 });
 
-  await expect.poll(async () => (await card.boundingBox())!.x).toBeGreaterThan(50);
+  // The card has no box during the render in which the list is empty.
+  await expect.poll(async () => (await card.boundingBox())?.x ?? 0).toBeGreaterThan(50);
   await expect(card).toBeInViewport();
 });
 
