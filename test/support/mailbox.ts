@@ -17,13 +17,16 @@ export async function startMailbox() {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, session, callback) {
-      const { subject, text, html } = await simpleParser(stream);
-      messages.push({ to: session.envelope.rcptTo[0].address, subject, text, html });
-      callback();
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject, text, html }) => {
+        messages.push({ to: session.envelope.rcptTo[0].address, subject, text, html });
+        callback();
+      }, callback);
     },
   });
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  // A sender that a test kills resets its connection in the middle of a message.
+  smtpServer.on('error', () => {});
 
   /** Waits for a matching mail that no earlier call has returned. */
   async function readMail(to: string, subject = /./) {
