@@ -48,7 +48,8 @@ test('the web app refuses a page that was served over http', async () => {
 });
 
 test('a crash report holds the exception and no product data', async () => {
-  createErrorReporter('https://key@sentry.example.test/1');
+  vi.stubEnv('EXPO_PUBLIC_SENTRY_DSN', 'https://key@sentry.example.test/1');
+  createErrorReporter();
   await vi.dynamicImportSettled();
   const { beforeSend } = initializeSentry.mock.lastCall![0];
   const exception = { values: [{ type: 'TypeError' }] };

@@ -10,6 +10,6 @@ export function createCommonPorts(
     apiUrl,
     socketTransport: createSocketTransport(apiUrl),
     watchNetwork,
-    reportError: createErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    reportError: createErrorReporter(),
   };
 }

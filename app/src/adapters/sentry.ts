@@ -1,25 +1,34 @@
-/** Starts Sentry for crashes and unhandled errors. Without a `dsn`, the SDK is not even loaded. */
-export function createErrorReporter(dsn: string | undefined): (error: unknown) => void {
-  if (!dsn) return (error) => console.error(error);
+import type * as Sentry from '@sentry/react-native';
 
-  const initializedSentry = import('@sentry/react-native').then((sentry) => {
-    sentry.init({
-      dsn,
-      sendDefaultPii: false,
-      enableAutoSessionTracking: false,
-      // Breadcrumbs and request data hold URLs, console output and the labels of pressed controls.
-      maxBreadcrumbs: 0,
-      beforeSend: (event) => ({
-        ...event,
-        request: undefined,
-        user: undefined,
-        breadcrumbs: undefined,
-        transaction: undefined,
-        // Holds the arguments of a listener that threw, such as an event with its target's label.
-        extra: undefined,
-      }),
-    });
-    return sentry;
+function initializeSentry(sentry: typeof Sentry, dsn: string): typeof Sentry {
+  sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    enableAutoSessionTracking: false,
+    // Breadcrumbs and request data hold URLs, console output and the labels of pressed controls.
+    maxBreadcrumbs: 0,
+    beforeSend: (event) => ({
+      ...event,
+      request: undefined,
+      user: undefined,
+      breadcrumbs: undefined,
+      transaction: undefined,
+      // Holds the arguments of a listener that threw, such as an event with its target's label.
+      extra: undefined,
+    }),
   });
-  return (error) => void initializedSentry.then((sentry) => sentry.captureException(error));
+  return sentry;
+}
+
+/** Starts Sentry for crashes and unhandled errors, if the app was built with a DSN. */
+export function createErrorReporter(): (error: unknown) => void {
+  // Expo inlines the setting, so a build without it drops this branch, and the SDK with it.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+    const initialization = import('@sentry/react-native').then((sentry) =>
+      initializeSentry(sentry, dsn),
+    );
+    return (error) => void initialization.then((sentry) => sentry.captureException(error));
+  }
+  return (error) => console.error(error);
 }
