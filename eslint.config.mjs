@@ -21,6 +21,13 @@ function matchDomainLayer(name) {
   return [`domains/*/${name}.ts`, `domains/*/${name}/**`];
 }
 
+function disableExpoRules(namePattern) {
+  const ruleNames = expoConfig.flatMap((config) => Object.keys(config.rules ?? {}));
+  return Object.fromEntries(
+    ruleNames.filter((name) => namePattern.test(name)).map((name) => [name, 'off']),
+  );
+}
+
 const importZones = [
   { target: 'core', from: ['app', 'server', 'dev', 'test', 'bench'] },
   { target: 'app', from: ['server', 'dev', 'test', 'bench'] },
@@ -74,6 +81,7 @@ export default defineConfig(
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
       curly: ['error', 'multi-line'],
       // Playwright reads a fixture's dependencies from its parameter pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
@@ -111,9 +119,13 @@ export default defineConfig(
     },
   },
   {
-    // The React Compiler skips a function with syntax that it lacks, and the build stays silent.
-    files: ['app/src/**'],
-    rules: { 'react-hooks/todo': 'error', 'react-hooks/invariant': 'error' },
+    // Oxlint runs the React Compiler's rules, in a twentieth of the time.
+    rules: disableExpoRules(/^react-hooks\/(?!rules-of-hooks|exhaustive-deps)/),
+  },
+  {
+    // The React Compiler skips a function with `??=`, and Oxlint's port of it does not.
+    files: ['app/src/**/{*.tsx,use[A-Z]*.ts}'],
+    rules: { 'logical-assignment-operators': ['error', 'never'] },
   },
   {
     files: ['app/src/**'],
@@ -138,11 +150,6 @@ export default defineConfig(
   {
     // Outside the app there is no React, and Playwright's fixtures have a parameter named `use`.
     ignores: ['app/**', 'dev/client/**'],
-    rules: Object.fromEntries(
-      expoConfig
-        .flatMap((config) => Object.keys(config.rules ?? {}))
-        .filter((rule) => /^(react|expo)/.test(rule))
-        .map((rule) => [rule, 'off']),
-    ),
+    rules: disableExpoRules(/^(react|expo)/),
   },
 );

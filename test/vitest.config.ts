@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
     // A server holds up to 13 connections, and a stock PostgreSQL allows 100.
-    maxWorkers: 3,
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },

@@ -2,6 +2,10 @@ import { jest } from '@jest/globals';
 
 // Stand-ins for the native modules that jest-expo does not cover. Most come from their libraries.
 
+// React keeps this function, and calls it for each component; React Native's mock would record every
+// call. With a stopped clock, React also captures the costly stacks of only its first elements.
+performance.now = () => 0;
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -52,5 +56,9 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
 }
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('expo-image-picker'),
+}));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -61,7 +61,7 @@ export function mockPhotoPicker({
       uri: writeTemporaryFile(1),
     })),
   });
-  Object.assign(jest.requireActual<object>('expo-image-picker'), {
+  Object.assign(jest.requireMock<object>('expo-image-picker'), {
     requestCameraPermissionsAsync: requestPermission,
     requestMediaLibraryPermissionsAsync: requestPermission,
     getPendingResultAsync: async () => (wasInterrupted ? launchPicker() : null),

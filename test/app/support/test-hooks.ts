@@ -6,9 +6,6 @@ import { DEFAULT_NOW } from '../../support/time';
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-// React captures a stack for every element, and Jest's limit of 100 frames makes that slow.
-Error.stackTraceLimit = 10;
-
 // In fake time, so a loaded machine cannot cause a timeout.
 configure({ asyncUtilTimeout: 3000 });
 

@@ -21,7 +21,7 @@ export function TransitionSafeList<Item>(props: FlashListProps<Item>): ReactNode
     // items as it had old ones. It also keeps the heights of the old rows. That render
     // therefore gets no items.
     const nextData = hasNewColumnCount ? [] : data;
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
+    // oxlint-disable-next-line react/set-state-in-effect -- The second render is the purpose.
     setApplied({ data: nextData, renderItem, numColumns });
   }, [hasNewColumnCount, data, renderItem, numColumns]);
 

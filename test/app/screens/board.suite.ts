@@ -1,11 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { addClosure } from '../support/closures';
-import { createBuilding } from '../support/factories';
-import { getParisRange } from '../support/time';
-import { advanceTime, fillField, openTab, pressButton, pressControl } from './support/actions';
-import { renderAppAs } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { addClosure } from '../../support/closures';
+import { createBuilding } from '../../support/factories';
+import { getParisRange } from '../../support/time';
+import { advanceTime, fillField, openTab, pressButton, pressControl } from '../support/actions';
+import { renderAppAs } from '../support/render-app';
 
 const WORKING_DAY = getParisRange('08:00', '18:00');
 const SETTLE_TIME_MS = 5000;

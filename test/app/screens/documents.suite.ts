@@ -1,24 +1,19 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { queueHelpRequest } from '@lintel/app/src/services/help';
 import { MAX_UPLOAD_BYTES } from '@lintel/core/contract/media';
 import { act, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
-import { addDocument, uploadPdf } from '../support/documents';
-import { createBuilding } from '../support/factories';
-import { HELP_FIELDS } from '../support/help';
-import { advanceTime, fillField, pressButton, pressControl, setOnline } from './support/actions';
-import { mockDocumentPicker } from './support/document-picker';
-import { listDeviceFiles } from './support/photos';
-import { renderAppAs, restartApp } from './support/render-app';
-
-beforeEach(() => {
-  jest.mocked(shareAsync).mockClear();
-  jest.mocked(startActivityAsync).mockClear();
-});
+import { createFakeBackend } from '../../fakes/backend';
+import { createResponseDelay, dropRequest, dropResponse } from '../../fakes/network';
+import { addDocument, uploadPdf } from '../../support/documents';
+import { createBuilding } from '../../support/factories';
+import { HELP_FIELDS } from '../../support/help';
+import { advanceTime, fillField, pressButton, pressControl, setOnline } from '../support/actions';
+import { mockDocumentPicker } from '../support/document-picker';
+import { listDeviceFiles } from '../support/photos';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function openDocuments(role: 'employee' | 'manager', titles = ['First aid']) {
   const backend = createFakeBackend();

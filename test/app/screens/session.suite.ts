@@ -4,19 +4,19 @@ import { callApi } from '@lintel/app/src/services/client/api';
 import { signOut } from '@lintel/app/src/services/client/session';
 import { getCurrentUserId, useSessionStore } from '@lintel/app/src/stores/session';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createFakeDevice } from '../fakes/device';
-import { getUser } from '../fakes/domains/accounts';
+import { createFakeBackend } from '../../fakes/backend';
+import { createFakeDevice } from '../../fakes/device';
+import { getUser } from '../../fakes/domains/accounts';
 import {
   createResponseDelay,
   dropRequest,
   dropResponse,
   respondWithStatus,
-} from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { getParisInstant, getParisRange } from '../support/time';
-import { advanceTime, openTab, pressButton, setOnline } from './support/actions';
-import { renderApp, renderAppAs, signIn } from './support/render-app';
+} from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { getParisInstant, getParisRange } from '../../support/time';
+import { advanceTime, openTab, pressButton, setOnline } from '../support/actions';
+import { renderApp, renderAppAs, signIn } from '../support/render-app';
 
 /** Mira on Home with a booking of Birch. Her socket is cut, so only responses tell her anything. */
 async function renderHome() {

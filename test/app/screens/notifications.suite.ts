@@ -7,11 +7,11 @@ import {
 } from '@lintel/dev/client/local-push-gateway';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createFakeDevice } from '../fakes/device';
-import { createBuilding } from '../support/factories';
-import { advanceTime, pressButton, pressControl, setOnline } from './support/actions';
-import { renderApp, renderAppAs, restartApp } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { createFakeDevice } from '../../fakes/device';
+import { createBuilding } from '../../support/factories';
+import { advanceTime, pressButton, pressControl, setOnline } from '../support/actions';
+import { renderApp, renderAppAs, restartApp } from '../support/render-app';
 
 /** Signs an employee in, with the local gateway over a notifier that reports `permission`. */
 async function renderWithGateway(permission: PushPermission) {

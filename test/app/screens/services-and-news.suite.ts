@@ -1,14 +1,14 @@
 import { expect, test } from '@jest/globals';
 import { getMediaId } from '@lintel/core/contract/media';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { dropResponse } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { POST_FIELDS, publishPost } from '../support/news';
-import { addService } from '../support/services';
-import { advanceTime, fillField, openTab, pressButton, setOnline } from './support/actions';
-import { listDeviceFiles, mockPhotoPicker } from './support/photos';
-import { renderAppAs, restartApp } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { dropResponse } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { POST_FIELDS, publishPost } from '../../support/news';
+import { addService } from '../../support/services';
+import { advanceTime, fillField, openTab, pressButton, setOnline } from '../support/actions';
+import { listDeviceFiles, mockPhotoPicker } from '../support/photos';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function renderManagerApp() {
   const backend = createFakeBackend();

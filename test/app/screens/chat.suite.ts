@@ -2,15 +2,15 @@ import { describe, expect, jest, test } from '@jest/globals';
 import type { Message } from '@lintel/core/contract/chat';
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
+import { createFakeBackend } from '../../fakes/backend';
+import { createResponseDelay, dropRequest, dropResponse } from '../../fakes/network';
 import {
   getChannelScope,
   getListedConversation,
   listMessageTexts,
   openDirectScope,
-} from '../support/chat';
-import { createBuilding } from '../support/factories';
+} from '../../support/chat';
+import { createBuilding } from '../../support/factories';
 import {
   advanceTime,
   fillField,
@@ -18,9 +18,9 @@ import {
   pressButton,
   pressControl,
   setOnline,
-} from './support/actions';
-import { listDeviceFiles, mockPhotoPicker } from './support/photos';
-import { renderAppAs, restartApp, signIn } from './support/render-app';
+} from '../support/actions';
+import { listDeviceFiles, mockPhotoPicker } from '../support/photos';
+import { renderAppAs, restartApp, signIn } from '../support/render-app';
 
 const HOUR_MS = 3_600_000;
 

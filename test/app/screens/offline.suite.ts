@@ -1,12 +1,12 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { sendIdempotently } from '@lintel/app/src/services/client/idempotency';
 import { screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { dropResponse } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { getParisInstant, getParisRange } from '../support/time';
-import { advanceTime, openTab, pressButton, setOnline } from './support/actions';
-import { renderAppAs, restartApp } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { dropResponse } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { getParisInstant, getParisRange } from '../../support/time';
+import { advanceTime, openTab, pressButton, setOnline } from '../support/actions';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function createEmployeeWithRoom() {
   const backend = createFakeBackend();

@@ -2,13 +2,13 @@ import { expect, test } from '@jest/globals';
 import { initializeI18n } from '@lintel/app/src/i18n/initialize';
 import { formatActivityTitle } from '@lintel/app/src/utils/activity-text';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { addClosure, OFFICE_HOURS, updateSettings } from '../support/closures';
-import { createBuilding } from '../support/factories';
-import { getParisRange } from '../support/time';
-import { advanceTime, fillField, openTab, pressButton, pressControl } from './support/actions';
-import { renderAppAs } from './support/render-app';
-import { pickTime } from './support/time-picker';
+import { createFakeBackend } from '../../fakes/backend';
+import { addClosure, OFFICE_HOURS, updateSettings } from '../../support/closures';
+import { createBuilding } from '../../support/factories';
+import { getParisRange } from '../../support/time';
+import { advanceTime, fillField, openTab, pressButton, pressControl } from '../support/actions';
+import { renderAppAs } from '../support/render-app';
+import { pickTime } from '../support/time-picker';
 
 async function setUpBuilding() {
   const backend = createFakeBackend();

@@ -2,10 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { compareFloors } from '@lintel/app/src/utils/text';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createResponseDelay } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { getParisRange } from '../support/time';
+import { createFakeBackend } from '../../fakes/backend';
+import { createResponseDelay } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { getParisRange } from '../../support/time';
 import {
   advanceTime,
   fillField,
@@ -13,9 +13,9 @@ import {
   pressButton,
   pressControl,
   setOnline,
-} from './support/actions';
-import { renderAppAs, restartApp } from './support/render-app';
-import { pickTime } from './support/time-picker';
+} from '../support/actions';
+import { renderAppAs, restartApp } from '../support/render-app';
+import { pickTime } from '../support/time-picker';
 
 async function setUpRooms() {
   const backend = createFakeBackend();

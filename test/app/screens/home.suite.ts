@@ -1,9 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createBuilding } from '../support/factories';
-import { fileHelpRequest, setHelpStatus } from '../support/help';
-import { POST_FIELDS, publishPost } from '../support/news';
+import { createFakeBackend } from '../../fakes/backend';
+import { createBuilding } from '../../support/factories';
+import { fileHelpRequest, setHelpStatus } from '../../support/help';
+import { POST_FIELDS, publishPost } from '../../support/news';
 import {
   advanceTime,
   fillField,
@@ -11,8 +11,8 @@ import {
   pressButton,
   pressControl,
   setOnline,
-} from './support/actions';
-import { renderAppAs, restartApp } from './support/render-app';
+} from '../support/actions';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function openHome(role: 'employee' | 'manager') {
   const backend = createFakeBackend();

@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createFakeDevice } from '../fakes/device';
-import { getUser } from '../fakes/domains/accounts';
-import { createResponseDelay, dropRequest, dropResponse } from '../fakes/network';
-import { createBuilding, createUser } from '../support/factories';
-import { advanceTime, openTab, pressButton, setOnline } from './support/actions';
-import { renderApp, renderAppAs, signIn } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { createFakeDevice } from '../../fakes/device';
+import { getUser } from '../../fakes/domains/accounts';
+import { createResponseDelay, dropRequest, dropResponse } from '../../fakes/network';
+import { createBuilding, createUser } from '../../support/factories';
+import { advanceTime, openTab, pressButton, setOnline } from '../support/actions';
+import { renderApp, renderAppAs, signIn } from '../support/render-app';
 
 async function confirmDeletion() {
   await pressButton('Request data deletion');

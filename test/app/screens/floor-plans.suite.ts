@@ -1,13 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { getResourceCreationTimes } from '../fakes/domains/resources';
-import { createResponseDelay } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { getParisRange } from '../support/time';
-import { openTab, pressButton, pressControl, setOnline } from './support/actions';
-import { mockDocumentPicker } from './support/document-picker';
-import { renderAppAs, restartApp } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { getResourceCreationTimes } from '../../fakes/domains/resources';
+import { createResponseDelay } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { getParisRange } from '../../support/time';
+import { openTab, pressButton, pressControl, setOnline } from '../support/actions';
+import { mockDocumentPicker } from '../support/document-picker';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function setUpPlan() {
   const backend = createFakeBackend();

@@ -2,14 +2,12 @@ import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { createFakeBackend } from '../fakes/backend';
-import { createDeskCsv } from '../support/csv';
-import { createBuilding } from '../support/factories';
-import { fillField, openTab, pressButton, pressControl } from './support/actions';
-import { pickDate } from './support/date-picker';
-import { renderAppAs } from './support/render-app';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+import { createFakeBackend } from '../../fakes/backend';
+import { createDeskCsv } from '../../support/csv';
+import { createBuilding } from '../../support/factories';
+import { fillField, openTab, pressButton, pressControl } from '../support/actions';
+import { pickDate } from '../support/date-picker';
+import { renderAppAs } from '../support/render-app';
 
 async function openResources() {
   const backend = createFakeBackend();

@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { dropResponse } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { advanceTime, fillField, openTab, pressButton, pressControl } from './support/actions';
-import { renderAppAs } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { dropResponse } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { advanceTime, fillField, openTab, pressButton, pressControl } from '../support/actions';
+import { renderAppAs } from '../support/render-app';
 
 async function openAdmin() {
   await openTab('More');

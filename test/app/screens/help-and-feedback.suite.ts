@@ -1,13 +1,13 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { dropResponse, respondWithStatus } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { addZone, rateZone } from '../support/feedback';
-import { fileHelpRequest, HELP_FIELDS, resolveHelpRequest } from '../support/help';
-import { fillField, openTab, pressButton, pressControl, setOnline } from './support/actions';
-import { listDeviceFiles, mockPhotoPicker } from './support/photos';
-import { renderAppAs, restartApp } from './support/render-app';
+import { createFakeBackend } from '../../fakes/backend';
+import { dropResponse, respondWithStatus } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { addZone, rateZone } from '../../support/feedback';
+import { fileHelpRequest, HELP_FIELDS, resolveHelpRequest } from '../../support/help';
+import { fillField, openTab, pressButton, pressControl, setOnline } from '../support/actions';
+import { listDeviceFiles, mockPhotoPicker } from '../support/photos';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 async function createScenario() {
   const backend = createFakeBackend();

@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createFakeDevice } from '../fakes/device';
-import { createBuilding, createUser } from '../support/factories';
-import { getParisRange } from '../support/time';
-import { fillField, openTab, pressButton, pressControl } from './support/actions';
-import { renderApp, renderAppAs, signIn } from './support/render-app';
-import { pickTime } from './support/time-picker';
+import { createFakeBackend } from '../../fakes/backend';
+import { createFakeDevice } from '../../fakes/device';
+import { createBuilding, createUser } from '../../support/factories';
+import { getParisRange } from '../../support/time';
+import { fillField, openTab, pressButton, pressControl } from '../support/actions';
+import { renderApp, renderAppAs, signIn } from '../support/render-app';
+import { pickTime } from '../support/time-picker';
 
 test('acceptance check 1: create a building', async () => {
   const backend = createFakeBackend();

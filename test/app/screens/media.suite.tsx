@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { PhotoField } from '@lintel/app/src/components/media/PhotoField';
 import { PortalHost } from '@lintel/app/src/components/ui/overlay/Portal';
 import { initializeI18n } from '@lintel/app/src/i18n/initialize';
@@ -18,16 +18,14 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
-import { createFakeBackend } from '../fakes/backend';
-import { createFakeDevice } from '../fakes/device';
-import { dropRequest } from '../fakes/network';
-import { createBuilding } from '../support/factories';
-import { startAnotherSession } from '../support/sessions';
-import { advanceTime, fillField, openTab, pressButton, setOnline } from './support/actions';
-import { listDeviceFiles, mockPhotoPicker } from './support/photos';
-import { renderAppAs, restartApp } from './support/render-app';
-
-beforeEach(() => void jest.clearAllMocks());
+import { createFakeBackend } from '../../fakes/backend';
+import { createFakeDevice } from '../../fakes/device';
+import { dropRequest } from '../../fakes/network';
+import { createBuilding } from '../../support/factories';
+import { startAnotherSession } from '../../support/sessions';
+import { advanceTime, fillField, openTab, pressButton, setOnline } from '../support/actions';
+import { listDeviceFiles, mockPhotoPicker } from '../support/photos';
+import { renderAppAs, restartApp } from '../support/render-app';
 
 /** For tests that need the ports but no screen. */
 function installFakeDevice() {
