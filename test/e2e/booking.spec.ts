@@ -35,6 +35,8 @@ test("another person's booking, change and cancellation show live", async ({
     await selectStart(bookPage, '09:00');
     await expect(getButton(bookPage, 'Birch, Free')).toBeVisible();
   }
+  // The results follow the controls in a later frame, and their scale with them.
+  await expect(page.getByTestId('day-strip')).toHaveText(/^8/);
 
   await page.mouse.move(...(await getStripPoint(page, 9.6)));
   await page.mouse.down();
