@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium';
 import { DEFAULT_TIME_ZONE } from './support/time';
@@ -7,15 +8,14 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 3,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  // The export runs beside the release tests, and only when a test of the dev entry is selected.
   projects: [
-    { name: 'dev-export', testMatch: 'dev-entry/export.setup.ts' },
+    // Its worker exports the dev entry first.
+    { name: 'dev-entry', testMatch: 'dev-entry/*.spec.ts', workers: 1 },
     { name: 'release', testIgnore: 'dev-entry/**' },
-    { name: 'dev-entry', testMatch: 'dev-entry/*.spec.ts', dependencies: ['dev-export'] },
   ],
   use: {
     launchOptions: getChromiumLaunchOptions(),

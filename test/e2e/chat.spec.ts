@@ -92,7 +92,8 @@ test('acceptance check 9: the queue of two tabs survives reopening offline', asy
 
 test('shows 120 missed messages once each, in order', async ({ server, openAppAs }) => {
   const { tomas, mira, direct, path } = await createDirectChat(server);
-  const page = await openAppAs(mira, path);
+  // A WebSocket route cannot be removed.
+  const page = await openAppAs(mira, path, { isPooled: false });
   await expect(page.getByText('No messages yet')).toBeVisible();
   const expectedNumbers = Array.from({ length: 120 }, (_, index) => index + 1);
 

@@ -26,6 +26,8 @@ export function getChromiumLaunchOptions() {
       // A service worker does not register on a self-signed origin without this flag.
       '--ignore-certificate-errors',
       '--disable-gpu',
+      // A document lives for seconds, in which optimizing its code costs more than it saves.
+      '--js-flags=--no-maglev --no-turbofan',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };

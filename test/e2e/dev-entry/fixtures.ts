@@ -1,5 +1,11 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { promisify } from 'node:util';
+import { resolveProjectPath } from '@lintel/dev/server/environment';
 import type { Page } from '@playwright/test';
 import { test as base, signIn } from '../support/fixtures';
+
+const COLD_EXPORT_TIMEOUT_MS = 400_000;
 
 declare global {
   var shownNotifications: Notification[];
@@ -8,6 +14,16 @@ declare global {
 interface Fixtures {
   /** Like `openAppAs`, with notifications permitted and recorded until the page reloads. */
   openAppWithPush(user: { email: string }, path?: string): Promise<Page>;
+}
+
+/** With the options of `npm run build`, Metro takes most modules from its cache. */
+async function exportDevEntry() {
+  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const args = [expoCli, 'export', '--platform', 'web', '--no-minify'];
+  await promisify(execFile)(process.execPath, args, {
+    cwd: resolveProjectPath('dev'),
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
 }
 
 /** Playwright cannot see system notifications, so the page keeps each real one that it creates. */
@@ -31,7 +47,13 @@ export function pressLastNotification(page: Page) {
 
 /** Tests in this directory run the dev entry, which has the local push gateway. */
 export const test = base.extend<Fixtures>({
-  webAppDirectory: ['dev/dist', { scope: 'worker' }],
+  webAppDirectory: [
+    async ({}, use) => {
+      await exportDevEntry();
+      await use('dev/dist');
+    },
+    { scope: 'worker', timeout: COLD_EXPORT_TIMEOUT_MS },
+  ],
 
   openAppWithPush: async ({ openApp }, use) => {
     await use(async (user, path) => {

@@ -2,28 +2,50 @@ import { resolveProjectPath } from '@lintel/dev/server/environment';
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
+  type ConsoleMessage,
   type Page,
+  type WebError,
 } from '@playwright/test';
-import axe from 'axe-core';
 import { createLoopbackCertificate } from '../../support/certificate';
 import { PASSWORD } from '../../support/factories';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { DEFAULT_NOW } from '../../support/time';
+import { addAxeLoader } from './axe';
+import { BLANK_PATH, createPagePool, type PagePool } from './page-pool';
+import { storeSession } from './stored-session';
 
 export { expect };
+export { expectNoAxeViolations } from './axe';
 
 export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 
 // Chromium itself logs these for a 4xx response and for a connection that a test has cut.
 const EXPECTED_NETWORK_MESSAGE = /status of 4\d\d|net::ERR_(INTERNET_DISCONNECTED|FAILED)/;
 
+interface PageOptions extends BrowserContextOptions {
+  /**
+   * Whether later tests reuse the page; see `resetPage` for what they can rely on. By default, they
+   * do unless there is an option other than `viewport`.
+   */
+  isPooled?: boolean;
+}
+
 interface Fixtures {
-  /** Opens `path` below /app in a new browser context, signed out. */
-  openApp(path?: string, options?: BrowserContextOptions): Promise<Page>;
-  /** Signs `user` in, in a new browser context, and opens `path` in the building "Alder House". */
-  openAppAs(user: { email: string }, path?: string, options?: BrowserContextOptions): Promise<Page>;
+  /** A page on the server's origin, in a browser context of its own that has stored nothing. */
+  openBlankPage(options?: PageOptions): Promise<Page>;
+  /** Opens `path` below /app in such a page, signed out. */
+  openApp(path?: string, options?: PageOptions): Promise<Page>;
+  /** Like `openApp`, with `user` signed in and the building "Alder House" chosen. */
+  openAppAs(user: { email: string }, path?: string, options?: PageOptions): Promise<Page>;
+}
+
+interface WorkerFixtures {
+  webAppDirectory: string;
+  server: TestServer;
+  pagePool: PagePool;
 }
 
 export async function signIn(page: Page, { email }: { email: string }) {
@@ -32,24 +54,34 @@ export async function signIn(page: Page, { email }: { email: string }) {
   await page.keyboard.press('Enter');
 }
 
-export async function expectNoAxeViolations(page: Page) {
-  // Loading axe costs more than a check, so a document loads it once.
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
-    // The only frame is the browser's own PDF viewer.
-    const results = await window.axe.run({ resultTypes: ['violations'], iframes: false });
-    return results.violations;
+async function createPage(browser: Browser, server: TestServer, options?: BrowserContextOptions) {
+  const context = await browser.newContext({
+    baseURL: `${server.url}/app/`,
+    serviceWorkers: 'block',
+    ...options,
   });
-  expect(
-    violations.map(({ id, nodes }) => ({
-      id,
-      nodes: nodes.map(({ html, failureSummary }) => `${html.slice(0, 200)} ${failureSummary}`),
-    })),
-  ).toEqual([]);
+  await addAxeLoader(context);
+  const page = await context.newPage();
+  await page.goto(BLANK_PATH);
+  return page;
+}
+
+/** Adds uncaught exceptions and console errors to `errors`, until the returned function is called. */
+function recordErrors(context: BrowserContext, errors: string[]) {
+  function recordException(webError: WebError) {
+    errors.push(String(webError.error().stack));
+  }
+  function recordMessage(message: ConsoleMessage) {
+    if (message.type() === 'error' && !EXPECTED_NETWORK_MESSAGE.test(message.text())) {
+      errors.push(message.text());
+    }
+  }
+  context.on('weberror', recordException).on('console', recordMessage);
+  return () => context.off('weberror', recordException).off('console', recordMessage);
 }
 
 /** Runs against the release web build. A console error or an uncaught exception fails the test. */
-export const test = base.extend<Fixtures, { server: TestServer; webAppDirectory: string }>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
   webAppDirectory: ['app/dist', { scope: 'worker' }],
 
   server: [
@@ -64,41 +96,50 @@ export const test = base.extend<Fixtures, { server: TestServer; webAppDirectory:
     { scope: 'worker' },
   ],
 
-  openApp: async ({ browser, server }, use) => {
+  pagePool: [
+    ({ browser, server }, use) => use(createPagePool(() => createPage(browser, server))),
+    { scope: 'worker' },
+  ],
+
+  openBlankPage: async ({ browser, server, pagePool, viewport: defaultViewport }, use) => {
     server.clock.set(DEFAULT_NOW);
-    const contexts: BrowserContext[] = [];
+    const teardowns: (() => Promise<void>)[] = [];
     const errors: string[] = [];
 
-    await use(async (path = '', options = {}) => {
-      const context = await browser.newContext({
-        baseURL: `${server.url}/app/`,
-        serviceWorkers: 'block',
-        ...options,
+    await use(async (options = {}) => {
+      const { viewport = defaultViewport, isPooled: canPool = true, ...contextOptions } = options;
+      const isPooled = canPool && Object.keys(contextOptions).length === 0;
+      const page = await (isPooled
+        ? pagePool.acquirePage()
+        : createPage(browser, server, contextOptions));
+      const stopRecording = recordErrors(page.context(), errors);
+      teardowns.push(() => {
+        stopRecording();
+        return isPooled ? pagePool.releasePage(page) : page.context().close();
       });
-      contexts.push(context);
-      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
-      context.on('console', (message) => {
-        if (message.type() === 'error' && !EXPECTED_NETWORK_MESSAGE.test(message.text())) {
-          errors.push(message.text());
-        }
-      });
+      await page.setViewportSize(viewport!);
       // The browser's clock starts at the server's time, and runs.
-      await context.clock.install({ time: server.clock.now() });
-      const page = await context.newPage();
-      await page.goto(path);
+      await page.clock.setSystemTime(server.clock.now());
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(teardowns.map((tearDown) => tearDown()));
     expect(errors).toEqual([]);
   },
 
-  openAppAs: async ({ openApp }, use) => {
-    await use(async (user, path, options) => {
-      const page = await openApp(path, options);
-      await signIn(page, user);
-      await page.getByRole('button', { name: 'Alder House' }).click();
+  openApp: ({ openBlankPage }, use) =>
+    use(async (path = '', options) => {
+      const page = await openBlankPage(options);
+      await page.goto(path);
       return page;
-    });
-  },
+    }),
+
+  openAppAs: ({ server, openBlankPage }, use) =>
+    use(async (user, path = '', options) => {
+      const page = await openBlankPage(options);
+      await storeSession(page, server, user.email);
+      await page.goto(path);
+      await page.getByRole('main').first().waitFor();
+      return page;
+    }),
 });
