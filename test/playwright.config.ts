@@ -18,7 +18,8 @@ export default defineConfig({
     { name: 'release', testIgnore: 'dev-entry/**' },
   ],
   use: {
-    launchOptions: getChromiumLaunchOptions(),
+    // A document lives for seconds, in which optimizing its code costs more than it saves.
+    launchOptions: getChromiumLaunchOptions(['--js-flags=--no-maglev --no-turbofan']),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -19,16 +19,15 @@ const DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
       // A service worker does not register on a self-signed origin without this flag.
       '--ignore-certificate-errors',
       '--disable-gpu',
-      // A document lives for seconds, in which optimizing its code costs more than it saves.
-      '--js-flags=--no-maglev --no-turbofan',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraArgs,
     ],
   };
 }
