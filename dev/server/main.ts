@@ -1,7 +1,5 @@
 // `npm run dev`: the API with a seeded building, a local mailbox and the app's bundler.
-import { MailDev } from 'maildev';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
-import { startApi } from './api';
 import { startBundler, waitForWebBundle } from './bundler';
 import { createDatabaseIfMissing, getDevDatabaseUrl, migrateDevDatabase } from './database';
 import { checkPortsFree, getDevPorts, LOOPBACK, type DevPorts } from './ports';
@@ -38,6 +36,8 @@ async function startDevelopment(): Promise<void> {
   bundler.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 
+  // These take seconds to load, which would delay the bundler and the errors above.
+  const [{ MailDev }, { startApi }] = await Promise.all([import('maildev'), import('./api')]);
   await new MailDev({
     smtp: ports.smtp,
     ip: LOOPBACK,
