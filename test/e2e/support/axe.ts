@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 
-const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'));
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')));
 
 /** Unlike an evaluated script, an init script stays compiled from one document to the next. */
 export function addAxeLoader(context: BrowserContext) {
