@@ -4,9 +4,12 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: '../support/global-setup.ts',
+    // The servers are child processes, so files can share loaded modules.
+    isolate: false,
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     unstubEnvs: true,
+    unstubGlobals: true,
   },
 });
