@@ -92,8 +92,7 @@ test('acceptance check 9: the queue of two tabs survives reopening offline', asy
 
 test('shows 120 missed messages once each, in order', async ({ server, openAppAs }) => {
   const { tomas, mira, direct, path } = await createDirectChat(server);
-  // A WebSocket route cannot be removed.
-  const page = await openAppAs(mira, path, { isPooled: false });
+  const page = await openAppAs(mira, path);
   await expect(page.getByText('No messages yet')).toBeVisible();
   const expectedNumbers = Array.from({ length: 120 }, (_, index) => index + 1);
 
@@ -119,6 +118,8 @@ test('shows 120 missed messages once each, in order', async ({ server, openAppAs
       )
       .toEqual(expectedRun);
   }
+  // The WebSocket route cannot be removed, so no later test may get this page.
+  await page.close();
 });
 
 test('a manager deletes a reported direct message and mutes its sender', async ({

@@ -6,7 +6,7 @@ import { createJpeg, createPdf } from '../support/media';
 import { getParisRange } from '../support/time';
 import { DESKTOP, expect, expectNoAxeViolations, test } from './support/fixtures';
 
-const DEVICES = { desktop: { ...DESKTOP, hasTouch: false }, phone: { hasTouch: true } };
+const DEVICES = { desktop: DESKTOP, phone: { hasTouch: true } };
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name });

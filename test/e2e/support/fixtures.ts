@@ -14,7 +14,7 @@ import { PASSWORD } from '../../support/factories';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { DEFAULT_NOW } from '../../support/time';
 import { addAxeLoader } from './axe';
-import { BLANK_PATH, createPagePool, type PagePool } from './page-pool';
+import { BLANK_PATH, createPagePool } from './page-pool';
 import { storeSession } from './stored-session';
 
 export { expect };
@@ -25,27 +25,19 @@ export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 // Chromium itself logs these for a 4xx response and for a connection that a test has cut.
 const EXPECTED_NETWORK_MESSAGE = /status of 4\d\d|net::ERR_(INTERNET_DISCONNECTED|FAILED)/;
 
-interface PageOptions extends BrowserContextOptions {
-  /**
-   * Whether later tests reuse the page; see `resetPage` for what they can rely on. By default, they
-   * do unless there is an option other than `viewport`.
-   */
-  isPooled?: boolean;
-}
-
 interface Fixtures {
   /** A page on the server's origin, in a browser context of its own that has stored nothing. */
-  openBlankPage(options?: PageOptions): Promise<Page>;
+  openBlankPage(options?: BrowserContextOptions): Promise<Page>;
   /** Opens `path` below /app in such a page, signed out. */
-  openApp(path?: string, options?: PageOptions): Promise<Page>;
+  openApp(path?: string, options?: BrowserContextOptions): Promise<Page>;
   /** Like `openApp`, with `user` signed in and the building "Alder House" chosen. */
-  openAppAs(user: { email: string }, path?: string, options?: PageOptions): Promise<Page>;
+  openAppAs(user: { email: string }, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
 interface WorkerFixtures {
   webAppDirectory: string;
   server: TestServer;
-  pagePool: PagePool;
+  acquirePage: ReturnType<typeof createPagePool>;
 }
 
 export async function signIn(page: Page, { email }: { email: string }) {
@@ -54,7 +46,7 @@ export async function signIn(page: Page, { email }: { email: string }) {
   await page.keyboard.press('Enter');
 }
 
-async function createPage(browser: Browser, server: TestServer, options?: BrowserContextOptions) {
+async function createPage(browser: Browser, server: TestServer, options: BrowserContextOptions) {
   const context = await browser.newContext({
     baseURL: `${server.url}/app/`,
     serviceWorkers: 'block',
@@ -96,26 +88,23 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  pagePool: [
-    ({ browser, server }, use) => use(createPagePool(() => createPage(browser, server))),
+  acquirePage: [
+    ({ browser, server }, use) =>
+      use(createPagePool((options) => createPage(browser, server, options))),
     { scope: 'worker' },
   ],
 
-  openBlankPage: async ({ browser, server, pagePool, viewport: defaultViewport }, use) => {
+  openBlankPage: async ({ server, acquirePage, viewport: defaultViewport }, use) => {
     server.clock.set(DEFAULT_NOW);
     const teardowns: (() => Promise<void>)[] = [];
     const errors: string[] = [];
 
-    await use(async (options = {}) => {
-      const { viewport = defaultViewport, isPooled: canPool = true, ...contextOptions } = options;
-      const isPooled = canPool && Object.keys(contextOptions).length === 0;
-      const page = await (isPooled
-        ? pagePool.acquirePage()
-        : createPage(browser, server, contextOptions));
+    await use(async ({ viewport = defaultViewport, ...contextOptions } = {}) => {
+      const { page, releasePage } = await acquirePage(contextOptions);
       const stopRecording = recordErrors(page.context(), errors);
       teardowns.push(() => {
         stopRecording();
-        return isPooled ? pagePool.releasePage(page) : page.context().close();
+        return releasePage();
       });
       await page.setViewportSize(viewport!);
       // The browser's clock starts at the server's time, and runs.
