@@ -18,7 +18,7 @@ export async function startMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject, text, html }) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text, html }) => {
         messages.push({ to: session.envelope.rcptTo[0].address, subject, text, html });
         callback();
       }, callback);

@@ -6,6 +6,12 @@ import { jest } from '@jest/globals';
 // call. With a stopped clock, React also captures the costly stacks of only its first elements.
 performance.now = () => 0;
 
+// Each export is a getter that calls `require`, which is slow in Jest.
+const reactNative = jest.requireActual<object>('react-native');
+for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View', 'useWindowDimensions']) {
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
+}
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
