@@ -119,8 +119,12 @@ export default defineConfig(
     },
   },
   {
-    // Oxlint runs the React Compiler's rules, in a twentieth of the time.
-    rules: disableExpoRules(/^react-hooks\/(?!rules-of-hooks|exhaustive-deps)/),
+    // Oxlint runs these, which would take most of ESLint's time.
+    rules: {
+      ...disableExpoRules(/^react-hooks\/(?!rules-of-hooks|exhaustive-deps)/),
+      '@typescript-eslint/no-redeclare': 'off',
+      '@typescript-eslint/no-unused-vars': 'off',
+    },
   },
   {
     // The React Compiler skips a function with `??=`, and Oxlint's port of it does not.

@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 // These tests need the output of `npm run build`.
 export default defineConfig({
   test: {
+    root: import.meta.dirname,
     globalSetup: '../support/global-setup.ts',
     // The servers are child processes, so files can share loaded modules.
     isolate: false,
