@@ -42,7 +42,8 @@ test('an erasure that a kill interrupted is completed once by two starting proce
   // The receipt is an erasure's last write, so this lock stops it just before its commit.
   const lockHolder = await cluster.pool.connect();
   await lockHolder.query('BEGIN; LOCK TABLE erasure_receipts');
-  await session.call('expediteErasure', {});
+  // The response waits for the user's lock, which the erasure can take first and hold until the kill.
+  const settledRequest = Promise.allSettled([session.call('expediteErasure', {})]);
   await waitUntil('a blocked erasure', () =>
     countRows(
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND starts_with(query, 'insert into "erasure_receipts"')`,
@@ -50,6 +51,7 @@ test('an erasure that a kill interrupted is completed once by two starting proce
   );
 
   await killServers();
+  await settledRequest;
   lockHolder.release(true);
   await replaceServers();
   await waitUntil(
