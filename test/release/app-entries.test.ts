@@ -47,11 +47,15 @@ test('the web app refuses a page that was served over http', async () => {
   );
 });
 
-test('a crash report holds the exception and no product data', async () => {
+async function getSentryOptions() {
   vi.stubEnv('EXPO_PUBLIC_SENTRY_DSN', 'https://key@sentry.example.test/1');
   createErrorReporter();
   await vi.dynamicImportSettled();
-  const { beforeSend } = initializeSentry.mock.lastCall![0];
+  return initializeSentry.mock.lastCall![0];
+}
+
+test('a crash report holds the exception and no product data', async () => {
+  const { beforeSend } = await getSentryOptions();
   const exception = { values: [{ type: 'TypeError' }] };
   const target = 'button[aria-label="Ravi Menon · See you at two"]';
 
@@ -64,4 +68,22 @@ test('a crash report holds the exception and no product data', async () => {
   });
 
   expect(report).toEqual({ exception });
+});
+
+test("a crash report keeps the frames of code, and none with a screen's URL", async () => {
+  const { beforeSend } = await getSentryOptions();
+  const createException = (filenames: string[]) => ({
+    values: [{ stacktrace: { frames: filenames.map((filename) => ({ filename })) } }],
+  });
+  const codeFilenames = [
+    'app:///index-662b28ee.js',
+    'app:///index.android.bundle',
+    'app:///main.jsbundle',
+    'native',
+  ];
+  const screenUrls = ['app:///ABCD2345', 'app:///new?description=Cannot+open+plan.js'];
+
+  const report = beforeSend({ exception: createException([...codeFilenames, ...screenUrls]) });
+
+  expect(report).toEqual({ exception: createException(codeFilenames) });
 });

@@ -1,5 +1,17 @@
 import type * as Sentry from '@sentry/react-native';
 
+/** The SDK shortens a frame's URL to `app:///` and its last segment. */
+const SHORTENED_URL = /^app:\/\/\//;
+const SCRIPT_URL = /^app:\/\/\/[\w.-]+\.(js|bundle|jsbundle)$/;
+
+/** For an error without a stack, the SDK makes up a frame from the screen's URL, query included. */
+function removeScreenFrames(exception: Sentry.Exception): Sentry.Exception {
+  const frames = exception.stacktrace?.frames?.filter(
+    ({ filename = '' }) => !SHORTENED_URL.test(filename) || SCRIPT_URL.test(filename),
+  );
+  return { ...exception, stacktrace: frames?.length ? { frames } : undefined };
+}
+
 function initializeSentry(sentry: typeof Sentry, dsn: string): typeof Sentry {
   sentry.init({
     dsn,
@@ -9,6 +21,7 @@ function initializeSentry(sentry: typeof Sentry, dsn: string): typeof Sentry {
     maxBreadcrumbs: 0,
     beforeSend: (event) => ({
       ...event,
+      exception: event.exception && { values: event.exception.values?.map(removeScreenFrames) },
       request: undefined,
       user: undefined,
       breadcrumbs: undefined,
