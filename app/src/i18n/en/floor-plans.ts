@@ -1,6 +1,6 @@
 export const floorPlans = {
   title: 'Floor plans',
-  noFloor: 'No floor given',
+  noFloor: 'Unnamed floor',
   planOf: 'Plan of {{floor}}',
   book: {
     showPlan: 'Show on plan',
