@@ -1,5 +1,7 @@
+import { createPool, getDatabase } from '@lintel/server/db/connection';
+import { listNewsPosts } from '@lintel/server/domains/news/queries';
 import { markNotificationsRead } from '@lintel/server/domains/notifications/operations/inbox';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { insertTestBuilding, runErasure, signInAgain } from '../support/deletion';
 import type { TestBuilding, TestUser } from '../support/factories';
 import { downloadMedia, uploadPhoto } from '../support/media';
@@ -97,4 +99,25 @@ test("erasing the building's creator keeps their posts, without author or photo"
   expect((await employee.call('listNewsPosts', { buildingId })).items).toMatchObject([
     { ...POST_FIELDS, authorId: null, authorName: 'Deleted user', imageUrl: null },
   ]);
+});
+
+test('PostgreSQL reuses the plan of a page when the building has many posts', async () => {
+  const { config, logger } = server.context;
+  // Prepared statements and their counters belong to one connection.
+  const pool = createPool(config.databaseUrl, 1, logger);
+  onTestFinished(() => pool.end());
+  await pool.query(
+    `INSERT INTO news_posts (id, building_id, title, body, published_at)
+     SELECT gen_random_uuid(), $1, 'Title', 'Body', to_timestamp(n) FROM generate_series(1, 2000) n`,
+    [buildingId],
+  );
+  await pool.query('ANALYZE news_posts');
+
+  // The first five executions of a prepared statement are always planned.
+  for (let callIndex = 0; callIndex < 10; callIndex++) {
+    await listNewsPosts(getDatabase(pool), { buildingId, limit: 3 });
+  }
+
+  const { rows } = await pool.query('SELECT generic_plans::int FROM pg_prepared_statements');
+  expect(rows).toEqual([{ generic_plans: 5 }]);
 });

@@ -52,7 +52,10 @@ export function definePreparedQuery<Values extends object, Result>(
 }
 
 /** PostgreSQL plans every call again if knowing a value lowers its estimate of the cost. */
-export function hideFromPlanner(value: Placeholder, type: 'timestamptz' | 'date' | 'uuid[]'): SQL {
+export function hideFromPlanner(
+  value: Placeholder,
+  type: 'integer' | 'timestamptz' | 'date' | 'uuid[]',
+): SQL {
   return sql`(select ${value}::${sql.raw(type)})`;
 }
 

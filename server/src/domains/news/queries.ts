@@ -1,7 +1,7 @@
 import type { NewsPostRecord, PostScope } from '@lintel/core/contract/news';
 import { ApiError } from '@lintel/core/contract/errors';
 import type { Page, PageInput } from '@lintel/core/contract/schemas';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../context';
 import {
   createPage,
@@ -10,7 +10,7 @@ import {
   matchNextRows,
   type PageValues,
 } from '../../db/pagination';
-import { definePreparedQuery, type Placeholders } from '../../db/prepared-query';
+import { definePreparedQuery, hideFromPlanner, type Placeholders } from '../../db/prepared-query';
 import { selectIfUserShown, selectShownName } from '../accounts/shown-user';
 import { users } from '../accounts/tables';
 import { selectMediaUrls } from '../media/queries';
@@ -31,6 +31,24 @@ interface PostFilter extends PageValues {
   postId?: string;
 }
 
+const SORT_COLUMNS = [newsPosts.publishedAt, newsPosts.id];
+
+/**
+ * For a hidden limit PostgreSQL expects a tenth of the rows. The limit is therefore in a subquery
+ * that reads only the index: on the joins, that estimate would lead to hashing and JIT compilation.
+ */
+function matchPage(filter: Placeholders<PostFilter>): SQL {
+  const condition = and(
+    eq(newsPosts.buildingId, filter.buildingId),
+    filter.postId && eq(newsPosts.id, filter.postId),
+    matchNextRows(SORT_COLUMNS, 'descending', filter),
+  );
+  return sql`${newsPosts.id} = any(array(
+    select ${newsPosts.id} from ${newsPosts} where ${condition}
+    order by ${newsPosts.publishedAt} desc, ${newsPosts.id} desc
+    limit ${hideFromPlanner(filter.rowLimit, 'integer')}))`;
+}
+
 const postsQuery = definePreparedQuery('list_news_posts', (db, filter: Placeholders<PostFilter>) =>
   db
     .select({
@@ -46,15 +64,8 @@ const postsQuery = definePreparedQuery('list_news_posts', (db, filter: Placehold
     })
     .from(newsPosts)
     .leftJoin(users, eq(users.id, newsPosts.authorId))
-    .where(
-      and(
-        eq(newsPosts.buildingId, filter.buildingId),
-        filter.postId && eq(newsPosts.id, filter.postId),
-        matchNextRows([newsPosts.publishedAt, newsPosts.id], 'descending', filter),
-      ),
-    )
-    .orderBy(desc(newsPosts.publishedAt), desc(newsPosts.id))
-    .limit(filter.rowLimit),
+    .where(matchPage(filter))
+    .orderBy(...SORT_COLUMNS.map(desc)),
 );
 
 async function loadPosts(db: Database, filter: PostFilter): Promise<NewsPostRecord[]> {
