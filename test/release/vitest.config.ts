@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     root: import.meta.dirname,
     globalSetup: '../support/global-setup.ts',
+    setupFiles: './support/file-setup.ts',
     // The servers are child processes, so files can share loaded modules.
     isolate: false,
     maxWorkers: 3,

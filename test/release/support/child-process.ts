@@ -9,6 +9,8 @@ export type Environment = Record<string, string | undefined>;
 
 const OUTPUT_TIMEOUT_MS = 50_000;
 
+const startedScripts: { stop(): Promise<unknown> }[] = [];
+
 /** Runs `npm run <script>` in the project's root, and records its stdout and stderr. */
 export function runNpmScript(script: string, environment: Environment) {
   const child = spawn('npm', ['run', '--silent', script], {
@@ -20,7 +22,7 @@ export function runNpmScript(script: string, environment: Environment) {
   // "close" follows the exit of every process that inherited the pipes, not only npm's.
   const result = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
 
-  return {
+  const startedScript = {
     result,
     getOutput: () => output,
     waitForOutput: (text: string) =>
@@ -37,6 +39,13 @@ export function runNpmScript(script: string, environment: Environment) {
       return result;
     },
   };
+  startedScripts.push(startedScript);
+  return startedScript;
+}
+
+/** Stops the scripts that a failed test or hook has left running. */
+export async function stopStartedScripts() {
+  await Promise.all(startedScripts.splice(0).map((script) => script.stop()));
 }
 
 /** Listens on a free loopback port until the test ends. */

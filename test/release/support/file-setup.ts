@@ -1,0 +1,4 @@
+import { afterAll } from 'vitest';
+import { stopStartedScripts } from './child-process';
+
+afterAll(stopStartedScripts);
