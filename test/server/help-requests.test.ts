@@ -1,6 +1,6 @@
 import { HELP_STATUSES } from '@lintel/core/rules/help-status';
 import { describe, expect, test } from 'vitest';
-import { insertTestBuilding, runErasure } from '../support/deletion';
+import { insertTestBuilding, runErasure, signInAgain } from '../support/deletion';
 import type { TestUser } from '../support/factories';
 import {
   fileHelpRequest,
@@ -155,6 +155,21 @@ describe('data deletion', () => {
     await employee.call('requestDeletion', {});
 
     expect(await listNotifiedRequestIds(manager, 'help_requester_deleted')).toEqual([request.id]);
+  });
+
+  test('retracts only the notifications about a person who keeps their account', async () => {
+    const { buildingId, manager, employee } = await createScenario();
+    const colleague = await insertTestMember(server, buildingId);
+    const colleagueRequest = await fileHelpRequest(colleague, buildingId);
+    await colleague.call('requestDeletion', {});
+    await employee.call('requestDeletion', {});
+
+    await signInAgain(server, employee);
+    await employee.call('cancelDeletionRequest', {});
+
+    expect(await listNotifiedRequestIds(manager, 'help_requester_deleted')).toEqual([
+      colleagueRequest.id,
+    ]);
   });
 
   test("keeps an erased person's request without its text and notes", async () => {

@@ -54,6 +54,8 @@ export interface PersonalData {
   tables: TableDeclaration[];
   /** Runs in the transaction of the request, after the person was hidden and signed out. */
   onRequest?(transaction: BuildingTransaction, subject: DataSubject): Promise<void>;
+  /** Runs when the person keeps their account, after they are shown again. */
+  onCancellation?(transaction: BuildingTransaction, subject: DataSubject): Promise<void>;
   /**
    * Erases what `tables` cannot express, such as files. It runs in the erasure's transaction before
    * any declared row changes, and runs again if that transaction fails.

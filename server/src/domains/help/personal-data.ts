@@ -4,7 +4,10 @@ import {
   declareAnonymizedRows,
   type PersonalData,
 } from '../../personal-data/declaration';
-import { notifyOfDeletedRequester } from './operations/help-events';
+import {
+  notifyOfDeletedRequester,
+  retractDeletedRequesterNotifications,
+} from './operations/help-events';
 import { helpRequests, helpStatusChanges } from './tables';
 
 export const helpPersonalData: PersonalData = {
@@ -43,6 +46,12 @@ export const helpPersonalData: PersonalData = {
   onRequest: async (transaction, { userId, buildingIds }) => {
     for (const buildingId of buildingIds) {
       await notifyOfDeletedRequester(transaction, { buildingId, userId });
+    }
+  },
+
+  onCancellation: async (transaction, { userId, buildingIds }) => {
+    for (const buildingId of buildingIds) {
+      await retractDeletedRequesterNotifications(transaction, { buildingId, userId });
     }
   },
 

@@ -6,6 +6,7 @@ import { listBuildingsWithoutOtherManager } from '../../domains/deletion/queries
 import { findDeletionRequest } from '../../domains/deletion/queries/requests';
 import { deletionRequests } from '../../domains/deletion/tables';
 import type { DataSubject } from '../../personal-data/declaration';
+import { personalDataMap } from '../../personal-data/registry';
 import { changeMembership } from '../change-membership';
 import { saveUserChanges } from '../update-profile';
 import { publishPersonalDataChange, runSubjectTransaction } from './subject-transaction';
@@ -23,6 +24,7 @@ export async function restoreAccount(
   for (const { buildingId } of await listBuildingsWithoutOtherManager(db, userId)) {
     await changeMembership(transaction, { buildingId, userId }, { role: 'manager' });
   }
+  for (const { onCancellation } of personalDataMap) await onCancellation?.(transaction, subject);
   await publishPersonalDataChange(transaction, subject);
 }
 

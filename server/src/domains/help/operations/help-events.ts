@@ -1,13 +1,16 @@
 import type { helpNotificationKinds } from '@lintel/core/notifications/kinds/help';
 import type { FactsOf } from '@lintel/core/notifications/registry';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../context';
 import { targetManagers, targetUsers } from '../../../socket/audience';
 import type { MembershipKey } from '../../members/queries';
+import { deleteNotifications } from '../../notifications/operations/inbox';
 import { sendNotification } from '../../notifications/operations/send-notification';
 import { sendNotificationBatch } from '../../notifications/operations/send-notification-batch';
+import { notifications } from '../../notifications/tables';
 import { listAssignees } from '../queries/assignees';
 import { listUnresolvedHelpRequests } from '../queries/requests';
-import type { HelpRequestRow } from '../tables';
+import { helpRequests, type HelpRequestRow } from '../tables';
 
 export type RequestReference = Pick<HelpRequestRow, 'id' | 'buildingId' | 'userId' | 'createdAt'>;
 
@@ -56,4 +59,22 @@ export async function notifyOfDeletedRequester(
     requests.map((request) => ({ userId, facts: getHelpFacts(request) })),
   );
   await sendNotificationBatch(transaction, { kind: 'help_requester_deleted', buildingId, items });
+}
+
+/** Once the requester is shown again, these would tell managers who had asked for deletion. */
+export async function retractDeletedRequesterNotifications(
+  transaction: Transaction,
+  { buildingId, userId }: MembershipKey,
+): Promise<void> {
+  const { db } = transaction;
+  const managerIds = (await listAssignees(db, buildingId)).map((manager) => manager.userId);
+  const requestIds = db
+    .select({ id: sql`${helpRequests.id}::text` })
+    .from(helpRequests)
+    .where(eq(helpRequests.userId, userId));
+  await deleteNotifications(transaction, [
+    inArray(notifications.userId, managerIds),
+    eq(notifications.kind, 'help_requester_deleted'),
+    inArray(sql`${notifications.facts} ->> 'requestId'`, requestIds),
+  ]);
 }

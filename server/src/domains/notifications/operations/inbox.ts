@@ -64,7 +64,10 @@ export async function updateNotificationFacts<Name extends NotificationKindName>
   publishInboxChange(transaction, rows);
 }
 
-async function deleteNotifications(transaction: Transaction, conditions: SQL[]): Promise<void> {
+export async function deleteNotifications(
+  transaction: Transaction,
+  conditions: SQL[],
+): Promise<void> {
   const rows = await transaction.db
     .delete(notifications)
     .where(and(...conditions))
