@@ -117,6 +117,16 @@ test.each([
   expect(await getOutcome(request)).toBe(expectedOutcome);
 });
 
+test('the deletion preview counts the open requests that would be cancelled', async () => {
+  const { id: requestId } = await requestService(employee, service);
+  await employee.call('cancelServiceRequest', { buildingId, requestId });
+  await requestService(employee, service);
+
+  const { counts } = await employee.call('previewDeletion', {});
+
+  expect(counts).toMatchObject({ openServiceRequests: 1, serviceRequests: 2 });
+});
+
 test('a deletion request cancels open requests and hides the requester', async () => {
   await requestService(employee, service);
 

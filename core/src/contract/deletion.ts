@@ -10,7 +10,13 @@ export const ERASURE_DELAY_DAYS = 7;
 
 /** What the preview and the receipt count, grouped by what deletion does to it. */
 export const DATA_CATEGORIES = {
-  endedAtRequest: ['devices', 'upcomingBookings', 'waitingListEntries', 'calendarFeeds'],
+  endedAtRequest: [
+    'devices',
+    'upcomingBookings',
+    'waitingListEntries',
+    'openServiceRequests',
+    'calendarFeeds',
+  ],
   erased: [
     'memberships',
     'photos',

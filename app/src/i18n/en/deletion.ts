@@ -21,6 +21,7 @@ export const deletion = {
   categories: {
     upcomingBookings: 'Upcoming bookings are cancelled',
     waitingListEntries: 'Places on waiting lists are given up',
+    openServiceRequests: 'Open service requests are cancelled',
     calendarFeeds: 'Calendar links stop working',
     memberships: 'Building memberships',
     photos: 'Photos you uploaded',
@@ -50,7 +51,7 @@ export const deletion = {
   confirm: {
     title: 'Delete your account?',
     message:
-      'You will be signed out now, and the account {{email}} will be erased on {{date}}. Until then you can sign in and keep it, but cancelled bookings do not come back.',
+      'You will be signed out now, and the account {{email}} will be erased on {{date}}. Until then you can sign in and keep it, but what was cancelled does not come back.',
     submit: 'Delete my account',
   },
   requested: {

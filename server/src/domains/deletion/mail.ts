@@ -9,6 +9,7 @@ const NOUN_BY_CATEGORY: Record<DataCategory, Noun> = {
   devices: ['signed-in device', 'signed-in devices'],
   upcomingBookings: ['upcoming booking', 'upcoming bookings'],
   waitingListEntries: ['place on a waiting list', 'places on waiting lists'],
+  openServiceRequests: ['open service request', 'open service requests'],
   calendarFeeds: ['calendar link', 'calendar links'],
   memberships: ['building membership', 'building memberships'],
   photos: ['photo', 'photos'],
@@ -57,7 +58,7 @@ export function composeConfirmationMail(
     heading: 'We received your deletion request',
     paragraphs: [
       `Your account and personal data will be erased on ${formatInstant(eraseAt, timezone)}. We will e-mail you a receipt.`,
-      'You are already signed out on every device and hidden from your buildings, and your upcoming bookings are cancelled.',
+      'You are already signed out on every device and hidden from your buildings, and your upcoming bookings and open service requests are cancelled.',
       'Until then you can sign in to keep your account, download your data or have it erased at once.',
     ],
     link: { label: 'Open Lintel', url: appUrl },

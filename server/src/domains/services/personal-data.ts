@@ -6,6 +6,7 @@ import {
   type PersonalData,
 } from '../../personal-data/declaration';
 import { cancelUserServiceRequests } from './operations/requests';
+import { isOpenRequest } from './queries/requests';
 import { serviceRequests, services } from './tables';
 
 export const servicePersonalData: PersonalData = {
@@ -24,7 +25,7 @@ export const servicePersonalData: PersonalData = {
       ],
       exportedLabels: { serviceName: selectName(services, serviceRequests.serviceId) },
       internal: ['userId', 'notificationId'],
-      counts: { serviceRequests: ALL_ROWS },
+      counts: { openServiceRequests: isOpenRequest, serviceRequests: ALL_ROWS },
     }),
     declareUnownedTable(services, {
       reason: 'Belongs to the building and records no author.',
