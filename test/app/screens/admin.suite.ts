@@ -4,7 +4,14 @@ import { Share } from 'react-native';
 import { createFakeBackend } from '../../fakes/backend';
 import { dropResponse } from '../../fakes/network';
 import { createBuilding } from '../../support/factories';
-import { advanceTime, fillField, openTab, pressButton, pressControl } from '../support/actions';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  waitForDoubleTapGuard,
+} from '../support/actions';
 import { renderAppAs } from '../support/render-app';
 
 async function openAdmin() {
@@ -32,6 +39,7 @@ test("opening a sheet does not restart a toast's timeout", async () => {
   await addApplicant();
   await renderAppAs(backend, manager);
   await pressButton(/Waiting for approval/);
+  await waitForDoubleTapGuard();
   await pressButton('Approve Mira Holt');
   await advanceTime(3000);
 

@@ -6,6 +6,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { TableHeader, TableRow, type RowAction, type TableColumn } from '../ui/Table';
 import { TransitionSafeList } from '../ui/TransitionSafeList';
+import { useDoubleTapGuard } from '../ui/useDoubleTapGuard';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryContent';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -30,6 +31,8 @@ export interface ListScreenProps<Item> extends ScreenHeaderProps {
   tableColumns?: ListColumn<Item>[];
   /** Makes the rows of the table pressable. */
   getRowAction?(item: Item): RowAction;
+  /** A button of an item removes it, so a double tap would press that of the next item too. */
+  removesItemOnPress?: boolean;
   /** Filters and summaries between the header and the items. */
   controls?: ReactNode;
   emptyState: ReactElement;
@@ -44,6 +47,7 @@ export function ListScreen<Item>({
   cardColumnCount = 1,
   tableColumns,
   getRowAction,
+  removesItemOnPress,
   controls,
   emptyState,
   ...header
@@ -54,19 +58,22 @@ export function ListScreen<Item>({
   const columns = isCompact ? undefined : tableColumns;
   const columnCount = columns ? 1 : cardColumnCount;
   const placeholder = query.data === undefined ? <QueryPlaceholder query={query} /> : emptyState;
+  const isGuarded = useDoubleTapGuard(removesItemOnPress ? items.length : undefined);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if (columns) {
       return (
-        <TableRow
-          columns={columns}
-          action={getRowAction?.(item)}
-          isLast={index === items.length - 1}
-        >
-          {columns.map((column, columnIndex) => (
-            <View key={columnIndex}>{column.renderCell(item)}</View>
-          ))}
-        </TableRow>
+        <View style={isGuarded && styles.guarded}>
+          <TableRow
+            columns={columns}
+            action={getRowAction?.(item)}
+            isLast={index === items.length - 1}
+          >
+            {columns.map((column, columnIndex) => (
+              <View key={columnIndex}>{column.renderCell(item)}</View>
+            ))}
+          </TableRow>
+        </View>
       );
     }
     // Each gap is split between its two cells so that all cards have the same width.
@@ -74,7 +81,13 @@ export function ListScreen<Item>({
     const paddingLeft = (cardGap * columnIndex) / columnCount;
     const paddingRight = (cardGap * (columnCount - 1 - columnIndex)) / columnCount;
     return (
-      <View style={[styles.cell, { paddingLeft, paddingRight, paddingBottom: cardGap }]}>
+      <View
+        style={[
+          styles.cell,
+          isGuarded && styles.guarded,
+          { paddingLeft, paddingRight, paddingBottom: cardGap },
+        ]}
+      >
         {renderCard(item, index)}
       </View>
     );
@@ -84,7 +97,6 @@ export function ListScreen<Item>({
     <View style={screenStyles.container}>
       <TransitionSafeList
         data={items}
-
         keyExtractor={getKey}
         renderItem={renderItem}
         numColumns={columnCount}
@@ -114,4 +126,5 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   cell: { flexGrow: 1 },
+  guarded: { pointerEvents: 'none' },
 });

@@ -80,6 +80,7 @@ export function MemberList({
       getKey={(member) => member.userId}
       tableColumns={isTableTooWide ? undefined : tableColumns}
       getRowAction={isPending ? undefined : getRowAction}
+      removesItemOnPress={isPending}
       emptyState={
         isSearching ? (
           <NoSearchResults />

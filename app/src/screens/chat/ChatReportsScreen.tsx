@@ -27,6 +27,7 @@ export function ChatReportsScreen({ route, navigation }: ScreenProps<'ChatReport
     subtitle: t('moderation.subtitle'),
     parent: 'Admin' as const,
     cardColumnCount,
+    removesItemOnPress: true,
     controls: (
       <Toolbar>
         <SegmentedControl
