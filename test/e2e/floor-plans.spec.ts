@@ -99,6 +99,21 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
   });
 }
 
+test('a selected pin stays where it was pressed', async ({ server, openAppAs }) => {
+  const building = await createBuilding(server);
+  await addPinnedRoom(building);
+  const viewport = { width: 390, height: 640 };
+  const page = await openAppAs(building.manager, 'book?view=plan', { viewport });
+  await expect(page.getByText(/^Choose a pin/)).toBeInViewport({ ratio: 1 });
+  const pin = getPin(page, 'Birch, Free');
+  const expectedBox = await pin.boundingBox();
+
+  await pin.click();
+
+  await expect(getButton(page, 'Book Birch')).toBeInViewport({ ratio: 1 });
+  expect(await pin.boundingBox()).toEqual(expectedBox);
+});
+
 test('a wrong picture is refused with the reason, and a replacement keeps the pins', async ({
   server,
   openAppAs,

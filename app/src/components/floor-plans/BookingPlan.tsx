@@ -1,8 +1,10 @@
 import type { Resource } from '@lintel/core/contract/resources';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePlanAvailability, type PinnedResource } from '../../hooks/usePlanAvailability';
 import type { ResourceSearch } from '../../hooks/useResourceSearch';
+import { sizes } from '../../theme/metrics';
 import { formatPinLabel } from '../../utils/plan-text';
 import { ScrollIntoView } from '../layout/ScrollIntoView';
 import { Card } from '../ui/Card';
@@ -102,21 +104,33 @@ export function BookingPlan({
         )}
       >
         <Column aria-live="polite">
-          {selection ? (
-            <ScrollIntoView key={selectedId}>
-              <PinnedResourceCard
-                pinnedResource={selection}
-                onBook={() => onBook(selection.resource)}
-              />
-            </ScrollIntoView>
-          ) : (
-            <Card>
-              <Text variant="detail">{t('floorPlans.book.hint')}</Text>
-            </Card>
-          )}
+          {/* The hint is revealed too: a scroll after a press would move the pin from under the finger. */}
+          <ScrollIntoView key={selectedId}>
+            <Column style={styles.details}>
+              {selection ? (
+                <PinnedResourceCard
+                  pinnedResource={selection}
+                  onBook={() => onBook(selection.resource)}
+                />
+              ) : (
+                <Card style={styles.hint}>
+                  <Text variant="detail" isCentered>
+                    {t('floorPlans.book.hint')}
+                  </Text>
+                </Card>
+              )}
+            </Column>
+          </ScrollIntoView>
         </Column>
       </PlanColumns>
       {hasUnplacedMatches && <SectionHeader title={t('floorPlans.book.notPlaced')} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The hint and a card with up to two lines of details take the same space.
+  details: { minHeight: 2 * sizes.touchTarget },
+
+  hint: { flexGrow: 1, justifyContent: 'center' },
+});
