@@ -96,6 +96,8 @@ export interface Ports {
   watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Has the browser's Back call `listener` instead. Android's modals get Back by themselves. */
   interceptBack?(listener: () => void): Unsubscribe;
+  /** Has the browser ask before it reloads or closes the page. */
+  confirmUnload?(): Unsubscribe;
   /** Absent on phones, whose system moves the focus. */
   focusManager?: FocusManager;
   /** Formats in the device's locale. */

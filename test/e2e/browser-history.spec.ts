@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createBuilding } from '../support/factories';
+import { addZone } from '../support/feedback';
 import { DESKTOP, expect, test } from './support/fixtures';
 
 /** `page.goBack` would wait forever for a navigation that the app cancels. */
@@ -66,4 +67,33 @@ test("the browser's Back returns to a tab that was left from a screen above it",
   await page.goBack();
 
   await expect(page.getByRole('heading', { name: 'Good morning, Tomas' })).toBeVisible();
+});
+
+test.describe('a comment in the feedback form', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ server, openAppAs }) => {
+    const { buildingId, manager, addEmployee } = await createBuilding(server);
+    await addZone(manager, buildingId, 'Library');
+    page = await openAppAs(await addEmployee());
+    await page.getByRole('button', { name: 'Feedback' }).click();
+    await page.getByRole('textbox', { name: /^Comment/ }).pressSequentially('Cold');
+  });
+
+  test("keeps the form's URL after a Back to the first screen is refused", async () => {
+    await pressBrowserBack(page);
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+
+    await expect(page).toHaveURL(/feedback$/);
+  });
+
+  test('makes the browser ask before a reload', async () => {
+    const dialogEvent = page.waitForEvent('dialog');
+
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+
+    const dialog = await dialogEvent;
+    expect(dialog.type()).toBe('beforeunload');
+    await dialog.dismiss();
+  });
 });

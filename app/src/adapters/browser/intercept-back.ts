@@ -32,10 +32,18 @@ function cancelBack(event: NavigateEvent): void {
 }
 
 /** Uses the Navigation API, which lets a page cancel one Back per interaction of the user. */
-export function interceptBack(listener: () => void): Unsubscribe {
-  // A further overlay can open while React Navigation undoes a Back, which a push would break.
-  if (listeners.length === 0) duplicateFirstEntry();
-  navigation.addEventListener('navigate', cancelBack);
-  listeners.push(listener);
-  return () => void listeners.splice(listeners.indexOf(listener), 1);
+export function createBackInterceptor(): (listener: () => void) => Unsubscribe {
+  let isAfterTraversal = false;
+  window.addEventListener('popstate', () => (isAfterTraversal = true));
+  for (const type of ['pointerdown', 'keydown']) {
+    window.addEventListener(type, () => (isAfterTraversal = false), { capture: true });
+  }
+
+  return (listener) => {
+    // "Discard your changes?" opens while React Navigation undoes a Back, which a push would break.
+    if (!isAfterTraversal) duplicateFirstEntry();
+    navigation.addEventListener('navigate', cancelBack);
+    listeners.push(listener);
+    return () => void listeners.splice(listeners.indexOf(listener), 1);
+  };
 }

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { KeyValueStorage, Ports, Tokens, TokenStore } from '../../ports';
+import type { KeyValueStorage, Ports, Tokens, TokenStore, Unsubscribe } from '../../ports';
 import { createCommonPorts } from '../common-ports';
 import { describeBrowser } from './device';
 import { browserFileStore } from './file-store';
 import { createFocusManager } from './focus-manager';
-import { interceptBack } from './intercept-back';
+import { createBackInterceptor } from './intercept-back';
 
 /** After a reload, the refresh cookie yields a new access token. */
 function createMemoryTokenStore(): TokenStore {
@@ -36,6 +36,12 @@ const tabStorage: Ports['tabStorage'] = {
   removeItem: async (key) => window.sessionStorage.removeItem(key),
 };
 
+function confirmUnload(): Unsubscribe {
+  const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation);
+  return () => window.removeEventListener('beforeunload', requestConfirmation);
+}
+
 export function createBrowserPorts(apiUrl: string): Ports {
   return {
     ...createCommonPorts(apiUrl),
@@ -45,7 +51,8 @@ export function createBrowserPorts(apiUrl: string): Ports {
     tabStorage,
     fileStore: browserFileStore,
     device: describeBrowser(),
-    interceptBack: 'navigation' in window ? interceptBack : undefined,
+    interceptBack: 'navigation' in window ? createBackInterceptor() : undefined,
+    confirmUnload,
     focusManager: 'checkVisibility' in Element.prototype ? createFocusManager() : undefined,
     createDateFormat: (options) => new Intl.DateTimeFormat(undefined, options),
   };

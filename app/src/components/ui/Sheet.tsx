@@ -1,10 +1,11 @@
 import { NavigationContext, type NavigationAction } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
+import { getPorts } from '../../ports';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Overlay, type OverlayProps } from './overlay/Overlay';
 
 export interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
-  /** Closing the sheet, or leaving its screen, then asks first. */
+  /** Closing the sheet, leaving its screen or reloading the page then asks first. */
   hasUnsavedChanges?: boolean;
 }
 
@@ -25,6 +26,11 @@ export function Sheet({ hasUnsavedChanges, onClose, children, ...header }: Sheet
       setDiscardRequest({ blockedAction: event.data.action });
     });
   }, [navigation, hasUnsavedChanges]);
+
+  useEffect(
+    () => (hasUnsavedChanges ? getPorts().confirmUnload?.() : undefined),
+    [hasUnsavedChanges],
+  );
 
   function discardChanges(): void {
     onClose();

@@ -91,7 +91,7 @@ export function NewHelpRequestScreen({ route }: ScreenProps<'NewHelpRequest'>): 
         />
         <Button label={t('help.form.send')} onPress={form.submit} />
       </Column>
-      <UnsavedChangesGuard isEnabled={hasUnsentChanges} onDiscard={discardChanges} />
+      <UnsavedChangesGuard isEnabled={hasUnsentChanges} hasDraft onDiscard={discardChanges} />
     </Screen>
   );
 }
