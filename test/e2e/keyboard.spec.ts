@@ -59,3 +59,15 @@ test('the focus stays in a list when its row is removed', async ({ server, openA
 
   await expect(page.locator(':focus')).toHaveAccessibleName(/14:00/);
 });
+
+test('the focus stays in a list when its card is disabled', async ({ server, openAppAs }) => {
+  const { manager, addEmployee, addRoom } = await createBuilding(server);
+  await addRoom('Birch');
+  const { id: resourceId } = await addRoom('Linden');
+  const page = await openAppAs(await addEmployee(), 'book', DESKTOP);
+  await page.getByRole('button', { name: /^Linden, Free/ }).focus();
+
+  await manager.call('createBooking', { resourceId, ...getParisRange('07:00', '12:00') });
+
+  await expect(page.getByRole('button', { name: /^Birch, Free/ })).toBeFocused();
+});

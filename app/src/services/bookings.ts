@@ -56,6 +56,17 @@ export function storeMyBookings(buildingId: string, page: Page<Booking>): void {
   queryClient.setQueryData(getOwnBookingsKey(buildingId, 'upcoming'), data);
 }
 
+/** Until the list reloads, the user's new booking would look like someone else's. */
+function addToMyBookings(booking: Booking): Booking {
+  const queryKey = getOwnBookingsKey(booking.buildingId, 'upcoming');
+  const page = queryClient.getQueryData<InfiniteData<Page<Booking>>>(queryKey)?.pages[0];
+  if (page && booking.status === 'confirmed' && !page.items.some(({ id }) => id === booking.id)) {
+    const items = [...page.items, booking].sort((a, b) => a.start.localeCompare(b.start));
+    storeMyBookings(booking.buildingId, { ...page, items });
+  }
+  return booking;
+}
+
 export function useMyPastBookings(buildingId: string, enabled: boolean): PagedQuery<Booking> {
   return usePagedQuery({
     queryKey: getOwnBookingsKey(buildingId, 'past'),
@@ -84,7 +95,7 @@ export async function createBooking(request: BookingRequest): Promise<Booking> {
       ? callApi('createBooking', { ...input, resourceId })
       : callApi('bookAnySpace', input),
   );
-  const booking = await reloadAfterWrite(request.buildingId, write);
+  const booking = await reloadAfterWrite(request.buildingId, write.then(addToMyBookings));
   // The id belonged to a booking that was made, despite a lost response, and then cancelled.
   return booking.status === 'cancelled' ? createBooking(request) : booking;
 }

@@ -62,6 +62,17 @@ test("marks the user's own room and opens its booking", async () => {
   expect(await screen.findByText('Room booking')).toBeOnTheScreen();
 });
 
+test("marks a new booking as the user's own before their list has reloaded", async () => {
+  const { network } = await setUpRooms();
+  await openTab('Book');
+  await pressButton(/^Birch, Free/);
+  network.interceptCalls('listMyBookings', createResponseDelay().delayResponse);
+
+  await pressButton('Confirm');
+
+  expect(await findButton(/^Birch, Yours/)).toBeOnTheScreen();
+});
+
 test('"Every weekday" requests Monday to Friday', async () => {
   const { network } = await setUpRooms();
   await openTab('Book');

@@ -84,6 +84,10 @@ export function createFocusManager(): FocusManager {
     // Observing from within the observer's own callback would raise a "loop" error.
     requestAnimationFrame(() => removalObserver.observe(target));
   });
+  // A control also loses the focus when it is disabled, as a room is when someone else books it.
+  document.addEventListener('focusout', ({ target }) => {
+    if (target instanceof Element && target.matches(':disabled')) setTimeout(restoreFocus);
+  });
   enableRadioGroupKeys();
 
   // Moving the focus forces a layout and a render, so it waits until the screen has been painted.
