@@ -12,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError, describeIssue, reportUnexpectedError } from '../utils/errors';
+import { useErrorText } from './useErrorText';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   /** The endpoint's input schema, or one derived from it. */
@@ -41,14 +42,15 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
   fieldErrors,
-  describeFailure = describeError,
+  describeFailure,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
   });
   const { isSubmitting, isDirty } = useFormState({ control: form.control });
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [formError, setFormError] = useState<unknown>();
+  const errorMessage = useErrorText(formError, describeFailure);
   // A second press can arrive before `isSubmitting` has rendered.
   const isInFlight = useRef(false);
 
@@ -67,13 +69,13 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     for (const [field, message] of fieldMessages) {
       form.setError(field, { message }, { shouldFocus: true });
     }
-    if (fieldMessages.length === 0) setErrorMessage(describeFailure(error));
+    if (fieldMessages.length === 0) setFormError(error);
   }
 
   async function submitForm(): Promise<void> {
     if (isInFlight.current) return;
     isInFlight.current = true;
-    setErrorMessage(undefined);
+    setFormError(undefined);
     await form.handleSubmit((values) => onSubmit(values).catch(showError))();
     isInFlight.current = false;
   }

@@ -253,6 +253,18 @@ test('changes the time and the room of a booking', async () => {
   ]);
 });
 
+test('asks before it discards the changed time of a booking', async () => {
+  const { employee, bookBirch } = await setUpRooms();
+  await bookBirch(employee);
+  await pressButton('My bookings');
+  await pressButton(/^Change Birch/);
+  await pickTime('From', '09:30');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('books any free space and shows it on its day', async () => {
   const { addParkingSpace } = await setUpRooms();
   await act(() => addParkingSpace('P01'));

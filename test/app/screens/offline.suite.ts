@@ -36,6 +36,19 @@ test('Confirm says "You\'re offline", and nothing is sent after reconnecting', a
   expect(device.network.listCalls('createBooking')).toEqual([]);
 });
 
+test('Confirm stops saying "You\'re offline" after reconnecting', async () => {
+  const { backend, employee } = await createEmployeeWithRoom();
+  const device = await renderAppAs(backend, employee);
+  await openConfirmSheet();
+  await setOnline(device, false);
+  await pressButton('Confirm');
+
+  await setOnline(device, true);
+
+  expect(await screen.findByText("You're back online. Try again.")).toBeOnTheScreen();
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
 test('retrying Confirm after a lost response gives one booking', async () => {
   const { backend, employee, listBookings } = await createEmployeeWithRoom();
   const { network } = await renderAppAs(backend, employee);

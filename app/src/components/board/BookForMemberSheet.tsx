@@ -2,6 +2,7 @@ import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../hooks/useErrorText';
 import { useNow } from '../../hooks/useNow';
 import { useSubmission } from '../../hooks/useSubmission';
 import { createMemberBooking } from '../../services/board';
@@ -51,6 +52,9 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
     showToast(t('board.book.done', { resource: resource.name, name: member.displayName }));
     onClose();
   });
+  const errorText = useErrorText(error, (cause) =>
+    describeMemberError(cause, member?.displayName ?? ''),
+  );
 
   function changeTarget(nextTarget: BookingTarget): void {
     clearError();
@@ -93,7 +97,7 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
           <TitleField value={title} onChange={setTitle} onSubmit={submit} />
         )}
       </TargetFields>
-      {error && <Banner tone="danger" text={describeMemberError(error, member.displayName)} />}
+      <Banner tone="danger" text={errorText} />
       <Button label={t('common.confirm')} isBusy={isSubmitting} onPress={submit} />
       {hasStarted(slot, now) && (
         <Text variant="detail" isCentered>

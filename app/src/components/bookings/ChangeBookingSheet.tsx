@@ -1,12 +1,12 @@
 import type { Booking } from '@lintel/core/contract/bookings';
-import { formatIsoRange, parseIsoRange } from '@lintel/core/rules/time-ranges';
+import { formatIsoRange, isSameRange, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../hooks/useErrorText';
 import { useExistingBookingLink } from '../../hooks/useExistingBookingLink';
 import { useSubmission } from '../../hooks/useSubmission';
 import { changeBooking } from '../../services/bookings';
 import { showToast } from '../../stores/toast';
-import { describeError } from '../../utils/errors';
 import { ResourceIcon } from '../resources/ResourceIcon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -27,6 +27,7 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
   });
   const [title, setTitle] = useState(booking.title ?? '');
   const { resource, slot } = target;
+  const isMoved = resource.id !== booking.resource.id || !isSameRange(slot, parseIsoRange(booking));
 
   const { submit, isSubmitting, error, clearError } = useSubmission(async () => {
     await changeBooking(booking, { resourceId: resource.id, ...formatIsoRange(slot), title });
@@ -34,6 +35,7 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
     onClose();
   });
 
+  const errorText = useErrorText(error);
   const existingBookingLink = useExistingBookingLink(error, onClose);
 
   function changeTarget(nextTarget: BookingTarget): void {
@@ -46,13 +48,13 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
       leading={<ResourceIcon type={resource.type} />}
       title={t('bookings.change.title')}
       subtitle={t('bookings.change.subtitle')}
-      hasUnsavedChanges={title.trim() !== (booking.title ?? '')}
+      hasUnsavedChanges={isMoved || title.trim() !== (booking.title ?? '')}
       onClose={onClose}
     >
       <TargetFields target={target} movedBooking={booking} onChange={changeTarget}>
         <TitleField value={title} onChange={setTitle} onSubmit={submit} />
       </TargetFields>
-      {error && <Banner tone="danger" text={describeError(error)} action={existingBookingLink} />}
+      <Banner tone="danger" text={errorText} action={existingBookingLink} />
       <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
     </Sheet>
   );

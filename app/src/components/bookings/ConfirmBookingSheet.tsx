@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnySpace } from '../../hooks/useAnySpace';
 import { useBookingForm } from '../../hooks/useBookingForm';
+import { useErrorText } from '../../hooks/useErrorText';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
@@ -43,6 +44,7 @@ export function ConfirmBookingSheet({
   const now = useNow();
   const form = useBookingForm(initialDraft, onClose);
   const { draft, updateDraft, seriesRequest, error } = form;
+  const errorText = useErrorText(error);
   const { resource, slot, feature = null, title = '' } = draft;
   const type = getDraftType(draft);
   const { data: schedules } = useSchedules(
@@ -121,7 +123,7 @@ export function ConfirmBookingSheet({
           }
         />
       )}
-      {error && <Banner tone="danger" text={describeError(error)} />}
+      <Banner tone="danger" text={errorText} />
       <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
       <Text variant="detail" isCentered>
         {t(`bookings.confirm.${hint}`)}

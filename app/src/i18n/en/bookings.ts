@@ -41,7 +41,7 @@ export const bookings = {
     titlePlaceholder: 'Add a title',
     canCancel: 'You can change or cancel until it starts.',
     cannotCancel: "This booking starts right away, so it can't be cancelled.",
-    canRetry: "Confirm again once you're connected. It won't be booked twice.",
+    canRetry: "Confirming again won't book it twice.",
     done: '{{name}} is yours: {{slot}}',
   },
   conflict: {

@@ -22,6 +22,7 @@ export const common = {
   mainMenu: 'Main menu',
   moreActions: 'More actions',
   offline: "You're offline",
+  backOnline: "You're back online. Try again.",
   offlineBanner: "You're offline. Only saved items show.",
   openSettings: 'Open settings',
   refreshFailed: "Couldn't refresh. This may be out of date.",
