@@ -114,6 +114,17 @@ describe('managers', () => {
     },
   );
 
+  test("the inbox holds only the latest change of a member's role", async () => {
+    const { buildingId, manager } = await createBuilding(server);
+    const member = await insertTestMember(server, buildingId);
+
+    await manager.call('updateMember', { buildingId, userId: member.id, role: 'manager' });
+    await manager.call('updateMember', { buildingId, userId: member.id, role: 'employee' });
+
+    const { items } = await member.call('listNotifications', {});
+    expect(items).toMatchObject([{ kind: 'member_demoted' }]);
+  });
+
   test('an applicant cannot be promoted without being approved', async () => {
     const { buildingId, manager, addApplicant } = await createBuilding(server);
     const { id: userId } = await addApplicant();

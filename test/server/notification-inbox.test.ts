@@ -162,7 +162,8 @@ test('deletes join requests from the inbox of a demoted manager', async () => {
 
   await manager.call('updateMember', { buildingId, userId: deputy.id, role: 'employee' });
 
-  expect(await listStoredRecipientIds()).toEqual([manager.id]);
+  expect(await listInbox(deputy)).toMatchObject([{ kind: 'member_demoted' }]);
+  expect(await listInbox(manager)).toMatchObject([{ kind: 'join_requested' }]);
 });
 
 test('retracts a notification from every inbox', async () => {

@@ -30,6 +30,43 @@ test('mails an approval with a link to its notification', async () => {
   expect(text).toContain(`${server.url}/app/notifications/${items[0].id}`);
 });
 
+test.each([
+  ['active', "You're no longer a member of Alder House"],
+  ['pending', "Your request to join Alder House wasn't approved"],
+] as const)('mails the end of a membership that was %s', async (status, expectedSubject) => {
+  const { buildingId, manager } = await createConfirmedManager();
+  const member = await insertTestMember(server, buildingId, { status });
+
+  await manager.call('updateMember', { buildingId, userId: member.id, status: 'removed' });
+  await manager.call('updateMember', { buildingId, userId: member.id, status: 'removed' });
+
+  expect(await listMailSubjects(member)).toEqual([expectedSubject]);
+});
+
+test('mails an applicant who is rejected in a batch', async () => {
+  const { buildingId, manager } = await createConfirmedManager();
+  const applicant = await insertTestMember(server, buildingId, { status: 'pending' });
+
+  await manager.call('reviewJoinRequests', {
+    buildingId,
+    userIds: [applicant.id],
+    status: 'removed',
+  });
+
+  expect(await listMailSubjects(applicant)).toEqual([
+    "Your request to join Alder House wasn't approved",
+  ]);
+});
+
+test('mails nothing to a member who leaves', async () => {
+  const { buildingId } = await createConfirmedManager();
+  const member = await insertTestMember(server, buildingId);
+
+  await member.call('leaveBuilding', { buildingId });
+
+  expect(await listMailSubjects(member)).toEqual([]);
+});
+
 test('mails a manager once about several unread join requests', async () => {
   const { manager, addApplicant } = await createConfirmedManager();
 

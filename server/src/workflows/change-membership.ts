@@ -68,7 +68,7 @@ export async function changeMembership(
     joinedAt: isApproval ? clock.now() : current.joinedAt,
   });
   if (next.status === 'removed') await cancelFutureBookings(transaction, key);
-  await propagateMembershipChange(transaction, current, membership);
+  await propagateMembershipChange(transaction, current, membership, manager?.userId);
   if (manager) {
     const activities = listActions(current, next).map((action) => ({
       action,

@@ -17,6 +17,14 @@ export const memberNotificationKinds = {
     },
     getPath: () => 'admin',
   }),
+  member_demoted: defineNotificationKind({
+    category: 'membership',
+    text: {
+      title: "You're no longer a manager",
+      body: 'You stay a member of {{building}}, and your bookings stay too.',
+    },
+    getPath: () => '',
+  }),
   join_requested: defineNotificationKind({
     category: 'joinRequests',
     text: {

@@ -20,6 +20,11 @@ export async function getBuildingRules(db: Database, buildingId: string): Promis
   );
 }
 
+export async function getBuildingName(db: Database, buildingId: string): Promise<string> {
+  return requireFirstRow(await db.select().from(buildings).where(eq(buildings.id, buildingId)))
+    .name;
+}
+
 /** The building as the holder of `membership` may see it. */
 export function serializeBuilding(row: BuildingRow, membership: MembershipState): Building {
   return {

@@ -2,14 +2,17 @@ import type { ParsedInput } from '@lintel/core/contract/api';
 import type { MembershipRecord } from '@lintel/core/contract/members';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { BuildingTransaction, Transaction } from '../../context';
+import { enqueueBulkJobs } from '../../queue/job';
 import { targetManagers, targetUsers } from '../../socket/audience';
 import { recordActivity } from '../activity/operations';
 import { deleteMemberFeed } from '../calendars/queries/feeds';
 import {
   deleteManagerNotifications,
   deleteMemberNotifications,
+  deleteRoleNotifications,
   retractNotification,
 } from '../notifications/operations/inbox';
+import { mailRemovalJob } from '../notifications/operations/mail-removal';
 import { sendNotification } from '../notifications/operations/send-notification';
 import { countMembers, findMembership, upsertMembership, type MembershipKey } from './queries';
 import { memberships } from './tables';
@@ -34,18 +37,29 @@ export async function propagateMembershipChange(
   transaction: Transaction,
   previous: MembershipRecord,
   current: MembershipRecord,
+  managerId?: string,
 ): Promise<void> {
   const { buildingId, userId } = current;
   const notification = { buildingId, to: [userId], facts: {} };
+  const isByOtherPerson = managerId !== undefined && managerId !== userId;
   if (current.status === 'removed') {
     await deleteMemberNotifications(transaction, current);
     await deleteMemberFeed(transaction.db, current);
+    if (isByOtherPerson && previous.status !== 'removed') {
+      const wasPending = previous.status === 'pending';
+      await enqueueBulkJobs(transaction, mailRemovalJob, [{ buildingId, userId, wasPending }]);
+    }
   } else if (previous.status === 'pending' && current.status === 'active') {
     await sendNotification(transaction, { ...notification, kind: 'membership_approved' });
   } else if (previous.role === 'employee' && current.role === 'manager') {
+    await deleteRoleNotifications(transaction, current);
     await sendNotification(transaction, { ...notification, kind: 'member_promoted' });
   } else if (previous.role === 'manager' && current.role === 'employee') {
     await deleteManagerNotifications(transaction, current);
+    await deleteRoleNotifications(transaction, current);
+    if (isByOtherPerson) {
+      await sendNotification(transaction, { ...notification, kind: 'member_demoted' });
+    }
   }
   if (previous.status === 'pending') await retractDecidedRequests(transaction, buildingId);
   publishMembershipChange(transaction, buildingId, [userId]);
@@ -105,6 +119,9 @@ export async function reviewJoinRequests(
       to: reviewedUserIds,
       facts: {},
     });
+  } else {
+    const rejections = reviewedUserIds.map((userId) => ({ buildingId, userId, wasPending: true }));
+    await enqueueBulkJobs(transaction, mailRemovalJob, rejections);
   }
   const action = status === 'active' ? 'member_approved' : 'member_rejected';
   await recordActivity(

@@ -105,6 +105,16 @@ export function deleteManagerNotifications(
   ]);
 }
 
+export function deleteRoleNotifications(
+  transaction: Transaction,
+  key: MembershipKey,
+): Promise<void> {
+  return deleteNotifications(transaction, [
+    ...matchMember(key),
+    inArray(notifications.kind, ['member_promoted', 'member_demoted']),
+  ]);
+}
+
 export async function deleteExpiredNotifications({ db, clock }: ServerContext): Promise<void> {
   const cutoff = addElapsedDays(clock.now(), -RETENTION_DAYS);
   await db.delete(notifications).where(lt(notifications.createdAt, cutoff));

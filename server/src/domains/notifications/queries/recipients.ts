@@ -30,6 +30,7 @@ interface RecipientValues {
   defaultAlert: boolean;
   defaultEmail: boolean;
   isOptIn?: true;
+  isRemoved?: true;
   userIds?: string[];
   role?: Role;
   actorId?: string;
@@ -52,7 +53,7 @@ const recipientsQuery = definePreparedQuery(
       .where(
         and(
           eq(memberships.buildingId, buildingId),
-          eq(memberships.status, 'active').inlineParams(),
+          eq(memberships.status, values.isRemoved ? 'removed' : 'active').inlineParams(),
           userIds && matchAnyId(memberships.userId, userIds),
           role && eq(memberships.role, role),
           actorId && ne(memberships.userId, actorId),
@@ -63,11 +64,14 @@ const recipientsQuery = definePreparedQuery(
   },
 );
 
-/** Lists active members with no pending deletion, in id order, each with their settings applied. */
+/**
+ * Lists active members with no pending deletion, in id order, each with their settings applied.
+ * With `isRemoved`, it lists former members instead.
+ */
 export function listRecipients(
   db: Database,
   category: NotificationCategory,
-  { buildingId, to, actorId }: RecipientFilter,
+  { buildingId, to, actorId, isRemoved }: RecipientFilter & { isRemoved?: true },
 ): Promise<Recipient[]> {
   const { defaults, isOptIn } = notificationCategories[category];
   return recipientsQuery(db, {
@@ -76,6 +80,7 @@ export function listRecipients(
     defaultAlert: defaults.alert,
     defaultEmail: defaults.email,
     isOptIn: isOptIn || undefined,
+    isRemoved,
     userIds: Array.isArray(to) ? to : undefined,
     role: to === 'managers' ? 'manager' : undefined,
     actorId,
