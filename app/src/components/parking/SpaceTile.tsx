@@ -56,12 +56,7 @@ export function SpaceTile({
       accessibilityLabel={`${resource.name}, ${statusText}, ${formatResourceDetails(resource)}`}
       style={styles.tile}
     >
-      <Text
-        variant="strong"
-        color={status === 'taken' ? 'secondary' : 'text'}
-        numberOfLines={2}
-        isCentered
-      >
+      <Text variant="strong" color={status === 'taken' ? 'secondary' : 'text'} isCentered>
         {resource.name}
       </Text>
       {showsFloor && (

@@ -27,7 +27,9 @@ import { createDayScale } from '../../utils/day-scale';
 import { matchesFilters, parseTypeParameter } from '../../utils/resource-filters';
 
 const MIN_CARD_WIDTH = 350;
-const MIN_TILE_WIDTH = { compact: 84, wide: 120 };
+const MIN_TILE_WIDTH = { compact: 84, wide: 120, longNames: 140 };
+/** What two lines of a compact tile hold. */
+const MAX_SHORT_NAME_LENGTH = 16;
 
 /** The rest of the draft comes from the controls, which can be ahead of the results. */
 type PartialDraft = Pick<BookingDraft, 'resource'> & Partial<BookingDraft>;
@@ -56,7 +58,11 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
   // The controls' hours apply only to results of their own type.
   const latestSlot = bookingSlot.type === type ? bookingSlot.slot : slot;
   const scale = createDayScale(slot, timezone);
-  const minTileWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
+  const hasLongName = schedules.some(
+    ({ resource }) => resource.name.length > MAX_SHORT_NAME_LENGTH,
+  );
+  const shortNameWidth = isCompact ? MIN_TILE_WIDTH.compact : MIN_TILE_WIDTH.wide;
+  const minTileWidth = hasLongName ? MIN_TILE_WIDTH.longNames : shortNameWidth;
   const columnCount = useCardColumnCount(type === 'parking' ? minTileWidth : MIN_CARD_WIDTH);
 
   function openResource(resource: Resource): void {
@@ -153,7 +159,6 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         items={linkedSchedule ? [linkedSchedule] : listedMatches}
         getKey={({ resource }) => resource.id}
         cardColumnCount={columnCount}
-
         renderCard={type === 'parking' ? renderSpaceTile : renderAvailabilityCard}
         emptyState={
           // `SearchSummary` covers a search that only its filters have emptied.
