@@ -46,9 +46,9 @@ function DocumentPage({ document }: { document: BuildingDocument }): ReactNode {
       }
     >
       {isCompact && (
-        <Row>
+        <Row wraps>
           <DownloadButton document={document} />
-          <Column fills>
+          <Column style={{ flexGrow: 1 }}>
             <DownloadStatus document={document} />
           </Column>
         </Row>
