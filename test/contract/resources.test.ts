@@ -21,6 +21,12 @@ describeBackends((backend) => {
     await expect(addRoom('BIRCH')).rejects.toMatchObject({ code: 'duplicate_resource' });
   });
 
+  test('stores repeated spaces in a name as one', async () => {
+    const { addRoom } = await createBuilding(backend);
+
+    expect(await addRoom('North   wing')).toMatchObject({ name: 'North wing' });
+  });
+
   test.each([
     ['Floor 2', '2'],
     ['level −1', '-1'],

@@ -3,8 +3,10 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Skips a title, an initial or an emoji, as in "Dr. Cara Lee". */
 export function getFirstName(displayName: string): string {
-  return displayName.split(/\s+/)[0] ?? '';
+  const words = displayName.split(/\s+/);
+  return words.find((word) => /\p{L}/u.test(word) && !word.endsWith('.')) ?? displayName;
 }
 
 export function getInitials(displayName: string): string {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { mediaUrlSchema } from './media';
-import { createTextSchema, emptySchema, idSchema, instantSchema } from './schemas';
+import { createTextSchema, emptySchema, idSchema, instantSchema, nameSchema } from './schemas';
 
 /** A browser sends this header, set to `cookie`, to keep the refresh token away from scripts. */
 export const TOKEN_TRANSPORT_HEADER = 'x-token-transport';
@@ -15,7 +15,6 @@ export const passwordSchema = z.string().min(1).max(128);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
 const codeSchema = z.string().trim().length(VERIFICATION_CODE_LENGTH).regex(/^\d+$/);
 const refreshInputSchema = z.object({ refreshToken: z.string().max(200).optional() });
-export const displayNameSchema = createTextSchema(80).min(1);
 export const plateSchema = createTextSchema(16).toUpperCase();
 
 export const userSchema = z.object({
@@ -55,7 +54,7 @@ export const accountEndpoints = {
     input: z.object({
       email: emailSchema,
       password: newPasswordSchema,
-      displayName: displayNameSchema.optional(),
+      displayName: nameSchema.optional(),
     }),
     output: authResultSchema,
     errors: ['email_taken', 'try_later'],
@@ -163,7 +162,7 @@ export const accountEndpoints = {
     path: '/me',
     access: 'user',
     input: z.object({
-      displayName: displayNameSchema.optional(),
+      displayName: nameSchema.optional(),
       photoUrl: mediaUrlSchema.nullable().optional(),
       plate: plateSchema.nullable().optional(),
     }),

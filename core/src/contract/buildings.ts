@@ -12,6 +12,7 @@ import {
   emptySchema,
   fullPageFields,
   idSchema,
+  nameSchema,
 } from './schemas';
 
 export const MAX_WEEKLY_PARKING_LIMIT = 6;
@@ -32,7 +33,7 @@ const dailyHoursSchema = z
   });
 
 export const buildingSettingsSchema = z.object({
-  name: createTextSchema(80).min(1),
+  name: nameSchema,
   addressLabel: createTextSchema(160),
   timezone: z.string().max(64).refine(isValidTimeZone, 'Expected an IANA time zone name'),
   /** Null if the building is always open. It is closed on a weekday that is not listed. */

@@ -8,6 +8,7 @@ import {
   createTextSchema,
   fullPageFields,
   idSchema,
+  nameSchema,
 } from './schemas';
 
 export const MAX_CAPACITY = 200;
@@ -21,7 +22,7 @@ export const equipmentItemSchema = createTextSchema(40).min(1);
 
 export const resourceFieldsSchema = z.object({
   type: resourceTypeSchema,
-  name: createTextSchema(80).min(1),
+  name: nameSchema,
   floor: createTextSchema(40).overwrite(normalizeFloor),
   capacity: z.int().min(1).max(MAX_CAPACITY),
   equipment: z.array(equipmentItemSchema).max(MAX_EQUIPMENT_ITEMS),

@@ -42,6 +42,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains NUL or an unpaired surrogate');
 }
 
+/** Repeated spaces become one, so that two names that read alike are equal. */
+export const nameSchema = createTextSchema(80)
+  .min(1)
+  .overwrite((name) => name.replace(/ {2,}/g, ' '));
+
 export const MAX_PAGE_SIZE = 1000;
 
 const pageLimitSchema = z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE);

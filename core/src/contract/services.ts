@@ -5,6 +5,7 @@ import {
   createPageSchema,
   createTextSchema,
   idSchema,
+  nameSchema,
   pageFields,
 } from './schemas';
 
@@ -13,7 +14,7 @@ export type ServiceKind = (typeof SERVICE_KINDS)[number];
 
 export const serviceFieldsSchema = z.object({
   kind: z.enum(SERVICE_KINDS),
-  name: createTextSchema(80).min(1),
+  name: nameSchema,
   description: createTextSchema(1000),
   hours: createTextSchema(200),
   /** A canteen's menu or any other service's further information, one item per line. */

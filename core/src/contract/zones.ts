@@ -6,10 +6,11 @@ import {
   createTextSchema,
   fullPageFields,
   idSchema,
+  nameSchema,
 } from './schemas';
 
 export const zoneFieldsSchema = z.object({
-  name: createTextSchema(80).min(1),
+  name: nameSchema,
   floor: createTextSchema(40),
 });
 

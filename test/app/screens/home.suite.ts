@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { getFirstName } from '@lintel/app/src/utils/text';
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../fakes/backend';
 import { createBuilding } from '../../support/factories';
@@ -96,4 +97,13 @@ test('hidden setup steps stay hidden after a restart', async () => {
 
   expect(await screen.findByText('Nothing booked today')).toBeOnTheScreen();
   expect(screen.queryByText('Invite your colleagues')).toBeNull();
+});
+
+test.each([
+  ['Mira Holt', 'Mira'],
+  ['Dr. Cara Lee', 'Cara'],
+  ['🌸 Ana-María Ruiz', 'Ana-María'],
+  ['J. K.', 'J. K.'],
+])('the greeting shortens "%s" to "%s"', (displayName, expectedName) => {
+  expect(getFirstName(displayName)).toBe(expectedName);
 });

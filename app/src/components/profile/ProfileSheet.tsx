@@ -1,4 +1,5 @@
-import { displayNameSchema, plateSchema } from '@lintel/core/contract/accounts';
+import { plateSchema } from '@lintel/core/contract/accounts';
+import { nameSchema } from '@lintel/core/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,7 +11,7 @@ import { NameField } from '../accounts/AccountFields';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
 
-const profileSchema = z.object({ displayName: displayNameSchema, plate: plateSchema });
+const profileSchema = z.object({ displayName: nameSchema, plate: plateSchema });
 
 export function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@lintel/core/contract/accounts';
+import { nameSchema } from '@lintel/core/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,12 +9,12 @@ import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateProfile } from '../../services/accounts';
 
-const nameSchema = z.object({ displayName: displayNameSchema });
+const formSchema = z.object({ displayName: nameSchema });
 
 export function NameScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({
-    schema: nameSchema,
+    schema: formSchema,
     defaultValues: { displayName: '' },
     onSubmit: updateProfile,
   });

@@ -1,5 +1,5 @@
-import { displayNameSchema } from '@lintel/core/contract/accounts';
 import { endpoints } from '@lintel/core/contract/api';
+import { nameSchema } from '@lintel/core/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, NameField, PasswordField } from '../../components/accounts/AccountFields';
@@ -14,7 +14,7 @@ import { goBack } from '../../services/navigation';
 import { useAuthDraftStore } from '../../stores/auth-draft';
 import { useHasDeferredInvite } from '../../stores/deferred-link';
 
-const signUpSchema = endpoints.signUp.input.extend({ displayName: displayNameSchema });
+const signUpSchema = endpoints.signUp.input.extend({ displayName: nameSchema });
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
