@@ -1,6 +1,6 @@
 export const buildings = {
   name: 'Building name',
-  address: 'Address',
+  address: 'Address (optional)',
   switch: 'Switch building',
   switchFrom: '{{name}}, switch building',
   timeZoneNote: "Times are in the building's time zone, {{timeZone}}.",
@@ -9,6 +9,7 @@ export const buildings = {
   choice: {
     title: 'Your buildings',
     subtitle: 'Choose where you are working.',
+    current: 'Current',
     empty: 'Join your workplace with its invite code, or set one up as its manager.',
   },
   create: {

@@ -7,13 +7,21 @@ import { CardScreen } from '../../components/layout/CardScreen';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
+import { Pill } from '../../components/ui/Pill';
 import { GroupRow, RowGroup } from '../../components/ui/RowGroup';
 import { Column } from '../../components/ui/Stack';
 import { useBuildings } from '../../services/buildings';
-import { navigateTo, openBuilding } from '../../services/navigation';
+import { goBack, navigateTo, openBuilding } from '../../services/navigation';
+import { useBuildingStore } from '../../stores/building';
 import { joinDetails } from '../../utils/text';
 
-function BuildingRow({ building }: { building: Building }): ReactNode {
+function BuildingRow({
+  building,
+  isCurrent,
+}: {
+  building: Building;
+  isCurrent: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const isPending = building.status === 'pending';
   return (
@@ -31,6 +39,9 @@ function BuildingRow({ building }: { building: Building }): ReactNode {
           ? t('buildings.waiting.title')
           : joinDetails(building.addressLabel, t(`members.roles.${building.role}`))
       }
+      trailing={
+        isCurrent ? <Pill tone="accent" label={t('buildings.choice.current')} /> : undefined
+      }
       onPress={() => openBuilding(building)}
     />
   );
@@ -39,6 +50,7 @@ function BuildingRow({ building }: { building: Building }): ReactNode {
 export function BuildingChoiceScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBuildings();
+  const currentBuilding = useBuildingStore((state) => state.building);
   const isEmpty = query.data?.length === 0;
 
   return (
@@ -53,7 +65,11 @@ export function BuildingChoiceScreen(): ReactNode {
           !isEmpty && (
             <RowGroup>
               {buildings.map((building) => (
-                <BuildingRow key={building.id} building={building} />
+                <BuildingRow
+                  key={building.id}
+                  building={building}
+                  isCurrent={building.id === currentBuilding?.id}
+                />
               ))}
             </RowGroup>
           )
@@ -72,6 +88,14 @@ export function BuildingChoiceScreen(): ReactNode {
           label={t('buildings.create.title')}
           onPress={() => navigateTo('CreateBuilding')}
         />
+        {currentBuilding && (
+          <Button
+            variant="plain"
+            isSmall
+            label={t('common.cancel')}
+            onPress={() => goBack(currentBuilding.status === 'active' ? 'Home' : 'Waiting')}
+          />
+        )}
       </Column>
       <AccountFooter />
     </CardScreen>
