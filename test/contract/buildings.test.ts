@@ -21,6 +21,25 @@ describeBackends((backend) => {
     expect(building).not.toHaveProperty('inviteCode');
   });
 
+  test('deletes a building for its only member, and drops its applicants', async () => {
+    const { buildingId, manager, addApplicant } = await createBuilding(backend);
+    const applicant = await addApplicant();
+
+    await manager.call('deleteBuilding', { buildingId });
+
+    expect((await manager.call('listBuildings', {})).items).toEqual([]);
+    expect((await applicant.call('listBuildings', {})).items).toEqual([]);
+  });
+
+  test('refuses to delete a building that has another member', async () => {
+    const { buildingId, manager, addEmployee } = await createBuilding(backend);
+    await addEmployee();
+
+    await expect(manager.call('deleteBuilding', { buildingId })).rejects.toMatchObject({
+      code: 'has_other_members',
+    });
+  });
+
   test('keeps the role of a member who joins again', async () => {
     const { manager, inviteCode } = await createBuilding(backend);
 

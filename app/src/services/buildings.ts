@@ -70,6 +70,12 @@ export async function leaveBuilding(buildingId: string): Promise<void> {
   await reloadBuildings();
 }
 
+export async function deleteBuilding(buildingId: string): Promise<void> {
+  await callApi('deleteBuilding', { buildingId });
+  selectBuilding(null);
+  await reloadBuildings();
+}
+
 export async function regenerateInviteCode(buildingId: string): Promise<void> {
   await callApi('regenerateInviteCode', { buildingId });
   await reloadBuildings();

@@ -95,6 +95,15 @@ export const buildingEndpoints = {
     output: buildingSchema,
     errors: ['time_zone_conflict'],
   },
+  deleteBuilding: {
+    summary: 'Deletes a building whose only active member is the caller, with all its content.',
+    method: 'DELETE',
+    path: '/buildings/:buildingId',
+    access: 'manager',
+    input: buildingScopeSchema,
+    output: emptySchema,
+    errors: ['has_other_members'],
+  },
   joinBuilding: {
     summary: 'Asks to join the building that has this invite code.',
     method: 'POST',

@@ -115,3 +115,44 @@ test('deactivating a resource keeps its form open while it has unsaved edits', a
     { capacity: 12, active: false },
   ]);
 });
+
+test("a building's only member deletes it", async () => {
+  const backend = createFakeBackend();
+  const { manager } = await createBuilding(backend);
+  await renderAppAs(backend, manager);
+  await openTab('More');
+  await pressButton(/^Leave building/);
+
+  await pressButton('Delete building');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Your buildings')).toBeOnTheScreen();
+  expect((await manager.call('listBuildings', {})).items).toEqual([]);
+});
+
+test('"Switch building" marks the open building, and can be cancelled', async () => {
+  const backend = createFakeBackend();
+  await renderAppAs(backend, (await createBuilding(backend)).manager);
+  await openTab('More');
+  await pressButton(/^Switch building/);
+  expect(await screen.findByText('Current')).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+
+  expect(screen.queryByText('Your buildings')).toBeNull();
+});
+
+test('a double tap on Approve does not approve the next applicant', async () => {
+  const backend = createFakeBackend();
+  const { buildingId, manager, addApplicant } = await createBuilding(backend);
+  await Promise.all([addApplicant(), addApplicant()]);
+  await renderAppAs(backend, manager);
+  await openAdmin();
+  await pressButton(/Waiting for approval/);
+  await waitForDoubleTapGuard();
+
+  await pressButton(/^Approve /);
+  await pressButton(/^Approve /);
+
+  expect(await manager.call('countMembers', { buildingId })).toEqual({ active: 2, pending: 1 });
+});

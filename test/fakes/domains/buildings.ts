@@ -75,6 +75,15 @@ export const fakeBuildingHandlers: FakeHandlers<typeof buildingEndpoints> = {
     return serializeBuilding(context, findMembership(context, caller)!);
   },
 
+  deleteBuilding: (context, { buildingId }) => {
+    const members = listMemberships(context).filter((member) => member.buildingId === buildingId);
+    if (members.filter(({ status }) => status === 'active').length > 1) {
+      throw new ApiError('has_other_members', `Building ${buildingId} has another active member`);
+    }
+    for (const member of members) saveMembership(context, { ...member, status: 'removed' });
+    getBuildings(context).delete(buildingId);
+  },
+
   joinBuilding: (context, { userId }, { code }) => {
     const building = [...getBuildings(context).values()].find(
       ({ inviteCode }) => inviteCode === code,

@@ -67,11 +67,13 @@ async function prepareSample(sample: AccessSample) {
   const building = await createBuilding(server, {}, await insertTestUser(server));
   await addMemberships(server, building.buildingId, shared.callers);
   const caller = await createPermittedCaller(server, building.buildingId, sample.allowed);
-  const input = await sample.createInput({ ...building, server, caller });
+  const context = { ...building, server, caller };
+  const input = await sample.createInput(context);
   if (sample.allowed === 'signed_in_or_awaiting_deletion') {
     await markAwaitingDeletion(server, caller.id);
   }
   return {
+    context,
     input,
     callers: { ...shared.callers, manager: building.manager },
     permittedCaller: sample.allowed === 'anyone' ? shared.callers.anonymous : caller,
@@ -128,7 +130,7 @@ test('every registered route and socket command has a sample in ./samples', () =
 test.each(Object.entries<AccessSample>(accessSamples))(
   '%s admits only its permitted callers',
   async (name, sample) => {
-    const { input, callers, permittedCaller } = await prepareSample(sample);
+    const { context, input, callers, permittedCaller } = await prepareSample(sample);
     const expectedRefusals = { ...REFUSALS[sample.allowed], ...sample.refusals };
 
     const actualRefusals = {};
@@ -138,6 +140,7 @@ test.each(Object.entries<AccessSample>(accessSamples))(
     expect(actualRefusals).toEqual(expectedRefusals);
     await expectForeignIdsRejected(name, sample, input);
 
+    await sample.preparePermittedCall?.(context);
     const { outcome, body } = await sendCall(permittedCaller, name, input);
     expect(outcome, body.message).toBe('success');
   },

@@ -27,6 +27,8 @@ export interface AccessSample<Name extends ProcedureName = ProcedureName> {
   allowed: AllowedCallers;
   /** Creates the records that the call needs, and returns valid input. */
   createInput(context: SampleContext): RequestInput<Name> | Promise<RequestInput<Name>>;
+  /** For a call that cannot succeed while the refused callers are members. */
+  preparePermittedCall?(context: SampleContext): Promise<unknown>;
   /** For a body that is not JSON. It is called once per request. */
   createRequestConfig?(): AxiosRequestConfig | Promise<AxiosRequestConfig>;
   /** Refusals beyond those that follow from `allowed`, as for a record that only its owner sees. */

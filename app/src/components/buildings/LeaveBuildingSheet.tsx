@@ -6,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { leaveBuilding } from '../../services/buildings';
 import { updateMember, useMemberCounts } from '../../services/members';
-import { navigateTo } from '../../services/navigation';
 import { showToast } from '../../stores/toast';
 import { SuccessorSheet } from '../deletion/SuccessorSheet';
-import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { OnlyMemberSheet } from './OnlyMemberSheet';
 
 interface LeaveBuildingSheetProps {
   building: Building;
@@ -39,17 +37,7 @@ export function LeaveBuildingSheet({ building, onClose }: LeaveBuildingSheetProp
     }
   });
 
-  if (isOnlyMember && !successor) {
-    return (
-      <Sheet title={t('buildings.leave.onlyMember.title')} onClose={onClose}>
-        <Text color="secondary">{t('buildings.leave.onlyMember.message', { name })}</Text>
-        <Button
-          label={t('buildings.invite.linkTitle')}
-          onPress={() => navigateTo('Members', { sheet: 'invite' })}
-        />
-      </Sheet>
-    );
-  }
+  if (isOnlyMember && !successor) return <OnlyMemberSheet building={building} onClose={onClose} />;
   if (needsSuccessor && !successor) {
     return (
       <SuccessorSheet

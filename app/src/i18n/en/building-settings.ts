@@ -35,6 +35,8 @@ export const buildingSettings = {
 };
 
 export const buildingSettingsErrors = {
+  has_other_members:
+    'Someone else is still a member. A member who is deleting their account counts until it is erased.',
   outside_opening_hours: "The building isn't open at that time",
   time_zone_conflict: 'In that time zone, someone would have two parking bookings on one day.',
   weekly_parking_limit: 'No parking days left that week',

@@ -45,8 +45,16 @@ export const buildings = {
     onlyMember: {
       title: 'Nobody can take over yet',
       message:
-        "{{name}} needs a manager, and you're its only member. You can leave once someone else has joined.",
+        "{{name}} needs a manager, and you're its only member. Invite someone who can take over, or delete the building.",
     },
+  },
+  delete: {
+    label: 'Delete building',
+    title: 'Delete {{name}}?',
+    message:
+      'Its rooms, bookings, news, documents and messages are erased, and open requests to join end. This cannot be undone. Your account stays.',
+    confirm: 'Delete for good',
+    done: '{{name}} was deleted',
   },
   invite: {
     label: 'Invite',

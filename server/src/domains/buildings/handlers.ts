@@ -3,8 +3,12 @@ import type { Handlers } from '@lintel/core/contract/handlers';
 import type { ServerContext } from '../../context';
 import { getBuildingRoom } from '../../socket/audience';
 import type { SocketContext } from '../../socket/types';
+import { deleteBuildingAsOnlyMember } from '../../workflows/delete-building';
 import { updateBuilding } from '../../workflows/update-building';
-import { runBuildingTransaction } from '../bookings/operations/building-transaction';
+import {
+  runBuildingTransaction,
+  runLockedTransaction,
+} from '../bookings/operations/building-transaction';
 import { createBuilding, joinBuilding, regenerateInviteCode } from './operations';
 import { listBuildings } from './queries';
 
@@ -14,6 +18,10 @@ export const buildingHandlers: Handlers<ServerContext, typeof buildingEndpoints>
   updateBuilding: (context, { buildingId }, input) =>
     runBuildingTransaction(context, buildingId, (transaction) =>
       updateBuilding(transaction, input),
+    ),
+  deleteBuilding: (context, caller) =>
+    runLockedTransaction(context, caller.buildingId, (transaction) =>
+      deleteBuildingAsOnlyMember(transaction, caller),
     ),
   joinBuilding,
   regenerateInviteCode,

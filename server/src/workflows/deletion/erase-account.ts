@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { hasErrorCode } from '@lintel/core/contract/errors';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { BuildingTransaction, ServerContext } from '../../context';
 import { users } from '../../domains/accounts/tables';
-import { buildings } from '../../domains/buildings/tables';
 import {
   appendToLedger,
   readLedger,
@@ -20,8 +19,6 @@ import {
   listDueRequests,
 } from '../../domains/deletion/queries/requests';
 import type { DeletionRequestRow } from '../../domains/deletion/tables';
-import { publishMembershipChange } from '../../domains/members/operations';
-import { memberships } from '../../domains/members/tables';
 import type { DataSubject, ErasureSubject } from '../../personal-data/declaration';
 import {
   countPersonalData,
@@ -29,22 +26,10 @@ import {
   listPersonalFiles,
 } from '../../personal-data/personal-rows';
 import { personalDataMap } from '../../personal-data/registry';
+import { deleteBuilding } from '../delete-building';
 import { revokeAllAccess } from '../revoke-access';
 import { promoteSuccessors } from './request-deletion';
 import { publishPersonalDataChange, runSubjectTransaction } from './subject-transaction';
-
-async function deleteBuilding(transaction: BuildingTransaction, buildingId: string): Promise<void> {
-  const applicants = await transaction.db
-    .select()
-    .from(memberships)
-    .where(and(eq(memberships.buildingId, buildingId), eq(memberships.status, 'pending')));
-  await transaction.db.delete(buildings).where(eq(buildings.id, buildingId));
-  publishMembershipChange(
-    transaction,
-    buildingId,
-    applicants.map(({ userId }) => userId),
-  );
-}
 
 /** Files go first: their rows, which a failure restores, are the only record of them. */
 async function erasePersonalData(
