@@ -5,7 +5,9 @@ import { retractNotification } from '@lintel/server/domains/notifications/operat
 import { listRecipients } from '@lintel/server/domains/notifications/queries/recipients';
 import { beforeEach, expect, test } from 'vitest';
 import { createBuilding, type TestBuilding, type TestUser } from '../support/factories';
+import { fileHelpRequest } from '../support/help';
 import { sendTestNotification } from '../support/notifications';
+import { addService, requestService } from '../support/services';
 import { setUpServer } from '../support/set-up-server';
 import { insertTestMember, insertTestUser, setMembership } from '../support/stored-users';
 import { getParisInstant } from '../support/time';
@@ -186,4 +188,15 @@ test('deletes notifications after 60 days', async () => {
   await server.runPeriodicJob('delete_expired_notifications');
 
   expect(await listStoredRecipientIds()).toEqual([employee.id]);
+});
+
+test("deletes other people's requests from the inbox of a demoted manager", async () => {
+  const deputy = await insertTestMember(server, buildingId, { role: 'manager' });
+  const employee = await insertTestMember(server, buildingId);
+  await fileHelpRequest(employee, buildingId);
+  await requestService(employee, await addService({ buildingId, manager }));
+
+  await manager.call('updateMember', { buildingId, userId: deputy.id, role: 'employee' });
+
+  expect(await listInbox(deputy)).toMatchObject([{ kind: 'member_demoted' }]);
 });

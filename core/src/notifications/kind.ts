@@ -18,6 +18,8 @@ type NotificationText = { title: string } & (
 
 export interface NotificationKind<Facts = NotificationFacts> {
   category: NotificationCategory;
+  /** Only a manager can open its subject. That is implied for the categories of "managing". */
+  isForManagers?: true;
   text: NotificationText;
   /** The URL, below the app's base path, of the screen that the notification opens. */
   getPath(facts: Facts): string;

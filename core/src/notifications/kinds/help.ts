@@ -12,9 +12,16 @@ function defineHelpKind(title: string, body: string): NotificationKind<HelpFacts
   };
 }
 
+function defineManagerHelpKind(title: string, body: string): NotificationKind<HelpFacts> {
+  return { ...defineHelpKind(title, body), isForManagers: true };
+}
+
 export const helpNotificationKinds = {
-  help_requested: defineHelpKind('New help request', '{{actor}} asked for help in {{building}}.'),
-  help_reopened: defineHelpKind(
+  help_requested: defineManagerHelpKind(
+    'New help request',
+    '{{actor}} asked for help in {{building}}.',
+  ),
+  help_reopened: defineManagerHelpKind(
     'A help request was reopened',
     '{{actor}} still needs help with their request of {{date}}.',
   ),
@@ -30,7 +37,7 @@ export const helpNotificationKinds = {
     'Your help request is closed',
     'Your request of {{date}} is now closed.',
   ),
-  help_requester_deleted: defineHelpKind(
+  help_requester_deleted: defineManagerHelpKind(
     'An open help request will lose its text',
     'The sender of the request of {{date}}, {{time}} is deleting their account.',
   ),

@@ -6,11 +6,13 @@ const getOwnRequestsPath = (): string => 'services/requests';
 export const serviceNotificationKinds = {
   service_requested: defineNotificationKind<{ serviceName: string }>({
     category: 'serviceRequests',
+    isForManagers: true,
     text: { title: 'New service request', body: '{{actor}} sent a request to {{serviceName}}.' },
     getPath: getQueuePath,
   }),
   service_request_cancelled: defineNotificationKind<{ serviceName: string }>({
     category: 'serviceRequests',
+    isForManagers: true,
     text: {
       title: 'A request was cancelled',
       body: '{{actor}} cancelled their request to {{serviceName}}.',

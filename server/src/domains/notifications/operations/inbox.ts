@@ -14,9 +14,10 @@ import { notifications } from '../tables';
 
 const RETENTION_DAYS = 60;
 
-const MANAGER_KINDS = KIND_NAMES.filter(
-  (name) => notificationCategories[notificationKinds[name].category].group === 'managing',
-);
+const MANAGER_KINDS = KIND_NAMES.filter((name) => {
+  const { category, isForManagers } = notificationKinds[name];
+  return isForManagers || notificationCategories[category].group === 'managing';
+});
 
 function publishInboxChange(
   { publishEvent }: ServerContext | Transaction,
