@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OpeningHoursSection } from '../../components/building-settings/OpeningHoursSection';
 import { ParkingLimitSection } from '../../components/building-settings/ParkingLimitSection';
 import { TimeZoneField } from '../../components/building-settings/TimeZoneField';
+import { DeleteBuildingButton } from '../../components/buildings/DeleteBuildingButton';
 import { Screen } from '../../components/layout/Screen';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -15,6 +16,7 @@ import { Text } from '../../components/ui/Text';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateBuilding } from '../../services/buildings';
+import { useMemberCounts } from '../../services/members';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 
@@ -30,6 +32,7 @@ export function BuildingSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { name, addressLabel, timezone, openingHours, maxParkingDaysPerWeek } = building;
+  const isOnlyMember = useMemberCounts(building).data?.active === 1;
   const [savedSettings, setSavedSettings] = useState<BuildingSettings>({
     name,
     addressLabel,
@@ -84,6 +87,7 @@ export function BuildingSettingsScreen(): ReactNode {
           <Text variant="detail" isCentered>
             {t('buildingSettings.rulesHint')}
           </Text>
+          {isOnlyMember && <DeleteBuildingButton building={building} />}
         </>
       </SplitColumns>
       <UnsavedChangesGuard isEnabled={form.isDirty} />
