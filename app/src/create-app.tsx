@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { KeyboardProvider } from './components/ui/keyboard';
 import { PortalHost } from './components/ui/overlay/Portal';
 import { ToastHost } from './components/ui/ToastHost';
@@ -24,14 +25,16 @@ function App(): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <ErrorBoundary>
-              <QueryClientProvider client={queryClient}>
-                <PortalHost resetKey={resetKey}>
-                  <AppNavigation />
-                </PortalHost>
-              </QueryClientProvider>
-            </ErrorBoundary>
-            <ToastHost />
+            <DoubleTapGuard>
+              <ErrorBoundary>
+                <QueryClientProvider client={queryClient}>
+                  <PortalHost resetKey={resetKey}>
+                    <AppNavigation />
+                  </PortalHost>
+                </QueryClientProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </DoubleTapGuard>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

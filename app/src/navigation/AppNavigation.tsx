@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { navigationRef, TAB_NAMES } from '../services/navigation';
+import { blockSecondTap } from '../stores/double-tap';
 import { useLocationStore } from '../stores/location';
 import { useTheme } from '../theme/ThemeProvider';
 import { joinDetails } from '../utils/text';
@@ -36,6 +37,7 @@ export function AppNavigation(): ReactNode {
   const [linking] = useState(createLinkingOptions);
   const [isReady, setIsReady] = useState(false);
   const requestedPath = useLocationStore((state) => state.requestedPath);
+  const routeKeyRef = useRef<string>(undefined);
 
   useEffect(() => void loadDeferredScreens(), []);
   useEffect(() => openDeferredLink(levels), [levels]);
@@ -44,15 +46,22 @@ export function AppNavigation(): ReactNode {
     if (isReady && requestedPath !== null) openRequestedPath(requestedPath, levels);
   }, [isReady, requestedPath, levels]);
 
+  function recordRoute(): void {
+    recordCurrentPath();
+    const routeKey = navigationRef.getCurrentRoute()?.key;
+    if (routeKey !== routeKeyRef.current) blockSecondTap();
+    routeKeyRef.current = routeKey;
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       onReady={() => {
-        recordCurrentPath();
+        recordRoute();
         setIsReady(true);
       }}
-      onStateChange={recordCurrentPath}
+      onStateChange={recordRoute}
       theme={{
         ...DefaultTheme,
         dark: scheme === 'dark',

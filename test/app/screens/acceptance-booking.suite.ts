@@ -4,13 +4,7 @@ import { createFakeBackend } from '../../fakes/backend';
 import { createFakeDevice } from '../../fakes/device';
 import { createBuilding, createUser } from '../../support/factories';
 import { getParisRange } from '../../support/time';
-import {
-  fillField,
-  openTab,
-  pressButton,
-  pressControl,
-  waitForDoubleTapGuard,
-} from '../support/actions';
+import { fillField, openTab, pressButton, pressControl } from '../support/actions';
 import { renderApp, renderAppAs, signIn } from '../support/render-app';
 import { pickTime } from '../support/time-picker';
 
@@ -54,7 +48,6 @@ test('acceptance check 2: a manager approves an applicant', async () => {
   await openTab('More');
   await pressButton(/^Admin/);
   await pressButton(/Waiting for approval/);
-  await waitForDoubleTapGuard();
   await pressButton('Approve Mira Holt');
 
   expect((await applicant.call('listBuildings', {})).items).toMatchObject([{ status: 'active' }]);

@@ -11,11 +11,6 @@ export function advanceTime(durationMs = SETTLE_TIME_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** A list whose buttons remove items ignores presses just after it has changed. */
-export function waitForDoubleTapGuard() {
-  return advanceTime(1000);
-}
-
 /** Presses the last match, which is the topmost one when a sheet is open. */
 export async function pressControl(role: Role, name: string | RegExp) {
   const controls = await screen.findAllByRole(role, { name });

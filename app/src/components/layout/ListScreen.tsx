@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { blockSecondTap } from '../../stores/double-tap';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { TableHeader, TableRow, type RowAction, type TableColumn } from '../ui/Table';
 import { TransitionSafeList } from '../ui/TransitionSafeList';
-import { useDoubleTapGuard } from '../ui/useDoubleTapGuard';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryContent';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -58,22 +58,23 @@ export function ListScreen<Item>({
   const columns = isCompact ? undefined : tableColumns;
   const columnCount = columns ? 1 : cardColumnCount;
   const placeholder = query.data === undefined ? <QueryPlaceholder query={query} /> : emptyState;
-  const isGuarded = useDoubleTapGuard(removesItemOnPress ? items.length : undefined);
+
+  useLayoutEffect(() => {
+    if (removesItemOnPress) blockSecondTap();
+  }, [removesItemOnPress, items.length]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if (columns) {
       return (
-        <View style={isGuarded && styles.guarded}>
-          <TableRow
-            columns={columns}
-            action={getRowAction?.(item)}
-            isLast={index === items.length - 1}
-          >
-            {columns.map((column, columnIndex) => (
-              <View key={columnIndex}>{column.renderCell(item)}</View>
-            ))}
-          </TableRow>
-        </View>
+        <TableRow
+          columns={columns}
+          action={getRowAction?.(item)}
+          isLast={index === items.length - 1}
+        >
+          {columns.map((column, columnIndex) => (
+            <View key={columnIndex}>{column.renderCell(item)}</View>
+          ))}
+        </TableRow>
       );
     }
     // Each gap is split between its two cells so that all cards have the same width.
@@ -81,13 +82,7 @@ export function ListScreen<Item>({
     const paddingLeft = (cardGap * columnIndex) / columnCount;
     const paddingRight = (cardGap * (columnCount - 1 - columnIndex)) / columnCount;
     return (
-      <View
-        style={[
-          styles.cell,
-          isGuarded && styles.guarded,
-          { paddingLeft, paddingRight, paddingBottom: cardGap },
-        ]}
-      >
+      <View style={[styles.cell, { paddingLeft, paddingRight, paddingBottom: cardGap }]}>
         {renderCard(item, index)}
       </View>
     );
@@ -126,5 +121,4 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   cell: { flexGrow: 1 },
-  guarded: { pointerEvents: 'none' },
 });

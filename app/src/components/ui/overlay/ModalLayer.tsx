@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getPorts } from '../../../ports';
 import { defineStyles } from '../../../theme/define-styles';
 import { KeyboardAvoidingView } from '../keyboard';
-import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
 /** Puts `children` over a backdrop, clear of the keyboard. */
 export function ModalLayer({ children, ...windowProps }: ModalWindowProps): ReactNode {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  const isGuarded = useDoubleTapGuard(windowProps.label);
   return (
     <ModalWindow {...windowProps}>
       {/* Takes the first focus: focusing a control of the sliding sheet would scroll the page. */}
@@ -29,15 +27,6 @@ export function ModalLayer({ children, ...windowProps }: ModalWindowProps): Reac
       >
         {children}
       </KeyboardAvoidingView>
-      {/* The second tap of a double tap would otherwise confirm the sheet, or close it. */}
-      {isGuarded && (
-        <View
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onFocus={getPorts().focusManager?.focusDialog}
-          onStartShouldSetResponder={() => true}
-        />
-      )}
     </ModalWindow>
   );
 }

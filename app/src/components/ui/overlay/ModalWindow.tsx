@@ -1,9 +1,18 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getPorts } from '../../../ports';
+import { blockSecondTap } from '../../../stores/double-tap';
 import { useLayoutLock } from '../../../theme/useLayout';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { ToastRegion } from '../ToastHost';
 import { PortalModal } from './PortalModal';
 import { IsCoveredContext, useIsCovered } from './useIsCovered';
@@ -27,11 +36,17 @@ export function ModalWindow({ label, onShow, onClose, children }: ModalWindowPro
   // A screen stays mounted behind the next one, which its modal would cover.
   useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
   useEffect(() => getPorts().interceptBack?.(() => requestClose()), []);
+  useLayoutEffect(() => {
+    blockSecondTap();
+    return blockSecondTap;
+  }, [label]);
 
   const content = (
     <GestureHandlerRootView>
-      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
-      <ToastRegion position="top" isCovered={isCovered} />
+      <DoubleTapGuard>
+        <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
+        <ToastRegion position="top" isCovered={isCovered} />
+      </DoubleTapGuard>
     </GestureHandlerRootView>
   );
 
