@@ -18,6 +18,7 @@ function BlockedArea(): ReactNode {
   if (!point) return null;
   return (
     <View
+      testID="blocked-area"
       style={[styles.blockedArea, { left: point.x, top: point.y }]}
       onStartShouldSetResponder={() => true}
       {...WEB_PROPS}
