@@ -42,3 +42,16 @@ test('of a simultaneous approval and deletion, exactly one succeeds', async () =
   expect(countOutcomes(responses).success).toBe(1);
   expect(countOutcomes(responses)).not.toHaveProperty('internal_error');
 });
+
+// Without one, PostgreSQL scans the referencing table once for each row that a cascade deletes.
+test('every foreign key has an index, except those to the one deleted building', async () => {
+  const { rows } = await server.context.pool.query(`
+    SELECT conname FROM pg_constraint
+    WHERE contype = 'f' AND confrelid <> 'buildings'::regclass AND NOT EXISTS (
+      SELECT FROM pg_index
+      WHERE indrelid = conrelid AND indkey[0] = ANY (conkey)
+        AND coalesce(pg_get_expr(indpred, indrelid) ~ '^\\(\\w+ IS NOT NULL\\)$', true)
+    )`);
+
+  expect(rows).toEqual([]);
+});

@@ -49,6 +49,7 @@ export const bookingSeries = pgTable(
   },
   (table) => [
     index('booking_series_user_index').on(table.userId, table.buildingId),
+    index('booking_series_resource_index').on(table.resourceId),
     index('booking_series_unfinished_index')
       .on(table.firstDate)
       .where(sql`${table.processedThrough} < ${table.lastDate}`),
@@ -106,6 +107,9 @@ export const bookings = pgTable(
     index('bookings_availability_index')
       .on(table.resourceId, table.start, table.end)
       .where(sql`${table.status} = 'confirmed'`),
+    // For the cascade from a resource, which cannot use a partial index. With `start`, an overlap
+    // query stays bounded if it chooses this index.
+    index('bookings_resource_index').on(table.resourceId, table.start),
     index('bookings_user_index').on(table.userId, table.buildingId, table.start),
     index('bookings_series_index')
       .on(table.seriesId)

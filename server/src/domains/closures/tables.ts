@@ -29,6 +29,7 @@ export const closures = pgTable(
     check('closures_scope_check', sql`${table.resourceId} is null or ${table.floor} is null`),
     // Queries start their scan at an end time, so closures that have ended cost nothing.
     index('closures_period_index').on(table.buildingId, table.end, table.start),
+    index('closures_resource_index').on(table.resourceId, table.end),
     index('closures_held_for_index')
       .on(table.heldForUserId)
       .where(sql`${table.heldForUserId} is not null`),
