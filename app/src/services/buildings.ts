@@ -64,16 +64,19 @@ export async function switchToBuilding(buildingId: string): Promise<void> {
   selectBuilding(building);
 }
 
+function returnToBuildingChoice(): Promise<void> {
+  selectBuilding(null);
+  return reloadBuildings();
+}
+
 export async function leaveBuilding(buildingId: string): Promise<void> {
   await callApi('leaveBuilding', { buildingId });
-  selectBuilding(null);
-  await reloadBuildings();
+  await returnToBuildingChoice();
 }
 
 export async function deleteBuilding(buildingId: string): Promise<void> {
   await callApi('deleteBuilding', { buildingId });
-  selectBuilding(null);
-  await reloadBuildings();
+  await returnToBuildingChoice();
 }
 
 export async function regenerateInviteCode(buildingId: string): Promise<void> {

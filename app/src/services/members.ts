@@ -36,6 +36,10 @@ export function useMemberCounts(building: Building): UseQueryResult<ResponseBody
   });
 }
 
+export function useIsOnlyMember(building: Building): boolean {
+  return useMemberCounts(building).data?.active === 1;
+}
+
 export function usePendingMemberCount(building: Building): number | undefined {
   return useMemberCounts(building).data?.pending;
 }

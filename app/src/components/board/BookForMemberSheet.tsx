@@ -2,7 +2,6 @@ import { hasStarted } from '@lintel/core/rules/booking-rules';
 import { formatIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useNow } from '../../hooks/useNow';
 import { useSubmission } from '../../hooks/useSubmission';
 import { createMemberBooking } from '../../services/board';
@@ -40,7 +39,7 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
   const [title, setTitle] = useState('');
   const { resource, slot } = target;
 
-  const { submit, isSubmitting, error, clearError } = useSubmission(async () => {
+  async function bookForMember(): Promise<void> {
     if (!member) return;
     const input = {
       userId: member.userId,
@@ -51,9 +50,10 @@ export function BookForMemberSheet({ initialDraft, onClose }: BookForMemberSheet
     await createMemberBooking(resource.buildingId, input);
     showToast(t('board.book.done', { resource: resource.name, name: member.displayName }));
     onClose();
-  });
-  const errorText = useErrorText(error, (cause) =>
-    describeMemberError(cause, member?.displayName ?? ''),
+  }
+
+  const { submit, isSubmitting, errorText, clearError } = useSubmission(bookForMember, (error) =>
+    describeMemberError(error, member?.displayName ?? ''),
   );
 
   function changeTarget(nextTarget: BookingTarget): void {

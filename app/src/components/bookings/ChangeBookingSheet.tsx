@@ -2,7 +2,6 @@ import type { Booking } from '@lintel/core/contract/bookings';
 import { formatIsoRange, isSameRange, parseIsoRange } from '@lintel/core/rules/time-ranges';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useExistingBookingLink } from '../../hooks/useExistingBookingLink';
 import { useSubmission } from '../../hooks/useSubmission';
 import { changeBooking } from '../../services/bookings';
@@ -29,13 +28,12 @@ export function ChangeBookingSheet({ booking, onClose }: ChangeBookingSheetProps
   const { resource, slot } = target;
   const isMoved = resource.id !== booking.resource.id || !isSameRange(slot, parseIsoRange(booking));
 
-  const { submit, isSubmitting, error, clearError } = useSubmission(async () => {
+  const { submit, isSubmitting, error, errorText, clearError } = useSubmission(async () => {
     await changeBooking(booking, { resourceId: resource.id, ...formatIsoRange(slot), title });
     showToast(t('bookings.change.done'));
     onClose();
   });
 
-  const errorText = useErrorText(error);
   const existingBookingLink = useExistingBookingLink(error, onClose);
 
   function changeTarget(nextTarget: BookingTarget): void {

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnySpace } from '../../hooks/useAnySpace';
 import { useBookingForm } from '../../hooks/useBookingForm';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useNow } from '../../hooks/useNow';
 import { useSchedules } from '../../services/availability';
 import { useBuilding } from '../../stores/building';
@@ -44,7 +43,6 @@ export function ConfirmBookingSheet({
   const now = useNow();
   const form = useBookingForm(initialDraft, onClose);
   const { draft, updateDraft, seriesRequest, error } = form;
-  const errorText = useErrorText(error);
   const { resource, slot, feature = null, title = '' } = draft;
   const type = getDraftType(draft);
   const { data: schedules } = useSchedules(
@@ -123,7 +121,7 @@ export function ConfirmBookingSheet({
           }
         />
       )}
-      <Banner tone="danger" text={errorText} />
+      <Banner tone="danger" text={form.errorText} />
       <Button label={t('common.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />
       <Text variant="detail" isCentered>
         {t(`bookings.confirm.${hint}`)}

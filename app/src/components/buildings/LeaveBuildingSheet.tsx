@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { leaveBuilding } from '../../services/buildings';
-import { updateMember, useMemberCounts } from '../../services/members';
+import { updateMember, useIsOnlyMember } from '../../services/members';
 import { showToast } from '../../stores/toast';
 import { SuccessorSheet } from '../deletion/SuccessorSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -22,7 +22,7 @@ export function LeaveBuildingSheet({ building, onClose }: LeaveBuildingSheetProp
   const { t } = useTranslation();
   const { id: buildingId, name } = building;
   const action = building.status === 'pending' ? 'withdraw' : 'leave';
-  const isOnlyMember = useMemberCounts(building).data?.active === 1;
+  const isOnlyMember = useIsOnlyMember(building);
   const [needsSuccessor, setNeedsSuccessor] = useState(false);
   const [successor, setSuccessor] = useState<Successor | null>(null);
 

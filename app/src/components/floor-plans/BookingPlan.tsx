@@ -131,6 +131,5 @@ export function BookingPlan({
 const styles = StyleSheet.create({
   // The hint and a card with up to two lines of details take the same space.
   details: { minHeight: 2 * sizes.touchTarget },
-
   hint: { flexGrow: 1, justifyContent: 'center' },
 });

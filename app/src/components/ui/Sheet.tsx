@@ -1,8 +1,8 @@
 import { NavigationContext, type NavigationAction } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { getPorts } from '../../ports';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Overlay, type OverlayProps } from './overlay/Overlay';
+import { useUnloadConfirmation } from './useUnloadConfirmation';
 
 export interface SheetProps extends Omit<OverlayProps, 'canSwipeToClose'> {
   /** Closing the sheet, leaving its screen or reloading the page then asks first. */
@@ -27,10 +27,7 @@ export function Sheet({ hasUnsavedChanges, onClose, children, ...header }: Sheet
     });
   }, [navigation, hasUnsavedChanges]);
 
-  useEffect(
-    () => (hasUnsavedChanges ? getPorts().confirmUnload?.() : undefined),
-    [hasUnsavedChanges],
-  );
+  useUnloadConfirmation(hasUnsavedChanges);
 
   function discardChanges(): void {
     onClose();

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { getPorts } from '../../ports';
+import { useState, type ReactNode } from 'react';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { useUnloadConfirmation } from './useUnloadConfirmation';
 
 interface UnsavedChangesGuardProps {
   isEnabled: boolean;
@@ -19,10 +19,7 @@ export function UnsavedChangesGuard({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-  useEffect(
-    () => (isEnabled && !hasDraft ? getPorts().confirmUnload?.() : undefined),
-    [isEnabled, hasDraft],
-  );
+  useUnloadConfirmation(isEnabled && !hasDraft);
 
   if (!blockedAction) return null;
   return (

@@ -16,7 +16,7 @@ import { Text } from '../../components/ui/Text';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateBuilding } from '../../services/buildings';
-import { useMemberCounts } from '../../services/members';
+import { useIsOnlyMember } from '../../services/members';
 import { useBuilding } from '../../stores/building';
 import { showToast } from '../../stores/toast';
 
@@ -32,7 +32,7 @@ export function BuildingSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const building = useBuilding();
   const { name, addressLabel, timezone, openingHours, maxParkingDaysPerWeek } = building;
-  const isOnlyMember = useMemberCounts(building).data?.active === 1;
+  const isOnlyMember = useIsOnlyMember(building);
   const [savedSettings, setSavedSettings] = useState<BuildingSettings>({
     name,
     addressLabel,

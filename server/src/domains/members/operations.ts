@@ -7,9 +7,8 @@ import { targetManagers, targetUsers } from '../../socket/audience';
 import { recordActivity } from '../activity/operations';
 import { deleteMemberFeed } from '../calendars/queries/feeds';
 import {
-  deleteManagerNotifications,
   deleteMemberNotifications,
-  deleteRoleNotifications,
+  MANAGER_KINDS,
   retractNotification,
 } from '../notifications/operations/inbox';
 import { mailRemovalJob } from '../notifications/operations/mail-removal';
@@ -52,11 +51,10 @@ export async function propagateMembershipChange(
   } else if (previous.status === 'pending' && current.status === 'active') {
     await sendNotification(transaction, { ...notification, kind: 'membership_approved' });
   } else if (previous.role === 'employee' && current.role === 'manager') {
-    await deleteRoleNotifications(transaction, current);
+    await deleteMemberNotifications(transaction, current, ['member_demoted']);
     await sendNotification(transaction, { ...notification, kind: 'member_promoted' });
   } else if (previous.role === 'manager' && current.role === 'employee') {
-    await deleteManagerNotifications(transaction, current);
-    await deleteRoleNotifications(transaction, current);
+    await deleteMemberNotifications(transaction, current, [...MANAGER_KINDS, 'member_promoted']);
     if (isByOtherPerson) {
       await sendNotification(transaction, { ...notification, kind: 'member_demoted' });
     }

@@ -14,7 +14,7 @@ import { notifications } from '../tables';
 
 const RETENTION_DAYS = 60;
 
-const MANAGER_KINDS = KIND_NAMES.filter((name) => {
+export const MANAGER_KINDS = KIND_NAMES.filter((name) => {
   const { category, isForManagers } = notificationKinds[name];
   return isForManagers || notificationCategories[category].group === 'managing';
 });
@@ -76,10 +76,6 @@ export async function deleteNotifications(
   publishInboxChange(transaction, rows);
 }
 
-function matchMember({ buildingId, userId }: MembershipKey): SQL[] {
-  return [eq(notifications.buildingId, buildingId), eq(notifications.userId, userId)];
-}
-
 /** Deletes from every inbox the notification that was sent with this `id`. */
 export function retractNotification(transaction: Transaction, id: string): Promise<void> {
   return retractNotifications(transaction, [id]);
@@ -89,30 +85,16 @@ export function retractNotifications(transaction: Transaction, ids: string[]): P
   return deleteNotifications(transaction, [inArray(notifications.id, ids)]);
 }
 
+/** Without `kinds`, deletes all that the member has from the building. */
 export function deleteMemberNotifications(
   transaction: Transaction,
-  key: MembershipKey,
-): Promise<void> {
-  return deleteNotifications(transaction, matchMember(key));
-}
-
-export function deleteManagerNotifications(
-  transaction: Transaction,
-  key: MembershipKey,
+  { buildingId, userId }: MembershipKey,
+  kinds = KIND_NAMES,
 ): Promise<void> {
   return deleteNotifications(transaction, [
-    ...matchMember(key),
-    inArray(notifications.kind, MANAGER_KINDS),
-  ]);
-}
-
-export function deleteRoleNotifications(
-  transaction: Transaction,
-  key: MembershipKey,
-): Promise<void> {
-  return deleteNotifications(transaction, [
-    ...matchMember(key),
-    inArray(notifications.kind, ['member_promoted', 'member_demoted']),
+    eq(notifications.buildingId, buildingId),
+    eq(notifications.userId, userId),
+    inArray(notifications.kind, kinds),
   ]);
 }
 
