@@ -41,7 +41,7 @@ export const notifications = {
     directMessages: { title: 'Direct messages', detail: 'When someone writes to you' },
     channelMessages: { title: 'Building channel', detail: 'Left out unless you turn it on' },
     news: { title: 'News', detail: 'New posts in your building' },
-    membership: { title: 'Membership', detail: "When you're approved or made a manager" },
+    membership: { title: 'Membership', detail: 'Changes to your membership or role' },
     joinRequests: { title: 'Requests to join', detail: 'People waiting for approval' },
     moderation: { title: 'Reported messages', detail: 'Messages that need a review' },
   } satisfies Record<NotificationCategory, { title: string; detail: string }>,
